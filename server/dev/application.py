@@ -1,0 +1,24 @@
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev import fake_calendars, fake_clock, fake_dns, fake_payments, outbox_router, sessions
+from larkline.application import create_app
+from larkline.runtime.context import Runtime
+
+DEV_ROUTERS = [
+    fake_calendars.router,
+    fake_clock.router,
+    fake_dns.router,
+    fake_payments.router,
+    outbox_router.router,
+    sessions.router,
+]
+
+
+def create_dev_app(runtime: Runtime) -> FastAPI:
+    app = create_app(runtime, DEV_ROUTERS)
+    # The browser preview runs on Expo's origin.
+    app.add_middleware(
+        CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
+    )
+    return app

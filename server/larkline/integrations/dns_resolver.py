@@ -1,0 +1,2 @@
+class SystemDnsResolver:
+    """Resolves through dnspython."""

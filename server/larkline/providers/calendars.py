@@ -1,0 +1,5 @@
+from typing import Protocol
+
+
+class CalendarFetcher(Protocol):
+    """Downloads a private ICS feed."""

@@ -1,0 +1,5 @@
+from typing import Protocol
+
+
+class PaymentGateway(Protocol):
+    """Hosted checkout and refunds."""

@@ -1,0 +1,72 @@
+"""The only writers of contact_tags, so that every change has its consequences."""
+
+from collections import defaultdict
+from collections.abc import Collection, Iterable
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Uuid, any_, delete, func, literal, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from larkline.core.invalidation import Topic, invalidate_topics
+from larkline.events.recording import record_events
+from larkline.models.events import EventType
+from larkline.models.tags import ContactTag, Tag
+
+
+def add_tags(
+    session: Session, contact_ids: Collection[UUID], tags: Iterable[Tag], now: datetime
+) -> None:
+    """Add tags to contact_ids. A contact that already has a tag gets no event for it."""
+    id_array = literal(list(contact_ids), ARRAY(Uuid))
+    for tag in tags:
+        tagged_ids = session.scalars(
+            insert(ContactTag)
+            .from_select(["contact_id", "tag_id"], select(func.unnest(id_array), literal(tag.id)))
+            .on_conflict_do_nothing()
+            .returning(ContactTag.contact_id)
+        ).all()
+        _record_change(session, tag, tagged_ids, EventType.TAG_ADDED, now)
+
+
+def remove_tags(
+    session: Session, contact_ids: Collection[UUID], tags: Iterable[Tag], now: datetime
+) -> None:
+    id_array = literal(list(contact_ids), ARRAY(Uuid))
+    for tag in tags:
+        untagged_ids = session.scalars(
+            delete(ContactTag)
+            .where(ContactTag.tag_id == tag.id, ContactTag.contact_id == any_(id_array))
+            .returning(ContactTag.contact_id)
+        ).all()
+        _record_change(session, tag, untagged_ids, EventType.TAG_REMOVED, now)
+
+
+def load_tag_names(session: Session, contact_ids: Collection[UUID]) -> defaultdict[UUID, list[str]]:
+    """Return the sorted tag names of each of contact_ids, in one query."""
+    rows = session.execute(
+        select(ContactTag.contact_id, Tag.name)
+        .join(Tag)
+        .where(ContactTag.contact_id == any_(literal(list(contact_ids), ARRAY(Uuid))))
+        .order_by(Tag.normalized_name)
+    )
+    names_by_contact_id: defaultdict[UUID, list[str]] = defaultdict(list)
+    for contact_id, name in rows:
+        names_by_contact_id[contact_id].append(name)
+    return names_by_contact_id
+
+
+def _record_change(
+    session: Session, tag: Tag, contact_ids: Collection[UUID], event_type: EventType, now: datetime
+) -> None:
+    record_events(
+        session,
+        tag.workspace_id,
+        contact_ids,
+        event_type,
+        now,
+        subject_id=tag.id,
+        data={"name": tag.name},
+    )
+    invalidate_topics(session, tag.workspace_id, Topic.CONTACTS)

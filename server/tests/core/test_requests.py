@@ -1,0 +1,13 @@
+from larkline.application import MAX_BODY_BYTE_COUNT
+
+
+def test_health_is_ok(anonymous_client):
+    assert anonymous_client.get("/health").json() == {"status": "ok"}
+
+
+def test_nul_character_is_invalid_input(client):
+    assert client.patch("/me", json={"displayName": "A\x00"}).status_code == 422
+
+
+def test_oversized_body_is_refused(client):
+    assert client.patch("/me", json={"displayName": "a" * MAX_BODY_BYTE_COUNT}).status_code == 413

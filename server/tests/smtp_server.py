@@ -1,0 +1,40 @@
+import socket
+from contextlib import contextmanager
+
+from aiosmtpd.controller import Controller
+
+REPLY_BY_RECIPIENT = {
+    "unknown@example.com": "550 5.1.1 No such user",
+    "greylisted@example.com": "451 4.7.1 Try again later",
+}
+
+
+class RecordingHandler:
+    def __init__(self):
+        self.contents = []
+
+    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802 (aiosmtpd hook)
+        envelope.rcpt_tos.append(address)
+        return REPLY_BY_RECIPIENT.get(address, "250 OK")
+
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd hook)
+        self.contents.append(envelope.content)
+        return "250 OK"
+
+
+def find_free_port():
+    with socket.socket() as listener:
+        listener.bind(("127.0.0.1", 0))
+        return listener.getsockname()[1]
+
+
+@contextmanager
+def run_smtp_server():
+    controller = Controller(
+        RecordingHandler(), hostname="127.0.0.1", port=find_free_port(), ready_timeout=30
+    )
+    controller.start()
+    try:
+        yield controller
+    finally:
+        controller.stop()
