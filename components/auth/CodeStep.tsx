@@ -1,0 +1,82 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { FormScroll } from '@/components/form/FormScroll';
+import { useSessionStore } from '@/context/SessionContext';
+import { getErrorMessage } from '@/services/api/errors';
+import {
+  startSignInMutation,
+  verifySignInMutation,
+} from '@/services/api/generated/@tanstack/react-query.gen';
+import { showToast } from '@/services/toast';
+
+import { CODE_LENGTH, CodeField } from './CodeField';
+import { StepCard } from './StepCard';
+
+export function CodeStep({
+  email,
+  onChangeEmail,
+}: {
+  email: string;
+  onChangeEmail: () => void;
+}): ReactNode {
+  const { t } = useTranslation('auth');
+  const sessionStore = useSessionStore();
+  const [code, setCode] = useState('');
+  const [error, setError] = useState<string>();
+
+  const verification = useMutation({
+    ...verifySignInMutation(),
+    meta: { showsErrorInline: true },
+    onSuccess: (tokens) => sessionStore.saveTokens(tokens),
+    onError: (refusal) => setError(getErrorMessage(refusal)),
+  });
+  const resending = useMutation({
+    ...startSignInMutation(),
+    onSuccess: () => {
+      setCode('');
+      setError(undefined);
+      showToast({ message: t('code.resent') });
+    },
+  });
+
+  function submitCode(digits: string): void {
+    if (digits.length < CODE_LENGTH) setError(t('code.incomplete'));
+    else verification.mutate({ body: { email, code: digits } });
+  }
+
+  function changeCode(digits: string): void {
+    setCode(digits);
+    setError(undefined);
+    if (digits.length === CODE_LENGTH && digits !== code) submitCode(digits);
+  }
+
+  return (
+    <FormScroll
+      footer={
+        <Button
+          label={t('code.submit')}
+          isLoading={verification.isPending}
+          onPress={() => submitCode(code)}
+          className="flex-1"
+        />
+      }
+    >
+      <StepCard title={t('code.title')} message={t('code.message', { email })}>
+        <CodeField value={code} onChange={changeCode} error={error} />
+      </StepCard>
+      <View className="flex-row flex-wrap justify-center">
+        <Button
+          label={t('code.resend')}
+          variant="link"
+          isLoading={resending.isPending}
+          onPress={() => resending.mutate({ body: { email } })}
+        />
+        <Button label={t('code.changeEmail')} variant="link" onPress={onChangeEmail} />
+      </View>
+    </FormScroll>
+  );
+}

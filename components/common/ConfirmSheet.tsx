@@ -1,0 +1,71 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Tone } from '@/utils/theme';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Sheet, type SheetControl } from './Sheet';
+
+interface ConfirmSheetProps extends SheetControl, PropsWithChildren {
+  icon: IconName;
+  /** Red, the default, marks the action as destructive. */
+  tone?: Tone;
+  title: string;
+  /** States the consequences. */
+  message: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+  isLoading?: boolean;
+  cancelLabel?: string;
+  onCancel?: () => void;
+}
+
+export function ConfirmSheet({
+  isOpen,
+  onClose,
+  icon,
+  tone = 'red',
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  isLoading,
+  cancelLabel,
+  onCancel = onClose,
+  children,
+}: ConfirmSheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={title} isTitleHidden>
+      <View className="items-center gap-2 py-1">
+        <IconTile icon={icon} tone={tone} size={54} />
+        <AppText variant="heading" role="heading" className="mt-1 text-center">
+          {title}
+        </AppText>
+        <AppText color="secondary" className="text-center">
+          {message}
+        </AppText>
+      </View>
+      {children}
+      <View className="flex-row gap-2">
+        <Button
+          label={cancelLabel ?? t('actions.cancel')}
+          variant="secondary"
+          onPress={onCancel}
+          className="flex-1"
+        />
+        <Button
+          label={confirmLabel}
+          variant={tone === 'red' ? 'danger' : 'primary'}
+          isLoading={isLoading}
+          onPress={onConfirm}
+          className="flex-1"
+        />
+      </View>
+    </Sheet>
+  );
+}

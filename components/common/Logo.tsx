@@ -1,0 +1,8 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+
+export function Logo({ size }: { size: number }): ReactNode {
+  return (
+    <Image source={require('@/assets/mark.svg')} alt="" style={{ width: size, height: size }} />
+  );
+}

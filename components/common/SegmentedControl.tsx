@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Option } from '@/utils/options';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row rounded-button border border-border bg-input"
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            className="flex-1 p-[3px]"
+          >
+            <View
+              className={`min-h-[38px] grow items-center justify-center rounded-[11px] px-2 ${isSelected ? 'bg-card' : 'bg-input'}`}
+            >
+              <AppText
+                variant="row"
+                color={isSelected ? 'primary' : 'muted'}
+                className="text-center"
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { useAdapters } from '@/context/AdaptersContext';
+import { copyText } from '@/services/clipboard';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { Sheet, type SheetControl } from './Sheet';
+
+interface ShareLinkSheetProps extends SheetControl {
+  title: string;
+  message: string;
+  url: string;
+}
+
+export function ShareLinkSheet({
+  isOpen,
+  onClose,
+  title,
+  message,
+  url,
+}: ShareLinkSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { files } = useAdapters();
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
+      <AppText color="secondary">{message}</AppText>
+      <View
+        role="img"
+        aria-label={t('link.qrCode')}
+        className="self-center rounded-card border border-border bg-on-accent p-4"
+      >
+        {url !== '' && <QRCode value={url} size={168} />}
+      </View>
+      <View className="flex-row items-center rounded-input bg-input pl-3.5">
+        <AppText variant="secondary" numberOfLines={1} selectable className="flex-1">
+          {url}
+        </AppText>
+        <IconButton
+          icon="open-outline"
+          label={t('link.open')}
+          color="blue"
+          onPress={() => void openBrowserAsync(url)}
+        />
+      </View>
+      <View className="flex-row gap-2">
+        <Button
+          label={t('link.copy')}
+          icon="copy-outline"
+          variant="secondary"
+          onPress={() => void copyText(url)}
+          className="flex-1"
+        />
+        <Button
+          label={t('actions.share')}
+          icon="share-outline"
+          onPress={() => void files.shareUrl(url)}
+          className="flex-1"
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Dropdown } from 'react-native-element-dropdown';
+
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { useColors } from '@/context/ThemeContext';
+import type { FieldBinding } from '@/hooks/useForm';
+import type { Option } from '@/utils/options';
+import { FLOATING_SHADOW, FONTS, RADII, TEXT_STYLES } from '@/utils/theme';
+
+import { Field, type FieldProps } from './Field';
+
+const MIN_SEARCHABLE_OPTION_COUNT = 25;
+
+interface SelectFieldProps<Value> extends FieldProps, FieldBinding<Value> {
+  options: Option<Value>[];
+  placeholder?: string;
+}
+
+/** A dropdown. Its list is in a native modal, where class names have no color variables. */
+export function SelectField<Value extends string | number | null>({
+  value,
+  onChange,
+  options,
+  placeholder,
+  ...field
+}: SelectFieldProps<Value>): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
+  return (
+    <Field {...field}>
+      <Dropdown
+        accessibilityLabel={field.label}
+        data={options}
+        labelField="label"
+        valueField="value"
+        value={options.find((option) => option.value === value) ?? null}
+        onChange={(option: Option<Value>) => onChange(option.value)}
+        placeholder={placeholder ?? t('form.choose')}
+        search={isSearchable}
+        searchPlaceholder={t('actions.search')}
+        searchPlaceholderTextColor={colors.muted}
+        mode={isSearchable ? 'modal' : 'default'}
+        backgroundColor={isSearchable ? `${colors.scrim}80` : undefined}
+        autoScroll={false}
+        fontFamily={FONTS.medium}
+        activeColor={colors['blue-tint']}
+        style={{
+          minHeight: 48,
+          paddingHorizontal: 12,
+          borderRadius: RADII.input,
+          borderWidth: 1.5,
+          borderColor: field.error ? colors.red : colors.input,
+          backgroundColor: colors.input,
+        }}
+        containerStyle={[
+          {
+            overflow: 'hidden',
+            borderRadius: RADII.card,
+            borderWidth: 1,
+            borderColor: colors.border,
+            backgroundColor: colors.card,
+            boxShadow: FLOATING_SHADOW,
+          },
+          isSearchable && { height: 380 },
+        ]}
+        selectedTextStyle={[TEXT_STYLES.body, { color: colors.primary }]}
+        selectedTextProps={{ numberOfLines: 1 }}
+        placeholderStyle={[TEXT_STYLES.body, { color: colors.muted }]}
+        inputSearchStyle={{
+          borderRadius: RADII.input,
+          borderWidth: 0,
+          backgroundColor: colors.input,
+          color: colors.primary,
+          fontSize: TEXT_STYLES.body.fontSize,
+        }}
+        renderRightIcon={() => <Icon name="chevron-down" size={18} color="muted" />}
+        renderItem={(option: Option<Value>, isSelected) => (
+          <View
+            style={{
+              minHeight: 44,
+              justifyContent: 'center',
+              paddingHorizontal: 12,
+              paddingVertical: 8,
+            }}
+          >
+            <AppText color={isSelected ? 'blue' : 'primary'}>{option.label}</AppText>
+          </View>
+        )}
+      />
+    </Field>
+  );
+}

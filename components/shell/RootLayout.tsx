@@ -1,0 +1,52 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect } from 'react';
+
+import { useSession } from '@/context/SessionContext';
+
+import { AppStack } from './AppStack';
+import { ToastHost } from './ToastHost';
+
+const FONT_ASSETS = {
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  Inter_800ExtraBold,
+  ...Ionicons.font,
+};
+
+export function RootLayout(): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const { isRestored, tokens, workspaceId } = useSession();
+  const isReady = isRestored && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <>
+      <StatusBar style="light" />
+      <AppStack>
+        <Stack.Protected guard={workspaceId !== null}>
+          <Stack.Screen name="(workspace)" />
+        </Stack.Protected>
+        <Stack.Protected guard={tokens !== null && workspaceId === null}>
+          <Stack.Screen name="workspaces" />
+        </Stack.Protected>
+        <Stack.Protected guard={tokens === null}>
+          <Stack.Screen name="(auth)" />
+        </Stack.Protected>
+      </AppStack>
+      <ToastHost />
+    </>
+  );
+}

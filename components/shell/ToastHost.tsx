@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Icon } from '@/components/common/Icon';
+import { TAB_BAR_HEIGHT, useBottomInset } from '@/components/common/tabBarLayout';
+import { ColorScope } from '@/context/ThemeContext';
+import type { ToastContent } from '@/services/toast';
+import { HEADER_COLORS } from '@/utils/theme';
+
+const CONFIG: ToastConfig = {
+  app: ({ props, isVisible }) => isVisible && <ToastCard {...props} />,
+};
+
+export function ToastHost(): ReactNode {
+  return (
+    <Toast
+      config={CONFIG}
+      type="app"
+      position="bottom"
+      bottomOffset={useBottomInset() + TAB_BAR_HEIGHT + 12}
+    />
+  );
+}
+
+function ToastCard({ message, isError = false, action }: ToastContent): ReactNode {
+  return (
+    <ColorScope colors={HEADER_COLORS} className="w-full px-4">
+      <View
+        role="alert"
+        aria-live="polite"
+        className="min-h-12 flex-row items-center gap-2.5 rounded-card border border-border bg-header pl-3.5"
+      >
+        <Icon
+          name={isError ? 'alert-circle' : 'checkmark-circle'}
+          color={isError ? 'red' : 'green'}
+        />
+        <AppText className="flex-1 py-3 pr-3">{message}</AppText>
+        {action && (
+          <Button
+            label={action.label}
+            variant="link"
+            onPress={() => {
+              Toast.hide();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </ColorScope>
+  );
+}

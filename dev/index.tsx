@@ -1,0 +1,31 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { App } from '@/App';
+import type { Adapters } from '@/services/device/adapters';
+import { nativeAdapters } from '@/services/device/native';
+
+import { browserAdapters } from './browser';
+import { installBrowserPolyfills } from './browser/polyfills';
+
+const API_PORT = 8000;
+const isBrowser = Platform.OS === 'web';
+
+/** The API runs on the machine that serves the bundle. Playwright stores its own API address. */
+function getApiUrl(): string {
+  if (isBrowser)
+    return localStorage.getItem('dev/apiUrl') ?? `http://${location.hostname}:${API_PORT}`;
+  return `http://${Constants.expoConfig?.hostUri?.split(':')[0]}:${API_PORT}`;
+}
+
+if (isBrowser) installBrowserPolyfills();
+
+const adapters: Adapters = {
+  ...(isBrowser ? browserAdapters : nativeAdapters),
+  apiUrl: getApiUrl(),
+};
+
+registerRootComponent(() => <App adapters={adapters} />);

@@ -1,0 +1,1 @@
+export const DEMO_OWNER_EMAIL = 'maya@example.com';

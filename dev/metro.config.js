@@ -1,0 +1,10 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.resolve(__dirname, '..')];
+config.resolver.blockList = [config.resolver.blockList, /[\\/](\.venv|\.mypy_cache)[\\/]/].flat();
+
+module.exports = withNativeWind(config, require('../nativewind.config'));

@@ -1,0 +1,35 @@
+import type {
+  NotificationPermission,
+  Notifications,
+  ScheduledNotification,
+} from '@/services/device/notifications';
+
+export class FakeNotifications implements Notifications {
+  permission: NotificationPermission = 'undetermined';
+  scheduled: ScheduledNotification[] = [];
+  private readonly tapListeners = new Set<(href: string) => void>();
+
+  constructor(private readonly promptResult: NotificationPermission = 'granted') {}
+
+  async getPermission(): Promise<NotificationPermission> {
+    return this.permission;
+  }
+
+  async requestPermission(): Promise<NotificationPermission> {
+    this.permission = this.promptResult;
+    return this.permission;
+  }
+
+  async replaceSchedule(notifications: ScheduledNotification[]): Promise<void> {
+    this.scheduled = notifications;
+  }
+
+  addTapListener(listener: (href: string) => void): () => void {
+    this.tapListeners.add(listener);
+    return () => this.tapListeners.delete(listener);
+  }
+
+  simulateTap(href: string): void {
+    this.tapListeners.forEach((listener) => listener(href));
+  }
+}

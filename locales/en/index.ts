@@ -1,0 +1,31 @@
+import appointments from './appointments.json';
+import auth from './auth.json';
+import availability from './availability.json';
+import common from './common.json';
+import contacts from './contacts.json';
+import dashboard from './dashboard.json';
+import forms from './forms.json';
+import funnels from './funnels.json';
+import imports from './imports.json';
+import inbox from './inbox.json';
+import payments from './payments.json';
+import segments from './segments.json';
+import settings from './settings.json';
+import sync from './sync.json';
+
+export const ENGLISH = {
+  appointments,
+  auth,
+  availability,
+  common,
+  contacts,
+  dashboard,
+  forms,
+  funnels,
+  imports,
+  inbox,
+  payments,
+  segments,
+  settings,
+  sync,
+};

@@ -1,0 +1,22 @@
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface LocalNotification {
+  id: string;
+  title: string;
+  body: string;
+  /** The route that a tap opens. */
+  href: string;
+}
+
+export interface ScheduledNotification extends LocalNotification {
+  fireAt: Date;
+}
+
+export interface Notifications {
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  /** Cancels every scheduled notification and schedules `notifications`. */
+  replaceSchedule(notifications: ScheduledNotification[]): Promise<void>;
+  /** Reports each tap, including the one that launched the app. Returns the unsubscribe function. */
+  addTapListener(listener: (href: string) => void): () => void;
+}

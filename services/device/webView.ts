@@ -1,0 +1,4 @@
+export interface WebViewProps {
+  title: string;
+  source: { uri: string } | { html: string; baseUrl: string };
+}

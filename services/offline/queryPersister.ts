@@ -1,0 +1,66 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { InfiniteData } from '@tanstack/react-query';
+import {
+  experimental_createQueryPersister,
+  type PersistedQuery,
+} from '@tanstack/react-query-persist-client';
+
+import { getQueryParameters } from '@/services/api/queryClient';
+
+const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+// Android cannot read an AsyncStorage row over about 2 MB.
+const MAX_STORED_PAGE_COUNT = 2;
+const STORED_TOPICS = [
+  'automations',
+  'bookings',
+  'campaigns',
+  'contacts',
+  'courses',
+  'forms',
+  'funnels',
+  'inbox',
+  'payments',
+  'timeline',
+  'workspace',
+];
+
+type StoragePersister = ReturnType<typeof experimental_createQueryPersister<string>>;
+
+/** Returns a persister that stores each query of STORED_TOPICS, except searches, under its own key. */
+export function createQueryPersister(storagePrefix: string): StoragePersister {
+  const prefix = `${storagePrefix}query`;
+  return experimental_createQueryPersister({
+    prefix,
+    maxAge: MAX_AGE_MS,
+    refetchOnRestore: 'always',
+    serialize: (query) => JSON.stringify(truncatePages(query)),
+    storage: {
+      getItem: AsyncStorage.getItem,
+      setItem: AsyncStorage.setItem,
+      removeItem: AsyncStorage.removeItem,
+      entries: () => readEntries(prefix),
+    },
+    filters: {
+      predicate: (query) => {
+        const { tags = [], body, query: parameters } = getQueryParameters(query);
+        const isSearch = Boolean(body ?? parameters?.search);
+        return !isSearch && tags.some((tag) => STORED_TOPICS.includes(tag));
+      },
+    },
+  });
+}
+
+function truncatePages(query: PersistedQuery): PersistedQuery {
+  const { pages, pageParams } = (query.state.data ?? {}) as Partial<InfiniteData<unknown>>;
+  if (!pages || !pageParams) return query;
+  const data = {
+    pages: pages.slice(0, MAX_STORED_PAGE_COUNT),
+    pageParams: pageParams.slice(0, MAX_STORED_PAGE_COUNT),
+  };
+  return { ...query, state: { ...query.state, data } };
+}
+
+async function readEntries(prefix: string): Promise<[string, string][]> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  return (await AsyncStorage.multiGet(keys)).map(([key, value]) => [key, value ?? '']);
+}

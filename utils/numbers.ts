@@ -1,0 +1,5 @@
+const COUNT_FORMAT = new Intl.NumberFormat('en-US');
+
+export function formatCount(count: number): string {
+  return COUNT_FORMAT.format(count);
+}
