@@ -17,6 +17,7 @@ from larkline.checkout.router import router as checkout_router
 from larkline.contact_exports.router import router as contact_exports_router
 from larkline.contact_imports.router import router as contact_imports_router
 from larkline.contact_lifecycle.router import router as contact_lifecycle_router
+from larkline.contacts.list_router import router as contact_list_router
 from larkline.contacts.router import router as contacts_router
 from larkline.core.error_handlers import register_error_handlers
 from larkline.core.schemas import ErrorResponse
@@ -49,6 +50,7 @@ ROUTERS = [
     live_updates_router,
     media_router,
     branding_router,
+    contact_list_router,
     contacts_router,
     custom_fields_router,
     timeline_router,
