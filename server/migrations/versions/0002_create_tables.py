@@ -58,6 +58,45 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_workspaces")),
     )
     op.create_table(
+        "channel_connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum(
+                "email", "sms", "call", "ig", "fb", name="channel", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("account_id", sa.Text(), nullable=False),
+        sa.Column("account_name", sa.Text(), nullable=False),
+        sa.Column("encrypted_credentials", sa.Text(), nullable=True),
+        sa.Column("connected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_error_code", sa.Text(), nullable=True),
+        sa.Column("last_error_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("uid_validity", sa.BigInteger(), nullable=False),
+        sa.Column("last_uid", sa.BigInteger(), nullable=False),
+        sa.Column("token_refresh_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_channel_connections_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_channel_connections")),
+        sa.UniqueConstraint(
+            "workspace_id", "channel", name=op.f("uq_channel_connections_workspace_id_channel")
+        ),
+    )
+    op.create_index(
+        op.f("ix_channel_connections_channel_account_id"),
+        "channel_connections",
+        ["channel", "account_id"],
+        unique=True,
+        postgresql_where=sa.text("channel <> 'email'"),
+    )
+    op.create_table(
         "contacts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -274,6 +313,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_refresh_tokens_user_id"), "refresh_tokens", ["user_id"], unique=False)
     op.create_table(
+        "saved_replies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_saved_replies_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_replies")),
+    )
+    op.create_index(
+        op.f("ix_saved_replies_workspace_id_title_id"),
+        "saved_replies",
+        ["workspace_id", "title", "id"],
+        unique=False,
+    )
+    op.create_table(
         "tags",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -370,6 +429,61 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum(
+                "email", "sms", "call", "ig", "fb", name="channel", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("last_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.Column("is_done", sa.Boolean(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"],
+            ["memberships.id"],
+            name=op.f("fk_conversations_assignee_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_conversations_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_conversations_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint(
+            "contact_id", "channel", name=op.f("uq_conversations_contact_id_channel")
+        ),
+    )
+    op.create_index(
+        op.f("ix_conversations_assignee_id"), "conversations", ["assignee_id"], unique=False
+    )
+    op.create_index(
+        "ix_conversations_unread",
+        "conversations",
+        ["workspace_id"],
+        unique=False,
+        postgresql_where=sa.text("unread_count > 0"),
+    )
+    op.create_index(
+        op.f("ix_conversations_workspace_id_last_at_id"),
+        "conversations",
+        ["workspace_id", "last_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "events",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -459,69 +573,6 @@ def upgrade() -> None:
         "form_entries",
         ["form_id", "created_at", "id"],
         unique=False,
-    )
-    op.create_table(
-        "messages",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("workspace_id", sa.Uuid(), nullable=False),
-        sa.Column("contact_id", sa.Uuid(), nullable=True),
-        sa.Column(
-            "channel",
-            sa.Enum(
-                "email", "sms", "call", "ig", "fb", name="channel", native_enum=False, length=40
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "direction",
-            sa.Enum("in", "out", name="messagedirection", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "queued",
-                "sent",
-                "delivered",
-                "failed",
-                "received",
-                name="messagestatus",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column("address", sa.Text(), nullable=False),
-        sa.Column("subject", sa.Text(), nullable=True),
-        sa.Column("body", sa.Text(), nullable=False),
-        sa.Column("html_body", sa.Text(), nullable=True),
-        sa.Column("calendar_invitation", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
-        sa.Column("headers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("provider_id", sa.Text(), nullable=True),
-        sa.Column("error_code", sa.Text(), nullable=True),
-        sa.Column("priority", sa.Integer(), nullable=False),
-        sa.Column("attempt_count", sa.Integer(), nullable=False),
-        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["contact_id"], ["contacts.id"], name=op.f("fk_messages_contact_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["workspace_id"],
-            ["workspaces.id"],
-            name=op.f("fk_messages_workspace_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
-    )
-    op.create_index(op.f("ix_messages_contact_id"), "messages", ["contact_id"], unique=False)
-    op.create_index(
-        "ix_messages_outbox",
-        "messages",
-        ["priority", "next_attempt_at"],
-        unique=False,
-        postgresql_where=sa.text("status = 'queued'"),
     )
     op.create_table(
         "payments",
@@ -676,6 +727,103 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=True),
+        sa.Column("conversation_id", sa.Uuid(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "channel",
+            sa.Enum(
+                "email", "sms", "call", "ig", "fb", name="channel", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "direction",
+            sa.Enum("in", "out", name="messagedirection", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "sent",
+                "delivered",
+                "failed",
+                "received",
+                "skipped",
+                name="messagestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("html_body", sa.Text(), nullable=True),
+        sa.Column("calendar_invitation", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("headers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("provider_id", sa.Text(), nullable=True),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("priority", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_sec", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_messages_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("fk_messages_contact_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_messages_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+    )
+    op.create_index(
+        op.f("ix_messages_author_id"),
+        "messages",
+        ["author_id"],
+        unique=False,
+        postgresql_where=sa.text("author_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_messages_contact_id"), "messages", ["contact_id"], unique=False)
+    op.create_index(
+        op.f("ix_messages_conversation_id_sent_at"),
+        "messages",
+        ["conversation_id", "sent_at"],
+        unique=False,
+        postgresql_where=sa.text("conversation_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_messages_outbox",
+        "messages",
+        ["priority", "next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'queued'"),
+    )
+    op.create_index(
+        op.f("ix_messages_provider_id_workspace_id_channel"),
+        "messages",
+        ["provider_id", "workspace_id", "channel"],
+        unique=True,
+        postgresql_where=sa.text("provider_id IS NOT NULL"),
+    )
+    op.create_table(
         "refunds",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -707,4 +855,25 @@ def upgrade() -> None:
         "refunds",
         ["workspace_id", "succeeded_at"],
         unique=False,
+    )
+    op.create_table(
+        "message_attachments",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_id"],
+            ["media.id"],
+            name=op.f("fk_message_attachments_media_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_message_attachments_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("message_id", "media_id", name=op.f("pk_message_attachments")),
+    )
+    op.create_index(
+        op.f("ix_message_attachments_media_id"), "message_attachments", ["media_id"], unique=False
     )
