@@ -24,7 +24,7 @@ def match_or_create_contact(
 
     A matched contact gains values only in its blank fields.
     """
-    acquire_advisory_lock(session, f"contact:{workspace_id}:{email or phone}")
+    lock_contact_address(session, workspace_id, email or phone)
     values = {
         "email": email,
         "phone": phone,
@@ -60,3 +60,8 @@ def find_matching_contact(
         .limit(2)
     ).all()
     return matches[0] if len(matches) == 1 else None
+
+
+def lock_contact_address(session: Session, workspace_id: UUID, address: str | None) -> None:
+    """Serialize the transactions that may give address to a contact."""
+    acquire_advisory_lock(session, f"contact:{workspace_id}:{address}")

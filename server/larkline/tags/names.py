@@ -3,14 +3,16 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
+from larkline.core.errors import ConflictError
 from larkline.models.tags import Tag
 
 
 def normalize_tag_name(name: str) -> str:
     """Return the form in which tag names are compared."""
-    return " ".join(name.split()).casefold()
+    return _collapse_whitespace(name).casefold()
 
 
 def find_tags(session: Session, workspace_id: UUID, names: Iterable[str]) -> list[Tag]:
@@ -26,7 +28,7 @@ def find_tags(session: Session, workspace_id: UUID, names: Iterable[str]) -> lis
 
 def get_or_create_tags(session: Session, workspace_id: UUID, names: Iterable[str]) -> list[Tag]:
     """Return one tag per distinct name. A new tag keeps the first spelling in names."""
-    spellings = [" ".join(name.split()) for name in names if name.strip()]
+    spellings = [_collapse_whitespace(name) for name in names if name.strip()]
     if not spellings:
         return []
     rows = [
@@ -35,3 +37,19 @@ def get_or_create_tags(session: Session, workspace_id: UUID, names: Iterable[str
     ]
     session.execute(insert(Tag).on_conflict_do_nothing(), rows)
     return find_tags(session, workspace_id, spellings)
+
+
+def set_tag_name(session: Session, tag: Tag, name: str) -> None:
+    """Rename tag. Contacts and segment rules refer to it by id, so they follow."""
+    tag.name = _collapse_whitespace(name)
+    tag.normalized_name = normalize_tag_name(name)
+    try:
+        session.flush()
+    except IntegrityError as error:
+        raise ConflictError(
+            "tag_name_taken", "name is used by another tag", {"name": "tag_name_taken"}
+        ) from error
+
+
+def _collapse_whitespace(name: str) -> str:
+    return " ".join(name.split())
