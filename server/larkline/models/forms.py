@@ -3,10 +3,11 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from larkline.core.invalidation import Topic
 from larkline.models.base import WorkspaceRecord
+from larkline.models.contacts import Contact
 
 
 class Form(WorkspaceRecord):
@@ -32,4 +33,10 @@ class FormEntry(WorkspaceRecord):
     # A copy of Form.fields at submission, so that editing the form does not change old answers.
     fields: Mapped[list[dict[str, Any]]]
     answers: Mapped[dict[str, Any]]
+    # The name of the funnel or booking type on which the form was submitted.
+    source: Mapped[str] = mapped_column(default="")
+    # The utm_* query parameters of the visit.
+    utm: Mapped[dict[str, Any]] = mapped_column(default=dict)
     created_at: Mapped[datetime]
+
+    contact: Mapped[Contact] = relationship()

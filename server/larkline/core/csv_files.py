@@ -1,0 +1,34 @@
+"""CSV files that are safe to open in a spreadsheet."""
+
+import re
+from collections.abc import Iterable, Sequence
+from pathlib import Path
+from tempfile import NamedTemporaryFile
+
+from defusedcsv import csv
+from fastapi.responses import FileResponse
+from starlette.background import BackgroundTask
+
+FORMULA_ESCAPE = re.compile(r"'[-+=@|%]")
+
+
+class CsvResponse(FileResponse):
+    media_type = "text/csv"
+
+
+def build_csv_response(file_name: str, rows: Iterable[Sequence[object]]) -> CsvResponse:
+    """Write rows to a temporary file, so that the transaction ends before the download starts."""
+    # Excel needs the byte order mark to read UTF-8.
+    with NamedTemporaryFile("w", encoding="utf-8-sig", newline="", delete=False) as file:
+        path = Path(file.name)
+        try:
+            csv.writer(file).writerows(rows)
+        except Exception:
+            path.unlink()
+            raise
+    return CsvResponse(path, filename=file_name, background=BackgroundTask(path.unlink))
+
+
+def unescape_cell(cell: str) -> str:
+    """Reverse the escaping that build_csv_response applies to a cell that starts like a formula."""
+    return cell[1:].replace("\\|", "|") if FORMULA_ESCAPE.match(cell) else cell

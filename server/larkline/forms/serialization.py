@@ -1,0 +1,53 @@
+from collections.abc import Sequence
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from larkline.contacts.summary import ContactSummary
+from larkline.forms.answers import list_labeled_answers
+from larkline.forms.fields import parse_fields
+from larkline.forms.schemas import FormEntryResponse, FormResponse
+from larkline.models.availability import BookingType
+from larkline.models.contacts import Contact
+from larkline.models.forms import Form, FormEntry
+
+
+def serialize_forms(session: Session, forms: Sequence[Form]) -> list[FormResponse]:
+    form_ids = [form.id for form in forms]
+    entry_totals = session.execute(
+        select(FormEntry.form_id, func.count(), func.max(FormEntry.created_at))
+        .join(Contact)
+        .where(FormEntry.form_id.in_(form_ids), Contact.deleted_at.is_(None))
+        .group_by(FormEntry.form_id)
+    ).all()
+    entry_counts = {form_id: count for form_id, count, _ in entry_totals}
+    last_entry_times = {form_id: created_at for form_id, _, created_at in entry_totals}
+    booking_types = session.execute(
+        select(BookingType.form_id, BookingType.name)
+        .where(BookingType.form_id.in_(form_ids), BookingType.archived_at.is_(None))
+        .order_by(BookingType.name)
+    ).all()
+    return [
+        FormResponse(
+            id=form.id,
+            name=form.name,
+            fields=parse_fields(form),
+            entry_count=entry_counts.get(form.id, 0),
+            last_entry_at=last_entry_times.get(form.id),
+            booking_type_names=[name for form_id, name in booking_types if form_id == form.id],
+            created_at=form.created_at,
+        )
+        for form in forms
+    ]
+
+
+def serialize_entry(entry: FormEntry) -> FormEntryResponse:
+    return FormEntryResponse(
+        id=entry.id,
+        form_id=entry.form_id,
+        contact=ContactSummary.model_validate(entry.contact),
+        answers=list_labeled_answers(entry),
+        source=entry.source,
+        utm=entry.utm,
+        created_at=entry.created_at,
+    )
