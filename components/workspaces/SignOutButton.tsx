@@ -2,17 +2,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/common/IconButton';
-import { useSessionStore } from '@/context/SessionContext';
+import { useSignOut } from '@/components/settings/useSignOut';
 
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation('auth');
-  const sessionStore = useSessionStore();
+  const { requestSignOut, signOutSheet } = useSignOut();
   return (
-    <IconButton
-      icon="log-out-outline"
-      label={t('signOut')}
-      variant="outlined"
-      onPress={() => void sessionStore.signOut()}
-    />
+    <>
+      <IconButton
+        icon="log-out-outline"
+        label={t('signOut')}
+        variant="outlined"
+        onPress={requestSignOut}
+      />
+      {signOutSheet}
+    </>
   );
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { HttpStatusCode } from 'axios';
 
 import type { TokenStore } from '@/services/device/tokenStore';
+import { ObservableValue } from '@/utils/ObservableValue';
 
 import { getErrorStatus } from './errors';
 import { endSession, refreshSession, type TokenPair } from './generated';
@@ -25,23 +26,18 @@ function getWorkspaceIdKey(userId: string): string {
 
 /** The signed-in user and selected workspace, shared by React and the HTTP client. */
 export class SessionStore {
-  private state: SessionState = {
+  private readonly state = new ObservableValue<SessionState>({
     isRestored: false,
     tokens: null,
     workspaceId: null,
     hasExpired: false,
-  };
-  private readonly listeners = new Set<() => void>();
+  });
   private pendingRefresh: Promise<void> | null = null;
 
   constructor(private readonly tokenStore: TokenStore) {}
 
-  getState = (): SessionState => this.state;
-
-  addListener = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  getState = this.state.getValue;
+  addListener = this.state.addListener;
 
   async restoreSession(): Promise<void> {
     const tokens = await this.tokenStore.readTokens();
@@ -56,8 +52,8 @@ export class SessionStore {
 
   /** Opens a workspace. Null returns to the workspace picker. */
   async selectWorkspace(workspaceId: string | null): Promise<void> {
-    if (!this.state.tokens) return;
-    const key = getWorkspaceIdKey(this.state.tokens.userId);
+    if (!this.getState().tokens) return;
+    const key = getWorkspaceIdKey(this.getState().tokens.userId);
     await (workspaceId ? AsyncStorage.setItem(key, workspaceId) : AsyncStorage.removeItem(key));
     this.updateState({ workspaceId });
   }
@@ -72,7 +68,7 @@ export class SessionStore {
 
   /** Ends the session and deletes the user's cache, drafts and queued edits from the device. */
   async signOut(): Promise<void> {
-    const { tokens } = this.state;
+    const { tokens } = this.getState();
     if (!tokens) return;
     await this.clearTokens({ hasExpired: false });
     const keys = await AsyncStorage.getAllKeys();
@@ -84,11 +80,11 @@ export class SessionStore {
   }
 
   private async exchangeRefreshToken(): Promise<void> {
-    const { tokens } = this.state;
+    const { tokens } = this.getState();
     if (!tokens) return;
     try {
       const response = await refreshSession({ body: { refreshToken: tokens.refreshToken } });
-      if (this.state.tokens === tokens) await this.saveTokens(response.data);
+      if (this.getState().tokens === tokens) await this.saveTokens(response.data);
     } catch (error) {
       if (getErrorStatus(error) === HttpStatusCode.Unauthorized)
         await this.clearTokens({ hasExpired: true });
@@ -102,7 +98,6 @@ export class SessionStore {
   }
 
   private updateState(changes: Partial<SessionState>): void {
-    this.state = { ...this.state, ...changes };
-    this.listeners.forEach((listener) => listener());
+    this.state.setValue({ ...this.getState(), ...changes });
   }
 }

@@ -1,15 +1,23 @@
 from fastapi import APIRouter
+from sqlalchemy import exists, select
 
 from larkline.auth.dependencies import CurrentUser, CurrentUserId
+from larkline.core.errors import ConflictError
 from larkline.core.invalidation import Topic
 from larkline.core.money import CURRENCY_EXPONENTS
 from larkline.core.pagination import Page, fetch_page
+from larkline.models.payments import Payment
 from larkline.models.workspaces import Membership, Role, Workspace
 from larkline.runtime.dependencies import DatabaseSession, Now
-from larkline.workspaces.dependencies import CurrentMembership
+from larkline.workspaces.dependencies import CurrentMembership, OwnedWorkspace
 from larkline.workspaces.memberships import get_membership, select_accepted_memberships
 from larkline.workspaces.regions import RegionOptions, build_region_options
-from larkline.workspaces.schemas import WorkspaceCreate, WorkspaceFields, WorkspaceResponse
+from larkline.workspaces.schemas import (
+    WorkspaceCreate,
+    WorkspaceFields,
+    WorkspaceResponse,
+    WorkspaceUpdate,
+)
 
 router = APIRouter(tags=[Topic.WORKSPACE])
 
@@ -56,4 +64,20 @@ def create_workspace(
 @router.get("/workspace")
 def get_workspace(membership: CurrentMembership) -> WorkspaceResponse:
     """Return the workspace that X-Workspace-Id names."""
+    return serialize_workspace(membership)
+
+
+@router.put("/workspace")
+def update_workspace(
+    body: WorkspaceUpdate,
+    workspace: OwnedWorkspace,
+    membership: CurrentMembership,
+    session: DatabaseSession,
+) -> WorkspaceResponse:
+    has_payments = select(exists().where(Payment.workspace_id == workspace.id))
+    if body.currency != workspace.currency and session.scalar(has_payments):
+        message = f"currency={workspace.currency} is fixed after the first payment"
+        raise ConflictError("currency_fixed", message, {"currency": "currency_fixed"})
+    for field_name, value in body:
+        setattr(workspace, field_name, value)
     return serialize_workspace(membership)

@@ -1,0 +1,26 @@
+export const SETTINGS_SECTIONS = [
+  {
+    name: 'business',
+    rows: [
+      { name: 'workspace', href: '/settings/workspace', icon: 'briefcase', tone: 'blue' },
+      { name: 'brand', href: '/settings/brand', icon: 'color-palette', tone: 'pink' },
+    ],
+  },
+  {
+    name: 'connections',
+    rows: [
+      { name: 'payments', href: '/settings/payments', icon: 'card', tone: 'green' },
+      { name: 'channels', href: '/settings/channels', icon: 'chatbubbles', tone: 'amber' },
+      { name: 'calendars', href: '/settings/calendars', icon: 'calendar', tone: 'violet' },
+      { name: 'domains', href: '/settings/domains', icon: 'globe', tone: 'sky' },
+    ],
+  },
+  {
+    name: 'clients',
+    rows: [
+      { name: 'reminders', href: '/settings/reminders', icon: 'alarm', tone: 'violet' },
+      { name: 'customFields', href: '/settings/custom-fields', icon: 'list', tone: 'sky' },
+      { name: 'savedReplies', href: '/settings/saved-replies', icon: 'flash', tone: 'amber' },
+    ],
+  },
+] as const;

@@ -1,0 +1,18 @@
+/** A value outside React, for `useSyncExternalStore(value.addListener, value.getValue)`. */
+export class ObservableValue<Value> {
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private value: Value) {}
+
+  getValue = (): Value => this.value;
+
+  addListener = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  setValue(value: Value): void {
+    this.value = value;
+    this.listeners.forEach((listener) => listener());
+  }
+}
