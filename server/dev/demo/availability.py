@@ -1,9 +1,85 @@
-from datetime import datetime
+from collections.abc import Iterable
+from datetime import datetime, timedelta
+from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from larkline.models.availability import BookingColor, BookingType, LocationType
+from larkline.models.forms import Form
 from larkline.models.workspaces import Workspace
+
+WEEKDAYS = range(1, 6)
+VIDEO_LINK = "https://meet.example.com/northlight"
+
+
+def get_demo_booking_type(session: Session, workspace: Workspace, name: str) -> BookingType:
+    return session.scalars(
+        select(BookingType).where(
+            BookingType.workspace_id == workspace.id, BookingType.name == name
+        )
+    ).one()
 
 
 def seed_availability(session: Session, workspace: Workspace, now: datetime) -> None:
-    pass
+    _seed_booking_types(session, workspace)
+    session.flush()
+
+
+def _seed_booking_types(session: Session, workspace: Workspace) -> None:
+    booking_types = [
+        BookingType(
+            name="Strategy session",
+            description="One focused hour on the decision in front of you.",
+            color=BookingColor.VIOLET,
+            duration_min=60,
+            buffer_min=15,
+            location=VIDEO_LINK,
+            price_minor=15_000,
+            form_id=_find_form_id(session, workspace, "Strategy session intake"),
+            weekly_hours=_build_hours(WEEKDAYS, ("09:00", "12:30"), ("14:00", "17:30")),
+            reminder_offsets_min=[24 * 60, 15],
+            cancellation_cutoff_min=24 * 60,
+        ),
+        BookingType(
+            name="Discovery call",
+            description="Tell me where you are and where you want to be, and see if we’re a fit.",
+            color=BookingColor.SKY,
+            duration_min=30,
+            location=VIDEO_LINK,
+            form_id=_find_form_id(session, workspace, "Discovery call intake"),
+            weekly_hours=_build_hours(WEEKDAYS, ("10:00", "16:00")),
+            reminder_offsets_min=[24 * 60, 60],
+            daily_limit=4,
+        ),
+        BookingType(
+            name="Planning intensive",
+            description="Two hours together at my studio to map out your next quarter.",
+            color=BookingColor.GREEN,
+            duration_min=120,
+            buffer_min=30,
+            location_type=LocationType.ADDRESS,
+            location=workspace.postal_address,
+            price_minor=38_000,
+            weekly_hours=_build_hours([3, 5], ("09:30", "16:30")),
+            reminder_offsets_min=[48 * 60, 120],
+            cancellation_cutoff_min=48 * 60,
+            refund_percent=50,
+            daily_limit=1,
+        ),
+    ]
+    for index, booking_type in enumerate(booking_types):
+        booking_type.workspace_id = workspace.id
+        booking_type.min_notice_min = 4 * 60
+        booking_type.created_at = workspace.created_at + timedelta(days=index)
+    session.add_all(booking_types)
+
+
+def _build_hours(days: Iterable[int], *ranges: tuple[str, str]) -> list[dict[str, object]]:
+    return [{"day": day, "start": start, "end": end} for day in days for start, end in ranges]
+
+
+def _find_form_id(session: Session, workspace: Workspace, name: str) -> UUID | None:
+    return session.scalar(
+        select(Form.id).where(Form.workspace_id == workspace.id, Form.name == name)
+    )

@@ -3,7 +3,15 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, ForeignKey, Index, Integer
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Index,
+    Integer,
+    UniqueConstraint,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from larkline.core.invalidation import Topic
@@ -52,3 +60,55 @@ class BookingType(WorkspaceRecord):
     refund_percent: Mapped[int] = mapped_column(default=100)
     created_at: Mapped[datetime]
     archived_at: Mapped[datetime | None]
+
+
+class TimeOff(WorkspaceRecord):
+    __tablename__ = "time_off"
+    __table_args__ = (
+        CheckConstraint("start_at < end_at", name="start_before_end"),
+        Index(None, "workspace_id", "end_at"),
+    )
+    invalidation_topic = Topic.BOOKINGS
+
+    label: Mapped[str]
+    start_at: Mapped[datetime]
+    end_at: Mapped[datetime]
+
+
+class ExternalCalendar(WorkspaceRecord):
+    """A private ICS feed whose events block slots."""
+
+    __tablename__ = "external_calendars"
+    __table_args__ = (Index(None, "workspace_id", "created_at", "id"),)
+    invalidation_topic = Topic.BOOKINGS
+
+    name: Mapped[str]
+    # The URL grants read access to the whole calendar, so only its hostname is ever returned.
+    encrypted_url: Mapped[str]
+    hostname: Mapped[str]
+    # The time of the last successful sync, and the error of the last attempt.
+    synced_at: Mapped[datetime]
+    error_code: Mapped[str | None]
+    next_sync_at: Mapped[datetime] = mapped_column(index=True)
+    created_at: Mapped[datetime]
+
+
+class ExternalEvent(WorkspaceRecord):
+    """One busy occurrence in an ExternalCalendar. Its title and guests are not stored."""
+
+    __tablename__ = "external_events"
+    __table_args__ = (Index(None, "workspace_id", "start_at"),)
+
+    calendar_id: Mapped[UUID] = mapped_column(
+        ForeignKey("external_calendars.id", ondelete="CASCADE"), index=True
+    )
+    start_at: Mapped[datetime]
+    end_at: Mapped[datetime]
+
+
+class AppointmentFeed(WorkspaceRecord):
+    """The published ICS feed. Its URL holds the signed id, so deleting the row revokes it."""
+
+    __tablename__ = "appointment_feeds"
+    __table_args__ = (UniqueConstraint("workspace_id"),)
+    invalidation_topic = Topic.BOOKINGS

@@ -58,6 +58,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_workspaces")),
     )
     op.create_table(
+        "appointment_feeds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_appointment_feeds_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointment_feeds")),
+        sa.UniqueConstraint("workspace_id", name=op.f("uq_appointment_feeds_workspace_id")),
+    )
+    op.create_table(
         "channel_connections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -206,6 +219,37 @@ def upgrade() -> None:
         unique=True,
     )
     op.create_table(
+        "external_calendars",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("encrypted_url", sa.Text(), nullable=False),
+        sa.Column("hostname", sa.Text(), nullable=False),
+        sa.Column("synced_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_external_calendars_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_external_calendars")),
+    )
+    op.create_index(
+        op.f("ix_external_calendars_next_sync_at"),
+        "external_calendars",
+        ["next_sync_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_external_calendars_workspace_id_created_at_id"),
+        "external_calendars",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "forms",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -348,6 +392,28 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "workspace_id", "normalized_name", name=op.f("uq_tags_workspace_id_normalized_name")
         ),
+    )
+    op.create_table(
+        "time_off",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("start_at < end_at", name=op.f("ck_time_off_start_before_end")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_time_off_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_time_off")),
+    )
+    op.create_index(
+        op.f("ix_time_off_workspace_id_end_at"),
+        "time_off",
+        ["workspace_id", "end_at"],
+        unique=False,
     )
     op.create_table(
         "booking_types",
@@ -538,6 +604,36 @@ def upgrade() -> None:
         ["id"],
         unique=False,
         postgresql_where=sa.text("processed_at IS NULL"),
+    )
+    op.create_table(
+        "external_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("calendar_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["calendar_id"],
+            ["external_calendars.id"],
+            name=op.f("fk_external_events_calendar_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_external_events_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_external_events")),
+    )
+    op.create_index(
+        op.f("ix_external_events_calendar_id"), "external_events", ["calendar_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_external_events_workspace_id_start_at"),
+        "external_events",
+        ["workspace_id", "start_at"],
+        unique=False,
     )
     op.create_table(
         "form_entries",
