@@ -1,7 +1,7 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev import fake_calendars, fake_clock, fake_dns, fake_payments, outbox_router, sessions
+from dev import fake_calendars, fake_clock, fake_dns, outbox_router, sessions
 from larkline.application import create_app
 from larkline.runtime.context import Runtime
 
@@ -9,7 +9,6 @@ DEV_ROUTERS = [
     fake_calendars.router,
     fake_clock.router,
     fake_dns.router,
-    fake_payments.router,
     outbox_router.router,
     sessions.router,
 ]

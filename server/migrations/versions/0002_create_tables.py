@@ -10,6 +10,12 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "payment_webhook_events",
+        sa.Column("event_id", sa.Text(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("event_id", name=op.f("pk_payment_webhook_events")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("code_hash", sa.Text(), nullable=False),
@@ -183,6 +189,34 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_contacts_workspace_id_phone"), "contacts", ["workspace_id", "phone"], unique=False
+    )
+    op.create_table(
+        "coupons",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("percent_off", sa.Integer(), nullable=True),
+        sa.Column("amount_off_minor", sa.BigInteger(), nullable=True),
+        sa.Column("expires_on", sa.Date(), nullable=True),
+        sa.Column("use_limit", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(percent_off, amount_off_minor) = 1", name=op.f("ck_coupons_one_discount")
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_coupons_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_coupons")),
+        sa.UniqueConstraint("workspace_id", "code", name=op.f("uq_coupons_workspace_id_code")),
+    )
+    op.create_index(
+        op.f("ix_coupons_workspace_id_created_at_id"),
+        "coupons",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "custom_fields",
@@ -732,9 +766,18 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("coupon_code", sa.Text(), nullable=True),
+        sa.Column("discount_minor", sa.BigInteger(), nullable=False),
         sa.Column("provider_ref", sa.Text(), nullable=True),
+        sa.Column("checkout_url", sa.Text(), nullable=True),
+        sa.Column("return_url", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("succeeded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "refunded_minor BETWEEN 0 AND amount_minor", name=op.f("ck_payments_refunded_minor")
+        ),
         sa.ForeignKeyConstraint(
             ["contact_id"],
             ["contacts.id"],
@@ -750,6 +793,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
     )
     op.create_index(op.f("ix_payments_contact_id"), "payments", ["contact_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_next_sync_at"),
+        "payments",
+        ["next_sync_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
     op.create_index(
         op.f("ix_payments_workspace_id_created_at_id"),
         "payments",
@@ -850,6 +900,37 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "coupon_redemptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("coupon_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["coupon_id"],
+            ["coupons.id"],
+            name=op.f("fk_coupon_redemptions_coupon_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"],
+            ["payments.id"],
+            name=op.f("fk_coupon_redemptions_payment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_coupon_redemptions_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_coupon_redemptions")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_coupon_redemptions_payment_id")),
+    )
+    op.create_index(
+        op.f("ix_coupon_redemptions_coupon_id"), "coupon_redemptions", ["coupon_id"], unique=False
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -947,6 +1028,55 @@ def upgrade() -> None:
         postgresql_where=sa.text("provider_id IS NOT NULL"),
     )
     op.create_table(
+        "packages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("booking_type_id", sa.Uuid(), nullable=False),
+        sa.Column("session_count", sa.Integer(), nullable=False),
+        sa.Column("price_minor", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["booking_type_id"],
+            ["booking_types.id"],
+            name=op.f("fk_packages_booking_type_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_packages_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_packages")),
+    )
+    op.create_index(
+        op.f("ix_packages_booking_type_id"), "packages", ["booking_type_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_packages_workspace_id_created_at_id"),
+        "packages",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "payment_attempts",
+        sa.Column("provider_ref", sa.Text(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["payment_id"],
+            ["payments.id"],
+            name=op.f("fk_payment_attempts_payment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("provider_ref", name=op.f("pk_payment_attempts")),
+    )
+    op.create_index(
+        op.f("ix_payment_attempts_payment_id"), "payment_attempts", ["payment_id"], unique=False
+    )
+    op.create_table(
         "refunds",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -959,6 +1089,8 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("provider_ref", sa.Text(), nullable=True),
+        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("succeeded_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
@@ -971,6 +1103,14 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_refunds")),
+        sa.UniqueConstraint("provider_ref", name=op.f("uq_refunds_provider_ref")),
+    )
+    op.create_index(
+        op.f("ix_refunds_next_sync_at"),
+        "refunds",
+        ["next_sync_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_index(op.f("ix_refunds_payment_id"), "refunds", ["payment_id"], unique=False)
     op.create_index(
@@ -999,4 +1139,98 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_message_attachments_media_id"), "message_attachments", ["media_id"], unique=False
+    )
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("package_id", sa.Uuid(), nullable=True),
+        sa.Column("session_count", sa.Integer(), nullable=True),
+        sa.Column("tag_names", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("offer_url", sa.Text(), nullable=False),
+        sa.Column("next_url", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fulfilled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["contact_id"], ["contacts.id"], name=op.f("fk_orders_contact_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["package_id"], ["packages.id"], name=op.f("fk_orders_package_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_orders_payment_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_orders_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_orders_payment_id")),
+    )
+    op.create_index(op.f("ix_orders_contact_id"), "orders", ["contact_id"], unique=False)
+    op.create_table(
+        "package_purchases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("package_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("used_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("booking_type_id", sa.Uuid(), nullable=False),
+        sa.Column("session_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "used_count BETWEEN 0 AND session_count", name=op.f("ck_package_purchases_used_count")
+        ),
+        sa.ForeignKeyConstraint(
+            ["booking_type_id"],
+            ["booking_types.id"],
+            name=op.f("fk_package_purchases_booking_type_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_package_purchases_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["package_id"],
+            ["packages.id"],
+            name=op.f("fk_package_purchases_package_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"],
+            ["payments.id"],
+            name=op.f("fk_package_purchases_payment_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_package_purchases_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_package_purchases")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_package_purchases_payment_id")),
+    )
+    op.create_index(
+        op.f("ix_package_purchases_booking_type_id"),
+        "package_purchases",
+        ["booking_type_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_package_purchases_contact_id"), "package_purchases", ["contact_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_package_purchases_package_id"), "package_purchases", ["package_id"], unique=False
     )
