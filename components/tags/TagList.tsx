@@ -1,0 +1,89 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+
+import { Card } from '@/components/common/Card';
+import { EmptyState, NoSearchResults } from '@/components/common/EmptyState';
+import { IconButton } from '@/components/common/IconButton';
+import { IconTile } from '@/components/common/IconTile';
+import { PagedList } from '@/components/common/PagedList';
+import { Row } from '@/components/common/Row';
+import { SearchBar } from '@/components/common/SearchBar';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { TAG_SEARCH_DELAY_MS } from '@/hooks/useTagSearch';
+import type { TagResponse } from '@/services/api/generated';
+import { listTagsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { getAvatarTone } from '@/utils/avatars';
+
+import { TagActionsSheet } from './TagActionsSheet';
+import { TagNameSheet } from './TagNameSheet';
+
+export function TagList({ onOpenTag }: { onOpenTag: (tag: TagResponse) => void }): ReactNode {
+  const { t } = useTranslation('contacts');
+  const [search, setSearch] = useState('');
+  const [term] = useDebounce(search.trim(), TAG_SEARCH_DELAY_MS);
+  const query = usePagedQuery(listTagsOptions({ query: { search: term } }), {
+    keepsPreviousData: true,
+  });
+  const [selectedTag, setSelectedTag] = useState<TagResponse | null>(null);
+  const actionsSheet = useDisclosure();
+  const createSheet = useDisclosure();
+
+  function openActions(tag: TagResponse): void {
+    setSelectedTag(tag);
+    actionsSheet.onOpen();
+  }
+
+  return (
+    <>
+      <View className="flex-row items-center gap-2 px-4 pb-1 pt-3">
+        <View className="flex-1">
+          <SearchBar value={search} onChange={setSearch} placeholder={t('tags.search')} />
+        </View>
+        <IconButton
+          icon="add"
+          label={t('tags.new')}
+          variant="outlined"
+          onPress={createSheet.onOpen}
+        />
+      </View>
+      <PagedList
+        query={query}
+        subject={t('tags.subject')}
+        empty={
+          term ? (
+            <NoSearchResults search={term} onClear={() => setSearch('')} />
+          ) : (
+            <EmptyState
+              icon="pricetags-outline"
+              title={t('tags.emptyTitle')}
+              message={t('tags.emptyMessage')}
+              action={{ label: t('tags.addLabel'), icon: 'add', onPress: createSheet.onOpen }}
+            />
+          )
+        }
+        renderItem={(tag) => (
+          <Card>
+            <Row
+              title={tag.name}
+              subtitle={t('tags.contactCount', { count: tag.contactCount })}
+              leading={<IconTile icon="pricetag" tone={getAvatarTone(tag.name)} />}
+              onPress={() => onOpenTag(tag)}
+              action={
+                <IconButton
+                  icon="ellipsis-horizontal"
+                  label={t('tags.actionsFor', { name: tag.name })}
+                  onPress={() => openActions(tag)}
+                />
+              }
+            />
+          </Card>
+        )}
+      />
+      <TagNameSheet {...createSheet} />
+      {selectedTag && <TagActionsSheet {...actionsSheet} tag={selectedTag} onOpenTag={onOpenTag} />}
+    </>
+  );
+}
