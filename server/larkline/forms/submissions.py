@@ -5,7 +5,7 @@ from sqlalchemy.orm import Session
 
 from larkline.contacts.matching import find_matching_contact
 from larkline.contacts.records import update_derived_columns
-from larkline.custom_fields.text_values import parse_custom_value
+from larkline.custom_fields.values import parse_custom_value
 from larkline.events.recording import record_events
 from larkline.forms.answers import Answers, format_answer
 from larkline.forms.fields import FormField, parse_fields

@@ -1,0 +1,1 @@
+export { NewFormScreen as default } from '@/components/forms/FormEditorScreen';

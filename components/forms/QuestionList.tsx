@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Sortable from 'react-native-sortables';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
+import { Row } from '@/components/common/Row';
+import type { FormField } from '@/services/api/generated';
+import { playImpactHaptic, playSelectionHaptic } from '@/services/haptics';
+
+import { FIELD_TYPES, findFieldError, getFieldTitle } from './formFields';
+
+interface QuestionListProps {
+  fields: FormField[];
+  showsErrors: boolean;
+  onReorder: (fields: FormField[]) => void;
+  onEdit: (field: FormField) => void;
+}
+
+export function QuestionList({
+  fields,
+  showsErrors,
+  onReorder,
+  onEdit,
+}: QuestionListProps): ReactNode {
+  return (
+    <Sortable.Grid
+      data={fields}
+      keyExtractor={(field) => field.key}
+      rowGap={8}
+      customHandle
+      overDrag="vertical"
+      activeItemScale={1.02}
+      dragActivationDelay={0}
+      onDragStart={playImpactHaptic}
+      onOrderChange={playSelectionHaptic}
+      onDragEnd={({ data }) => onReorder(data)}
+      renderItem={({ item: field }) => (
+        <QuestionCard
+          field={field}
+          error={showsErrors ? findFieldError(field) : undefined}
+          onPress={() => onEdit(field)}
+        />
+      )}
+    />
+  );
+}
+
+interface QuestionCardProps {
+  field: FormField;
+  error: string | undefined;
+  onPress: () => void;
+}
+
+function QuestionCard({ field, error, onPress }: QuestionCardProps): ReactNode {
+  const { t } = useTranslation('forms');
+  const { icon, tone } = FIELD_TYPES[field.type];
+  const title = getFieldTitle(field);
+  const details = [
+    t(`types.${field.type}`),
+    field.required && t('question.required'),
+    (field.contactField ?? field.customFieldId) && t('question.isMapped'),
+  ];
+  return (
+    <Card>
+      <Row
+        title={title}
+        subtitle={details.filter(Boolean).join(' · ')}
+        leading={<IconTile icon={icon} tone={tone} />}
+        onPress={onPress}
+        action={
+          <Sortable.Handle>
+            <View
+              role="img"
+              aria-label={t('question.dragHandle', { title })}
+              className="h-11 w-11 items-center justify-center"
+            >
+              <Icon name="reorder-three" size={24} color="muted" />
+            </View>
+          </Sortable.Handle>
+        }
+      />
+      {error ? (
+        <AppText variant="secondary" color="red" role="alert" className="bg-red-tint px-3.5 py-2">
+          {error}
+        </AppText>
+      ) : null}
+    </Card>
+  );
+}
