@@ -2,11 +2,14 @@ import re
 import unicodedata
 
 COMBINING_MARKS = re.compile(r"[\u0300-\u036f]")
+# Letters that Unicode does not decompose, and the apostrophe that iOS types.
+ASCII_EQUIVALENTS = str.maketrans({"ø": "o", "ł": "l", "đ": "d", "ß": "ss", "æ": "ae", "’": "'"})
 
 
 def normalize_search_text(text: str) -> str:
     """Return text in lower case and without accents."""
-    return COMBINING_MARKS.sub("", unicodedata.normalize("NFKD", text)).lower()
+    unaccented_text = COMBINING_MARKS.sub("", unicodedata.normalize("NFKD", text))
+    return unaccented_text.lower().translate(ASCII_EQUIVALENTS)
 
 
 def build_search_text(*values: str | None) -> str:

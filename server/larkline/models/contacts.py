@@ -3,13 +3,16 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from larkline.core.invalidation import Topic
 from larkline.models.base import Base, WorkspaceRecord
 
 IS_LIVE = text("deleted_at IS NULL")
+# search_text starts with the unaccented display name. A prefix in byte order is cheap to index.
+NAME_SORT_SQL = 'left(search_text, 32) COLLATE "C"'
+NAME_SORT_KEY = literal_column(NAME_SORT_SQL, Text)
 
 
 class Stage(StrEnum):
@@ -38,6 +41,21 @@ class Contact(WorkspaceRecord):
         Index(None, "workspace_id", "email", unique=True, postgresql_where=IS_LIVE),
         Index(None, "workspace_id", "phone"),
         Index(None, "workspace_id", "created_at", "id", postgresql_where=IS_LIVE),
+        Index(None, "workspace_id", "last_activity_at", "id", postgresql_where=IS_LIVE),
+        Index(
+            "ix_contacts_name", "workspace_id", text(NAME_SORT_SQL), "id", postgresql_where=IS_LIVE
+        ),
+        Index(None, "workspace_id", "stage", postgresql_where=IS_LIVE),
+        Index(
+            None,
+            "workspace_id",
+            "deleted_at",
+            "id",
+            postgresql_where=text("deleted_at IS NOT NULL"),
+        ),
+        Index(
+            None, "workspace_id", "follow_up_on", postgresql_where=text("follow_up_on IS NOT NULL")
+        ),
         Index(
             None,
             "search_text",

@@ -166,6 +166,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_contacts")),
     )
     op.create_index(
+        "ix_contacts_name",
+        "contacts",
+        ["workspace_id", sa.literal_column('left(search_text, 32) COLLATE "C"'), "id"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_contacts_search_text"),
         "contacts",
         ["search_text"],
@@ -181,6 +188,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NULL"),
     )
     op.create_index(
+        op.f("ix_contacts_workspace_id_deleted_at_id"),
+        "contacts",
+        ["workspace_id", "deleted_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_contacts_workspace_id_email"),
         "contacts",
         ["workspace_id", "email"],
@@ -188,7 +202,28 @@ def upgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NULL"),
     )
     op.create_index(
+        op.f("ix_contacts_workspace_id_follow_up_on"),
+        "contacts",
+        ["workspace_id", "follow_up_on"],
+        unique=False,
+        postgresql_where=sa.text("follow_up_on IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_contacts_workspace_id_last_activity_at_id"),
+        "contacts",
+        ["workspace_id", "last_activity_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_contacts_workspace_id_phone"), "contacts", ["workspace_id", "phone"], unique=False
+    )
+    op.create_index(
+        op.f("ix_contacts_workspace_id_stage"),
+        "contacts",
+        ["workspace_id", "stage"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NULL"),
     )
     op.create_table(
         "coupons",
@@ -408,6 +443,27 @@ def upgrade() -> None:
         op.f("ix_saved_replies_workspace_id_title_id"),
         "saved_replies",
         ["workspace_id", "title", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "segments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("rule_set", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_segments_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_segments")),
+    )
+    op.create_index(
+        op.f("ix_segments_workspace_id_created_at_id"),
+        "segments",
+        ["workspace_id", "created_at", "id"],
         unique=False,
     )
     op.create_table(
