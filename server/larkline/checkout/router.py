@@ -1,3 +1,7 @@
 from fastapi import APIRouter
 
-router = APIRouter()
+from larkline.checkout import order_pages, package_page
+
+router = APIRouter(include_in_schema=False)
+router.include_router(order_pages.router)
+router.include_router(package_page.router)

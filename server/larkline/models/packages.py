@@ -27,7 +27,11 @@ class Package(WorkspaceRecord):
     created_at: Mapped[datetime]
     archived_at: Mapped[datetime | None]
 
-    booking_type: Mapped[BookingType] = relationship()
+    booking_type: Mapped[BookingType] = relationship(lazy="selectin")
+
+    @property
+    def is_on_sale(self) -> bool:
+        return self.archived_at is None and self.booking_type.archived_at is None
 
 
 class PackagePurchase(WorkspaceRecord):

@@ -71,6 +71,10 @@ class Payment(WorkspaceRecord):
     )
 
     @property
+    def receipt_number(self) -> str:
+        return f"{self.id.hex[:4]}-{self.id.hex[4:8]}".upper()
+
+    @property
     def is_paid_elsewhere(self) -> bool:
         return self.provider_ref is None
 
@@ -148,6 +152,5 @@ class Order(WorkspaceRecord):
     offer_url: Mapped[str]
     next_url: Mapped[str | None]
     created_at: Mapped[datetime]
-    fulfilled_at: Mapped[datetime | None]
 
     payment: Mapped[Payment | None] = relationship()

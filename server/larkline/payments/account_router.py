@@ -3,9 +3,10 @@ from typing import Annotated
 from fastapi import APIRouter
 from pydantic import StringConstraints
 
-from larkline.core.errors import ConflictError, InvalidInputError, ServiceUnavailableError
+from larkline.core.errors import InvalidInputError, ServiceUnavailableError
 from larkline.core.invalidation import Topic
 from larkline.core.schemas import ApiModel
+from larkline.payments.dependencies import ConfiguredGateway
 from larkline.providers.payments import GatewayError
 from larkline.runtime.dependencies import CurrentRuntime
 from larkline.workspaces.dependencies import CurrentWorkspace, OwnedWorkspace
@@ -36,11 +37,8 @@ def get_payment_account(
 
 @router.put("/payment-account")
 def connect_payment_account(
-    body: PaymentAccountWrite, workspace: OwnedWorkspace, runtime: CurrentRuntime
+    body: PaymentAccountWrite, workspace: OwnedWorkspace, gateway: ConfiguredGateway
 ) -> PaymentAccountResponse:
-    gateway = runtime.providers.payment_gateway
-    if gateway is None:
-        raise ConflictError("gateway_not_configured", "The server has no payment gateway")
     try:
         has_account = gateway.has_account(body.account_id)
     except GatewayError as error:
@@ -52,7 +50,7 @@ def connect_payment_account(
             {"accountId": "payment_account_not_found"},
         )
     workspace.payment_account_id = body.account_id
-    return get_payment_account(workspace, runtime)
+    return PaymentAccountResponse(is_gateway_configured=True, account_id=body.account_id)
 
 
 @router.delete("/payment-account", status_code=204)

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from urllib.parse import urljoin
 from uuid import UUID
 
 import structlog
@@ -28,6 +29,7 @@ CHECKOUT_ERROR_TEXTS = {
 class Checkout:
     request: CheckoutRequest
     url: str
+    return_url: str
     expires_at: datetime
 
 
@@ -45,24 +47,29 @@ def create_checkout(
     return_url: str,
     expires_at: datetime,
 ) -> Checkout:
-    """Ask gateway for a checkout. Nothing is written, so call this before taking any lock."""
+    """Ask gateway for a checkout. Nothing is written, so call this before taking any lock.
+
+    return_url must be an absolute URL on this server.
+    """
     if gateway is None or workspace.payment_account_id is None:
         raise ConflictError(
             "payments_not_connected", f"workspace_id={workspace.id} has no payment account"
         )
+    payment_ref = generate_provider_ref()
     request = CheckoutRequest(
-        payment_ref=generate_provider_ref(),
+        payment_ref=payment_ref,
         account_id=workspace.payment_account_id,
         amount_minor=amount_minor,
         currency=workspace.currency,
         description=description,
         seller_name=workspace.name,
         brand_color=workspace.brand_color,
-        return_url=return_url,
+        # That route settles the payment, so return_url never waits for the webhook.
+        return_url=urljoin(return_url, f"/checkout/return/{payment_ref}"),
         lifetime=expires_at - now,
     )
     try:
-        return Checkout(request, gateway.create_checkout(request), expires_at)
+        return Checkout(request, gateway.create_checkout(request), return_url, expires_at)
     except GatewayError as error:
         logger.warning("checkout_not_created", workspace_id=str(workspace.id), error=str(error))
         raise ServiceUnavailableError(
@@ -87,7 +94,7 @@ def record_pending_payment(
         amount_minor=checkout.request.amount_minor,
         currency=checkout.request.currency,
         status=PaymentStatus.PENDING,
-        return_url=checkout.request.return_url,
+        return_url=checkout.return_url,
         expires_at=checkout.expires_at,
         created_at=now,
     )

@@ -16,7 +16,6 @@ from larkline.workspaces.scoping import get_workspace_record
 
 
 def generate_provider_ref() -> str:
-    """Return 30 random characters, the length that Hyperswitch specifies for its ids."""
     return secrets.token_hex(15)
 
 

@@ -40,6 +40,7 @@ class PaymentResponse(ApiModel):
 
 class PaymentWithContact(PaymentResponse):
     contact: ContactSummary | None
+    receipt_number: str
 
 
 class PaymentFilter(StrEnum):

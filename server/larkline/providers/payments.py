@@ -40,6 +40,7 @@ class RefundRequest:
     refund_ref: str
     payment_ref: str
     amount_minor: int
+    currency: str
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -1209,7 +1209,6 @@ def upgrade() -> None:
         sa.Column("offer_url", sa.Text(), nullable=False),
         sa.Column("next_url", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("fulfilled_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["contact_id"], ["contacts.id"], name=op.f("fk_orders_contact_id"), ondelete="CASCADE"
         ),

@@ -1,0 +1,28 @@
+// Previews the discount. The server computes the price again when the form is submitted.
+const input = document.getElementById('coupon_code');
+
+function showError(text) {
+  document.getElementById('coupon_code-error').textContent = text ?? '';
+  input.setAttribute('aria-invalid', String(Boolean(text)));
+}
+
+async function previewCoupon() {
+  const url = `${input.form.dataset.quoteUrl}&code=${encodeURIComponent(input.value)}`;
+  const response = await fetch(url).catch(() => null);
+  if (!response?.ok) return showError('We couldn’t check that code. Try again in a minute.');
+  const quote = await response.json();
+  showError(quote.errorText);
+  document.getElementById('discount-line').hidden = Boolean(quote.errorText) || !input.value.trim();
+  document.getElementById('discount').textContent = `−${quote.discountText}`;
+  document.getElementById('total').textContent = quote.totalText;
+}
+
+document.getElementById('apply-coupon').addEventListener('click', previewCoupon);
+
+// An edited code no longer matches the total on screen.
+const undiscountedTotal = document.getElementById('total').textContent;
+input.addEventListener('input', () => {
+  showError(null);
+  document.getElementById('discount-line').hidden = true;
+  document.getElementById('total').textContent = undiscountedTotal;
+});
