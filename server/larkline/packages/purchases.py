@@ -62,6 +62,6 @@ def queue_purchase_link(session: Session, purchase: PackagePurchase, now: dateti
         contact_id=purchase.contact_id,
         recipient=purchase.contact.email,
         subject="Your sessions are ready to book",
-        text_body=f"{purchase.name} is yours. Book and see your balance at this private link:\n{url}",
+        text_body=f"{purchase.name} is yours. Book your sessions at this private link:\n{url}",
         html_body=render_email("packages/link_email.html", brand=brand, purchase=purchase, url=url),
     )

@@ -62,7 +62,7 @@ def _queue_statement(
             [introduction, "", *(f"{label}: {text}" for label, text in lines.items())]
         ),
         html_body=render_email(
-            "payments/receipt_email.html",
+            "checkout/receipt_email.html",
             brand=build_brand(get_settings(session), workspace),
             heading=heading,
             introduction=introduction,
