@@ -77,6 +77,38 @@ def upgrade() -> None:
         sa.UniqueConstraint("workspace_id", name=op.f("uq_appointment_feeds_workspace_id")),
     )
     op.create_table(
+        "booking_message_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "confirmation",
+                "reminder",
+                "reminder_text",
+                "reschedule",
+                "cancellation",
+                "payment_request",
+                name="bookingmessagekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_booking_message_templates_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_booking_message_templates")),
+        sa.UniqueConstraint(
+            "workspace_id", "kind", name=op.f("uq_booking_message_templates_workspace_id_kind")
+        ),
+    )
+    op.create_table(
         "channel_connections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -869,93 +901,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "appointments",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("workspace_id", sa.Uuid(), nullable=False),
-        sa.Column("booking_type_id", sa.Uuid(), nullable=False),
-        sa.Column("contact_id", sa.Uuid(), nullable=False),
-        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "pending_payment",
-                "booked",
-                "cancelled",
-                "completed",
-                "no_show",
-                name="appointmentstatus",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column("hold_expires_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("booked_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("payment_id", sa.Uuid(), nullable=True),
-        sa.Column("form_entry_id", sa.Uuid(), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("buffer_min", sa.Integer(), nullable=False),
-        sa.Column("price_minor", sa.BigInteger(), nullable=False),
-        postgresql.ExcludeConstraint(
-            (sa.column("workspace_id"), "="),
-            (sa.literal_column("tstzrange(start_at, end_at)"), "&&"),
-            where=sa.text("status <> 'cancelled'"),
-            using="gist",
-            name="ex_appointments_overlap",
-        ),
-        sa.ForeignKeyConstraint(
-            ["booking_type_id"],
-            ["booking_types.id"],
-            name=op.f("fk_appointments_booking_type_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["contact_id"],
-            ["contacts.id"],
-            name=op.f("fk_appointments_contact_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["form_entry_id"],
-            ["form_entries.id"],
-            name=op.f("fk_appointments_form_entry_id"),
-            ondelete="SET NULL",
-        ),
-        sa.ForeignKeyConstraint(
-            ["payment_id"],
-            ["payments.id"],
-            name=op.f("fk_appointments_payment_id"),
-            ondelete="SET NULL",
-        ),
-        sa.ForeignKeyConstraint(
-            ["workspace_id"],
-            ["workspaces.id"],
-            name=op.f("fk_appointments_workspace_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
-    )
-    op.create_index(
-        op.f("ix_appointments_booking_type_id"), "appointments", ["booking_type_id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_appointments_contact_id"), "appointments", ["contact_id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_appointments_form_entry_id"), "appointments", ["form_entry_id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_appointments_payment_id"), "appointments", ["payment_id"], unique=False
-    )
-    op.create_index(
-        op.f("ix_appointments_workspace_id_start_at_id"),
-        "appointments",
-        ["workspace_id", "start_at", "id"],
-        unique=False,
-    )
-    op.create_table(
         "coupon_redemptions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -1288,4 +1233,179 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_package_purchases_package_id"), "package_purchases", ["package_id"], unique=False
+    )
+    op.create_table(
+        "appointments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("booking_type_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending_payment",
+                "booked",
+                "cancelled",
+                "completed",
+                "no_show",
+                name="appointmentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("hold_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("booked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("form_entry_id", sa.Uuid(), nullable=True),
+        sa.Column("package_purchase_id", sa.Uuid(), nullable=True),
+        sa.Column("referrer_page_id", sa.Uuid(), nullable=True),
+        sa.Column("visitor_hash", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "cancellation_cause",
+            sa.Enum(
+                "client",
+                "owner",
+                "hold_expired",
+                "late_payment",
+                name="cancellationcause",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("calendar_sequence", sa.Integer(), nullable=False),
+        sa.Column("reminders_processed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("client_name", sa.Text(), nullable=False),
+        sa.Column("client_first_name", sa.Text(), nullable=False),
+        sa.Column("client_phone", sa.Text(), nullable=True),
+        sa.Column("client_time_zone", sa.Text(), nullable=False),
+        sa.Column("sms_consent", sa.Boolean(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("buffer_min", sa.Integer(), nullable=False),
+        sa.Column("price_minor", sa.BigInteger(), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("workspace_id"), "="),
+            (sa.literal_column("tstzrange(start_at, end_at)"), "&&"),
+            where=sa.text("status <> 'cancelled'"),
+            using="gist",
+            name="ex_appointments_overlap",
+        ),
+        sa.ForeignKeyConstraint(
+            ["booking_type_id"],
+            ["booking_types.id"],
+            name=op.f("fk_appointments_booking_type_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_appointments_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["form_entry_id"],
+            ["form_entries.id"],
+            name=op.f("fk_appointments_form_entry_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["package_purchase_id"],
+            ["package_purchases.id"],
+            name=op.f("fk_appointments_package_purchase_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"],
+            ["payments.id"],
+            name=op.f("fk_appointments_payment_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_appointments_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
+    )
+    op.create_index(
+        op.f("ix_appointments_booking_type_id"), "appointments", ["booking_type_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_appointments_contact_id"), "appointments", ["contact_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_appointments_end_at"),
+        "appointments",
+        ["end_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'booked'"),
+    )
+    op.create_index(
+        op.f("ix_appointments_form_entry_id"), "appointments", ["form_entry_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_appointments_hold_expires_at"),
+        "appointments",
+        ["hold_expires_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending_payment'"),
+    )
+    op.create_index(
+        op.f("ix_appointments_package_purchase_id"),
+        "appointments",
+        ["package_purchase_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_appointments_payment_id"), "appointments", ["payment_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_appointments_referrer_page_id"), "appointments", ["referrer_page_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_appointments_workspace_id_start_at_id"),
+        "appointments",
+        ["workspace_id", "start_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "sent_reminders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("appointment_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("offset_min", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["appointment_id"],
+            ["appointments.id"],
+            name=op.f("fk_sent_reminders_appointment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_sent_reminders_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_sent_reminders_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sent_reminders")),
+    )
+    op.create_index(
+        op.f("ix_sent_reminders_appointment_id"), "sent_reminders", ["appointment_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_sent_reminders_message_id"), "sent_reminders", ["message_id"], unique=False
     )
