@@ -9,6 +9,7 @@ import { Text } from 'react-native';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { AppStack } from '@/components/shell/AppStack';
 import { ToastHost } from '@/components/shell/ToastHost';
+import { OfflineProvider } from '@/context/OfflineContext';
 import { StoragePrefixContext, WorkspaceContext } from '@/context/WorkspaceContext';
 import { browserAdapters } from '@/dev/browser';
 import type { WorkspaceResponse } from '@/services/api/generated';
@@ -53,9 +54,11 @@ export async function renderScreen(element: ReactElement, options: RenderOptions
       <QueryClientProvider client={queryClient}>
         <StoragePrefixContext value="test/">
           <WorkspaceContext value={workspace}>
-            <BottomSheetModalProvider>
-              <AppStack />
-            </BottomSheetModalProvider>
+            <OfflineProvider>
+              <BottomSheetModalProvider>
+                <AppStack />
+              </BottomSheetModalProvider>
+            </OfflineProvider>
             <ToastHost />
           </WorkspaceContext>
         </StoragePrefixContext>

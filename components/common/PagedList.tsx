@@ -1,22 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { flattenPages, type Page } from '@/services/api/paging';
+import { flattenPages } from '@/services/api/paging';
+import type { PagedQuery } from '@/services/api/queryState';
 
 import { Button } from './Button';
-import { QueryContent, type QueryState } from './QueryContent';
+import { QueryContent } from './QueryContent';
 import { ScreenScroll } from './Screen';
 import { Skeleton, SkeletonRows } from './Skeleton';
 import { useContentBottomPadding } from './tabBarLayout';
 
-export type PagedQuery<Item> = QueryState<InfiniteData<Page<Item>>> &
-  Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError'> & {
-    fetchNextPage: () => unknown;
-  };
+export type { PagedQuery };
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;

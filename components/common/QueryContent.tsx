@@ -1,16 +1,14 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { getErrorCode } from '@/services/api/errors';
+import type { QueryState } from '@/services/api/queryState';
 
 import { ErrorState } from './ErrorState';
 import { StackHeader } from './Header';
 import { Screen, ScreenScroll } from './Screen';
 import { ScreenSkeleton } from './Skeleton';
 
-export type QueryState<Data> = Pick<UseQueryResult<Data, unknown>, 'data' | 'error'> & {
-  refetch: () => unknown;
-};
+export type { QueryState };
 
 interface QueryContentProps<Data> {
   query: QueryState<Data>;

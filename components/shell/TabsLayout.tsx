@@ -8,6 +8,7 @@ import { CountBadge } from '@/components/common/Badge';
 import { Icon } from '@/components/common/Icon';
 import { TAB_BAR_HEIGHT, useBottomInset } from '@/components/common/tabBarLayout';
 import { Touchable } from '@/components/common/Touchable';
+import { useUnreadCount } from '@/hooks/useUnreadCount';
 import { playSelectionHaptic } from '@/services/haptics';
 import { FLOATING_SHADOW } from '@/utils/theme';
 
@@ -31,7 +32,7 @@ export function TabsLayout(): ReactNode {
 
 function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
-  const unreadCount = 0;
+  const unreadCount = useUnreadCount();
   return (
     <View
       role="tablist"

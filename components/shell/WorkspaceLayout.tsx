@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { OfflineProvider } from '@/context/OfflineContext';
 import { useSession } from '@/context/SessionContext';
 import { StoragePrefixContext } from '@/context/WorkspaceContext';
 import { createQueryClient } from '@/services/api/queryClient';
@@ -32,10 +33,12 @@ function WorkspaceScope({ storagePrefix }: { storagePrefix: string }): ReactNode
     <QueryClientProvider client={queryClient}>
       <StoragePrefixContext value={storagePrefix}>
         <WorkspaceGate>
-          <BottomSheetModalProvider>
-            <AppStack />
-            <WorkspaceServices />
-          </BottomSheetModalProvider>
+          <OfflineProvider>
+            <BottomSheetModalProvider>
+              <AppStack />
+              <WorkspaceServices />
+            </BottomSheetModalProvider>
+          </OfflineProvider>
         </WorkspaceGate>
       </StoragePrefixContext>
     </QueryClientProvider>

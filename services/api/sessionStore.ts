@@ -52,8 +52,9 @@ export class SessionStore {
 
   /** Opens a workspace. Null returns to the workspace picker. */
   async selectWorkspace(workspaceId: string | null): Promise<void> {
-    if (!this.getState().tokens) return;
-    const key = getWorkspaceIdKey(this.getState().tokens.userId);
+    const { tokens } = this.getState();
+    if (!tokens) return;
+    const key = getWorkspaceIdKey(tokens.userId);
     await (workspaceId ? AsyncStorage.setItem(key, workspaceId) : AsyncStorage.removeItem(key));
     this.updateState({ workspaceId });
   }

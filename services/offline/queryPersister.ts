@@ -7,6 +7,8 @@ import {
 
 import { getQueryParameters } from '@/services/api/queryClient';
 
+import { readEntries } from './storage';
+
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 // Android cannot read an AsyncStorage row over about 2 MB.
 const MAX_STORED_PAGE_COUNT = 2;
@@ -58,9 +60,4 @@ function truncatePages(query: PersistedQuery): PersistedQuery {
     pageParams: pageParams.slice(0, MAX_STORED_PAGE_COUNT),
   };
   return { ...query, state: { ...query.state, data } };
-}
-
-async function readEntries(prefix: string): Promise<[string, string][]> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-  return (await AsyncStorage.multiGet(keys)).map(([key, value]) => [key, value ?? '']);
 }
