@@ -17,6 +17,7 @@ from larkline.segments.counts import count_matching_contacts
 from larkline.workspaces.dependencies import CurrentWorkspace
 
 RECENT_CONTACTS_PAGE_SIZE = 500
+MAX_SOURCE_COUNT = 100
 
 router = APIRouter()
 router.include_router(bulk_router)
@@ -87,6 +88,19 @@ def count_contacts_by_stage(
         select(Contact.stage, func.count()).where(condition).group_by(Contact.stage)
     )
     return StageCounts.model_validate(dict.fromkeys(Stage, 0) | dict(rows.all()))
+
+
+@router.get("/contacts/sources", tags=[Topic.CONTACTS])
+def list_contact_sources(workspace: CurrentWorkspace, session: DatabaseSession) -> Page[str]:
+    """List the most common sources, as choices for a rule."""
+    sources = session.scalars(
+        select(Contact.source)
+        .where(match_live_contacts(workspace.id), Contact.source != "")
+        .group_by(Contact.source)
+        .order_by(func.count().desc(), Contact.source)
+        .limit(MAX_SOURCE_COUNT)
+    )
+    return Page(items=list(sources), next_cursor=None)
 
 
 @router.get("/recent-contacts", tags=["offline"])

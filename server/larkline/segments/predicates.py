@@ -3,17 +3,18 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import SQLColumnExpression, exists, func, select, true
+from sqlalchemy import SQLColumnExpression, exists, true
 from sqlalchemy.orm import Session
 
 from larkline.models.bookings import Appointment, AppointmentStatus
 from larkline.models.contacts import Contact
 from larkline.models.forms import FormEntry
 from larkline.models.payments import Payment, PaymentStatus
-from larkline.models.tags import ContactTag, Tag
+from larkline.models.tags import ContactTag
 from larkline.segments.comparisons import Condition
 from larkline.segments.rules import RuleValue
 from larkline.segments.values import parse_texts
+from larkline.tags.names import find_tags
 
 CONFIRMED_STATUSES = [
     AppointmentStatus.BOOKED,
@@ -22,17 +23,9 @@ CONFIRMED_STATUSES = [
 ]
 
 
-def find_tag_id(session: Session, workspace_id: UUID, name: str) -> UUID | None:
-    return session.scalar(
-        select(Tag.id).where(
-            Tag.workspace_id == workspace_id, func.lower(Tag.name) == func.lower(name)
-        )
-    )
-
-
 def match_any_tag(session: Session, workspace_id: UUID, names: Iterable[str]) -> Condition:
     # With literal ids the planner knows each tag's size. A join on the name hides it.
-    tag_ids = [find_tag_id(session, workspace_id, name) for name in names]
+    tag_ids = [tag.id for tag in find_tags(session, workspace_id, names)]
     return (
         exists()
         .where(ContactTag.contact_id == Contact.id, ContactTag.tag_id.in_(tag_ids))

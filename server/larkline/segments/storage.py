@@ -9,14 +9,14 @@ from sqlalchemy.orm import Session
 
 from larkline.models.segments import Segment
 from larkline.models.tags import Tag
-from larkline.segments.predicates import find_tag_id
 from larkline.segments.rules import RuleField, RuleSet, SegmentRule
 from larkline.segments.values import parse_texts
+from larkline.tags.names import get_or_create_tags, normalize_tag_name
 from larkline.workspaces.scoping import get_workspace_record
 
 
 class StoredRuleSet(RuleSet):
-    # Keyed by the name that each tag had when the rules were saved.
+    # Keyed by the normalized name that each tag had when the rules were saved.
     tag_ids: dict[str, UUID]
 
 
@@ -24,9 +24,8 @@ def dump_rule_set(session: Session, workspace_id: UUID, rule_set: RuleSet) -> di
     """Return the JSON to store for rule_set, which compile_rules must have accepted."""
     tag_rules = [rule for rule in rule_set.rules if rule.field == RuleField.TAG]
     names = [name for rule in tag_rules for name in parse_texts(rule.value)]
-    tag_ids = {
-        name: tag_id for name in names if (tag_id := find_tag_id(session, workspace_id, name))
-    }
+    tags = get_or_create_tags(session, workspace_id, names)
+    tag_ids = {tag.normalized_name: tag.id for tag in tags}
     stored = StoredRuleSet(match=rule_set.match, rules=rule_set.rules, tag_ids=tag_ids)
     return stored.model_dump(mode="json")
 
@@ -48,8 +47,7 @@ def load_segment_rule_set(session: Session, workspace_id: UUID, segment_id: UUID
 def _apply_tag_names(stored: StoredRuleSet, names_by_tag_id: dict[UUID, str]) -> RuleSet:
     def get_current_name(saved_name: str) -> str:
         # A deleted tag keeps its saved name.
-        tag_id = stored.tag_ids.get(saved_name)
-        return names_by_tag_id.get(tag_id, saved_name) if tag_id else saved_name
+        return names_by_tag_id.get(stored.tag_ids[normalize_tag_name(saved_name)], saved_name)
 
     def rename_tags(rule: SegmentRule) -> SegmentRule:
         names = [get_current_name(name) for name in parse_texts(rule.value)]

@@ -1,0 +1,1 @@
+export { SegmentScreen as default } from '@/components/segments/SegmentScreen';

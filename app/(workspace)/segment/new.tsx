@@ -1,0 +1,1 @@
+export { NewSegmentScreen as default } from '@/components/segments/SegmentScreen';

@@ -1,0 +1,13 @@
+import type { ContactResponse } from '@/services/api/generated';
+import { formatPhoneNumber } from '@/utils/phoneNumbers';
+
+/** Returns the first of email, phone and handle that the display name does not already show. */
+export function formatContactAddress(
+  { displayName, email, phone, igHandle, source }: ContactResponse,
+  country: string,
+): string {
+  if (email && email !== displayName) return email;
+  if (phone && phone !== displayName) return formatPhoneNumber(phone, country);
+  if (igHandle && igHandle !== displayName) return `@${igHandle}`;
+  return source;
+}

@@ -1,0 +1,59 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Avatar } from '@/components/common/Avatar';
+import { Notice } from '@/components/common/Notice';
+import { Skeleton, SkeletonBlock } from '@/components/common/Skeleton';
+import type { RuleMatches } from '@/hooks/useRuleMatches';
+import { isNetworkError } from '@/services/api/errors';
+import { countContactsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { flattenPages } from '@/services/api/paging';
+import { formatCount } from '@/utils/numbers';
+
+const AVATAR_COUNT = 3;
+
+export function MatchCount({ countQuery, contactsQuery }: RuleMatches): ReactNode {
+  const { t } = useTranslation(['segments', 'common']);
+  const totalCount = useQuery(countContactsOptions()).data?.count;
+
+  if (countQuery.isError)
+    return (
+      <Notice
+        tone="amber"
+        icon="alert-circle-outline"
+        message={t(
+          isNetworkError(countQuery.error) ? 'segment.countOffline' : 'segment.countFailed',
+        )}
+        action={{ label: t('common:actions.retry'), onPress: countQuery.refetch }}
+      />
+    );
+  if (!countQuery.data)
+    return (
+      <Skeleton>
+        <SkeletonBlock className="h-9 w-3/5" />
+      </Skeleton>
+    );
+  return (
+    <View className="min-h-9 flex-row items-center gap-1">
+      <View
+        accessible
+        role="status"
+        aria-live="polite"
+        className="flex-1 flex-row flex-wrap items-baseline gap-x-1.5"
+      >
+        <AppText variant="figure">{formatCount(countQuery.data.count)}</AppText>
+        {totalCount !== undefined && (
+          <AppText variant="secondary">{t('segment.matchCount', { count: totalCount })}</AppText>
+        )}
+      </View>
+      {flattenPages(contactsQuery.data)
+        .slice(0, AVATAR_COUNT)
+        .map((contact) => (
+          <Avatar key={contact.id} name={contact.displayName} size={32} />
+        ))}
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { CustomFieldResponse, SegmentRule } from '@/services/api/generated';
+import {
+  listBookingTypesOptions,
+  listContactSourcesOptions,
+  listCustomFieldsOptions,
+  listFormsOptions,
+} from '@/services/api/generated/@tanstack/react-query.gen';
+import type { Page } from '@/services/api/paging';
+import type { Option } from '@/utils/options';
+import { STAGES } from '@/utils/stages';
+
+import {
+  BUILT_IN_FIELD_TRAITS,
+  type BuiltInRuleField,
+  CUSTOM_FIELD_ICONS,
+  type RuleFieldDefinition,
+} from './ruleFields';
+
+const BUILT_IN_FIELDS = Object.keys(BUILT_IN_FIELD_TRAITS) as BuiltInRuleField[];
+
+interface RuleFields {
+  definitions: RuleFieldDefinition[];
+  getDefinition: (rule: SegmentRule) => RuleFieldDefinition;
+}
+
+/** The fields that rules can test in this workspace, its custom fields included. */
+export function useRuleFields(): RuleFields {
+  const { t } = useTranslation('segments');
+  const optionsByField = useBuiltInOptions();
+  const customFields = useQuery(listCustomFieldsOptions()).data?.items;
+  const definitions: RuleFieldDefinition[] = [
+    ...BUILT_IN_FIELDS.map((field) => ({
+      ...BUILT_IN_FIELD_TRAITS[field],
+      field,
+      customFieldId: null,
+      label: t(`rules.fields.${field}`),
+      options: optionsByField[field],
+    })),
+    ...(customFields ?? []).map(defineCustomField),
+  ];
+
+  function getDefinition({ field, customFieldId = null }: SegmentRule): RuleFieldDefinition {
+    const definition = definitions.find(
+      (other) => other.field === field && other.customFieldId === customFieldId,
+    );
+    const label = t(customFields ? 'rules.deletedField' : 'rules.fields.customField');
+    return (
+      definition ?? { field, customFieldId, label, type: 'text', group: 'custom', icon: 'help' }
+    );
+  }
+
+  return { definitions, getDefinition };
+}
+
+function useBuiltInOptions(): Partial<Record<BuiltInRuleField, Option<string>[]>> {
+  const { t } = useTranslation('contacts');
+  return {
+    stage: STAGES.map((stage) => ({ value: stage, label: t(`stages.${stage}`) })),
+    source: listTextOptions(useQuery(listContactSourcesOptions()).data?.items),
+    hasBooked: listRecordOptions(useQuery(listBookingTypesOptions()).data),
+    submittedForm: listRecordOptions(useQuery(listFormsOptions()).data),
+  };
+}
+
+function defineCustomField({ id, name, type, options }: CustomFieldResponse): RuleFieldDefinition {
+  return {
+    field: 'customField',
+    customFieldId: id,
+    label: name,
+    type,
+    group: 'custom',
+    icon: CUSTOM_FIELD_ICONS[type],
+    options: type === 'choice' ? listTextOptions(options) : undefined,
+  };
+}
+
+function listTextOptions(texts: string[] = []): Option<string>[] {
+  return texts.map((text) => ({ value: text, label: text }));
+}
+
+function listRecordOptions(page: Page<{ id: string; name: string }> | undefined): Option<string>[] {
+  return page?.items.map(({ id, name }) => ({ value: id, label: name })) ?? [];
+}
