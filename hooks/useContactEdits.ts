@@ -1,4 +1,3 @@
-import { max as getLatestDate } from 'date-fns/max';
 import { useMemo } from 'react';
 
 import { useOfflineServices } from '@/context/OfflineContext';
@@ -10,7 +9,7 @@ import type {
   ContactTagsUpdate,
   ContactUpdate,
 } from '@/services/api/generated';
-import type { ContactEdit } from '@/services/offline/contactEdits';
+import { buildUpdateEdit, type ContactEdit } from '@/services/offline/contactEdits';
 import { buildLocalContact } from '@/services/offline/localContacts';
 import { showToast } from '@/services/toast';
 import { createId } from '@/utils/ids';
@@ -23,11 +22,6 @@ interface ContactEdits {
   updateContact: (contact: ContactResponse, changes: ContactChanges) => Promise<void>;
   changeTags: (contact: ContactResponse, body: ContactTagsUpdate) => Promise<void>;
   addNote: (contact: ContactResponse, text: string) => Promise<void>;
-}
-
-/** Returns the device time, but never a time before the version that the edit is based on. */
-function getEditTime({ updatedAt }: ContactResponse): string {
-  return getLatestDate([Date.now(), updatedAt]).toISOString();
 }
 
 export function useContactEdits(): ContactEdits {
@@ -52,12 +46,7 @@ export function useContactEdits(): ContactEdits {
           body: { ...body, updatedAt: now },
         });
       },
-      updateContact: (contact, changes) =>
-        submitEdit({
-          type: 'update',
-          contact,
-          body: { ...changes, updatedAt: getEditTime(contact) },
-        }),
+      updateContact: (contact, changes) => submitEdit(buildUpdateEdit(contact, changes)),
       changeTags: (contact, body) => submitEdit({ type: 'tags', contact, body }),
       addNote: (contact, text) =>
         submitEdit({

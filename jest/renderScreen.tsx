@@ -1,6 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { configure, renderAsync } from '@testing-library/react-native';
+import { renderAsync } from '@testing-library/react-native';
 import type MockAdapter from 'axios-mock-adapter';
 import { ExpoRoot, usePathname } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
@@ -17,8 +17,6 @@ import { createQueryClient } from '@/services/api/queryClient';
 import type { Adapters } from '@/services/device/adapters';
 
 import { createTestSession, TEST_WORKSPACE_ID } from './testSession';
-
-configure({ asyncUtilTimeout: 15_000 });
 
 const TEST_WORKSPACE: WorkspaceResponse = {
   id: TEST_WORKSPACE_ID,

@@ -2,6 +2,7 @@ import '@/services/i18n';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
@@ -27,6 +28,8 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearInterval: (timer) => clearInterval(timer),
 });
+
+configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(async () => {
   onlineManager.setOnline(true);

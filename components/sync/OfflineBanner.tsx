@@ -1,20 +1,95 @@
-import type { ReactNode } from 'react';
+import { router, usePathname } from 'expo-router';
+import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Icon } from '@/components/common/Icon';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { Touchable } from '@/components/common/Touchable';
+import { OfflineContext } from '@/context/OfflineContext';
+import { useColors } from '@/context/ThemeContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useLoggedEdits } from '@/hooks/usePendingEdits';
+import { needsAttention } from '@/services/offline/editLog';
+import type { Tone } from '@/utils/theme';
 
+/** Says that the device is offline and, in a workspace, what is waiting to sync. */
 export function OfflineBanner(): ReactNode {
-  const { t } = useTranslation();
-  if (useIsOnline()) return null;
+  return use(OfflineContext) ? <SyncBanner /> : <ConnectionBanner />;
+}
+
+function ConnectionBanner(): ReactNode {
+  const { t } = useTranslation('sync');
   return (
-    <View role="status" className="min-h-11 flex-row items-center gap-2 bg-amber-tint px-4">
-      <Icon name="cloud-offline-outline" color="amber" />
-      <AppText variant="label" color="amber">
-        {t('states.offlineTitle')}
+    !useIsOnline() && (
+      <Banner tone="amber" icon="cloud-offline-outline" message={t('banner.offline')} />
+    )
+  );
+}
+
+function SyncBanner(): ReactNode {
+  const { t } = useTranslation('sync');
+  const isOnline = useIsOnline();
+  const entries = useLoggedEdits();
+  const attentionCount = entries.filter(needsAttention).length;
+  const count = entries.filter(({ status }) => status === 'waiting').length;
+
+  if (!isOnline && count > 0)
+    return (
+      <Banner
+        tone="amber"
+        icon="cloud-offline-outline"
+        message={t('banner.offlinePending', { count })}
+        hasLink
+      />
+    );
+  if (isOnline && attentionCount > 0)
+    return (
+      <Banner
+        tone="red"
+        icon="alert-circle-outline"
+        message={t('banner.attention', { count: attentionCount })}
+        hasLink
+      />
+    );
+  if (count > 0)
+    return (
+      <Banner tone="blue" icon="sync-outline" message={t('banner.syncing', { count })} hasLink />
+    );
+  return <ConnectionBanner />;
+}
+
+interface BannerProps {
+  tone: Tone;
+  icon: IconName;
+  message: string;
+  hasLink?: boolean;
+}
+
+function Banner({ tone, icon, message, hasLink = false }: BannerProps): ReactNode {
+  const isOnSyncScreen = usePathname() === '/sync';
+  const { t } = useTranslation('sync');
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      className="min-h-11 flex-row items-center gap-2 px-4"
+      style={{ backgroundColor: useColors()[`${tone}-tint`] }}
+    >
+      <Icon name={icon} size={18} color={tone} />
+      <AppText variant="label" color={tone} className="flex-1">
+        {message}
       </AppText>
+      {hasLink && !isOnSyncScreen && (
+        <Touchable
+          onPress={() => router.navigate('/sync')}
+          className="min-h-11 min-w-11 items-end justify-center"
+        >
+          <AppText variant="label" color={tone} className="underline">
+            {t('banner.view')}
+          </AppText>
+        </Touchable>
+      )}
     </View>
   );
 }

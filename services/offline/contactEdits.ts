@@ -1,3 +1,5 @@
+import { max as getLatestDate } from 'date-fns/max';
+
 import {
   type ContactCreate,
   type ContactResponse,
@@ -31,6 +33,15 @@ export interface EditResult {
   /** The contact after the request. A note does not change it. */
   record?: ContactResponse;
   conflict?: boolean;
+}
+
+/** The edit's time is the device's, but never before the version that it is based on. */
+export function buildUpdateEdit(
+  contact: ContactResponse,
+  changes: Omit<ContactUpdate, 'updatedAt'>,
+): ContactEdit {
+  const updatedAt = getLatestDate([Date.now(), contact.updatedAt]).toISOString();
+  return { type: 'update', contact, body: { ...changes, updatedAt } };
 }
 
 export async function sendContactEdit(edit: ContactEdit): Promise<EditResult> {

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Avatar } from '@/components/common/Avatar';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Row } from '@/components/common/Row';
+import type { ContactResponse, ContactUpdate } from '@/services/api/generated';
+import { buildUpdateEdit } from '@/services/offline/contactEdits';
+import type { LoggedEdit } from '@/services/offline/editLog';
+
+import { useEditDescriptions } from './useEditDescriptions';
+import { useResubmission } from './useResubmission';
+
+interface ConflictCardProps {
+  entry: LoggedEdit;
+  changes: ContactUpdate;
+  serverContact: ContactResponse;
+}
+
+export function ConflictCard({ entry, changes, serverContact }: ConflictCardProps): ReactNode {
+  const { t } = useTranslation('sync');
+  const { describeFields } = useEditDescriptions();
+  const { resubmitEdit, isResubmitting, discardEntry } = useResubmission(entry);
+  const savedFields = describeFields(serverContact);
+  return (
+    <Card>
+      <Row
+        title={serverContact.displayName}
+        subtitle={t('conflict.message')}
+        leading={<Avatar name={serverContact.displayName} />}
+      />
+      <View className="gap-3 px-3.5 pb-3.5">
+        {describeFields(changes).map(({ key, label, text }) => (
+          <View key={key} className="gap-1.5">
+            <AppText variant="label" color="secondary">
+              {label}
+            </AppText>
+            <View className="flex-row gap-2">
+              <View className="flex-1 rounded-input bg-input p-3">
+                <AppText variant="caption">{t('conflict.saved')}</AppText>
+                <AppText variant="row">
+                  {savedFields.find((field) => field.key === key)?.text || t('blank')}
+                </AppText>
+              </View>
+              <View className="flex-1 rounded-input bg-blue-tint p-3">
+                <AppText variant="caption" color="blue">
+                  {t('conflict.yours')}
+                </AppText>
+                <AppText variant="row">{text || t('blank')}</AppText>
+              </View>
+            </View>
+          </View>
+        ))}
+        <View className="flex-row gap-2">
+          <Button
+            label={t('conflict.keep')}
+            variant="secondary"
+            onPress={discardEntry}
+            className="flex-1"
+          />
+          <Button
+            label={t('conflict.apply')}
+            isLoading={isResubmitting}
+            onPress={() => resubmitEdit(buildUpdateEdit(serverContact, changes))}
+            className="flex-1"
+          />
+        </View>
+      </View>
+    </Card>
+  );
+}

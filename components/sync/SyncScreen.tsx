@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/common/AppText';
+import { Avatar } from '@/components/common/Avatar';
+import { RowGroup } from '@/components/common/Card';
+import { EmptyState } from '@/components/common/EmptyState';
+import { StackHeader } from '@/components/common/Header';
+import { Icon } from '@/components/common/Icon';
+import { Row } from '@/components/common/Row';
+import { Screen, ScreenScroll } from '@/components/common/Screen';
+import { Section } from '@/components/common/Section';
+import { useCopiedContacts } from '@/hooks/useContactCopy';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useLoggedEdits } from '@/hooks/usePendingEdits';
+import { type LoggedEdit, needsAttention } from '@/services/offline/editLog';
+import { formatCount } from '@/utils/numbers';
+
+import { ConflictCard } from './ConflictCard';
+import { RejectedEditCard } from './RejectedEditCard';
+import { useEditDescriptions } from './useEditDescriptions';
+
+export function SyncScreen(): ReactNode {
+  const { t } = useTranslation('sync');
+  const isOnline = useIsOnline();
+  const entries = useLoggedEdits();
+  const copiedCount = useCopiedContacts()?.length ?? 0;
+  const { describeEdit } = useEditDescriptions();
+  const failedEntries = entries.filter(needsAttention);
+  const waitingEntries = entries.filter(({ status }) => status === 'waiting');
+
+  return (
+    <Screen>
+      <StackHeader title={t('title')} subtitle={t(isOnline ? 'online' : 'offline')} />
+      <ScreenScroll>
+        {failedEntries.length > 0 && (
+          <Section title={t('needsReview')}>
+            {failedEntries.map((entry) => (
+              <FailedEntry key={entry.sequenceNumber} entry={entry} />
+            ))}
+          </Section>
+        )}
+        {waitingEntries.length > 0 && (
+          <Section title={t('waiting')}>
+            <RowGroup>
+              {waitingEntries.map(({ sequenceNumber, edit }) => (
+                <Row
+                  key={sequenceNumber}
+                  title={edit.contact.displayName}
+                  subtitle={describeEdit(edit)}
+                  leading={<Avatar name={edit.contact.displayName} />}
+                  trailing={<Icon name="time-outline" color="amber" />}
+                  onPress={() => router.push(`/contact/${edit.contact.id}`)}
+                />
+              ))}
+            </RowGroup>
+          </Section>
+        )}
+        {failedEntries.length + waitingEntries.length === 0 && (
+          <EmptyState
+            icon="cloud-done-outline"
+            tone="green"
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+          />
+        )}
+        <AppText variant="caption" className="pt-2 text-center">
+          {t('copied', { count: copiedCount, formattedCount: formatCount(copiedCount) })}
+        </AppText>
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+function FailedEntry({ entry }: { entry: LoggedEdit }): ReactNode {
+  if (entry.status === 'rejected')
+    return <RejectedEditCard entry={entry} errorCode={entry.errorCode} />;
+  return (
+    entry.status === 'conflict' &&
+    entry.edit.type === 'update' && (
+      <ConflictCard entry={entry} changes={entry.edit.body} serverContact={entry.serverContact} />
+    )
+  );
+}

@@ -1,0 +1,94 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useWorkspace } from '@/context/WorkspaceContext';
+import type { ContactChanges } from '@/hooks/useContactEdits';
+import { listCustomFieldsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import type { ContactEdit } from '@/services/offline/contactEdits';
+import { formatDay } from '@/utils/dates';
+import { formatPhoneNumber } from '@/utils/phoneNumbers';
+
+const FIELD_NAMES = [
+  'firstName',
+  'lastName',
+  'email',
+  'phone',
+  'igHandle',
+  'fbId',
+  'stage',
+  'source',
+  'followUpOn',
+] as const;
+
+export interface FieldDescription {
+  key: string;
+  label: string;
+  text: string;
+}
+
+interface EditDescriptions {
+  /** Returns the label and display text of each field that `values` has. */
+  describeFields: (values: ContactChanges) => FieldDescription[];
+  describeEdit: (edit: ContactEdit) => string;
+}
+
+export function useEditDescriptions(): EditDescriptions {
+  const { t } = useTranslation(['sync', 'contacts']);
+  const { country } = useWorkspace();
+  const customFields = useQuery(listCustomFieldsOptions()).data?.items ?? [];
+
+  function describeFields(values: ContactChanges): FieldDescription[] {
+    const texts = {
+      ...values,
+      phone: values.phone && formatPhoneNumber(values.phone, country),
+      stage: values.stage && t(`contacts:stages.${values.stage}`),
+      followUpOn: values.followUpOn && formatDay(values.followUpOn),
+    };
+    const builtIn = FIELD_NAMES.filter((key) => values[key] !== undefined).map((key) => ({
+      key,
+      label: t(`fields.${key}`),
+      text: texts[key] ?? '',
+    }));
+    const custom = Object.entries(values.customValues ?? {}).map(([key, value]) => {
+      const field = customFields.find(({ id }) => id === key);
+      const text = String(value ?? '');
+      return {
+        key,
+        label: field?.name ?? t('fields.custom'),
+        text: text && field?.type === 'date' ? formatDay(text) : text,
+      };
+    });
+    return [...builtIn, ...custom];
+  }
+
+  function describeEdit(edit: ContactEdit): string {
+    switch (edit.type) {
+      case 'create':
+        return [
+          t('edits.create'),
+          ...describeFields(edit.body)
+            .filter(({ key }) => key !== 'stage')
+            .map(({ text }) => text),
+        ]
+          .filter(Boolean)
+          .join(' · ');
+      case 'update':
+        return describeFields(edit.body)
+          .map(({ label, text }) => `${label}: ${text || t('blank')}`)
+          .join(' · ');
+      case 'tags': {
+        const { add = [], remove = [] } = edit.body;
+        return [
+          add.length > 0 && t('edits.addedTags', { names: add.join(', ') }),
+          remove.length > 0 && t('edits.removedTags', { names: remove.join(', ') }),
+        ]
+          .filter(Boolean)
+          .join(' · ');
+      }
+      case 'note':
+        return t('edits.note', { text: edit.body.body });
+    }
+  }
+
+  return { describeFields, describeEdit };
+}
