@@ -1,12 +1,13 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev import fake_calendars, fake_clock, fake_dns, outbox_router, sessions
+from dev import fake_calendars, fake_checkout, fake_clock, fake_dns, outbox_router, sessions
 from larkline.application import create_app
 from larkline.runtime.context import Runtime
 
 DEV_ROUTERS = [
     fake_calendars.router,
+    fake_checkout.router,
     fake_clock.router,
     fake_dns.router,
     outbox_router.router,
