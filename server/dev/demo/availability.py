@@ -1,13 +1,26 @@
 from collections.abc import Iterable
 from datetime import datetime, timedelta
-from uuid import UUID
+from urllib.parse import urlsplit
+from uuid import uuid4
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from larkline.models.availability import BookingColor, BookingType, LocationType
-from larkline.models.forms import Form
+from dev.demo.forms import get_demo_form
+from dev.fake_calendars import DEMO_CALENDAR_URL, FakeCalendarFetcher
+from dev.store import DevStore
+from larkline.availability.calendar_sync import fetch_busy_intervals, store_busy_intervals
+from larkline.core.cryptography import encrypt_text
+from larkline.core.time_zones import get_day_start, get_local_date
+from larkline.models.availability import (
+    BookingColor,
+    BookingType,
+    ExternalCalendar,
+    LocationType,
+    TimeOff,
+)
 from larkline.models.workspaces import Workspace
+from larkline.runtime.context import get_settings
 
 WEEKDAYS = range(1, 6)
 VIDEO_LINK = "https://meet.example.com/northlight"
@@ -23,6 +36,8 @@ def get_demo_booking_type(session: Session, workspace: Workspace, name: str) -> 
 
 def seed_availability(session: Session, workspace: Workspace, now: datetime) -> None:
     _seed_booking_types(session, workspace)
+    _seed_time_off(session, workspace, now)
+    _seed_external_calendar(session, workspace, now)
     session.flush()
 
 
@@ -36,7 +51,7 @@ def _seed_booking_types(session: Session, workspace: Workspace) -> None:
             buffer_min=15,
             location=VIDEO_LINK,
             price_minor=15_000,
-            form_id=_find_form_id(session, workspace, "Strategy session intake"),
+            form_id=get_demo_form(session, workspace, "Strategy session intake").id,
             weekly_hours=_build_hours(WEEKDAYS, ("09:00", "12:30"), ("14:00", "17:30")),
             reminder_offsets_min=[24 * 60, 15],
             cancellation_cutoff_min=24 * 60,
@@ -47,7 +62,7 @@ def _seed_booking_types(session: Session, workspace: Workspace) -> None:
             color=BookingColor.SKY,
             duration_min=30,
             location=VIDEO_LINK,
-            form_id=_find_form_id(session, workspace, "Discovery call intake"),
+            form_id=get_demo_form(session, workspace, "Discovery call intake").id,
             weekly_hours=_build_hours(WEEKDAYS, ("10:00", "16:00")),
             reminder_offsets_min=[24 * 60, 60],
             daily_limit=4,
@@ -79,7 +94,29 @@ def _build_hours(days: Iterable[int], *ranges: tuple[str, str]) -> list[dict[str
     return [{"day": day, "start": start, "end": end} for day in days for start, end in ranges]
 
 
-def _find_form_id(session: Session, workspace: Workspace, name: str) -> UUID | None:
-    return session.scalar(
-        select(Form.id).where(Form.workspace_id == workspace.id, Form.name == name)
+def _seed_time_off(session: Session, workspace: Workspace, now: datetime) -> None:
+    first_day = get_local_date(now, workspace.time_zone) + timedelta(days=18)
+    session.add(
+        TimeOff(
+            workspace_id=workspace.id,
+            label="Writing retreat",
+            start_at=get_day_start(first_day, workspace.time_zone),
+            end_at=get_day_start(first_day + timedelta(days=3), workspace.time_zone),
+        )
     )
+
+
+def _seed_external_calendar(session: Session, workspace: Workspace, now: datetime) -> None:
+    settings = get_settings(session)
+    fetcher = FakeCalendarFetcher(DevStore(settings))
+    intervals = fetch_busy_intervals(fetcher, DEMO_CALENDAR_URL, workspace.time_zone, now)
+    calendar = ExternalCalendar(
+        id=uuid4(),
+        workspace_id=workspace.id,
+        name="Personal calendar",
+        encrypted_url=encrypt_text(settings, DEMO_CALENDAR_URL),
+        hostname=urlsplit(DEMO_CALENDAR_URL).hostname,
+        created_at=workspace.created_at,
+    )
+    session.add(calendar)
+    store_busy_intervals(session, calendar, intervals, now)

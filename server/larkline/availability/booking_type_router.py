@@ -14,8 +14,8 @@ from larkline.availability.schemas import (
 )
 from larkline.core.invalidation import Topic
 from larkline.core.pagination import Page, fetch_page
+from larkline.forms.records import get_live_form
 from larkline.models.availability import BookingType
-from larkline.models.forms import Form
 from larkline.runtime.context import get_settings
 from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession, Now
 from larkline.workspaces.dependencies import CurrentWorkspace
@@ -73,8 +73,11 @@ def update_booking_type(
     body: BookingTypeFields,
     workspace: CurrentWorkspace,
     session: DatabaseSession,
+    now: Now,
 ) -> BookingTypeResponse:
     booking_type = get_workspace_record(session, BookingType, workspace.id, booking_type_id)
+    if body.reminder_offsets_min != booking_type.reminder_offsets_min:
+        booking_type.reminder_offsets_changed_at = now
     _assign_fields(session, booking_type, body)
     return _serialize_booking_type(session, booking_type)
 
@@ -95,7 +98,7 @@ def set_booking_type_archived(
 
 def _assign_fields(session: Session, booking_type: BookingType, fields: BookingTypeFields) -> None:
     if fields.form_id is not None:
-        get_workspace_record(session, Form, booking_type.workspace_id, fields.form_id)
+        get_live_form(session, booking_type.workspace_id, fields.form_id)
     for name, value in fields.model_dump().items():
         setattr(booking_type, name, value)
 

@@ -22,6 +22,7 @@ from larkline.models.availability import BookingColor, LocationType
 MINUTES_PER_DAY = 24 * 60
 MAX_DURATION_MIN = MINUTES_PER_DAY
 MAX_BUFFER_MIN = 12 * 60
+MAX_HORIZON_DAYS = 730
 
 DurationMinutes = Annotated[int, Field(ge=5, le=MAX_DURATION_MIN)]
 MinutesBeforeStart = Annotated[int, Field(ge=0, le=90 * MINUTES_PER_DAY)]
@@ -40,7 +41,7 @@ class BookingSchedule(ApiModel):
     start_interval_min: DurationMinutes | None = None
     weekly_hours: WeeklyHours
     min_notice_min: MinutesBeforeStart = 0
-    horizon_days: int = Field(default=60, ge=1, le=730)
+    horizon_days: int = Field(default=60, ge=1, le=MAX_HORIZON_DAYS)
     daily_limit: int | None = Field(default=None, ge=1, le=100)
 
 

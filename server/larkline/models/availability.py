@@ -52,6 +52,8 @@ class BookingType(WorkspaceRecord):
     # Items are {"day": ISO weekday, "start": "HH:mm", "end": "HH:mm"} in the workspace zone.
     weekly_hours: Mapped[list[dict[str, Any]]]
     reminder_offsets_min: Mapped[list[int]] = mapped_column(ARRAY(Integer), default=list)
+    # A reminder that was due before this instant is skipped.
+    reminder_offsets_changed_at: Mapped[datetime | None]
     min_notice_min: Mapped[int] = mapped_column(default=0)
     horizon_days: Mapped[int] = mapped_column(default=60)
     daily_limit: Mapped[int | None]

@@ -570,6 +570,7 @@ def upgrade() -> None:
         sa.Column("form_id", sa.Uuid(), nullable=True),
         sa.Column("weekly_hours", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("reminder_offsets_min", sa.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("reminder_offsets_changed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("min_notice_min", sa.Integer(), nullable=False),
         sa.Column("horizon_days", sa.Integer(), nullable=False),
         sa.Column("daily_limit", sa.Integer(), nullable=True),

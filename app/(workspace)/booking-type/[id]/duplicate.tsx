@@ -1,0 +1,1 @@
+export { DuplicateBookingTypeScreen as default } from '@/components/bookingTypes/NewBookingTypeScreen';

@@ -1,0 +1,1 @@
+export { EditBookingTypeScreen as default } from '@/components/bookingTypes/EditBookingTypeScreen';

@@ -1,0 +1,1 @@
+export { EditHoursScreen as default } from '@/components/bookingTypes/EditBookingTypeScreen';

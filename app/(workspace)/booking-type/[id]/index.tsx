@@ -1,0 +1,1 @@
+export { BookingTypeScreen as default } from '@/components/bookingTypes/BookingTypeScreen';

@@ -1,0 +1,1 @@
+export { NewBookingTypeScreen as default } from '@/components/bookingTypes/NewBookingTypeScreen';

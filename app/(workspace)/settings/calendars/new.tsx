@@ -1,0 +1,1 @@
+export { NewCalendarScreen as default } from '@/components/availability/NewCalendarScreen';

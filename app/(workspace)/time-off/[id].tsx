@@ -1,0 +1,1 @@
+export { EditTimeOffScreen as default } from '@/components/availability/EditTimeOffScreen';

@@ -1,0 +1,1 @@
+export { TimeOffListScreen as default } from '@/components/availability/TimeOffListScreen';

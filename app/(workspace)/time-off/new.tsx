@@ -1,0 +1,1 @@
+export { NewTimeOffScreen as default } from '@/components/availability/NewTimeOffScreen';

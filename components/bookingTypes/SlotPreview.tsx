@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { ChipBar, ToggleChip } from '@/components/common/Chip';
+import { Notice } from '@/components/common/Notice';
+import { Section } from '@/components/common/Section';
+import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { type BookingSchedule, type PreviewDay, useSlotPreview } from '@/hooks/useSlotPreview';
+import { getErrorMessage } from '@/services/api/errors';
+import { formatDay, formatTime } from '@/utils/dates';
+
+interface SlotPreviewProps {
+  schedule: BookingSchedule;
+  bookingTypeId?: string;
+}
+
+export function SlotPreview({ schedule, bookingTypeId }: SlotPreviewProps): ReactNode {
+  const { t } = useTranslation(['availability', 'common']);
+  const query = useSlotPreview(schedule, bookingTypeId);
+  return (
+    <Section title={t('preview.title')}>
+      {query.isPending && (
+        <Skeleton>
+          <SkeletonRows rowCount={1} />
+        </Skeleton>
+      )}
+      {query.isLoadingError && (
+        <Notice
+          tone="red"
+          icon="alert-circle"
+          message={getErrorMessage(query.error)}
+          action={{ label: t('common:actions.retry'), onPress: query.refetch }}
+        />
+      )}
+      {query.data && <PreviewDays days={query.data} />}
+    </Section>
+  );
+}
+
+function PreviewDays({ days }: { days: PreviewDay[] }): ReactNode {
+  const { t } = useTranslation('availability');
+  const { timeZone } = useWorkspace();
+  const [selectedDay, setSelectedDay] = useState<string>();
+  const shown = days.find(({ day }) => day === selectedDay) ?? days[0];
+  if (!shown) return <Notice tone="amber" icon="time-outline" message={t('preview.empty')} />;
+  return (
+    <Card>
+      <ChipBar>
+        {days.map(({ day }) => (
+          <ToggleChip
+            key={day}
+            label={formatDay(day, 'EEE, MMM d')}
+            isSelected={day === shown.day}
+            onPress={() => setSelectedDay(day)}
+          />
+        ))}
+      </ChipBar>
+      <View className="flex-row flex-wrap gap-1.5 px-4 pb-3.5 pt-2">
+        {shown.startTimes.map((startAt) => (
+          <View key={startAt} className="rounded-badge bg-input px-2.5 py-1.5">
+            <AppText variant="label">{formatTime(startAt, timeZone)}</AppText>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
