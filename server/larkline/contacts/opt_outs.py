@@ -18,6 +18,10 @@ from larkline.runtime.context import get_settings
 OptOutChannel = Literal["email", "sms"]
 
 
+def get_opt_out_address(contact: Contact, channel: OptOutChannel) -> str | None:
+    return contact.email if channel == "email" else contact.phone
+
+
 def find_opt_out(session: Session, workspace_id: UUID, address: str | None) -> OptOut | None:
     if address is None:
         return None

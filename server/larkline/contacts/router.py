@@ -2,11 +2,15 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from larkline.contacts.duplicates import DuplicateMatch, DuplicateSearch, find_duplicates
 from larkline.contacts.editing import add_contact, apply_contact_update
+from larkline.contacts.manual_opt_outs import opt_in_contact, opt_out_contact
 from larkline.contacts.note_router import router as note_router
+from larkline.contacts.opt_outs import OptOutChannel
 from larkline.contacts.records import get_live_contact
 from larkline.contacts.schemas import (
     ContactCreate,
+    ContactOptOutUpdate,
     ContactResponse,
     ContactTagsUpdate,
     ContactUpdate,
@@ -72,3 +76,27 @@ def update_contact_tags(
     remove_tags(session, [contact.id], find_tags(session, workspace.id, body.remove), now)
     add_tags(session, [contact.id], get_or_create_tags(session, workspace.id, body.add), now)
     return serialize_contact(session, contact)
+
+
+@router.put("/contacts/{contact_id}/opt-outs/{channel}")
+def update_contact_opt_out(
+    contact_id: UUID,
+    channel: OptOutChannel,
+    body: ContactOptOutUpdate,
+    workspace: CurrentWorkspace,
+    session: DatabaseSession,
+    now: Now,
+) -> ContactResponse:
+    contact = get_live_contact(session, workspace.id, contact_id)
+    if body.is_opted_out:
+        opt_out_contact(session, contact, channel, now)
+    else:
+        opt_in_contact(session, contact, channel, now)
+    return serialize_contact(session, contact)
+
+
+@router.post("/contacts/duplicates")
+def search_duplicate_contacts(
+    body: DuplicateSearch, workspace: CurrentWorkspace, session: DatabaseSession
+) -> list[DuplicateMatch]:
+    return find_duplicates(session, workspace, body)

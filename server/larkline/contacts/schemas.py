@@ -57,6 +57,10 @@ class ContactTagsUpdate(ApiModel):
     remove: TagNames = Field(default_factory=list)
 
 
+class ContactOptOutUpdate(ApiModel):
+    is_opted_out: bool
+
+
 class ContactFields(ApiModel):
     id: UUID
     workspace_id: UUID

@@ -13,7 +13,7 @@ class EventType(StrEnum):
     """Each comment names the row that Event.subject_id refers to, and the keys of Event.data."""
 
     CONTACT_CREATED = "contact_created"  # source
-    CONTACT_MERGED = "contact_merged"  # name
+    CONTACT_MERGED = "contact_merged"  # name, email and phone of the duplicate
     STAGE_CHANGED = "stage_changed"  # stage
     NOTE_ADDED = "note_added"  # Note
     TAG_ADDED = "tag_added"  # Tag; name

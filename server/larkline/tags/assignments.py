@@ -43,6 +43,16 @@ def remove_tags(
         _record_change(session, tag, untagged_ids, EventType.TAG_REMOVED, now)
 
 
+def transfer_tags(session: Session, source_contact_id: UUID, target_contact_id: UUID) -> None:
+    """Move the tags of a merged contact. Its own tag events move with it, so none is recorded."""
+    is_source_row = ContactTag.contact_id == source_contact_id
+    rows = select(literal(target_contact_id), ContactTag.tag_id).where(is_source_row)
+    session.execute(
+        insert(ContactTag).from_select(["contact_id", "tag_id"], rows).on_conflict_do_nothing()
+    )
+    session.execute(delete(ContactTag).where(is_source_row))
+
+
 def load_tag_names(session: Session, contact_ids: Collection[UUID]) -> defaultdict[UUID, list[str]]:
     """Return the sorted tag names of each of contact_ids, in one query."""
     rows = session.execute(

@@ -1,0 +1,58 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Uuid, any_, literal, update
+from sqlalchemy.orm import Session, selectinload
+
+from larkline.bookings.cancellation import cancel_appointment
+from larkline.bookings.locking import lock_calendar
+from larkline.bookings.queries import select_upcoming_appointments
+from larkline.contact_lifecycle.schemas import ContactDeletionPreview
+from larkline.core.invalidation import Topic, invalidate_topics
+from larkline.models.bookings import Appointment
+from larkline.models.contacts import Contact
+
+
+def build_deletion_preview(
+    session: Session, workspace_id: UUID, contact_ids: list[UUID], now: datetime
+) -> ContactDeletionPreview:
+    appointments = _list_future_appointments(session, workspace_id, contact_ids, now)
+    return ContactDeletionPreview(
+        contact_count=len(contact_ids),
+        appointment_count=len(appointments),
+        refundable_minor=sum(_get_refundable_minor(appointment) for appointment in appointments),
+    )
+
+
+def soft_delete_contacts(
+    session: Session, workspace_id: UUID, contact_ids: list[UUID], now: datetime, *, refund: bool
+) -> None:
+    """Set deleted_at on contact_ids and cancel their future appointments."""
+    lock_calendar(session, workspace_id, now)
+    for appointment in _list_future_appointments(session, workspace_id, contact_ids, now):
+        refund_minor = _get_refundable_minor(appointment) if refund else 0
+        cancel_appointment(session, appointment, now, refund_minor=refund_minor)
+    session.execute(
+        update(Contact)
+        .where(
+            Contact.workspace_id == workspace_id,
+            Contact.id == any_(literal(contact_ids, ARRAY(Uuid))),
+        )
+        .values(deleted_at=now)
+    )
+    invalidate_topics(session, workspace_id, *Topic)
+
+
+def _list_future_appointments(
+    session: Session, workspace_id: UUID, contact_ids: list[UUID], now: datetime
+) -> Sequence[Appointment]:
+    return session.scalars(
+        select_upcoming_appointments(workspace_id, now)
+        .where(Appointment.contact_id == any_(literal(contact_ids, ARRAY(Uuid))))
+        .options(selectinload(Appointment.payment))
+    ).all()
+
+
+def _get_refundable_minor(appointment: Appointment) -> int:
+    return appointment.payment.refundable_minor if appointment.payment else 0

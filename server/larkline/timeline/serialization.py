@@ -1,0 +1,73 @@
+from collections.abc import Sequence
+from itertools import groupby
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from larkline.contacts.note_schemas import NoteResponse
+from larkline.forms.answers import list_labeled_answers
+from larkline.models.base import Record
+from larkline.models.contacts import Contact
+from larkline.models.events import Event, EventType
+from larkline.models.forms import FormEntry
+from larkline.models.messaging import Message
+from larkline.models.notes import Note
+from larkline.timeline.schemas import TimelineEvent, TimelineEventData, TimelineMessage
+
+RecordT = TypeVar("RecordT", bound=Record)
+
+TAG_EVENT_TYPES = {EventType.TAG_ADDED, EventType.TAG_REMOVED}
+MESSAGE_PREVIEW_LENGTH = 300
+# Event ids start at 1.
+IMPORT_EVENT_ID = 0
+
+
+def serialize_events(session: Session, events: Sequence[Event]) -> list[TimelineEvent]:
+    """Return events with their subjects, in one query per kind of subject."""
+    notes = _load_subjects(session, Note, events, EventType.NOTE_ADDED)
+    messages = _load_subjects(session, Message, events, EventType.MESSAGE)
+    entries = _load_subjects(session, FormEntry, events, EventType.FORM_SUBMITTED)
+    items = [TimelineEvent.model_validate(event) for event in events]
+    for item in items:
+        if item.subject_id in notes:
+            item.note = NoteResponse.model_validate(notes[item.subject_id])
+        elif item.subject_id in messages:
+            item.message = TimelineMessage.model_validate(messages[item.subject_id])
+            item.message.body = item.message.body[:MESSAGE_PREVIEW_LENGTH]
+        elif item.subject_id in entries:
+            item.answers = list_labeled_answers(entries[item.subject_id])
+    return _combine_tag_events(items)
+
+
+def build_import_event(contact: Contact) -> TimelineEvent:
+    """Return the creation event of an imported contact, which an import does not store."""
+    return TimelineEvent(
+        id=IMPORT_EVENT_ID,
+        type=EventType.CONTACT_CREATED,
+        subject_id=None,
+        data=TimelineEventData(source=contact.source, is_imported=True),
+        occurred_at=contact.created_at,
+    )
+
+
+def _load_subjects(
+    session: Session, model: type[RecordT], events: Sequence[Event], event_type: EventType
+) -> dict[UUID, RecordT]:
+    subject_ids = [event.subject_id for event in events if event.type == event_type]
+    subjects = session.scalars(select(model).where(model.id.in_(subject_ids)))
+    return {subject.id: subject for subject in subjects}
+
+
+def _combine_tag_events(items: list[TimelineEvent]) -> list[TimelineEvent]:
+    """Return items with one item for the tags that were added, or removed, together."""
+    combined_items: list[TimelineEvent] = []
+    for (event_type, _), group in groupby(items, key=lambda item: (item.type, item.occurred_at)):
+        group_items = list(group)
+        if event_type in TAG_EVENT_TYPES:
+            group_items[0].tag_names = [item.data.name or "" for item in reversed(group_items)]
+            combined_items.append(group_items[0])
+        else:
+            combined_items.extend(group_items)
+    return combined_items
