@@ -1,11 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { useDebounce } from 'use-debounce';
 
 import type { TagResponse } from '@/services/api/generated';
 import { listTagsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { normalizeTagName } from '@/utils/tags';
 
-export const TAG_SEARCH_DELAY_MS = 200;
+import { useDebouncedSearch } from './useDebouncedSearch';
 
 interface TagSearch {
   /** Undefined until the list has loaded. */
@@ -16,7 +15,7 @@ interface TagSearch {
 /** Searches the cached first page of tags, and asks the server only if there are more pages. */
 export function useTagSearch(search: string): TagSearch {
   const term = normalizeTagName(search);
-  const [debouncedTerm] = useDebounce(term, TAG_SEARCH_DELAY_MS);
+  const debouncedTerm = useDebouncedSearch(term);
   const firstPage = useQuery(listTagsOptions());
   const serverMatches = useQuery({
     ...listTagsOptions({ query: { search: debouncedTerm } }),

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import { Card } from '@/components/common/Card';
 import { EmptyState, NoSearchResults } from '@/components/common/EmptyState';
@@ -10,9 +9,9 @@ import { IconTile } from '@/components/common/IconTile';
 import { PagedList } from '@/components/common/PagedList';
 import { Row } from '@/components/common/Row';
 import { SearchBar } from '@/components/common/SearchBar';
+import { useDebouncedSearch } from '@/hooks/useDebouncedSearch';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { TAG_SEARCH_DELAY_MS } from '@/hooks/useTagSearch';
 import type { TagResponse } from '@/services/api/generated';
 import { listTagsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { getAvatarTone } from '@/utils/avatars';
@@ -23,7 +22,7 @@ import { TagNameSheet } from './TagNameSheet';
 export function TagList({ onOpenTag }: { onOpenTag: (tag: TagResponse) => void }): ReactNode {
   const { t } = useTranslation('contacts');
   const [search, setSearch] = useState('');
-  const [term] = useDebounce(search.trim(), TAG_SEARCH_DELAY_MS);
+  const term = useDebouncedSearch(search);
   const query = usePagedQuery(listTagsOptions({ query: { search: term } }), {
     keepsPreviousData: true,
   });

@@ -1,0 +1,1 @@
+export { MergeContactsScreen as default } from '@/components/contactMerge/MergeContactsScreen';

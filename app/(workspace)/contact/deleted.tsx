@@ -1,0 +1,1 @@
+export { DeletedContactsScreen as default } from '@/components/contactDetail/DeletedContactsScreen';

@@ -1,0 +1,96 @@
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryScreen } from '@/components/common/QueryContent';
+import { Screen, ScreenScroll } from '@/components/common/Screen';
+import { UnderlineTabs } from '@/components/common/UnderlineTabs';
+import { TagChips } from '@/components/tags/TagChips';
+import { TagPickerSheet } from '@/components/tags/TagPickerSheet';
+import { ContactTimeline } from '@/components/timeline/ContactTimeline';
+import { useContact } from '@/hooks/useContact';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import type { ContactResponse } from '@/services/api/generated';
+import { getContactOverviewOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+
+import { ContactHeader } from './ContactHeader';
+import { ContactMenu } from './ContactMenu';
+import { DetailsTab } from './DetailsTab';
+import { FollowUpNotice } from './FollowUpNotice';
+import { FollowUpSheet } from './FollowUpSheet';
+import { useContactActions } from './useContactActions';
+import { useQuickEdits } from './useQuickEdits';
+
+const TABS = ['timeline', 'details'] as const;
+
+export function ContactDetailScreen(): ReactNode {
+  const { t } = useTranslation('contacts');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <QueryScreen query={useContact(id)} title={t('detail.title')} subject={t('detail.subject')}>
+      {(contact) => <ContactDetail contact={contact} isPending={contact.isPending} />}
+    </QueryScreen>
+  );
+}
+
+function ContactDetail({
+  contact,
+  isPending,
+}: {
+  contact: ContactResponse;
+  isPending: boolean;
+}): ReactNode {
+  const { t } = useTranslation('contacts');
+  const [tab, setTab] = useState<(typeof TABS)[number]>('timeline');
+  const { data: overview } = useQuery(
+    getContactOverviewOptions({ path: { contact_id: contact.id } }),
+  );
+  const actions = useContactActions();
+  const { setTags } = useQuickEdits(contact);
+  const menu = useDisclosure();
+  const tagPicker = useDisclosure();
+  const followUpSheet = useDisclosure();
+
+  return (
+    <Screen>
+      <ContactHeader
+        contact={contact}
+        overview={overview}
+        isPending={isPending}
+        actions={actions}
+        onOpenMenu={menu.onOpen}
+      />
+      <UnderlineTabs
+        tabs={TABS.map((value) => ({ value, label: t(`detail.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === 'timeline' && (
+        <ContactTimeline contactId={contact.id} onAddNote={() => actions.writeNote(contact)}>
+          <FollowUpNotice contact={contact} />
+          <TagChips names={contact.tags} onEdit={tagPicker.onOpen} />
+        </ContactTimeline>
+      )}
+      {tab === 'details' && (
+        <ScreenScroll>
+          <DetailsTab contact={contact} overview={overview} onEditFollowUp={followUpSheet.onOpen} />
+        </ScreenScroll>
+      )}
+      <ContactMenu
+        {...menu}
+        contact={contact}
+        onEditTags={tagPicker.onOpen}
+        onEditFollowUp={followUpSheet.onOpen}
+      />
+      <TagPickerSheet
+        {...tagPicker}
+        title={t('fields.tags')}
+        selectedNames={contact.tags}
+        onConfirm={setTags}
+      />
+      <FollowUpSheet {...followUpSheet} contact={contact} />
+      {actions.sheets}
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { object, string } from 'yup';
+
+import { Button } from '@/components/common/Button';
+import { ChipField } from '@/components/form/ChipField';
+import { TextField } from '@/components/form/TextField';
+import { useForm } from '@/hooks/useForm';
+import type { CustomFieldResponse, CustomFieldType } from '@/services/api/generated';
+import {
+  createCustomFieldMutation,
+  updateCustomFieldMutation,
+} from '@/services/api/generated/@tanstack/react-query.gen';
+import { showToast } from '@/services/toast';
+import { createId } from '@/utils/ids';
+
+const FIELD_TYPES: CustomFieldType[] = ['text', 'number', 'date', 'choice'];
+
+interface CustomFieldFormProps {
+  /** The field to edit. Without it, the form creates a field. */
+  field?: CustomFieldResponse;
+  onSaved: () => void;
+  onDelete: () => void;
+}
+
+export function CustomFieldForm({ field, onSaved, onDelete }: CustomFieldFormProps): ReactNode {
+  const { t } = useTranslation(['contacts', 'common']);
+  const [id] = useState(createId);
+  const creation = useMutation(createCustomFieldMutation());
+  const update = useMutation(updateCustomFieldMutation());
+  const form = useForm({
+    initialValues: {
+      name: field?.name ?? '',
+      type: field?.type ?? 'text',
+      options: field?.options.join('\n') ?? '',
+    },
+    validationSchema: object({
+      name: string().trim().required(t('customFields.nameRequired')),
+      options: string()
+        .trim()
+        .when('type', {
+          is: 'choice',
+          then: (schema) => schema.required(t('errors.invalid_custom_field_options')),
+        }),
+    }),
+    onSubmit: async ({ name, type, options }) => {
+      const body = { name, options: options.split('\n').filter((line) => line.trim() !== '') };
+      if (field) await update.mutateAsync({ path: { field_id: field.id }, body });
+      else await creation.mutateAsync({ body: { ...body, id, type } });
+      onSaved();
+      showToast({ message: t('customFields.saved') });
+    },
+  });
+  return (
+    <>
+      <TextField
+        {...form.bindField('name')}
+        label={t('customFields.name')}
+        placeholder={t('customFields.namePlaceholder')}
+        maxLength={200}
+      />
+      {!field && (
+        <ChipField
+          {...form.bindField('type')}
+          label={t('customFields.type')}
+          hint={t('customFields.typeHint')}
+          options={FIELD_TYPES.map((value) => ({ value, label: t(`customFields.types.${value}`) }))}
+        />
+      )}
+      {form.values.type === 'choice' && (
+        <TextField
+          {...form.bindField('options')}
+          label={t('customFields.options')}
+          hint={t('customFields.optionsHint')}
+          multiline
+        />
+      )}
+      <View className="flex-row gap-2">
+        {field && (
+          <Button
+            label={t('common:actions.delete')}
+            variant="danger"
+            onPress={onDelete}
+            className="flex-1"
+          />
+        )}
+        <Button
+          label={t('common:actions.save')}
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+          className="flex-1"
+        />
+      </View>
+    </>
+  );
+}

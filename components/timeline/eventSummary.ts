@@ -1,0 +1,13 @@
+import type { IconName } from '@/components/common/Icon';
+import type { Tone } from '@/utils/theme';
+
+/** What a timeline row shows for one event. */
+export interface EventSummary {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  detail?: string | null;
+  badge?: { label: string; tone: Tone };
+  /** The screen of the event's subject. */
+  href?: string;
+}

@@ -1,0 +1,23 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { restoreContactsMutation } from '@/services/api/generated/@tanstack/react-query.gen';
+import { showToast } from '@/services/toast';
+
+interface ContactRestoration {
+  /** Undoes the deletion made at `deletedAt`, or every deletion if it is null. */
+  restoreContacts: (deletedAt: string | null) => void;
+  isRestoring: boolean;
+}
+
+export function useRestoreContacts(): ContactRestoration {
+  const { t } = useTranslation('contacts');
+  const { mutate, isPending } = useMutation({
+    ...restoreContactsMutation(),
+    onSuccess: ({ count }) => showToast({ message: t('deleted.restored', { count }) }),
+  });
+  return {
+    restoreContacts: (deletedAt) => mutate({ body: { deletedAt } }),
+    isRestoring: isPending,
+  };
+}

@@ -1,0 +1,26 @@
+import { formatPhoneNumber } from './phoneNumbers';
+
+interface ContactAddress {
+  field: 'email' | 'phone' | 'igHandle';
+  text: string;
+}
+
+type AddressValues = Partial<Record<ContactAddress['field'], string | null>>;
+
+/** Returns the addresses that a contact has, formatted for display. */
+export function listContactAddresses(
+  { email, phone, igHandle }: AddressValues,
+  country: string,
+): ContactAddress[] {
+  const addresses: ContactAddress[] = [];
+  if (email) addresses.push({ field: 'email', text: email });
+  if (phone) addresses.push({ field: 'phone', text: formatPhoneNumber(phone, country) });
+  if (igHandle) addresses.push({ field: 'igHandle', text: `@${igHandle}` });
+  return addresses;
+}
+
+export function formatContactAddresses(contact: AddressValues, country: string): string {
+  return listContactAddresses(contact, country)
+    .map((address) => address.text)
+    .join(' · ');
+}
