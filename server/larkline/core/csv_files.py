@@ -10,6 +10,7 @@ from fastapi.responses import FileResponse
 from starlette.background import BackgroundTask
 
 FORMULA_ESCAPE = re.compile(r"'[-+=@|%]")
+LIST_ITEM = re.compile(r'"(?P<quoted>(?:[^"]|"")*)"(?=\s*(?:[,;|]|$))|(?P<bare>[^\s,;|][^,;|\n]*)')
 
 
 class CsvResponse(FileResponse):
@@ -32,3 +33,17 @@ def build_csv_response(file_name: str, rows: Iterable[Sequence[object]]) -> CsvR
 def unescape_cell(cell: str) -> str:
     """Reverse the escaping that build_csv_response applies to a cell that starts like a formula."""
     return cell[1:].replace("\\|", "|") if FORMULA_ESCAPE.match(cell) else cell
+
+
+def join_list_cell(items: Iterable[str]) -> str:
+    """Return items as one cell. An item that contains a separator is quoted, as in CSV."""
+    return ", ".join(_quote_item(item) if re.search(r'[",;|]', item) else item for item in items)
+
+
+def split_list_cell(cell: str) -> list[str]:
+    """Reverse join_list_cell. Semicolons, vertical bars and line breaks also separate items."""
+    return [bare.strip() or quoted.replace('""', '"') for quoted, bare in LIST_ITEM.findall(cell)]
+
+
+def _quote_item(item: str) -> str:
+    return '"' + item.replace('"', '""') + '"'
