@@ -1,7 +1,15 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev import fake_calendars, fake_checkout, fake_clock, fake_dns, outbox_router, sessions
+from dev import (
+    fake_calendars,
+    fake_checkout,
+    fake_clock,
+    fake_dns,
+    inbound,
+    outbox_router,
+    sessions,
+)
 from larkline.application import create_app
 from larkline.runtime.context import Runtime
 
@@ -10,6 +18,7 @@ DEV_ROUTERS = [
     fake_checkout.router,
     fake_clock.router,
     fake_dns.router,
+    inbound.router,
     outbox_router.router,
     sessions.router,
 ]

@@ -1,11 +1,13 @@
 from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
+from sqlalchemy import select
 
 from dev.outbox import DevOutbox, OutboxItem
 from dev.store import DevStore
 from dev.templating import render_dev_page
 from larkline.core.schemas import ApiModel
-from larkline.runtime.dependencies import CurrentRuntime
+from larkline.models.workspaces import Workspace
+from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession
 
 PAGE_ITEM_COUNT = 50
 
@@ -22,6 +24,9 @@ def list_outbox_items(runtime: CurrentRuntime, to: str = "") -> OutboxResponse:
 
 
 @router.get("")
-def show_outbox_page(runtime: CurrentRuntime, to: str = "") -> HTMLResponse:
+def show_outbox_page(
+    runtime: CurrentRuntime, session: DatabaseSession, to: str = ""
+) -> HTMLResponse:
     items = list_outbox_items(runtime, to).items[:PAGE_ITEM_COUNT]
-    return render_dev_page("outbox.html", items=items, to=to)
+    workspaces = session.scalars(select(Workspace).order_by(Workspace.created_at.desc())).all()
+    return render_dev_page("outbox.html", items=items, to=to, workspaces=workspaces)

@@ -11,6 +11,7 @@
 <div class="stack">
   <h1>Outbox</h1>
   <p class="muted">Sign-in codes, mail and texts that the development server would have sent, newest first.</p>
+  {% include "inbound_form.html" %}
   <form><input class="input" name="to" value="{{ to }}" aria-label="Recipient" placeholder="Filter by recipient, then press Enter"></form>
   {% for item in items %}
   <article class="card stack">

@@ -1,14 +1,8 @@
 from fastapi import APIRouter
 
-from larkline.core.invalidation import Topic
-from larkline.core.schemas import CountResponse
-from larkline.messaging.conversations import count_unread_conversations
-from larkline.runtime.dependencies import DatabaseSession
-from larkline.workspaces.dependencies import CurrentWorkspace
+from larkline.inbox import conversation_router, message_router, saved_reply_router
 
-router = APIRouter(tags=[Topic.INBOX])
-
-
-@router.get("/conversations/unread-count", tags=[Topic.CONTACTS])
-def get_unread_count(workspace: CurrentWorkspace, session: DatabaseSession) -> CountResponse:
-    return CountResponse(count=count_unread_conversations(session, workspace.id))
+router = APIRouter()
+router.include_router(conversation_router.router)
+router.include_router(message_router.router)
+router.include_router(saved_reply_router.router)

@@ -1,20 +1,25 @@
 import asyncio
-from email.headerregistry import Address
-from email.message import EmailMessage
-from email.policy import SMTP
-from email.utils import formatdate, make_msgid
-from typing import Literal
+import math
+import ssl
+from collections import deque
+from collections.abc import Awaitable, Callable, Sequence
+from functools import partial
+from uuid import uuid4
 
 import aiosmtplib
-from pydantic import SecretStr
+from pydantic import PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-from larkline.providers.email import OutgoingEmail
-from larkline.providers.errors import DeliveryError
+from larkline.integrations.address_guard import AddressGuard
+from larkline.integrations.mime import serialize_email
+from larkline.integrations.smtp_connection import close_connection, open_connection, submit_email
+from larkline.providers.email import MailAccount, MailSecurity, MailServer, OutgoingEmail
+from larkline.providers.errors import ChannelError, DeliveryError
+from larkline.providers.receipts import DeliveryResult, Receipt
 
-TIMEOUT_SECONDS = 20
-# At the default of 78, long List-Unsubscribe and In-Reply-To values become RFC 2047 words.
-WIRE_POLICY = SMTP.clone(max_line_length=998)
+MIN_EMAILS_PER_CONNECTION = 10
+# Mailbox providers refuse more simultaneous connections from one account.
+MAX_WORKSPACE_CONNECTION_COUNT = 3
 
 
 class SmtpSettings(BaseSettings):
@@ -22,73 +27,101 @@ class SmtpSettings(BaseSettings):
 
     host: str
     port: int = 587
-    security: Literal["starttls", "tls", "none"] = "starttls"
+    security: MailSecurity = "starttls"
     username: str | None = None
     password: SecretStr | None = None
     sender_address: str
+    max_connection_count: PositiveInt = 16
 
 
 class SmtpEmailSender:
-    def __init__(self, settings: SmtpSettings) -> None:
+    def __init__(self, settings: SmtpSettings, address_guard: AddressGuard) -> None:
         self._settings = settings
+        self._address_guard = address_guard
+        self._tls_context = ssl.create_default_context()
 
-    def send_email(self, email: OutgoingEmail) -> str:
-        message = build_mime_message(email, self._settings.sender_address)
-        try:
-            asyncio.run(self._send_bytes(message.as_bytes(policy=WIRE_POLICY), email.recipient))
-        except (aiosmtplib.SMTPException, OSError) as error:
-            raise convert_smtp_error(error) from error
-        return str(message["Message-ID"])
+    def send_email(self, email: OutgoingEmail) -> None:
+        [result] = self.send_emails([email], None)
+        if isinstance(result, DeliveryError):
+            raise result
 
-    async def _send_bytes(self, content: bytes, recipient: str) -> None:
+    def send_emails(
+        self, emails: Sequence[OutgoingEmail], account: MailAccount | None
+    ) -> list[DeliveryResult]:
+        if account is None:
+            batch = SmtpBatch(
+                emails, self._settings.sender_address, self._connect_to_operator_server
+            )
+            return asyncio.run(batch.send_all(self._settings.max_connection_count))
+        connect = partial(self._connect_to_workspace_server, account.smtp)
+        batch = SmtpBatch(emails, account.address, connect)
+        return asyncio.run(batch.send_all(MAX_WORKSPACE_CONNECTION_COUNT))
+
+    def check_login(self, server: MailServer) -> None:
+        async def connect_and_close() -> None:
+            await close_connection(await self._connect_to_workspace_server(server))
+
+        asyncio.run(connect_and_close())
+
+    async def _connect_to_workspace_server(self, server: MailServer) -> aiosmtplib.SMTP:
+        resolve_host = self._address_guard.resolve_allowed_address
+        return await open_connection(server, resolve_host, self._tls_context)
+
+    async def _connect_to_operator_server(self) -> aiosmtplib.SMTP:
         settings = self._settings
-        await aiosmtplib.send(
-            content,
-            sender=settings.sender_address,
-            recipients=[recipient],
-            mail_options=[] if recipient.isascii() else ["SMTPUTF8"],
-            hostname=settings.host,
+        server = MailServer(
+            host=settings.host,
             port=settings.port,
+            security=settings.security,
             username=settings.username,
             password=settings.password.get_secret_value() if settings.password else None,
-            use_tls=settings.security == "tls",
-            start_tls=settings.security == "starttls",
-            timeout=TIMEOUT_SECONDS,
         )
+        return await open_connection(server, lambda host: host, self._tls_context)
 
 
-def build_mime_message(email: OutgoingEmail, sender_address: str) -> EmailMessage:
-    message = EmailMessage(policy=SMTP.clone(cte_type="7bit"))
-    message["From"] = Address(_join_lines(email.sender_name), addr_spec=sender_address)
-    message["To"] = email.recipient
-    message["Subject"] = _join_lines(email.subject)
-    message["Date"] = formatdate()
-    message["Message-ID"] = make_msgid(domain=sender_address.rpartition("@")[2])
-    for name, value in email.headers.items():
-        message[name] = _join_lines(value)
-    message.set_content(email.text_body)
-    if email.html_body is not None:
-        message.add_alternative(email.html_body, subtype="html")
-    if email.calendar_invitation is not None:
-        message.add_attachment(
-            email.calendar_invitation["content"],
-            subtype="calendar",
-            filename="invite.ics",
-            params={"method": email.calendar_invitation["method"]},
+class SmtpBatch:
+    """Emails that several connections take from one queue."""
+
+    def __init__(
+        self,
+        emails: Sequence[OutgoingEmail],
+        sender_address: str,
+        connect: Callable[[], Awaitable[aiosmtplib.SMTP]],
+    ) -> None:
+        self._pending = deque(enumerate(emails))
+        self._sender_address = sender_address
+        self._connect = connect
+        self._result_by_index: dict[int, DeliveryResult] = {}
+
+    async def send_all(self, max_connection_count: int) -> list[DeliveryResult]:
+        email_count = len(self._pending)
+        connection_count = min(
+            max_connection_count, math.ceil(email_count / MIN_EMAILS_PER_CONNECTION)
         )
-    return message
+        await asyncio.gather(*(self._run_connection() for _ in range(connection_count)))
+        return [self._result_by_index[index] for index in range(email_count)]
 
+    async def _run_connection(self) -> None:
+        while self._pending:
+            try:
+                client = await self._connect()
+            except ChannelError as error:
+                # Another connection replaces the result of each email that it still sends.
+                self._result_by_index.update({index: error for index, _ in self._pending})
+                return
+            await self._send_until_error(client)
+            await close_connection(client)
 
-def convert_smtp_error(error: Exception) -> DeliveryError:
-    if isinstance(error, aiosmtplib.SMTPRecipientsRefused):
-        error = error.recipients[0]
-    if not isinstance(error, aiosmtplib.SMTPResponseException):
-        return DeliveryError("provider_unreachable", type(error).__name__, is_transient=True)
-    is_refused_recipient = isinstance(error, aiosmtplib.SMTPRecipientRefused)
-    is_invalid_address = is_refused_recipient and error.message.startswith("5.1.")
-    code = "invalid_address" if is_invalid_address else "provider_refused"
-    return DeliveryError(code, f"SMTP reply code={error.code}", is_transient=error.code < 500)
-
-
-def _join_lines(text: str) -> str:
-    return " ".join(text.splitlines())
+    async def _send_until_error(self, client: aiosmtplib.SMTP) -> None:
+        sender = self._sender_address
+        while self._pending:
+            index, email = self._pending.popleft()
+            message_id = f"<{uuid4()}@{sender.rpartition('@')[2]}>"
+            try:
+                await submit_email(
+                    client, sender, email.recipient, serialize_email(email, sender, message_id)
+                )
+            except DeliveryError as error:
+                self._result_by_index[index] = error
+                return
+            self._result_by_index[index] = Receipt(provider_id=message_id)

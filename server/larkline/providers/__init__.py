@@ -4,8 +4,10 @@ from larkline.providers.calendars import CalendarFetcher
 from larkline.providers.clock import Clock
 from larkline.providers.dns import DnsResolver
 from larkline.providers.email import EmailSender
+from larkline.providers.mailbox import MailboxReader
 from larkline.providers.payments import PaymentGateway
 from larkline.providers.sms import SmsGateway
+from larkline.providers.social import SocialGateway
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -14,7 +16,9 @@ class Providers:
 
     clock: Clock
     email_sender: EmailSender
+    mailbox_reader: MailboxReader
     sms_gateway: SmsGateway | None
+    social_gateway: SocialGateway | None
     payment_gateway: PaymentGateway | None
     calendar_fetcher: CalendarFetcher
     dns_resolver: DnsResolver

@@ -1,7 +1,11 @@
 class DeliveryError(Exception):
-    """A provider did not accept a message. `code` is stored as Message.error_code."""
+    """A messaging provider refused or failed a call. `code` is stored and shown to the user."""
 
     def __init__(self, code: str, message: str, *, is_transient: bool) -> None:
         super().__init__(message)
         self.code = code
         self.is_transient = is_transient
+
+
+class ChannelError(DeliveryError):
+    """A failure of the connection or the account. No message was handed over."""

@@ -1,3 +1,8 @@
 from fastapi import APIRouter
 
-router = APIRouter()
+from larkline.webhooks import sms, social, unsubscribe
+
+router = APIRouter(include_in_schema=False)
+router.include_router(sms.router)
+router.include_router(social.router)
+router.include_router(unsubscribe.router)

@@ -121,9 +121,10 @@ def upgrade() -> None:
         ),
         sa.Column("account_id", sa.Text(), nullable=False),
         sa.Column("account_name", sa.Text(), nullable=False),
-        sa.Column("encrypted_credentials", sa.Text(), nullable=True),
+        sa.Column("encrypted_credentials", sa.Text(), nullable=False),
         sa.Column("connected_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("last_error_code", sa.Text(), nullable=True),
+        sa.Column("send_error_code", sa.Text(), nullable=True),
+        sa.Column("receive_error_code", sa.Text(), nullable=True),
         sa.Column("last_error_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("uid_validity", sa.BigInteger(), nullable=False),
@@ -899,6 +900,32 @@ def upgrade() -> None:
         op.f("ix_payments_workspace_id_succeeded_at"),
         "payments",
         ["workspace_id", "succeeded_at"],
+        unique=False,
+    )
+    op.create_table(
+        "pending_social_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["connection_id"],
+            ["channel_connections.id"],
+            name=op.f("fk_pending_social_messages_connection_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_social_messages")),
+    )
+    op.create_index(
+        op.f("ix_pending_social_messages_connection_id"),
+        "pending_social_messages",
+        ["connection_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_pending_social_messages_next_attempt_at"),
+        "pending_social_messages",
+        ["next_attempt_at"],
         unique=False,
     )
     op.create_table(

@@ -3,9 +3,12 @@ import email.policy
 
 import pytest
 
+from larkline.integrations.address_guard import AddressGuard, AddressGuardSettings
 from larkline.integrations.smtp import SmtpEmailSender, SmtpSettings
-from larkline.providers.email import OutgoingEmail
+from larkline.providers.email import MailServer
 from larkline.providers.errors import DeliveryError
+from larkline.providers.receipts import Receipt
+from tests.factories.messaging import build_outgoing_email
 from tests.smtp_server import run_smtp_server
 
 
@@ -15,18 +18,18 @@ def smtp_server():
         yield server
 
 
+def create_sender(port):
+    settings = SmtpSettings(
+        host="127.0.0.1", port=port, security="none", sender_address="mail@example.com"
+    )
+    return SmtpEmailSender(
+        settings, AddressGuard(AddressGuardSettings(), lambda hostname: ["127.0.0.1"])
+    )
+
+
 def send_email(smtp_server, **overrides):
     """Return the bytes that the server received."""
-    settings = SmtpSettings(
-        host="127.0.0.1", port=smtp_server.port, security="none", sender_address="mail@example.com"
-    )
-    defaults = {
-        "recipient": "ann@example.com",
-        "sender_name": "Northlight",
-        "subject": "Hello",
-        "text_body": "Hi",
-    }
-    SmtpEmailSender(settings).send_email(OutgoingEmail(**defaults | overrides))
+    create_sender(smtp_server.port).send_email(build_outgoing_email(**overrides))
     return smtp_server.handler.contents[0]
 
 
@@ -66,3 +69,65 @@ def test_4xx_reply_is_transient(smtp_server):
         send_email(smtp_server, recipient="greylisted@example.com")
 
     assert raised.value.is_transient
+
+
+def test_non_ascii_headers_arrive_unchanged(smtp_server):
+    subject = "Grüße aus München 🌅 " * 8 + "Zoë"
+
+    message = parse_email(send_email(smtp_server, subject=subject, sender_name="Zoë, Coach"))
+
+    assert (message["Subject"], message["From"].addresses[0].display_name) == (
+        subject,
+        "Zoë, Coach",
+    )
+
+
+def test_calendar_invitation_keeps_its_method(smtp_server):
+    invitation = {"method": "CANCEL", "content": "BEGIN:VCALENDAR"}
+
+    [attachment] = parse_email(
+        send_email(smtp_server, html_body="<p>Hi</p>", calendar_invitation=invitation)
+    ).iter_attachments()
+
+    assert (attachment.get_param("method"), attachment.get_content()) == (
+        "CANCEL",
+        "BEGIN:VCALENDAR",
+    )
+
+
+def test_refused_recipient_does_not_stop_the_batch(smtp_server):
+    recipients = ["ann@example.com", "unknown@example.com", "bea@example.com"]
+
+    results = create_sender(smtp_server.port).send_emails(
+        [build_outgoing_email(recipient=recipient) for recipient in recipients], None
+    )
+
+    assert [type(result) for result in results] == [Receipt, DeliveryError, Receipt]
+
+
+def test_batch_sends_each_email_once(smtp_server):
+    subjects = [f"Email {index:02d}" for index in range(35)]
+
+    create_sender(smtp_server.port).send_emails(
+        [build_outgoing_email(subject=subject) for subject in subjects], None
+    )
+
+    assert (
+        sorted(parse_email(content)["Subject"] for content in smtp_server.handler.contents)
+        == subjects
+    )
+
+
+def test_workspace_host_with_a_private_address_is_refused(smtp_server):
+    server = MailServer(
+        host="mail.example.com",
+        port=smtp_server.port,
+        security="starttls",
+        username="a",
+        password="b",
+    )
+
+    with pytest.raises(DeliveryError) as raised:
+        create_sender(smtp_server.port).check_login(server)
+
+    assert raised.value.code == "mail_host_not_allowed"

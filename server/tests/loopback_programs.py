@@ -1,0 +1,32 @@
+"""Starts real programs for the integration tests."""
+
+import socket
+import subprocess
+import time
+from contextlib import contextmanager
+
+TIMEOUT_SECONDS = 30
+POLL_INTERVAL_SECONDS = 0.05
+
+
+def wait_until(get_result):
+    """Return the first truthy result of get_result."""
+    deadline = time.monotonic() + TIMEOUT_SECONDS
+    while not (result := get_result()):
+        assert time.monotonic() < deadline, f"no result after {TIMEOUT_SECONDS} seconds"
+        time.sleep(POLL_INTERVAL_SECONDS)
+    return result
+
+
+def is_port_open(port):
+    with socket.socket() as client:
+        return client.connect_ex(("127.0.0.1", port)) == 0
+
+
+@contextmanager
+def run_program(command, stop_signal, **options):
+    with subprocess.Popen(command, **options) as process:
+        try:
+            yield process
+        finally:
+            process.send_signal(stop_signal)
