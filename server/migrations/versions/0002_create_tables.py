@@ -321,6 +321,55 @@ def upgrade() -> None:
         unique=True,
     )
     op.create_table(
+        "domains",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("hostname", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "verified", "failed", name="domainstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "txt_missing",
+                "txt_mismatch",
+                "cname_missing",
+                "cname_mismatch",
+                "hostname_taken",
+                "dns_unavailable",
+                name="domainfailurereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_domains_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_domains")),
+        sa.UniqueConstraint(
+            "workspace_id", "hostname", name=op.f("uq_domains_workspace_id_hostname")
+        ),
+    )
+    op.create_index(
+        op.f("ix_domains_hostname"),
+        "domains",
+        ["hostname"],
+        unique=True,
+        postgresql_where=sa.text("status = 'verified'"),
+    )
+    op.create_index(op.f("ix_domains_next_check_at"), "domains", ["next_check_at"], unique=False)
+    op.create_table(
         "external_calendars",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -797,6 +846,51 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "funnels",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("domain_id", sa.Uuid(), nullable=True),
+        sa.Column("path_prefix", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft", "published", "archived", name="funnelstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("has_navigation", sa.Boolean(), nullable=False),
+        sa.Column("footer_text", sa.Text(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["domain_id"], ["domains.id"], name=op.f("fk_funnels_domain_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_funnels_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_funnels")),
+        sa.UniqueConstraint(
+            "domain_id", "path_prefix", name=op.f("uq_funnels_domain_id_path_prefix")
+        ),
+    )
+    op.create_index(
+        op.f("ix_funnels_path_prefix"),
+        "funnels",
+        ["path_prefix"],
+        unique=True,
+        postgresql_where=sa.text("domain_id IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_funnels_workspace_id_created_at_id"),
+        "funnels",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "notes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -959,6 +1053,31 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_coupon_redemptions_coupon_id"), "coupon_redemptions", ["coupon_id"], unique=False
     )
+    op.create_table(
+        "funnel_pages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("funnel_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("draft_content", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("published_content", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["funnel_id"],
+            ["funnels.id"],
+            name=op.f("fk_funnel_pages_funnel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_funnel_pages_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_funnel_pages")),
+    )
+    op.create_index(op.f("ix_funnel_pages_funnel_id"), "funnel_pages", ["funnel_id"], unique=False)
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1147,6 +1266,52 @@ def upgrade() -> None:
         "refunds",
         ["workspace_id", "succeeded_at"],
         unique=False,
+    )
+    op.create_table(
+        "daily_page_visits",
+        sa.Column("page_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("visit_count", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["page_id"],
+            ["funnel_pages.id"],
+            name=op.f("fk_daily_page_visits_page_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("page_id", "day", name=op.f("pk_daily_page_visits")),
+    )
+    op.create_table(
+        "funnel_conversions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("page_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_funnel_conversions_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["page_id"],
+            ["funnel_pages.id"],
+            name=op.f("fk_funnel_conversions_page_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_funnel_conversions_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_funnel_conversions")),
+    )
+    op.create_index(
+        op.f("ix_funnel_conversions_contact_id"), "funnel_conversions", ["contact_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_funnel_conversions_page_id"), "funnel_conversions", ["page_id"], unique=False
     )
     op.create_table(
         "message_attachments",

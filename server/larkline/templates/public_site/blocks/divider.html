@@ -1,0 +1,1 @@
+<hr class="divider divider-{{ props.layout }}">
