@@ -1,0 +1,1 @@
+export { NewCouponScreen as default } from '@/components/coupons/CouponFormScreen';

@@ -1,0 +1,1 @@
+export { NewPackageScreen as default } from '@/components/packages/PackageFormScreen';

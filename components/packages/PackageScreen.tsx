@@ -1,0 +1,124 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { EmptyState } from '@/components/common/EmptyState';
+import { StackHeader } from '@/components/common/Header';
+import { IconButton } from '@/components/common/IconButton';
+import { Notice } from '@/components/common/Notice';
+import { PagedList } from '@/components/common/PagedList';
+import { Screen } from '@/components/common/Screen';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import type { PackageResponse } from '@/services/api/generated';
+import {
+  listPackagePurchasesOptions,
+  setPackageArchivedMutation,
+} from '@/services/api/generated/@tanstack/react-query.gen';
+import { showToast } from '@/services/toast';
+import { formatMinorAmount } from '@/utils/money';
+
+import { PackageFooter } from './PackageFooter';
+import { PurchaseCard } from './PurchaseCard';
+import { RoutePackage } from './RoutePackage';
+
+export function PackageScreen(): ReactNode {
+  return <RoutePackage>{(offer) => <PackageDetail offer={offer} />}</RoutePackage>;
+}
+
+function PackageDetail({ offer }: { offer: PackageResponse }): ReactNode {
+  const { t } = useTranslation('payments', { keyPrefix: 'packages' });
+  const workspace = useWorkspace();
+  const purchasesQuery = usePagedQuery(
+    listPackagePurchasesOptions({ query: { packageId: offer.id } }),
+  );
+  return (
+    <Screen>
+      <StackHeader
+        actions={
+          <>
+            <ArchiveButton offer={offer} />
+            <IconButton
+              icon="create-outline"
+              label={t('edit')}
+              variant="outlined"
+              onPress={() => router.push(`/package/${offer.id}/edit`)}
+            />
+          </>
+        }
+      >
+        <View className="gap-0.5">
+          <AppText variant="title" role="heading" numberOfLines={2}>
+            {offer.name}
+          </AppText>
+          <AppText color="secondary" numberOfLines={2}>
+            {formatMinorAmount(offer.priceMinor, workspace)} ·{' '}
+            {t('contents', { sessionCount: offer.sessionCount, name: offer.bookingTypeName })}
+          </AppText>
+        </View>
+      </StackHeader>
+      <PagedList
+        query={purchasesQuery}
+        subject={t('clientsSubject')}
+        header={<SaleNotice offer={offer} />}
+        renderItem={(purchase) => <PurchaseCard purchase={purchase} showsContact />}
+        empty={
+          <EmptyState
+            icon="people-outline"
+            tone="violet"
+            title={t('noClientsTitle')}
+            message={t('noClientsMessage')}
+          />
+        }
+      />
+      <PackageFooter offer={offer} />
+    </Screen>
+  );
+}
+
+function ArchiveButton({ offer }: { offer: PackageResponse }): ReactNode {
+  const { t } = useTranslation('payments', { keyPrefix: 'packages' });
+  const isArchived = offer.archivedAt !== null;
+  const setArchived = useMutation({
+    ...setPackageArchivedMutation(),
+    onSuccess: ({ archivedAt }) =>
+      showToast({ message: t(archivedAt ? 'archivedToast' : 'restoredToast') }),
+  });
+  return (
+    <IconButton
+      icon={isArchived ? 'arrow-undo-outline' : 'archive-outline'}
+      label={t(isArchived ? 'restore' : 'archive')}
+      variant="outlined"
+      isDisabled={setArchived.isPending}
+      onPress={() =>
+        setArchived.mutate({ path: { package_id: offer.id }, body: { isArchived: !isArchived } })
+      }
+    />
+  );
+}
+
+/** Says why clients cannot buy the package, if they cannot. */
+function SaleNotice({ offer }: { offer: PackageResponse }): ReactNode {
+  const { t } = useTranslation('payments');
+  const { paymentAccountId } = useWorkspace();
+  if (!offer.isOnSale)
+    return (
+      <Notice
+        tone="amber"
+        icon="archive-outline"
+        message={t(offer.archivedAt ? 'packages.archivedNotice' : 'packages.typeArchivedNotice')}
+      />
+    );
+  if (paymentAccountId) return null;
+  return (
+    <Notice
+      tone="amber"
+      icon="card-outline"
+      message={t('packages.notConnectedNotice')}
+      action={{ label: t('account.connect'), onPress: () => router.push('/settings/payments') }}
+    />
+  );
+}

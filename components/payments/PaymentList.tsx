@@ -1,0 +1,86 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipBar, ToggleChip } from '@/components/common/Chip';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Notice } from '@/components/common/Notice';
+import { PagedList } from '@/components/common/PagedList';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import {
+  getPaymentSummaryOptions,
+  listPaymentsOptions,
+} from '@/services/api/generated/@tanstack/react-query.gen';
+
+import { PaymentCard } from './PaymentCard';
+
+const FILTERS = ['all', 'paid', 'unpaid', 'refunded', 'refund_failed'] as const;
+
+export function PaymentList({ initialFilter }: { initialFilter?: string }): ReactNode {
+  const { t } = useTranslation('payments', { keyPrefix: 'list' });
+  const [filter, setFilter] = useState(FILTERS.find((value) => value === initialFilter) ?? 'all');
+  const query = usePagedQuery(
+    listPaymentsOptions({ query: { filter: filter === 'all' ? undefined : filter } }),
+  );
+  const failedRefundCount = useQuery(getPaymentSummaryOptions()).data?.failedRefundCount ?? 0;
+
+  const failedRefundNotice = (
+    <Notice
+      tone="red"
+      icon="alert-circle-outline"
+      message={t('failedRefunds', { count: failedRefundCount })}
+      action={{ label: t('review'), onPress: () => setFilter('refund_failed') }}
+    />
+  );
+  const noMatches = (
+    <EmptyState
+      icon="funnel-outline"
+      tone="slate"
+      title={t('noMatchesTitle', { filter: t(`filters.${filter}`) })}
+      message={t('noMatchesMessage')}
+      action={{ label: t('showAll'), variant: 'tinted', onPress: () => setFilter('all') }}
+    />
+  );
+  return (
+    <>
+      <ChipBar>
+        {FILTERS.map((value) => (
+          <ToggleChip
+            key={value}
+            label={t(`filters.${value}`)}
+            isSelected={value === filter}
+            onPress={() => setFilter(value)}
+          />
+        ))}
+      </ChipBar>
+      <PagedList
+        query={query}
+        subject={t('subject')}
+        header={filter === 'all' && failedRefundCount > 0 ? failedRefundNotice : undefined}
+        renderItem={(payment) => <PaymentCard payment={payment} showsContact />}
+        empty={filter === 'all' ? <NoPayments /> : noMatches}
+      />
+    </>
+  );
+}
+
+function NoPayments(): ReactNode {
+  const { t } = useTranslation('payments');
+  const { paymentAccountId } = useWorkspace();
+  const connectAction = {
+    label: t('account.setUp'),
+    onPress: () => router.push('/settings/payments'),
+  };
+  const sellAction = { label: t('packages.create'), onPress: () => router.push('/package/new') };
+  return (
+    <EmptyState
+      icon="card-outline"
+      tone="green"
+      title={t('list.emptyTitle')}
+      message={t('list.emptyMessage')}
+      action={paymentAccountId ? sellAction : connectAction}
+    />
+  );
+}
