@@ -1,0 +1,5 @@
+{% extends "booking_pages/base.html" %}
+{% block head %}
+{{ super() }}
+<meta name="robots" content="noindex">
+{% endblock %}
