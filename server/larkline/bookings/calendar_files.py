@@ -5,6 +5,7 @@ from datetime import UTC, datetime
 
 from icalendar import Calendar, Event
 
+from larkline.availability.feed_parsing import APPOINTMENT_UID_SUFFIX
 from larkline.bookings.formatting import describe_location
 from larkline.bookings.links import build_manage_url
 from larkline.core.settings import Settings
@@ -50,7 +51,7 @@ def _build_client_event(settings: Settings, appointment: Appointment, timestamp:
 def _build_event(appointment: Appointment, other_party_name: str, timestamp: datetime) -> Event:
     is_cancelled = appointment.status == AppointmentStatus.CANCELLED
     event = Event()
-    event.add("uid", f"{appointment.id}@larkline")
+    event.add("uid", f"{appointment.id}{APPOINTMENT_UID_SUFFIX}")
     event.add("sequence", appointment.calendar_sequence)
     event.add("dtstamp", timestamp.astimezone(UTC))
     event.add("dtstart", appointment.start_at.astimezone(UTC))

@@ -15,6 +15,7 @@ STATUS_BY_MESSAGE_STATUS = {
     MessageStatus.SENT: ReminderStatus.SENT,
     MessageStatus.DELIVERED: ReminderStatus.SENT,
     MessageStatus.FAILED: ReminderStatus.FAILED,
+    MessageStatus.SKIPPED: ReminderStatus.SKIPPED,
 }
 
 

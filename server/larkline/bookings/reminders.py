@@ -28,6 +28,7 @@ MAX_DELAY_AFTER_START = timedelta(minutes=1)
 SKIPPED_UNTIL = func.greatest(
     Appointment.booked_at,
     Appointment.reminders_processed_at,
+    BookingType.reminder_offsets_changed_at,
 )
 
 

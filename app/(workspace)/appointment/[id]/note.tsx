@@ -1,0 +1,1 @@
+export { AppointmentNoteScreen as default } from '@/components/appointments/AppointmentNoteScreen';

@@ -1,0 +1,1 @@
+export { EditBookingMessageScreen as default } from '@/components/reminders/EditBookingMessageScreen';

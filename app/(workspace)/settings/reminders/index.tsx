@@ -1,0 +1,1 @@
+export { BookingMessagesScreen as default } from '@/components/reminders/BookingMessagesScreen';

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, type ButtonProps } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { ScreenFooter } from '@/components/common/Screen';
+import { ShareLinkSheet } from '@/components/common/ShareLinkSheet';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useNoShow } from '@/hooks/useNoShow';
+import type { AppointmentStatus } from '@/services/api/generated';
+
+import { getClientName } from './appointmentLabels';
+import type { AppointmentProps } from './AppointmentLoader';
+import { CancelAppointmentSheet } from './CancelAppointmentSheet';
+
+export function AppointmentFooter({ appointment }: AppointmentProps): ReactNode {
+  const { t } = useTranslation('appointments');
+  const { id, status, contactId, bookingTypeId, manageUrl } = appointment;
+  const { setNoShow, isPending } = useNoShow(id);
+  const cancelSheet = useDisclosure();
+  const linkSheet = useDisclosure();
+  const isNoShow = status === 'no_show';
+  const linkKey = status === 'pending_payment' ? 'hold' : 'detail';
+
+  const bookAgainButton: ButtonProps = {
+    label: t('detail.bookAgain'),
+    variant: 'primary',
+    onPress: () =>
+      router.push({ pathname: '/appointment/new', params: { contactId, bookingTypeId } }),
+  };
+  const noShowButton: ButtonProps = {
+    label: t(isNoShow ? 'noShow.undo' : 'noShow.mark'),
+    isLoading: isPending,
+    onPress: () => setNoShow(!isNoShow),
+  };
+  const buttonsByStatus: Record<AppointmentStatus, ButtonProps[]> = {
+    pending_payment: [
+      { label: t('hold.link'), onPress: linkSheet.onOpen },
+      { label: t('hold.release'), variant: 'danger', onPress: cancelSheet.onOpen },
+    ],
+    booked: [
+      { label: t('reschedule.title'), onPress: () => router.push(`/appointment/${id}/reschedule`) },
+      { label: t('cancel.action'), variant: 'danger', onPress: cancelSheet.onOpen },
+    ],
+    completed: [noShowButton, bookAgainButton],
+    no_show: [noShowButton, bookAgainButton],
+    cancelled: [bookAgainButton],
+  };
+
+  return (
+    <>
+      <ScreenFooter>
+        {status === 'booked' && (
+          <View className="justify-center">
+            <IconButton
+              icon="link-outline"
+              label={t('detail.link')}
+              variant="outlined"
+              onPress={linkSheet.onOpen}
+            />
+          </View>
+        )}
+        {buttonsByStatus[status].map((button) => (
+          <Button key={button.label} variant="secondary" {...button} className="grow" />
+        ))}
+      </ScreenFooter>
+      <CancelAppointmentSheet {...cancelSheet} appointment={appointment} />
+      <ShareLinkSheet
+        {...linkSheet}
+        title={t(`${linkKey}.link`)}
+        message={t(`${linkKey}.linkMessage`, { name: getClientName(appointment) })}
+        url={manageUrl}
+      />
+    </>
+  );
+}

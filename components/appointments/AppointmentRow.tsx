@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Row } from '@/components/common/Row';
+import { useColors } from '@/context/ThemeContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import type { AppointmentSummary } from '@/services/api/generated';
+import { formatDay, formatTime, getLocalDay } from '@/utils/dates';
+import type { Tone } from '@/utils/theme';
+
+import { AppointmentStatusBadge } from './AppointmentStatusBadge';
+
+/** One of a contact's appointments, for a RowGroup. */
+export function AppointmentRow({ appointment }: { appointment: AppointmentSummary }): ReactNode {
+  const { t } = useTranslation('appointments');
+  const { timeZone } = useWorkspace();
+  const { id, name, startAt, status, color, paymentState } = appointment;
+  const day = getLocalDay(startAt, timeZone);
+  const tone = status === 'cancelled' ? 'slate' : color;
+  const details = [`${formatDay(day, 'EEE')} ${formatTime(startAt, timeZone)}`];
+  if (paymentState !== 'unpaid') details.push(t(`paymentState.${paymentState}`));
+  return (
+    <Row
+      title={name}
+      subtitle={details.join(' · ')}
+      leading={<DateTile day={day} tone={tone} />}
+      trailing={<AppointmentStatusBadge status={status} />}
+      onPress={() => router.push(`/appointment/${id}`)}
+    />
+  );
+}
+
+function DateTile({ day, tone }: { day: string; tone: Tone }): ReactNode {
+  return (
+    <View
+      className="min-h-11 min-w-11 items-center justify-center rounded-button px-1"
+      style={{ backgroundColor: useColors()[`${tone}-tint`] }}
+    >
+      <AppText variant="badge" color={tone} className="-mb-0.5">
+        {formatDay(day, 'MMM')}
+      </AppText>
+      <AppText variant="section" color={tone}>
+        {formatDay(day, 'd')}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Touchable } from '@/components/common/Touchable';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { playImpactHaptic } from '@/services/haptics';
+import { formatDay, formatWallTime, getLocalDay, getZonedInstant } from '@/utils/dates';
+import { formatMinuteOfDay, getMinuteOfDay, layOutDay, listFreeMinutes } from '@/utils/timeGrid';
+
+import type { AgendaEntry } from './agendaEntries';
+import { EntryBlock } from './EntryBlock';
+import { getGridOffset, type GridScale } from './gridScale';
+
+interface DayColumnProps {
+  day: string;
+  entries: AgendaEntry[];
+  scale: GridScale;
+  now: Date;
+}
+
+export function DayColumn({ day, entries, scale, now }: DayColumnProps): ReactNode {
+  const { timeZone } = useWorkspace();
+  const blocks = useMemo(() => layOutDay(entries, day, timeZone), [day, entries, timeZone]);
+  const today = getLocalDay(now, timeZone);
+  const nowMinute = getMinuteOfDay(now, day, timeZone);
+  const freeMinutes = listFreeMinutes(blocks, scale.cellMinutes).filter(
+    (minute) => day > today || minute > nowMinute,
+  );
+  return (
+    <View className={`flex-1 ${scale.isCompact ? 'border-l border-border' : ''}`}>
+      {blocks.map((block) => (
+        <EntryBlock key={block.entry.id} block={block} scale={scale} now={now} />
+      ))}
+      {freeMinutes.map((minute) => (
+        <FreeCell key={minute} day={day} minute={minute} scale={scale} />
+      ))}
+      {day === today && (
+        <View
+          className="absolute left-0 h-0.5 justify-center bg-red"
+          style={{
+            top: getGridOffset(nowMinute, scale) - 1,
+            right: -scale.rightInset,
+            pointerEvents: 'none',
+          }}
+        >
+          <View className="-ml-1.5 h-2.5 w-2.5 rounded-full bg-red" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function FreeCell({
+  day,
+  minute,
+  scale,
+}: Pick<DayColumnProps, 'day' | 'scale'> & { minute: number }): ReactNode {
+  const { t } = useTranslation('appointments', { keyPrefix: 'calendar' });
+  const { timeZone } = useWorkspace();
+  const time = formatMinuteOfDay(minute);
+
+  function openBookingForm(): void {
+    const startAt = getZonedInstant(day, time, timeZone).toISOString();
+    router.push({ pathname: '/appointment/new', params: { startAt } });
+  }
+
+  function openTimeOffForm(): void {
+    playImpactHaptic();
+    router.push({ pathname: '/time-off/new', params: { day, time } });
+  }
+
+  return (
+    <Touchable
+      aria-label={t('bookAt', { day: formatDay(day, 'EEEE'), time: formatWallTime(time) })}
+      accessibilityHint={t('blockHint')}
+      onPress={openBookingForm}
+      onLongPress={openTimeOffForm}
+      className="absolute inset-x-0 rounded-badge bg-transparent active:bg-blue-tint"
+      style={{ top: getGridOffset(minute, scale), height: getGridOffset(scale.cellMinutes, scale) }}
+    />
+  );
+}

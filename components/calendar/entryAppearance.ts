@@ -1,0 +1,94 @@
+import { getFixedT } from 'i18next';
+
+import {
+  formatHoldRemainder,
+  formatTimeRange,
+  getClientName,
+} from '@/components/appointments/appointmentLabels';
+import type { IconName } from '@/components/common/Icon';
+import type { AppointmentSummary, BusyTime } from '@/services/api/generated';
+import { formatDateTime, getLocalDay } from '@/utils/dates';
+import type { Tone } from '@/utils/theme';
+
+import { type AgendaEntry, isAppointment } from './agendaEntries';
+
+const t = getFixedT(null, 'appointments');
+
+export interface EntryAppearance {
+  tone: Tone;
+  title: string;
+  /** For the narrow columns of the week view. */
+  shortTitle: string;
+  /** The second line, where the block is tall enough. */
+  subtitle: string;
+  tag?: { label: string; icon?: IconName };
+  /** Takes the place of a missing tag where there is no second line. */
+  category?: string;
+  href: string;
+}
+
+export function getEntryAppearance(
+  entry: AgendaEntry,
+  now: Date,
+  timeZone: string,
+): EntryAppearance {
+  const timeRange = formatTimeRange(entry, timeZone);
+  return isAppointment(entry)
+    ? getAppointmentAppearance(entry, timeRange, now)
+    : getBusyAppearance(entry, timeRange, timeZone);
+}
+
+function getAppointmentAppearance(
+  appointment: AppointmentSummary,
+  timeRange: string,
+  now: Date,
+): EntryAppearance {
+  const { id, name, contact, color, status, holdExpiresAt, paymentState } = appointment;
+  const appearance: EntryAppearance = {
+    tone: color,
+    title: contact.displayName,
+    shortTitle: getClientName(appointment),
+    subtitle: `${name} · ${timeRange}`,
+    category: name,
+    href: `/appointment/${id}`,
+  };
+  if (holdExpiresAt)
+    return {
+      ...appearance,
+      tone: 'amber',
+      subtitle: formatHoldRemainder(holdExpiresAt, now),
+      tag: { label: t('status.pending_payment'), icon: 'hourglass-outline' },
+    };
+  if (status === 'no_show')
+    return {
+      ...appearance,
+      tone: 'red',
+      tag: { label: t('status.no_show'), icon: 'close-circle' },
+    };
+  if (paymentState === 'paid' || paymentState === 'package')
+    return {
+      ...appearance,
+      tag: { label: t(`paymentState.${paymentState}`), icon: 'checkmark-circle' },
+    };
+  return appearance;
+}
+
+function getBusyAppearance(
+  { id, source, label, startAt, endAt }: BusyTime,
+  timeRange: string,
+  timeZone: string,
+): EntryAppearance {
+  const isWithinDay = getLocalDay(startAt, timeZone) === getLocalDay(endAt, timeZone);
+  const isTimeOff = source === 'time_off';
+  const title = t(isTimeOff ? 'calendar.timeOff' : 'calendar.busy');
+  return {
+    tone: 'slate',
+    title,
+    shortTitle: isTimeOff ? t('calendar.timeOffShort') : title,
+    subtitle: isWithinDay
+      ? timeRange
+      : t('calendar.until', { time: formatDateTime(endAt, timeZone) }),
+    tag: label ? { label } : undefined,
+    href: isTimeOff ? `/time-off/${id}` : '/settings/calendars',
+  };
+}

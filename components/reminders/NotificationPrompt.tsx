@@ -1,0 +1,56 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { IconTile } from '@/components/common/IconTile';
+import { Row } from '@/components/common/Row';
+import { useStoragePrefix } from '@/context/WorkspaceContext';
+import { NOTIFICATION_OFFSET_MINUTES } from '@/hooks/useAppointmentNotifications';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+
+/** Explains the alerts before the system asks for the permission. It stays away once dismissed. */
+export function NotificationPrompt(): ReactNode {
+  const { t } = useTranslation('appointments', { keyPrefix: 'alerts' });
+  const { permission, requestPermission } = useNotificationPermission();
+  const storageKey = `${useStoragePrefix()}isNotificationPromptDismissed`;
+  const [isDismissed, setIsDismissed] = useState(true);
+
+  useEffect(() => {
+    void AsyncStorage.getItem(storageKey).then((stored) => setIsDismissed(stored !== null));
+  }, [storageKey]);
+
+  function dismissPrompt(): void {
+    setIsDismissed(true);
+    void AsyncStorage.setItem(storageKey, 'true');
+  }
+
+  if (isDismissed || permission !== 'undetermined') return null;
+  return (
+    <Card>
+      <Row
+        title={t('title')}
+        subtitle={t('undetermined', { count: NOTIFICATION_OFFSET_MINUTES })}
+        leading={<IconTile icon="notifications-outline" tone="amber" />}
+      />
+      <View className="flex-row gap-2 px-3.5 pb-3.5">
+        <Button
+          label={t('notNow')}
+          variant="secondary"
+          size="small"
+          onPress={dismissPrompt}
+          className="flex-1"
+        />
+        <Button
+          label={t('turnOn')}
+          variant="tinted"
+          size="small"
+          onPress={requestPermission}
+          className="flex-1"
+        />
+      </View>
+    </Card>
+  );
+}
