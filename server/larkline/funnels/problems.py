@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from larkline.core.schemas import ApiModel
 from larkline.funnels.addresses import SLUG_PATTERN
 from larkline.funnels.block_problems import BlockContext, BlockProblemCode, find_block_problem
+from larkline.funnels.blocks import Block
 from larkline.funnels.page_content import PageContent, parse_draft
 from larkline.funnels.resources import load_block_resources
 from larkline.models.domains import DomainStatus
@@ -30,7 +31,7 @@ class PublishProblem(ApiModel):
     # "domain", "title", "slug", "blocks" or "blocks.<index>".
     field: str
     page_id: UUID | None = None
-    block_id: str | None = None
+    block: Block | None = None
 
 
 def list_problems(
@@ -73,7 +74,7 @@ def list_problems(
 
 def _list_block_problems(page: FunnelPage, context: BlockContext) -> list[PublishProblem]:
     return [
-        PublishProblem(code=code, field=f"blocks.{index}", page_id=page.id, block_id=block.id)
+        PublishProblem(code=code, field=f"blocks.{index}", page_id=page.id, block=block)
         for index, block in enumerate(context.blocks)
         if (code := find_block_problem(block, context))
     ]

@@ -46,6 +46,7 @@ class FunnelFields(FunnelUpdate):
 
 class FunnelSummary(FunnelFields):
     url: str
+    theme_id: str = Field(description="The theme of the first step.")
     step_count: int
     visits: int
     has_unpublished_changes: bool
@@ -57,6 +58,7 @@ class FunnelStep(ApiModel):
     order: int
     title: str
     slug: str
+    theme_id: str
     published_url: str | None = Field(description="Null unless visitors can open the page.")
     published_at: datetime | None
     has_unpublished_changes: bool

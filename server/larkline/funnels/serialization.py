@@ -20,11 +20,13 @@ from larkline.runtime.context import get_settings
 
 def serialize_summaries(session: Session, funnels: Sequence[Funnel]) -> list[FunnelSummary]:
     is_changed = FunnelPage.draft_content.is_distinct_from(FunnelPage.published_content)
+    theme_id = FunnelPage.draft_content["theme_id"].astext
     rows = session.execute(
         select(
             Funnel.id,
             func.count().label("step_count"),
             func.bool_or(is_changed).label("is_changed"),
+            func.min(theme_id).filter(FunnelPage.order == 0).label("theme_id"),
             select_visit_count().label("visits"),
         )
         .join(FunnelPage)
@@ -36,6 +38,7 @@ def serialize_summaries(session: Session, funnels: Sequence[Funnel]) -> list[Fun
         FunnelSummary(
             **dict(FunnelFields.model_validate(funnel)),
             url=build_page_url(get_settings(session), funnel),
+            theme_id=rows_by_id[funnel.id].theme_id,
             step_count=rows_by_id[funnel.id].step_count,
             visits=rows_by_id[funnel.id].visits,
             has_unpublished_changes=rows_by_id[funnel.id].is_changed,
@@ -61,6 +64,7 @@ def serialize_step(settings: Settings, funnel: Funnel, page: FunnelPage) -> Funn
         order=page.order,
         title=page.draft_content["title"],
         slug=page.draft_content["slug"],
+        theme_id=page.draft_content["theme_id"],
         published_url=published_url,
         published_at=page.published_at,
         has_unpublished_changes=page.draft_content != page.published_content,

@@ -19,26 +19,21 @@ class PageTemplateSummary(ApiModel):
     thumbnail_url: str
 
 
-class PageTemplateList(Page[PageTemplateSummary]):
-    total_count: int
-
-
 @router.get("/templates")
 def list_templates(
     category: TemplateCategory | None = None, cursor: str | None = None
-) -> PageTemplateList:
+) -> Page[PageTemplateSummary]:
     """cursor is the id of the first template to return."""
     templates = load_templates()
     ids = [template.id for template in templates.values() if category in (None, template.category)]
     if cursor is not None and cursor not in ids:
         raise InvalidInputError("invalid_cursor", "cursor was not issued by this list")
     remaining_ids = ids[ids.index(cursor) :] if cursor else ids
-    return PageTemplateList(
+    return Page(
         items=[
             PageTemplateSummary.model_validate(templates[key]) for key in remaining_ids[:PAGE_SIZE]
         ],
         next_cursor=remaining_ids[PAGE_SIZE] if len(remaining_ids) > PAGE_SIZE else None,
-        total_count=len(ids),
     )
 
 

@@ -1,0 +1,1 @@
+export { FunnelScreen as default } from '@/components/funnels/FunnelScreen';

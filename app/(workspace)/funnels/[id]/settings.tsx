@@ -1,0 +1,1 @@
+export { FunnelSettingsScreen as default } from '@/components/funnels/FunnelSettingsScreen';

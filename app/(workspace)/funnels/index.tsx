@@ -1,0 +1,1 @@
+export { FunnelsScreen as default } from '@/components/funnels/FunnelsScreen';

@@ -1,0 +1,1 @@
+export { PagePreviewScreen as default } from '@/components/pageEditor/PagePreviewScreen';

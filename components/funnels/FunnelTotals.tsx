@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Notice } from '@/components/common/Notice';
+import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
+import { StatTile } from '@/components/common/StatTile';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import type { FunnelStatistics } from '@/services/api/generated';
+import type { QueryState } from '@/services/api/queryState';
+import { formatMinorAmount } from '@/utils/money';
+import { formatCount } from '@/utils/numbers';
+
+import { formatConversionRate } from './funnelText';
+
+export function FunnelTotals({ query }: { query: QueryState<FunnelStatistics> }): ReactNode {
+  const { t } = useTranslation(['funnels', 'common']);
+  const workspace = useWorkspace();
+  const total = query.data?.total;
+  if (!total && query.error)
+    return (
+      <Notice
+        tone="red"
+        icon="alert-circle-outline"
+        message={t('detail.resultsFailed')}
+        action={{ label: t('common:actions.retry'), onPress: query.refetch }}
+      />
+    );
+  if (!total)
+    return (
+      <Skeleton>
+        <SkeletonRows rowCount={2} />
+      </Skeleton>
+    );
+  return (
+    <>
+      <View className="flex-row gap-2">
+        <StatTile value={formatCount(total.visitCount)} label={t('figures.visits')} />
+        <StatTile value={formatCount(total.leadCount)} label={t('figures.leads')} />
+        <StatTile
+          value={formatConversionRate(total)}
+          label={t('figures.conversion')}
+          color="blue"
+        />
+      </View>
+      <View className="flex-row gap-2">
+        <StatTile
+          value={formatCount(total.bookingCount)}
+          label={t('figures.bookings')}
+          color="violet"
+        />
+        <StatTile
+          value={formatMinorAmount(total.revenueMinor, workspace)}
+          label={t('figures.revenue')}
+          color="green"
+        />
+      </View>
+    </>
+  );
+}

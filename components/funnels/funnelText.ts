@@ -1,0 +1,12 @@
+import type { FunnelFigures } from '@/services/api/generated';
+
+export const SLUG_PATTERN = /^[a-z0-9-]{1,60}$/;
+
+export function formatDisplayUrl(url: string): string {
+  return url.replace(/^https?:\/\/|\/$/g, '');
+}
+
+/** A lead can convert on a visit that was counted before the period began, hence the limit. */
+export function formatConversionRate({ visitCount, leadCount }: FunnelFigures): string {
+  return visitCount === 0 ? '–' : `${Math.round(Math.min(leadCount / visitCount, 1) * 100)}%`;
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { usePageDraft, usePageDraftStore } from '@/hooks/usePageDrafts';
+
+/** Shown while the page's draft has lost a conflict or cannot be sent. */
+export function DraftNotice({ pageId }: { pageId: string }): ReactNode {
+  const { t } = useTranslation(['funnels', 'common']);
+  const store = usePageDraftStore();
+  const draft = usePageDraft(pageId);
+  const isOnline = useIsOnline();
+
+  if (draft?.status === 'failed' && isOnline)
+    return (
+      <View className="bg-card p-2">
+        <Notice
+          tone="red"
+          icon="alert-circle-outline"
+          message={t('drafts.failed')}
+          action={{ label: t('common:actions.retry'), onPress: () => void store.syncDrafts() }}
+        />
+      </View>
+    );
+  if (draft?.status !== 'conflict') return null;
+  return (
+    <View className="gap-2 border-b border-border bg-card p-3">
+      <Notice
+        tone="amber"
+        icon="git-compare-outline"
+        title={t('drafts.conflictTitle')}
+        message={t('drafts.conflictMessage')}
+      />
+      <View className="flex-row gap-2">
+        <Button
+          label={t('drafts.useMine')}
+          variant="secondary"
+          size="small"
+          onPress={() => void store.saveDraft(pageId, draft.content)}
+          className="flex-1"
+        />
+        <Button
+          label={t('drafts.keepNewer')}
+          size="small"
+          onPress={() => void store.discardDraft(pageId)}
+          className="flex-1"
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { StackHeader } from '@/components/common/Header';
+import { IconButton } from '@/components/common/IconButton';
+import { usePublishing } from '@/components/funnels/usePublishing';
+import { useDraftFlush } from '@/hooks/useDraftFlush';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { usePageDraft } from '@/hooks/usePageDrafts';
+import type { FunnelPageResponse } from '@/services/api/generated';
+
+import { EditorStore } from './editorStore';
+
+interface EditorHeaderProps {
+  editor: EditorStore;
+  page: FunnelPageResponse;
+  title: string;
+}
+
+export function EditorHeader({ editor, page, title }: EditorHeaderProps): ReactNode {
+  const { t } = useTranslation('funnels');
+  const draft = usePageDraft(page.id);
+  const isOnline = useIsOnline();
+  const flushDrafts = useDraftFlush([page.id]);
+  const publishing = usePublishing(page.funnelId, [page], ({ code, block }) =>
+    editor.showProblem({ code, blockId: block?.id }),
+  );
+
+  function getSaveState(): 'offline' | 'saving' | 'saved' | 'changed' | 'live' {
+    if (draft?.status === 'failed') return 'offline';
+    if (draft?.status === 'waiting') return isOnline ? 'saving' : 'offline';
+    if (!page.publishedUrl) return 'saved';
+    return page.hasUnpublishedChanges ? 'changed' : 'live';
+  }
+
+  async function openPreview(): Promise<void> {
+    if (await flushDrafts()) router.navigate(`/page/${page.id}/preview`);
+  }
+
+  return (
+    <StackHeader
+      title={title || t('untitledPage')}
+      subtitle={t(`saveState.${getSaveState()}`)}
+      actions={
+        <>
+          <IconButton
+            icon="eye-outline"
+            label={t('preview.title')}
+            variant="outlined"
+            onPress={openPreview}
+          />
+          <Button
+            label={t('publish.action')}
+            isLoading={publishing.isPublishing}
+            onPress={publishing.startPublishing}
+          />
+          {publishing.sheets}
+        </>
+      }
+    />
+  );
+}
