@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import ConfigDict, Field, model_validator
 from sqlalchemy import and_, select
 from sqlalchemy.orm import Session
 
@@ -33,6 +33,9 @@ class ContactFilterQuery(ApiModel):
 
 
 class ContactFilter(ContactFilterQuery):
+    # Ignoring a misspelled criterion would widen a bulk change to every contact.
+    model_config = ConfigDict(extra="forbid")
+
     rules: RuleSet | None = None
 
 

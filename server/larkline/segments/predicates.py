@@ -62,4 +62,6 @@ def match_form_entry(form_ids: RuleValue) -> Condition:
 
 
 def _match_optional_ids(column: SQLColumnExpression[UUID], ids: RuleValue) -> Condition:
-    return column.in_([UUID(text) for text in parse_texts(ids)]) if ids else true()
+    if ids in (None, []):
+        return true()
+    return column.in_([UUID(text) for text in parse_texts(ids)])
