@@ -18,6 +18,7 @@ import {
 } from '@/services/api/generated';
 
 import { usePagedQuery } from './usePagedQuery';
+import { useStableValue } from './useStableValue';
 
 const EDIT_DELAY_MS = 250;
 const TOPICS = ['contacts', 'timeline'];
@@ -31,7 +32,7 @@ export interface RuleMatches {
 
 /** Follows the contacts that match unsaved rules. POST routes have no generated query options. */
 export function useRuleMatches(ruleSet: RuleSet): RuleMatches {
-  const [rules] = useDebounce(ruleSet, EDIT_DELAY_MS, { equalityFn: areRuleSetsEqual });
+  const [rules] = useDebounce(useStableValue(ruleSet), EDIT_DELAY_MS);
   const countQuery = useQuery({
     queryKey: [{ _id: 'countSegment', tags: TOPICS, body: rules }],
     queryFn: async ({ signal }) => (await countSegment({ body: rules, signal })).data,
@@ -50,8 +51,4 @@ async function fetchMatchingContacts({
   signal,
 }: QueryFunctionContext<SearchKey>): Promise<SearchContactsResponse> {
   return (await searchContacts({ body, query, signal })).data;
-}
-
-function areRuleSetsEqual(left: RuleSet, right: RuleSet): boolean {
-  return JSON.stringify(left) === JSON.stringify(right);
 }

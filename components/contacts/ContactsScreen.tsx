@@ -1,14 +1,77 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TabHeader } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
+import { UnderlineTabs } from '@/components/common/UnderlineTabs';
+import { FilterBar } from '@/components/filter/FilterBar';
+import { FilterSheet } from '@/components/filter/FilterSheet';
+import { EMPTY_FILTER } from '@/components/filter/listFilter';
+import { LeadBoard } from '@/components/leadBoard/LeadBoard';
+import { LeadBoardHeader } from '@/components/leadBoard/LeadBoardHeader';
+import { SegmentList } from '@/components/segments/SegmentList';
+import { TagList } from '@/components/tags/TagList';
+import { useDisclosure } from '@/hooks/useDisclosure';
+
+import { ContactList } from './ContactList';
+import { ContactsHeader } from './ContactsHeader';
+import { SelectionHeader } from './SelectionHeader';
+import { useContactSelection } from './useContactSelection';
+import { useContactsView, VIEW_NAMES } from './useContactsView';
 
 export function ContactsScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation('segments');
+  const view = useContactsView();
+  const selection = useContactSelection(view.criteria, view.matchCount);
+  const filterSheet = useDisclosure();
+
+  function renderHeader(): ReactNode {
+    if (view.name === 'board') return <LeadBoardHeader view={view} />;
+    if (view.name === 'all' && selection.isActive)
+      return <SelectionHeader selection={selection} matchCount={view.matchCount} />;
+    return (
+      <ContactsHeader
+        view={view}
+        onOpenFilter={filterSheet.onOpen}
+        onStartSelecting={selection.selectNone}
+      />
+    );
+  }
+
   return (
     <Screen>
-      <TabHeader title={t('tabs.contacts')} />
+      {renderHeader()}
+      <UnderlineTabs
+        tabs={VIEW_NAMES.map((value) => ({ value, label: t(`views.${value}`) }))}
+        value={view.name}
+        onChange={view.setName}
+      />
+      {view.name === 'all' && (
+        <>
+          <FilterBar
+            filter={view.filter}
+            onChange={view.setFilter}
+            onOpenSheet={filterSheet.onOpen}
+          />
+          <ContactList view={view} selection={selection} />
+        </>
+      )}
+      {view.name === 'board' && <LeadBoard search={view.criteria.search} />}
+      {view.name === 'segments' && (
+        <SegmentList
+          onShowContacts={({ id }) => view.setFilter({ ...EMPTY_FILTER, segmentId: id })}
+        />
+      )}
+      {view.name === 'tags' && (
+        <TagList onOpenTag={({ name }) => view.setFilter({ ...EMPTY_FILTER, tags: [name] })} />
+      )}
+      <FilterSheet
+        {...filterSheet}
+        filter={view.filter}
+        onFilterChange={view.setFilter}
+        sort={view.sort}
+        onSortChange={view.setSort}
+        matchCount={view.matchCount}
+      />
     </Screen>
   );
 }

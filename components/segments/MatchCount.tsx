@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,9 +6,9 @@ import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { Notice } from '@/components/common/Notice';
 import { Skeleton, SkeletonBlock } from '@/components/common/Skeleton';
+import { useContactCount } from '@/hooks/useContactCount';
 import type { RuleMatches } from '@/hooks/useRuleMatches';
 import { isNetworkError } from '@/services/api/errors';
-import { countContactsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { flattenPages } from '@/services/api/paging';
 import { formatCount } from '@/utils/numbers';
 
@@ -17,7 +16,7 @@ const AVATAR_COUNT = 3;
 
 export function MatchCount({ countQuery, contactsQuery }: RuleMatches): ReactNode {
   const { t } = useTranslation(['segments', 'common']);
-  const totalCount = useQuery(countContactsOptions()).data?.count;
+  const totalCount = useContactCount();
 
   if (countQuery.isError)
     return (

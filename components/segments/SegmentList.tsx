@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,12 +11,10 @@ import { IconTile } from '@/components/common/IconTile';
 import { PagedList } from '@/components/common/PagedList';
 import { Row } from '@/components/common/Row';
 import { Touchable } from '@/components/common/Touchable';
+import { useContactCount } from '@/hooks/useContactCount';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { SegmentResponse } from '@/services/api/generated';
-import {
-  countContactsOptions,
-  listSegmentsOptions,
-} from '@/services/api/generated/@tanstack/react-query.gen';
+import { listSegmentsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { flattenPages } from '@/services/api/paging';
 import { getAvatarTone } from '@/utils/avatars';
 
@@ -64,7 +61,7 @@ function SegmentCard({
   onShowContacts,
 }: SegmentListProps & { segment: SegmentResponse; summary: string }): ReactNode {
   const { t } = useTranslation('segments');
-  const count = useQuery(countContactsOptions({ query: { segmentId: segment.id } })).data?.count;
+  const count = useContactCount({ segmentId: segment.id });
   return (
     <RowGroup>
       <Row

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Avatar } from '@/components/common/Avatar';
+import { Badge } from '@/components/common/Badge';
+import { Icon } from '@/components/common/Icon';
+import { Touchable } from '@/components/common/Touchable';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import type { LocalContact } from '@/services/offline/localContacts';
+import { STAGE_TONES } from '@/utils/stages';
+
+import { formatContactAddress } from './contactAddress';
+import { StatusLine } from './StatusLine';
+
+const MAX_SHOWN_TAG_COUNT = 2;
+
+interface ContactCardProps {
+  contact: LocalContact;
+  /** Undefined unless the list is selecting contacts. */
+  isSelected: boolean | undefined;
+  onPress: () => void;
+  onLongPress: () => void;
+}
+
+export function ContactCard({
+  contact,
+  isSelected,
+  onPress,
+  onLongPress,
+}: ContactCardProps): ReactNode {
+  const { t } = useTranslation(['segments', 'contacts']);
+  const { country } = useWorkspace();
+  const isSelectable = isSelected !== undefined;
+  return (
+    <Touchable
+      role={isSelectable ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      className={`flex-row gap-3 rounded-card border bg-card p-3 ${isSelected ? 'border-blue' : 'border-border'}`}
+    >
+      {isSelectable && (
+        <View className="-mr-1 h-[42px] justify-center">
+          <Icon
+            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+            size={24}
+            color={isSelected ? 'blue' : 'muted'}
+          />
+        </View>
+      )}
+      <Avatar name={contact.displayName} />
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <AppText variant="row" numberOfLines={1} className="flex-1">
+            {contact.displayName}
+          </AppText>
+          <Badge label={t(`contacts:stages.${contact.stage}`)} tone={STAGE_TONES[contact.stage]} />
+        </View>
+        {contact.isPending ? (
+          <StatusLine icon="time-outline" text={t('list.pending')} color="amber" />
+        ) : (
+          <AppText variant="secondary" numberOfLines={1}>
+            {formatContactAddress(contact, country)}
+          </AppText>
+        )}
+        {contact.tags.length > 0 && <TagBadges tags={contact.tags} />}
+      </View>
+    </Touchable>
+  );
+}
+
+function TagBadges({ tags }: { tags: string[] }): ReactNode {
+  const hiddenCount = tags.length - MAX_SHOWN_TAG_COUNT;
+  return (
+    <View className="mt-1.5 flex-row gap-1">
+      {tags.slice(0, MAX_SHOWN_TAG_COUNT).map((tag) => (
+        <View key={tag} className="shrink">
+          <Badge label={tag} />
+        </View>
+      ))}
+      {hiddenCount > 0 && <Badge label={`+${hiddenCount}`} />}
+    </View>
+  );
+}
