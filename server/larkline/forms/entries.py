@@ -27,9 +27,9 @@ def generate_entry_rows(session: Session, form: Form, time_zone: str) -> Iterato
     labels_by_key = _collect_labels(session, form)
     yield [
         "Submitted",
-        "Name",
-        "Email",
-        "Phone",
+        "Contact",
+        "Contact email",
+        "Contact phone",
         *labels_by_key.values(),
         "Source",
         *UTM_PARAMETERS,

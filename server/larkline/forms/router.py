@@ -8,6 +8,7 @@ from larkline.core.csv_files import CsvResponse, build_csv_response
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.core.pagination import Page, fetch_page
 from larkline.forms.entries import generate_entry_rows, select_live_entries
+from larkline.forms.fields import parse_fields
 from larkline.forms.records import get_live_form
 from larkline.forms.schemas import FormCreate, FormEntryResponse, FormResponse, FormUpdate
 from larkline.forms.serialization import serialize_entry, serialize_forms
@@ -38,7 +39,7 @@ def create_form(
 ) -> FormResponse:
     form = find_repeated_create(session, Form, workspace.id, body.id)
     if form is None:
-        form = Form(id=body.id, workspace_id=workspace.id, created_at=now)
+        form = Form(id=body.id, workspace_id=workspace.id, fields=[], created_at=now)
         _apply_update(session, form, body)
         session.add(form)
     return serialize_forms(session, [form])[0]
@@ -90,8 +91,10 @@ def export_form_entries(
 
 
 def _apply_update(session: Session, form: Form, body: FormUpdate) -> None:
+    # A mapping that the form already has can refer to a custom field that was deleted since.
+    stored_ids = {field.custom_field_id for field in parse_fields(form)}
     for field in body.fields:
-        if field.custom_field_id is not None:
+        if field.custom_field_id is not None and field.custom_field_id not in stored_ids:
             get_workspace_record(session, CustomField, form.workspace_id, field.custom_field_id)
     form.name = body.name
     form.fields = [field.model_dump(mode="json") for field in body.fields]

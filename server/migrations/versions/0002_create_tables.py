@@ -149,6 +149,57 @@ def upgrade() -> None:
         postgresql_where=sa.text("channel <> 'email'"),
     )
     op.create_table(
+        "contact_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "running",
+                "completed",
+                "failed",
+                "undoing",
+                "undone",
+                name="importstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("layout", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("columns", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("options", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "preview", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("row_count", sa.Integer(), nullable=False),
+        sa.Column("imported_count", sa.Integer(), nullable=False),
+        sa.Column("merged_count", sa.Integer(), nullable=False),
+        sa.Column("rejected_count", sa.Integer(), nullable=False),
+        sa.Column("warning_count", sa.Integer(), nullable=False),
+        sa.Column("removed_count", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_contact_imports_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contact_imports")),
+    )
+    op.create_index(op.f("ix_contact_imports_status"), "contact_imports", ["status"], unique=False)
+    op.create_index(
+        op.f("ix_contact_imports_workspace_id_created_at_id"),
+        "contact_imports",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "contacts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -643,6 +694,45 @@ def upgrade() -> None:
         op.f("ix_booking_types_workspace_id_created_at_id"),
         "booking_types",
         ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "contact_import_issues",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("row_number", sa.Integer(), nullable=False),
+        sa.Column(
+            "code",
+            sa.Enum(
+                "missing_identifier",
+                "invalid_email",
+                "invalid_phone",
+                "invalid_social_id",
+                "invalid_date",
+                "invalid_custom_value",
+                "text_truncated",
+                "extra_cells",
+                name="importissuecode",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("value", sa.Text(), nullable=False),
+        sa.Column("is_rejected", sa.Boolean(), nullable=False),
+        sa.Column("cells", sa.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["import_id"],
+            ["contact_imports.id"],
+            name=op.f("fk_contact_import_issues_import_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contact_import_issues")),
+    )
+    op.create_index(
+        op.f("ix_contact_import_issues_import_id_id"),
+        "contact_import_issues",
+        ["import_id", "id"],
         unique=False,
     )
     op.create_table(

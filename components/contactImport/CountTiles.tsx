@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { StatTile } from '@/components/common/StatTile';
+import { formatCount } from '@/utils/numbers';
+
+const TILE_COLORS = ['green', 'blue', 'red'] as const;
+
+/** `tiles` are the new, merged and rejected rows, in that order. */
+export function CountTiles({ tiles }: { tiles: { label: string; count: number }[] }): ReactNode {
+  return (
+    <View className="flex-row gap-2">
+      {tiles.map(({ label, count }, index) => (
+        <StatTile
+          key={label}
+          label={label}
+          value={formatCount(count)}
+          color={count > 0 ? TILE_COLORS[index] : 'muted'}
+        />
+      ))}
+    </View>
+  );
+}

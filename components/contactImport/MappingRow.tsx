@@ -1,0 +1,28 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+
+interface MappingRowProps extends PropsWithChildren {
+  title: string;
+  caption: string;
+}
+
+/** Something in the file, and the control in `children` that says what it becomes. */
+export function MappingRow({ title, caption, children }: MappingRowProps): ReactNode {
+  return (
+    <View className="flex-row items-center gap-2 px-3.5 py-2.5">
+      <View className="flex-1 gap-0.5">
+        <AppText variant="row" numberOfLines={2}>
+          {title}
+        </AppText>
+        <AppText variant="caption" numberOfLines={1}>
+          {caption}
+        </AppText>
+      </View>
+      <Icon name="arrow-forward" size={16} color="muted" />
+      <View className="w-[46%]">{children}</View>
+    </View>
+  );
+}

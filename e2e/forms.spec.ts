@@ -1,0 +1,50 @@
+import type { Page } from '@playwright/test';
+
+import { getButton, getTextbox, getVisibleText, openApp } from './support/app';
+import { expect, test } from './support/fixtures';
+
+async function saveForm(page: Page) {
+  await getButton(page, 'Save form').click();
+  await expect(getVisibleText(page, 'Form saved')).toBeVisible();
+}
+
+test('a form is built with a required choice question', async ({ page, account }) => {
+  await openApp(page, account, '/forms');
+
+  await getButton(page, 'Create a form').click();
+  await getButton(page, 'Blank form').click();
+  await getTextbox(page, 'Form name').fill('Retreat');
+  await getButton(page, 'Add a question').click();
+  await getButton(page, 'Choice').click();
+  await getTextbox(page, 'Question').fill('Which room?');
+  await getTextbox(page, 'Option 1').fill('Single');
+  await page.getByRole('switch', { name: 'Required' }).click();
+  await getButton(page, 'Done').click();
+  await saveForm(page);
+
+  await expect(getButton(page, /Retreat.*1 question/)).toBeVisible();
+  expect((await account.api.get('/forms')).data.items[0].fields).toMatchObject([
+    { label: 'Which room?', type: 'choice', required: true, options: ['Single'] },
+  ]);
+});
+
+test('dragging a question changes its position', async ({ page, account }) => {
+  await openApp(page, account, '/forms/new?template=signup');
+  const handle = page.getByRole('img', { name: 'Drag to reorder First name' });
+  await handle.hover();
+  const { x, y } = (await handle.boundingBox())!;
+
+  await page.mouse.down();
+  await expect(async () => {
+    await page.mouse.move(x + 20, y + 24);
+    await page.mouse.move(x + 20, y + 110, { steps: 25 });
+    expect((await getButton(page, /^Email/).boundingBox())!.y).toBeLessThan(y);
+  }).toPass({ timeout: 10_000 });
+  await page.mouse.up();
+  await saveForm(page);
+
+  expect((await account.api.get('/forms')).data.items[0].fields).toMatchObject([
+    { key: 'email' },
+    { key: 'first_name' },
+  ]);
+});

@@ -1,0 +1,53 @@
+"""SQL over thousands of values, sent as one JSON parameter.
+
+Encoding JSON takes a fraction of the time that psycopg needs to adapt rows or arrays.
+"""
+
+from collections.abc import Iterable, Sequence
+from typing import Any
+
+from pydantic_core import to_json
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    TableValuedAlias,
+    Text,
+    cast,
+    func,
+    literal,
+    literal_column,
+    select,
+)
+from sqlalchemy.dialects.postgresql import Insert, insert
+
+from larkline.models.base import Base
+
+
+def match_any_text(column: ColumnElement[Any], values: Iterable[str]) -> ColumnElement[bool]:
+    return column.in_(select(func.json_array_elements_text(_bind_json(list(values)))))
+
+
+def build_row_source(
+    model: type[Base], column_names: Sequence[str], rows: Sequence[object]
+) -> TableValuedAlias:
+    """Return rows, which are dicts or dataclasses, as a table with the column types of model."""
+    row_type = literal_column(f"NULL::{model.__tablename__}", Text)
+    return func.json_populate_recordset(row_type, _bind_json(rows)).table_valued(*column_names)
+
+
+def build_bulk_insert(
+    model: type[Base], column_names: Sequence[str], rows: Sequence[object], **shared_values: object
+) -> Insert:
+    """Return an INSERT of rows. Each of shared_values is a constant or a SQL expression."""
+    source = build_row_source(model, column_names, rows)
+    shared_columns = [
+        cast(value, model.__table__.columns[name].type).label(name)
+        for name, value in shared_values.items()
+    ]
+    return insert(model).from_select(
+        [*column_names, *shared_values], select(source, *shared_columns)
+    )
+
+
+def _bind_json(value: object) -> ColumnElement[Any]:
+    return cast(literal(to_json(value).decode(), Text), JSON)
