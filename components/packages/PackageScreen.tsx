@@ -11,6 +11,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
+import { Section } from '@/components/common/Section';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { PackageResponse } from '@/services/api/generated';
@@ -63,7 +64,12 @@ function PackageDetail({ offer }: { offer: PackageResponse }): ReactNode {
       <PagedList
         query={purchasesQuery}
         subject={t('clientsSubject')}
-        header={<SaleNotice offer={offer} />}
+        header={
+          <>
+            <SaleNotice offer={offer} />
+            <Section title={t('clients')} />
+          </>
+        }
         renderItem={(purchase) => <PurchaseCard purchase={purchase} showsContact />}
         empty={
           <EmptyState

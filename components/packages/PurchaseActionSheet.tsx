@@ -27,14 +27,14 @@ export function PurchaseActionSheet({
   const { contact, paymentId } = purchase;
   const updatePurchase = useMutation({
     ...updatePackagePurchaseMutation(),
-    onSuccess: ({ revokedAt }) => {
-      const undo = { label: t('undo'), onPress: () => setRevoked(false) };
+    onSuccess: ({ id, revokedAt }) => {
+      const undo = { label: t('undo'), onPress: () => setRevoked(id, false) };
       showToast(revokedAt ? { message: t('revoked'), action: undo } : { message: t('restored') });
     },
   });
 
-  function setRevoked(isRevoked: boolean): void {
-    updatePurchase.mutate({ path: { purchase_id: purchase.id }, body: { isRevoked } });
+  function setRevoked(purchaseId: string, isRevoked: boolean): void {
+    updatePurchase.mutate({ path: { purchase_id: purchaseId }, body: { isRevoked } });
   }
 
   const actions: SheetAction[] = [
@@ -59,14 +59,14 @@ export function PurchaseActionSheet({
       label: t('restore'),
       icon: 'arrow-undo-outline',
       tone: 'sky',
-      onPress: () => setRevoked(false),
+      onPress: () => setRevoked(purchase.id, false),
     });
   if (purchase.remainingCount > 0)
     actions.push({
       label: t('revoke'),
       icon: 'close-circle-outline',
       tone: 'red',
-      onPress: () => setRevoked(true),
+      onPress: () => setRevoked(purchase.id, true),
     });
 
   return (

@@ -8,7 +8,7 @@ import { Avatar } from '@/components/common/Avatar';
 import { Card } from '@/components/common/Card';
 import type { IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
-import { Row } from '@/components/common/Row';
+import { Touchable } from '@/components/common/Touchable';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { PaymentPurpose, PaymentWithContact } from '@/services/api/generated';
 import { formatDate } from '@/utils/dates';
@@ -35,26 +35,32 @@ export function PaymentCard({ payment, showsContact = false }: PaymentCardProps)
   const date = formatDate(payment.succeededAt ?? payment.createdAt, workspace.timeZone);
   return (
     <Card>
-      <Row
-        title={showsContact ? contactName : payment.description}
-        subtitle={showsContact ? `${date} · ${payment.description}` : date}
-        leading={
-          showsContact ? (
-            <Avatar name={contactName} />
-          ) : (
-            <IconTile icon={PURPOSE_ICONS[payment.purpose]} tone="green" />
-          )
-        }
-        trailing={
-          <View className="items-end gap-1">
+      <Touchable
+        onPress={() => router.push(`/payment/${payment.id}`)}
+        className="flex-row items-center gap-3 px-3.5 py-3"
+      >
+        {showsContact ? (
+          <Avatar name={contactName} />
+        ) : (
+          <IconTile icon={PURPOSE_ICONS[payment.purpose]} tone="green" />
+        )}
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row gap-2">
+            <AppText variant="row" numberOfLines={1} className="flex-1">
+              {showsContact ? contactName : payment.description}
+            </AppText>
             <AppText variant="row" color={payment.status === 'succeeded' ? 'primary' : 'muted'}>
               {formatMinorAmount(payment.amountMinor, workspace)}
             </AppText>
+          </View>
+          <View className="flex-row items-center gap-2">
+            <AppText variant="secondary" numberOfLines={1} className="flex-1">
+              {showsContact ? `${date} · ${payment.description}` : date}
+            </AppText>
             <PaymentBadge payment={payment} />
           </View>
-        }
-        onPress={() => router.push(`/payment/${payment.id}`)}
-      />
+        </View>
+      </Touchable>
     </Card>
   );
 }

@@ -16,7 +16,7 @@ import {
 
 import { PaymentCard } from './PaymentCard';
 
-const FILTERS = ['all', 'paid', 'unpaid', 'refunded', 'refund_failed'] as const;
+const FILTERS = ['all', 'refund_failed', 'paid', 'unpaid', 'refunded'] as const;
 
 export function PaymentList({ initialFilter }: { initialFilter?: string }): ReactNode {
   const { t } = useTranslation('payments', { keyPrefix: 'list' });
@@ -25,6 +25,9 @@ export function PaymentList({ initialFilter }: { initialFilter?: string }): Reac
     listPaymentsOptions({ query: { filter: filter === 'all' ? undefined : filter } }),
   );
   const failedRefundCount = useQuery(getPaymentSummaryOptions()).data?.failedRefundCount ?? 0;
+  const visibleFilters = FILTERS.filter(
+    (value) => value !== 'refund_failed' || value === filter || failedRefundCount > 0,
+  );
 
   const failedRefundNotice = (
     <Notice
@@ -46,7 +49,7 @@ export function PaymentList({ initialFilter }: { initialFilter?: string }): Reac
   return (
     <>
       <ChipBar>
-        {FILTERS.map((value) => (
+        {visibleFilters.map((value) => (
           <ToggleChip
             key={value}
             label={t(`filters.${value}`)}

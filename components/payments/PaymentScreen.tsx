@@ -77,7 +77,9 @@ function PaymentDetail({ payment }: { payment: PaymentWithContact }): ReactNode 
             </RowGroup>
           </Section>
         )}
-        <PaymentAmounts payment={payment} />
+        {(payment.discountMinor > 0 || payment.refundedMinor > 0) && (
+          <PaymentAmounts payment={payment} />
+        )}
         <PaymentFacts payment={payment} />
       </ScreenScroll>
       {payment.refundableMinor > 0 && (

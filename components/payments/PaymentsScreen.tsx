@@ -4,10 +4,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
 import { StackHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
-import { StatTile } from '@/components/common/StatTile';
 import { UnderlineTabs } from '@/components/common/UnderlineTabs';
 import { CouponList } from '@/components/coupons/CouponList';
 import { PackageList } from '@/components/packages/PackageList';
@@ -47,7 +47,7 @@ export function PaymentsScreen(): ReactNode {
           </>
         }
       >
-        <RevenueTiles />
+        <Revenue />
       </StackHeader>
       <UnderlineTabs
         tabs={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
@@ -61,20 +61,23 @@ export function PaymentsScreen(): ReactNode {
   );
 }
 
-function RevenueTiles(): ReactNode {
+function Revenue(): ReactNode {
   const { t } = useTranslation('payments');
   const workspace = useWorkspace();
   const summary = useQuery(getPaymentSummaryOptions()).data;
   return (
-    <View className="flex-row gap-2">
-      <StatTile
-        value={summary ? formatMinorAmount(summary.revenueMinor, workspace) : '–'}
-        label={t('summary.revenue')}
-      />
-      <StatTile
-        value={summary ? formatMinorAmount(summary.refundedMinor, workspace) : '–'}
-        label={t('summary.refunded')}
-      />
+    <View accessible>
+      <AppText variant="secondary">{t('summary.revenue')}</AppText>
+      <View className="flex-row flex-wrap items-baseline gap-x-2.5">
+        <AppText variant="figure">
+          {summary ? formatMinorAmount(summary.revenueMinor, workspace) : '–'}
+        </AppText>
+        {summary && summary.refundedMinor > 0 && (
+          <AppText variant="secondary">
+            {t('summary.refunded', { amount: formatMinorAmount(summary.refundedMinor, workspace) })}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }

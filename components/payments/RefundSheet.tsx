@@ -74,9 +74,7 @@ function RefundForm({ payment, onClose }: Omit<RefundSheetProps, 'isOpen'>): Rea
           onPress={() => partialField.onChange(true)}
         />
       </RowGroup>
-      {partialField.value && (
-        <MoneyField {...form.bindField('amount')} label={t('amount')} autoFocus />
-      )}
+      {partialField.value && <MoneyField {...form.bindField('amount')} label={t('amount')} />}
       <AppText variant="secondary">
         {t(payment.isPaidElsewhere ? 'elsewhereConsequence' : 'consequence')}
       </AppText>

@@ -1,5 +1,41 @@
+import type { Page } from '@playwright/test';
+
 import type { Account } from './api';
+import { getButton } from './app';
 
 export async function connectPayments({ api }: Account) {
   await api.put('/payment-account', { accountId: 'pro_northlight' });
+}
+
+/** Creates the $150 booking type that a package needs. */
+export async function createPaidBookingType({ api }: Account) {
+  const weeklyHours = [1, 2, 3, 4, 5, 6, 7].map((day) => ({ day, start: '09:00', end: '17:00' }));
+  const body = { name: 'Strategy session', durationMin: 60, priceMinor: 15_000, weeklyHours };
+  return (await api.post('/booking-types', body)).data;
+}
+
+export async function createPackage(account: Account, overrides: object = {}) {
+  const bookingType = await createPaidBookingType(account);
+  const body = {
+    name: 'Six-session package',
+    bookingTypeId: bookingType.id,
+    sessionCount: 6,
+    priceMinor: 80_000,
+    ...overrides,
+  };
+  return (await account.api.post('/packages', body)).data;
+}
+
+export async function fillPackageOrder(page: Page, email: string) {
+  await page.getByLabel('Your name').fill('Ann Lee');
+  await page.getByLabel('Email').fill(email);
+}
+
+/** Buys the package by card, as a client would. */
+export async function buyPackage(page: Page, url: string, email: string) {
+  await page.goto(url);
+  await fillPackageOrder(page, email);
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Pay').click();
+  await page.getByRole('heading', { name: 'You’re all set' }).waitFor();
 }

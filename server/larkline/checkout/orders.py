@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.orm import Session
 
+from larkline.checkout.order_records import find_open_order, fulfill_order
 from larkline.contacts.matching import match_or_create_contact
 from larkline.core.addresses import EmailAddress
 from larkline.core.errors import ConflictError
@@ -18,7 +19,6 @@ from larkline.coupons.redemptions import redeem_coupon
 from larkline.models.packages import Package
 from larkline.models.payments import Order, PaymentPurpose
 from larkline.models.workspaces import Workspace
-from larkline.packages.purchases import grant_package, queue_purchase_link
 from larkline.payments.checkouts import (
     CHECKOUT_ERROR_TEXTS,
     create_checkout,
@@ -26,8 +26,6 @@ from larkline.payments.checkouts import (
 )
 from larkline.providers.payments import PaymentGateway
 from larkline.runtime.context import get_settings
-from larkline.tags.assignments import add_tags
-from larkline.tags.names import get_or_create_tags
 
 CHECKOUT_LIFETIME = timedelta(minutes=30)
 TOKEN_PURPOSE = "order"
@@ -71,7 +69,15 @@ def place_order(
     """
     if offer.package is not None and not offer.package.is_on_sale:
         raise ConflictError("package_not_on_sale", f"package_id={offer.package.id} is archived")
-    quote = quote_price(session, workspace, offer.price_minor, buyer.coupon_code, now)
+    try:
+        quote = quote_price(session, workspace, offer.price_minor, buyer.coupon_code, now)
+    except ConflictError:
+        # The last use of the coupon may be held by a checkout that this buyer left.
+        if open_order := find_open_order(
+            session, workspace.id, offer.name, buyer.email, buyer.coupon_code, now
+        ):
+            return build_order_url(get_settings(session), open_order.id)
+        raise
     order = _build_order(workspace, offer, now)
     status_url = build_order_url(get_settings(session), order.id)
     checkout = None
@@ -98,23 +104,6 @@ def place_order(
         return checkout.url
     fulfill_order(session, order, now)
     return status_url
-
-
-def fulfill_order(session: Session, order: Order, now: datetime) -> None:
-    """Give the buyer the order's tags and package. The purchase takes the id of the order."""
-    tags = get_or_create_tags(session, order.workspace_id, order.tag_names)
-    add_tags(session, [order.contact_id], tags, now)
-    if order.package_id is not None:
-        purchase = grant_package(
-            session,
-            session.get_one(Package, order.package_id),
-            now,
-            contact_id=order.contact_id,
-            payment_id=order.payment_id,
-            session_count=order.session_count,
-            purchase_id=order.id,
-        )
-        queue_purchase_link(session, purchase, now)
 
 
 def build_order_url(settings: Settings, order_id: UUID) -> str:

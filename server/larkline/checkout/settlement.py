@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from larkline.bookings.locking import lock_calendar
 from larkline.bookings.settlement import confirm_paid_appointment
-from larkline.checkout.orders import fulfill_order
+from larkline.checkout.order_records import fulfill_order
 from larkline.checkout.receipts import queue_receipt, queue_refund_receipt
 from larkline.models.events import EventType
 from larkline.models.payments import (
