@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
-import { useAdapters } from '@/context/AdaptersContext';
 import { useSessionStore } from '@/context/SessionContext';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { countUnsyncedChanges } from '@/services/offline/unsyncedChanges';
@@ -11,7 +10,6 @@ import { countUnsyncedChanges } from '@/services/offline/unsyncedChanges';
 export function useSignOut(): { requestSignOut: () => void; signOutSheet: ReactNode } {
   const { t } = useTranslation('settings', { keyPrefix: 'signOut' });
   const sessionStore = useSessionStore();
-  const { notifications } = useAdapters();
   const sheet = useDisclosure();
   const [unsyncedCount, setUnsyncedCount] = useState(0);
 
@@ -19,10 +17,6 @@ export function useSignOut(): { requestSignOut: () => void; signOutSheet: ReactN
     const { tokens } = sessionStore.getState();
     if (tokens) setUnsyncedCount(await countUnsyncedChanges(tokens.userId));
     sheet.onOpen();
-  }
-
-  async function signOut(): Promise<void> {
-    await Promise.all([sessionStore.signOut(), notifications.replaceSchedule([])]);
   }
 
   return {
@@ -34,7 +28,7 @@ export function useSignOut(): { requestSignOut: () => void; signOutSheet: ReactN
         title={t('title')}
         message={unsyncedCount > 0 ? t('unsynced', { count: unsyncedCount }) : t('message')}
         confirmLabel={t('confirm')}
-        onConfirm={signOut}
+        onConfirm={() => void sessionStore.signOut()}
       />
     ),
   };

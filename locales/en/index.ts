@@ -1,9 +1,14 @@
 import appointments from './appointments.json';
 import auth from './auth.json';
+import automations from './automations.json';
 import availability from './availability.json';
+import calls from './calls.json';
+import campaigns from './campaigns.json';
 import common from './common.json';
 import contacts from './contacts.json';
+import courses from './courses.json';
 import dashboard from './dashboard.json';
+import device from './device.json';
 import forms from './forms.json';
 import funnels from './funnels.json';
 import imports from './imports.json';
@@ -12,6 +17,7 @@ import payments from './payments.json';
 import segments from './segments.json';
 import settings from './settings.json';
 import sync from './sync.json';
+import team from './team.json';
 
 export const ENGLISH = {
   appointments,
@@ -28,4 +34,10 @@ export const ENGLISH = {
   segments,
   settings,
   sync,
+  campaigns,
+  calls,
+  courses,
+  automations,
+  team,
+  device,
 };

@@ -6,12 +6,16 @@ from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute, APIRouter
 from fastapi.staticfiles import StaticFiles
 
+from larkline.account_lifecycle.router import router as account_lifecycle_router
 from larkline.auth.router import router as auth_router
+from larkline.automations.router import router as automations_router
 from larkline.availability.router import router as availability_router
 from larkline.booking_pages.router import router as booking_pages_router
 from larkline.bookings.router import router as bookings_router
 from larkline.branding.error_pages import render_error_page
 from larkline.branding.router import router as branding_router
+from larkline.calls.router import router as calls_router
+from larkline.campaigns.router import router as campaigns_router
 from larkline.channels.router import router as channels_router
 from larkline.checkout.router import router as checkout_router
 from larkline.contact_exports.router import router as contact_exports_router
@@ -22,6 +26,7 @@ from larkline.contacts.router import router as contacts_router
 from larkline.core.error_handlers import register_error_handlers
 from larkline.core.schemas import ErrorResponse
 from larkline.coupons.router import router as coupons_router
+from larkline.courses.router import router as courses_router
 from larkline.custom_fields.router import router as custom_fields_router
 from larkline.dashboard.router import router as dashboard_router
 from larkline.domains.router import router as domains_router
@@ -30,13 +35,18 @@ from larkline.funnels.router import router as funnels_router
 from larkline.inbox.router import router as inbox_router
 from larkline.live_updates.router import router as live_updates_router
 from larkline.media.router import router as media_router
+from larkline.notifications.router import router as notifications_router
 from larkline.packages.router import router as packages_router
+from larkline.passkeys.router import router as passkeys_router
 from larkline.payments.router import router as payments_router
+from larkline.portal.router import router as portal_router
 from larkline.public_site.router import router as public_site_router
 from larkline.runtime.context import Runtime
 from larkline.runtime.health import router as health_router
+from larkline.search.router import router as search_router
 from larkline.segments.router import router as segments_router
 from larkline.tags.router import router as tags_router
+from larkline.team.router import router as team_router
 from larkline.timeline.router import router as timeline_router
 from larkline.webhooks.router import router as webhooks_router
 from larkline.workspaces.router import router as workspaces_router
@@ -72,6 +82,16 @@ ROUTERS = [
     inbox_router,
     channels_router,
     webhooks_router,
+    campaigns_router,
+    calls_router,
+    courses_router,
+    portal_router,
+    automations_router,
+    team_router,
+    account_lifecycle_router,
+    search_router,
+    passkeys_router,
+    notifications_router,
     dashboard_router,
     # Last, because a published funnel can have any path.
     public_site_router,

@@ -1,11 +1,15 @@
 from celery import Celery
 
+from larkline.account_lifecycle import tasks as account_lifecycle_tasks
 from larkline.auth import tasks as auth_tasks
+from larkline.automations import tasks as automations_tasks
 from larkline.availability import tasks as availability_tasks
 from larkline.bookings import tasks as bookings_tasks
+from larkline.campaigns import tasks as campaigns_tasks
 from larkline.checkout import tasks as checkout_tasks
 from larkline.contact_imports import tasks as contact_imports_tasks
 from larkline.contact_lifecycle import tasks as contact_lifecycle_tasks
+from larkline.courses import tasks as courses_tasks
 from larkline.domains import tasks as domains_tasks
 from larkline.funnels import tasks as funnels_tasks
 from larkline.inbox import tasks as inbox_tasks
@@ -16,6 +20,10 @@ from larkline.runtime.jobs import PeriodicJob
 
 PERIODIC_JOBS = [
     *auth_tasks.PERIODIC_JOBS,
+    *account_lifecycle_tasks.PERIODIC_JOBS,
+    *automations_tasks.PERIODIC_JOBS,
+    *courses_tasks.PERIODIC_JOBS,
+    *campaigns_tasks.PERIODIC_JOBS,
     *messaging_tasks.PERIODIC_JOBS,
     *contact_lifecycle_tasks.PERIODIC_JOBS,
     *contact_imports_tasks.PERIODIC_JOBS,

@@ -1,14 +1,19 @@
 from sqlalchemy import select, update
 
 from dev.demo.appointments import seed_appointments
+from dev.demo.automations import seed_automations
 from dev.demo.availability import seed_availability
+from dev.demo.calls import seed_calls
+from dev.demo.campaigns import seed_campaigns
 from dev.demo.contact_details import seed_contact_details
+from dev.demo.courses import seed_courses
 from dev.demo.forms import seed_forms
 from dev.demo.funnels import seed_funnels
 from dev.demo.inbox import seed_inbox
 from dev.demo.payments import seed_payments
 from dev.demo.people import seed_people
 from dev.demo.segments import seed_segments
+from dev.demo.team import seed_team
 from dev.demo.workspace import DEMO_OWNER_EMAIL, seed_workspace
 from larkline.models.auth import User
 from larkline.models.events import Event
@@ -24,6 +29,11 @@ SEED_FUNCTIONS = [
     seed_appointments,
     seed_funnels,
     seed_inbox,
+    seed_team,
+    seed_calls,
+    seed_campaigns,
+    seed_courses,
+    seed_automations,
 ]
 
 

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from fastapi.responses import FileResponse
 from pydantic import StringConstraints
 
-from larkline.branding.brand import Brand, build_brand
+from larkline.branding.brand import Brand, BrandPalette, build_brand, build_palette
 from larkline.branding.fonts import FontFamily, get_or_create_web_font
 from larkline.core.errors import InvalidInputError
 from larkline.core.invalidation import Topic
@@ -35,6 +35,12 @@ class BrandResponse(Brand):
 def get_brand(workspace: CurrentWorkspace, runtime: CurrentRuntime) -> BrandResponse:
     brand = build_brand(runtime.settings, workspace)
     return BrandResponse(**dict(brand), logo_media_id=workspace.logo_media_id)
+
+
+@router.get("/brand-palette")
+def get_brand_palette(color: HexColor) -> BrandPalette:
+    """Return the colors that public pages derive from color."""
+    return build_palette(color)
 
 
 @router.put("/brand")

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.factories.payments import create_payment
 from tests.factories.workspaces import create_workspace
 
 NEW_WORKSPACE = {"name": "Calm Path", "timeZone": "Asia/Tokyo", "currency": "JPY", "country": "JP"}
@@ -43,3 +44,18 @@ def test_time_zone_options_have_readable_labels(anonymous_client):
     options = anonymous_client.get("/region-options").json()["timeZones"]
 
     assert {"value": "America/New_York", "label": "New York time, United States"} in options
+
+
+def test_currency_can_change_before_the_first_payment(client):
+    assert (
+        client.put("/workspace", json=NEW_WORKSPACE | {"postalAddress": ""}).json()["currency"]
+        == "JPY"
+    )
+
+
+def test_currency_is_fixed_after_the_first_payment(client, session, workspace):
+    create_payment(session, workspace)
+
+    response = client.put("/workspace", json=NEW_WORKSPACE | {"postalAddress": ""})
+
+    assert response.json()["code"] == "currency_fixed"

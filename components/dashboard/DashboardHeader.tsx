@@ -1,0 +1,114 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { TabHeader } from '@/components/common/Header';
+import { IconButton } from '@/components/common/IconButton';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { SkeletonBlock } from '@/components/common/Skeleton';
+import { StatTile } from '@/components/common/StatTile';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
+import { useNow } from '@/hooks/useNow';
+import type { DashboardResponse, SetupProgress } from '@/services/api/generated';
+import { getCurrentUserOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { formatDay, getLocalDay } from '@/utils/dates';
+import { formatCount } from '@/utils/numbers';
+
+// A longer name does not fit after "Good morning" beside the header's two buttons.
+const MAX_NAME_LENGTH_FOR_LONG_GREETING = 5;
+
+function getPartOfDay(now: Date): 'morning' | 'afternoon' | 'evening' {
+  if (now.getHours() < 12) return 'morning';
+  return now.getHours() < 18 ? 'afternoon' : 'evening';
+}
+
+export function DashboardHeader({
+  dashboard,
+  isLoading,
+}: {
+  dashboard: DashboardResponse | undefined;
+  isLoading: boolean;
+}): ReactNode {
+  const { t } = useTranslation('dashboard');
+  const workspace = useWorkspace();
+  const now = useNow();
+  const name = useQuery(getCurrentUserOptions()).data?.displayName.split(' ')[0] ?? '';
+  const isEmpty = dashboard?.setup.hasContacts === false;
+  const fitsLongGreeting = !useIsNarrowScreen() && name.length <= MAX_NAME_LENGTH_FOR_LONG_GREETING;
+  const dailyGreeting = fitsLongGreeting ? getPartOfDay(now) : 'short';
+  const greeting = t(`greeting.${isEmpty ? 'welcome' : dailyGreeting}`);
+  const today = formatDay(getLocalDay(now, workspace.timeZone), 'EEE, MMM d');
+
+  return (
+    <TabHeader
+      title={name ? t('greeting.withName', { greeting, name }) : greeting}
+      subtitle={isEmpty ? workspace.name : `${workspace.name} · ${today}`}
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label={t('settings')}
+          variant="outlined"
+          onPress={() => router.push('/settings')}
+        />
+      }
+    >
+      {isLoading && <SkeletonBlock className="h-[84px]" />}
+      {dashboard &&
+        (isEmpty ? (
+          <SetupProgressBar setup={dashboard.setup} />
+        ) : (
+          <Figures dashboard={dashboard} />
+        ))}
+    </TabHeader>
+  );
+}
+
+function Figures({ dashboard }: { dashboard: DashboardResponse }): ReactNode {
+  const { t } = useTranslation('dashboard');
+  const isNarrow = useIsNarrowScreen();
+  const figures = [
+    { labelKey: 'newLeads', count: dashboard.newLeadCount, href: '/contacts?view=board' },
+    {
+      labelKey: 'appointments',
+      count: dashboard.todayAppointments.length,
+      href: '/calendar?view=day',
+    },
+    { labelKey: 'unread', count: dashboard.unreadConversationCount, href: '/inbox?filter=unread' },
+  ] as const;
+  return (
+    <View className="flex-row gap-2">
+      {figures.map(({ labelKey, count, href }) => (
+        <StatTile
+          key={labelKey}
+          value={formatCount(count)}
+          label={isNarrow ? t(`shortLabels.${labelKey}`) : t(labelKey, { count })}
+          onPress={() => router.navigate(href)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function SetupProgressBar({ setup }: { setup: SetupProgress }): ReactNode {
+  const { t } = useTranslation('dashboard', { keyPrefix: 'setup' });
+  // Creating the workspace is the first step.
+  const steps = [true, ...Object.values(setup)];
+  const doneCount = steps.filter(Boolean).length;
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row justify-between gap-2">
+        <AppText variant="secondary" className="shrink">
+          {t('progress')}
+        </AppText>
+        <AppText variant="label">
+          {t('progressCount', { doneCount, stepCount: steps.length })}
+        </AppText>
+      </View>
+      <ProgressBar label={t('progress')} fraction={doneCount / steps.length} color="green" />
+    </View>
+  );
+}

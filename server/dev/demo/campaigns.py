@@ -1,0 +1,9 @@
+from datetime import datetime
+
+from sqlalchemy.orm import Session
+
+from larkline.models.workspaces import Workspace
+
+
+def seed_campaigns(session: Session, workspace: Workspace, now: datetime) -> None:
+    pass

@@ -1,0 +1,3 @@
+from larkline.runtime.jobs import PeriodicJob
+
+PERIODIC_JOBS: list[PeriodicJob] = []
