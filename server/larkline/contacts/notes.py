@@ -11,6 +11,7 @@ from larkline.models.notes import Note
 def insert_note(session: Session, note: Note, written_at: datetime) -> None:
     note.created_at = written_at
     session.add(note)
+    session.flush()
     record_events(
         session,
         note.workspace_id,
