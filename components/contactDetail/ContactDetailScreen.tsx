@@ -3,9 +3,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ContactAppointments } from '@/components/appointments/ContactAppointments';
 import { QueryScreen } from '@/components/common/QueryContent';
 import { Screen, ScreenScroll } from '@/components/common/Screen';
 import { UnderlineTabs } from '@/components/common/UnderlineTabs';
+import { ContactPayments } from '@/components/payments/ContactPayments';
 import { TagChips } from '@/components/tags/TagChips';
 import { TagPickerSheet } from '@/components/tags/TagPickerSheet';
 import { ContactTimeline } from '@/components/timeline/ContactTimeline';
@@ -22,7 +24,7 @@ import { FollowUpSheet } from './FollowUpSheet';
 import { useContactActions } from './useContactActions';
 import { useQuickEdits } from './useQuickEdits';
 
-const TABS = ['timeline', 'details'] as const;
+const TABS = ['timeline', 'details', 'bookings', 'payments'] as const;
 
 export function ContactDetailScreen(): ReactNode {
   const { t } = useTranslation('contacts');
@@ -77,6 +79,12 @@ function ContactDetail({
           <DetailsTab contact={contact} overview={overview} onEditFollowUp={followUpSheet.onOpen} />
         </ScreenScroll>
       )}
+      {tab === 'bookings' && (
+        <ScreenScroll>
+          <ContactAppointments contactId={contact.id} />
+        </ScreenScroll>
+      )}
+      {tab === 'payments' && <ContactPayments contactId={contact.id} />}
       <ContactMenu
         {...menu}
         contact={contact}

@@ -10,6 +10,7 @@ import { useWorkspace } from '@/context/WorkspaceContext';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ContactResponse, OptOutResponse } from '@/services/api/generated';
 import { updateContactOptOutMutation } from '@/services/api/generated/@tanstack/react-query.gen';
+import { showToast } from '@/services/toast';
 import { formatDate } from '@/utils/dates';
 
 interface OptOutRowProps {
@@ -25,18 +26,22 @@ export function OptOutRow({ contact, channel, optOut }: OptOutRowProps): ReactNo
   const confirmation = useDisclosure();
   const update = useMutation({ ...updateContactOptOutMutation(), onSuccess: confirmation.onClose });
   const isOptedOut = channel === 'email' ? contact.emailOptOut : contact.smsOptOut;
-  const hasRepliedStop = optOut?.cause === 'stop_keyword';
   const name = contact.displayName;
   const { icon, tone } = CHANNEL_STYLES[channel];
 
   function describeStatus(): string {
     if (!isOptedOut) return t('optOuts.allowed');
     if (!optOut) return t('optOuts.optedOut');
-    const status = t('optOuts.causeOn', {
+    return t('optOuts.causeOn', {
       cause: t(`optOuts.causes.${optOut.cause}`),
       date: formatDate(optOut.createdAt, timeZone),
     });
-    return hasRepliedStop ? `${status}\n${t('optOuts.stopHint')}` : status;
+  }
+
+  function requestChange(): void {
+    if (optOut?.cause === 'stop_keyword')
+      showToast({ message: t('errors.opt_out_irreversible'), isError: true });
+    else confirmation.onOpen();
   }
 
   return (
@@ -46,8 +51,7 @@ export function OptOutRow({ contact, channel, optOut }: OptOutRowProps): ReactNo
         subtitle={describeStatus()}
         leading={<IconTile icon={icon} tone={isOptedOut ? 'red' : tone} />}
         value={!isOptedOut}
-        isDisabled={hasRepliedStop}
-        onChange={confirmation.onOpen}
+        onChange={requestChange}
       />
       <ConfirmSheet
         {...confirmation}

@@ -16,7 +16,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ContactSummary } from '@/services/api/generated';
 import { mergeContactsMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { showToast } from '@/services/toast';
-import { formatContactAddresses } from '@/utils/contactAddresses';
+import { listContactAddresses } from '@/utils/contactAddresses';
 
 import { MergePreview } from './MergePreview';
 
@@ -52,7 +52,9 @@ export function MergeReview({ contact, duplicate, onBack }: MergeReviewProps): R
               <ChoiceRow
                 key={candidate.id}
                 title={candidate.displayName}
-                subtitle={formatContactAddresses(candidate, country)}
+                subtitle={listContactAddresses(candidate, country)
+                  .map(({ text }) => text)
+                  .join('\n')}
                 isSelected={candidate.id === targetId}
                 onPress={() => setTargetId(candidate.id)}
               />

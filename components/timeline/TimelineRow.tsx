@@ -19,7 +19,7 @@ interface TimelineRowProps extends PropsWithChildren {
 
 /** An icon on the connecting line, a pressable summary, and `children` below the summary. */
 export function TimelineRow({
-  summary: { icon, tone, title, detail, badge },
+  summary: { icon, tone, title, detail, status, badge },
   age,
   isLast = false,
   onPress,
@@ -31,7 +31,7 @@ export function TimelineRow({
         <AppText variant="row" numberOfLines={3} className="flex-1">
           {title}
         </AppText>
-        <AppText variant="caption">{age}</AppText>
+        <AppText variant="caption">{status ? `${status} · ${age}` : age}</AppText>
       </View>
       {detail ? (
         <AppText variant="secondary" numberOfLines={3}>
@@ -51,7 +51,7 @@ export function TimelineRow({
         <IconTile icon={icon} tone={tone} size={32} />
         {!isLast && <View className="-mb-1.5 w-0.5 flex-1 bg-border" />}
       </View>
-      <View className="flex-1 pb-3">
+      <View className="flex-1 gap-1 pb-3">
         {onPress ? (
           <Touchable onPress={onPress} className={SUMMARY_CLASS_NAME}>
             {content}

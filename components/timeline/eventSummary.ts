@@ -7,6 +7,8 @@ export interface EventSummary {
   tone: Tone;
   title: string;
   detail?: string | null;
+  /** A routine state, shown beside the age. One that needs attention is a badge. */
+  status?: string;
   badge?: { label: string; tone: Tone };
   /** The screen of the event's subject. */
   href?: string;

@@ -100,7 +100,7 @@ export function summarizeEvent(
           amount: formatMinorAmount(data.amountMinor ?? 0, region),
         }),
         detail: data.name,
-        href: `/payments/${subjectId}`,
+        href: `/payment/${subjectId}`,
       };
   }
 }

@@ -6,13 +6,7 @@ import { CHANNEL_STYLES } from './channelStyles';
 import type { EventSummary } from './eventSummary';
 
 const SECONDS_PER_MINUTE = 60;
-const STATUS_TONES = {
-  queued: 'amber',
-  sent: 'slate',
-  delivered: 'green',
-  failed: 'red',
-  skipped: 'slate',
-} as const;
+const BADGE_TONES = { queued: 'amber', failed: 'red', skipped: 'slate' } as const;
 
 export function summarizeMessage(
   message: TimelineEvent['message'],
@@ -20,15 +14,12 @@ export function summarizeMessage(
 ): EventSummary {
   if (!message)
     return { icon: 'chatbubble', tone: 'slate', title: t('contacts:timeline.messageRemoved') };
-  const { channel, direction, status, conversationId } = message;
+  const { channel, direction, conversationId } = message;
   return {
     ...CHANNEL_STYLES[channel],
     title: t(`contacts:timeline.message.${direction}.${channel}`),
     detail: describeContent(message),
-    badge:
-      status === 'received' || channel === 'call'
-        ? undefined
-        : { label: t(`contacts:timeline.messageStatus.${status}`), tone: STATUS_TONES[status] },
+    ...describeDelivery(message),
     href: conversationId
       ? `/conversation/${conversationId}`
       : `/conversation/new?contactId=${contactId}&channel=${channel}`,
@@ -42,4 +33,14 @@ function describeContent({ channel, subject, body, durationSec }: TimelineMessag
     minutes: Math.floor(durationSec / SECONDS_PER_MINUTE),
     seconds: durationSec % SECONDS_PER_MINUTE,
   });
+}
+
+function describeDelivery({
+  channel,
+  status,
+}: TimelineMessage): Pick<EventSummary, 'status' | 'badge'> {
+  if (channel === 'call' || status === 'received') return {};
+  const label = t(`contacts:timeline.messageStatus.${status}`);
+  if (status === 'sent' || status === 'delivered') return { status: label };
+  return { badge: { label, tone: BADGE_TONES[status] } };
 }

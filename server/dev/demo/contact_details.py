@@ -113,7 +113,7 @@ def _seed_duplicate_and_deleted_contacts(
         workspace_id=workspace.id,
         first_name="G.",
         last_name="Adeyemi",
-        email="studio@adeyemi.example.com",
+        email="studio@example.com",
         phone=get_demo_contact(session, workspace, "Grace").phone,
         source="Webinar",
     )

@@ -7,7 +7,9 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from larkline.contacts.note_schemas import NoteResponse
-from larkline.forms.answers import list_labeled_answers
+from larkline.forms.answers import LabeledAnswer, list_labeled_answers
+from larkline.forms.fields import parse_fields
+from larkline.forms.submissions import get_contact_values
 from larkline.models.base import Record
 from larkline.models.contacts import Contact
 from larkline.models.events import Event, EventType
@@ -37,7 +39,7 @@ def serialize_events(session: Session, events: Sequence[Event]) -> list[Timeline
             item.message = TimelineMessage.model_validate(messages[item.subject_id])
             item.message.body = item.message.body[:MESSAGE_PREVIEW_LENGTH]
         elif item.subject_id in entries:
-            item.answers = list_labeled_answers(entries[item.subject_id])
+            item.answers = _list_answers(entries[item.subject_id])
     return _combine_tag_events(items)
 
 
@@ -58,6 +60,12 @@ def _load_subjects(
     subject_ids = [event.subject_id for event in events if event.type == event_type]
     subjects = session.scalars(select(model).where(model.id.in_(subject_ids)))
     return {subject.id: subject for subject in subjects}
+
+
+def _list_answers(entry: FormEntry) -> list[LabeledAnswer]:
+    """Return the answers of entry, ending with those that only repeat a name or an address."""
+    contact_values = get_contact_values(parse_fields(entry), entry.answers).values()
+    return sorted(list_labeled_answers(entry), key=lambda answer: answer.value in contact_values)
 
 
 def _combine_tag_events(items: list[TimelineEvent]) -> list[TimelineEvent]:

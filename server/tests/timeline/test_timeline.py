@@ -10,7 +10,7 @@ from larkline.models.notes import Note
 from tests.clock import NOW
 from tests.factories.contact_history import create_cash_payment
 from tests.factories.contacts import create_contact
-from tests.factories.forms import create_form
+from tests.factories.forms import build_field, create_form
 from tests.factories.workspaces import create_workspace
 
 
@@ -89,3 +89,14 @@ def test_contact_of_another_workspace_is_not_found(client, session, resource):
     contact = create_contact(session, create_workspace(session))
 
     assert client.get(f"/contacts/{contact.id}/{resource}").status_code == 404
+
+
+def test_contact_details_are_the_last_answers(client, session, workspace, contact):
+    fields = [build_field(key="name", contact_field="first_name"), build_field(key="goal")]
+    form = create_form(session, workspace, fields=fields)
+    submit_form(session, form, contact, {"name": "Ann", "goal": "Launch"}, NOW)
+    session.commit()
+
+    answers = get_timeline(client, contact)["items"][0]["answers"]
+
+    assert [answer["value"] for answer in answers] == ["Launch", "Ann"]
