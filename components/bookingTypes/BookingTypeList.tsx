@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipBar, ToggleChip } from '@/components/common/Chip';
+import { ChipBar, ToggleChip } from '@/components/common/Chip';
 import { EmptyState } from '@/components/common/EmptyState';
 import { PagedList } from '@/components/common/PagedList';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -30,12 +29,6 @@ export function BookingTypeList(): ReactNode {
           label={t('archived')}
           isSelected={showsArchived}
           onPress={() => setShowsArchived(true)}
-        />
-        <Chip
-          label={t('new')}
-          icon="add"
-          variant="dashed"
-          onPress={() => router.push('/booking-type/new')}
         />
       </ChipBar>
       <PagedList

@@ -44,11 +44,13 @@ def _iterate_start_times(
     duration = timedelta(minutes=booking_type.duration_min)
     default_step_min = booking_type.duration_min + booking_type.buffer_min
     step = timedelta(minutes=booking_type.start_interval_min or default_step_min)
+    day_end = resolve_wall_clock_time(day, "24:00", time_zone)
     for hours in booking_type.weekly_hours:
         if hours["day"] != day.isoweekday():
             continue
         start_at = resolve_wall_clock_time(day, hours["start"], time_zone)
-        last_start_at = resolve_wall_clock_time(day, hours["end"], time_zone) - duration
-        while start_at <= last_start_at:
+        # A closing time in a DST gap just before midnight resolves to the next date.
+        closing_at = min(resolve_wall_clock_time(day, hours["end"], time_zone), day_end)
+        while start_at + duration <= closing_at:
             yield start_at
             start_at += step

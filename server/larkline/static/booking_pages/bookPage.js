@@ -81,6 +81,8 @@ detailsForm.addEventListener('submit', (event) => {
   if (validateDetails()) submitBooking();
 });
 document.getElementById('change-time').addEventListener('click', () => history.back());
+// Leaving an invalid field shows its error, which would move the button away during the click.
+submitButton.addEventListener('mousedown', (event) => event.preventDefault());
 addEventListener('popstate', showCurrentStep);
 addEventListener('pageshow', () => {
   submitButton.disabled = false;

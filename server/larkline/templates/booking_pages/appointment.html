@@ -23,6 +23,7 @@
     <button class="button">{{ "Try another card" if state == "declined" else "Pay " ~ appointment.price_minor | format_minor_amount(appointment.workspace.currency) }}</button>
     <button class="text-button" formaction="{{ manage_path }}/release">Release this time and pick another</button>
   </form>
+  {% if state == "held" %}<p class="footnote">Already paid? <a class="text-button" href="{{ manage_path }}">Check again</a></p>{% endif %}
   <script type="module" src="/static/booking_pages/holdCountdown.js"></script>
   {% elif state in ("booked", "rescheduled") %}
   {% if video_url %}<a class="button" href="{{ video_url }}">{{ render_icon("video") }}Join video call</a>{% endif %}

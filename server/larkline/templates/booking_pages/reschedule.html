@@ -11,7 +11,7 @@
 {% if picker %}
 <section class="summary">
   <h1>Pick a new time</h1>
-  <p class="muted small">{{ appointment.name }} is now on {{ date_text }} at {{ time_text }}.</p>
+  <p class="muted small">{{ appointment.name }} is currently on {{ date_text }} at {{ time_text }}.</p>
 </section>
 {% call render_slot_picker(picker, manage_path ~ "/slots", "Confirm new time", appointment.client_time_zone, error_text) %}
 <a class="text-button" href="{{ manage_path }}">Keep my current time</a>
