@@ -14,9 +14,9 @@ test('payments', async ({ page, demoAccount }) => {
     .click();
   await captureScreen(page, 'payments/detail');
   await getButton(page, 'Refund').click();
-  await page.getByRole('radio', { name: 'Part of it' }).click();
-  await getTextbox(page, 'Amount to refund').fill('40');
   await captureScreen(page, 'payments/refund');
+  await page.getByRole('radio', { name: 'Part of it' }).click();
+  await captureScreen(page, 'payments/refund-partial');
 });
 
 test('packages', async ({ page, demoAccount }) => {
