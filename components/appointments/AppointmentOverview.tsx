@@ -16,9 +16,7 @@ export function AppointmentOverview({ appointment }: AppointmentProps): ReactNod
   const { t } = useTranslation('appointments', { keyPrefix: 'detail' });
   const { contact, clientName, sessionNumber, status, locationType, location } = appointment;
   const contactDetails = [
-    status === 'cancelled'
-      ? contact.email
-      : t('sessionNumber', { count: sessionNumber, ordinal: true }),
+    status === 'cancelled' ? contact.email : t('sessionNumber', { count: sessionNumber }),
     clientName !== contact.displayName && t('bookedAs', { name: clientName }),
   ];
   return (

@@ -8,7 +8,7 @@ import type { Tone } from '@/utils/theme';
 const TONE_BY_STATUS: Record<AppointmentStatus, Tone> = {
   pending_payment: 'amber',
   booked: 'green',
-  completed: 'blue',
+  completed: 'violet',
   cancelled: 'slate',
   no_show: 'red',
 };

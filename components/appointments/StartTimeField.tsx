@@ -61,7 +61,7 @@ export function StartTimeField({
     <>
       <View className="-mx-1.5 -mt-1.5 gap-1">
         <WeekSwitcher day={day} onChange={changeDay} />
-        <WeekStrip day={day} onChange={changeDay} getMarker={describeDay} />
+        <WeekStrip day={day} onChange={changeDay} getMarker={describeDay} disablesPastDays />
       </View>
       <Field
         {...field}

@@ -23,9 +23,15 @@ interface WeekStripProps {
   day: string;
   onChange: (day: string) => void;
   getMarker: (day: string) => DayMarker;
+  disablesPastDays?: boolean;
 }
 
-export function WeekStrip({ day: selectedDay, onChange, getMarker }: WeekStripProps): ReactNode {
+export function WeekStrip({
+  day: selectedDay,
+  onChange,
+  getMarker,
+  disablesPastDays = false,
+}: WeekStripProps): ReactNode {
   const today = getLocalDay(useNow(), useWorkspace().timeZone);
   return (
     <SwipePager onSwipe={(direction) => onChange(shiftDay(selectedDay, direction * DAYS_PER_WEEK))}>
@@ -36,6 +42,7 @@ export function WeekStrip({ day: selectedDay, onChange, getMarker }: WeekStripPr
             day={day}
             marker={getMarker(day)}
             isToday={day === today}
+            isDisabled={disablesPastDays && day < today}
             isSelected={day === selectedDay}
             onPress={() => onChange(day)}
           />
@@ -49,23 +56,32 @@ interface DayButtonProps {
   day: string;
   marker: DayMarker;
   isToday: boolean;
+  isDisabled: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-function DayButton({ day, marker, isToday, isSelected, onPress }: DayButtonProps): ReactNode {
+function DayButton({
+  day,
+  marker,
+  isToday,
+  isDisabled,
+  isSelected,
+  onPress,
+}: DayButtonProps): ReactNode {
   const todayColor = isToday ? 'blue' : undefined;
   const color = isSelected ? 'on-accent' : todayColor;
   return (
     <Touchable
       role="radio"
+      disabled={isDisabled}
       aria-checked={isSelected}
       aria-label={`${formatDay(day, 'EEEE, MMMM d')}, ${marker.description}`}
       onPress={() => {
         playSelectionHaptic();
         onPress();
       }}
-      className={`min-h-[62px] flex-1 items-center justify-center rounded-button py-1 ${isSelected ? 'bg-accent' : 'bg-transparent'}`}
+      className={`min-h-[62px] flex-1 items-center justify-center rounded-button py-1 ${isSelected ? 'bg-accent' : 'bg-transparent'} ${isDisabled ? 'opacity-40' : ''}`}
     >
       <AppText variant="caption" color={color} numberOfLines={1}>
         {formatDay(day, 'EEE')}

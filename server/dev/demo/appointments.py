@@ -1,5 +1,7 @@
 import random
+from collections import Counter
 from datetime import datetime, time, timedelta
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select, update
@@ -70,6 +72,7 @@ def seed_appointments(session: Session, workspace: Workspace, now: datetime) -> 
 
 def _seed_generated_appointments(session: Session, workspace: Workspace, now: datetime) -> None:
     generator = random.Random(3)
+    booking_counts: Counter[UUID] = Counter()
     for type_name, start_time, stage in WEEKDAY_SLOTS:
         booking_type = get_demo_booking_type(session, workspace, type_name)
         contacts = session.scalars(
@@ -86,7 +89,9 @@ def _seed_generated_appointments(session: Session, workspace: Workspace, now: da
                 continue
             booked_at = min(start_at, now) - timedelta(minutes=generator.randint(300, 8000))
             if candidates := [contact for contact in contacts if contact.created_at < booked_at]:
-                contact = generator.choice(candidates)
+                generator.shuffle(candidates)
+                contact = min(candidates, key=lambda candidate: booking_counts[candidate.id])
+                booking_counts[contact.id] += 1
                 insert_booked_appointment(
                     session, booking_type, contact, start_at, now, booked_at=booked_at
                 )

@@ -19,6 +19,7 @@ from larkline.bookings.notifications import notify_owners_of_booking
 from larkline.bookings.schemas import PublicBookingRequest
 from larkline.bookings.visitor_details import save_visitor_details, validate_visitor_details
 from larkline.bookings.visitor_limits import (
+    enforce_attempt_rate,
     enforce_booking_rate,
     enforce_hold_limits,
     find_resumable_hold,
@@ -45,6 +46,7 @@ def book_as_visitor(
 ) -> Appointment:
     """Return a booked appointment, or a hold with an open checkout if there is a price to pay."""
     visitor_hash = hash_secret(runtime.settings, client_address)
+    enforce_attempt_rate(runtime, workspace.id, visitor_hash)
     if hold := find_resumable_hold(session, booking_type, request, visitor_hash, now):
         return hold
     _require_slot(session, workspace, booking_type, request.start_at, now)

@@ -40,7 +40,7 @@ def claim_due_reminder(session: Session, now: datetime) -> tuple[Appointment, in
     offset_min = func.unnest(BookingType.reminder_offsets_min, type_=Integer).column_valued(
         joins_implicitly=True
     )
-    due_at = Appointment.start_at - literal(timedelta(minutes=1)) * offset_min
+    due_at = Appointment.start_at - offset_min * literal(timedelta(minutes=1))
     row = session.execute(
         select(Appointment, offset_min)
         .join(Appointment.booking_type)

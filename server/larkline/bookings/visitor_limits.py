@@ -18,6 +18,8 @@ MAX_HOLD_COUNT_PER_EMAIL = 3
 # An office or a mobile carrier puts many visitors behind one network address.
 MAX_HOLD_COUNT_PER_ADDRESS = 10
 BOOKING_RATE_PER_ADDRESS = "40 per hour"
+# Bounds refused attempts too, far above what losing a race for a slot can reach.
+ATTEMPT_RATE_PER_ADDRESS = "1200 per hour"
 
 
 def find_resumable_hold(
@@ -54,6 +56,12 @@ def enforce_hold_limits(
         raise RateLimitError(f"email already has hold_count={email_hold_count}")
     if address_hold_count >= MAX_HOLD_COUNT_PER_ADDRESS:
         raise RateLimitError(f"client_address already has hold_count={address_hold_count}")
+
+
+def enforce_attempt_rate(runtime: Runtime, workspace_id: UUID, visitor_hash: str) -> None:
+    enforce_rate_limit(
+        runtime, ATTEMPT_RATE_PER_ADDRESS, "booking_attempt", str(workspace_id), visitor_hash
+    )
 
 
 def enforce_booking_rate(runtime: Runtime, workspace_id: UUID, visitor_hash: str) -> None:

@@ -26,3 +26,13 @@ def create_appointment(session, booking_type, contact, *, start_at=START_AT, **o
 def post_public_booking(client, booking_type, start_at=START_AT, **fields):
     body = {"startAt": start_at.isoformat(), "firstName": "Ann", "email": "ann@example.com"}
     return client.post(f"/public/booking-types/{booking_type.id}/appointments", json=body | fields)
+
+
+def submit_checkout(client, hold, status="succeeded"):
+    """Pay, or decline the card, on the fake checkout page of a post_public_booking response."""
+    client.post(hold["checkoutUrl"], data={"status": status}, follow_redirects=False)
+
+
+def post_reschedule(client, appointment, start_at):
+    body = {"startAt": start_at.isoformat()}
+    return client.post(f"/appointments/{appointment.id}/reschedule", json=body)

@@ -1,0 +1,78 @@
+import pytest
+from sqlalchemy import select
+
+from larkline.bookings.self_service import cancel_as_client
+from larkline.core.errors import ConflictError
+from larkline.models.payments import Refund
+from larkline.payments.refunds import request_refund
+from tests.clock import NOW
+from tests.factories.appointments import create_appointment, post_public_booking
+
+
+def post_cancellation(client, appointment, **body):
+    return client.post(f"/appointments/{appointment.id}/cancel", json=body)
+
+
+def list_refund_amounts(session):
+    return sorted(session.scalars(select(Refund.amount_minor)))
+
+
+def test_cancellation_frees_the_slot(client, free_type, appointment):
+    post_cancellation(client, appointment)
+
+    assert post_public_booking(client, free_type).status_code == 201
+
+
+@pytest.mark.parametrize(("refund", "expected"), [(True, [15_000]), (False, [])])
+def test_owner_chooses_whether_to_refund(client, session, paid_appointment, refund, expected):
+    post_cancellation(client, paid_appointment, refund=refund)
+
+    assert list_refund_amounts(session) == expected
+
+
+def test_repeated_cancellation_sends_one_email(client, appointment, deliver_messages):
+    post_cancellation(client, appointment)
+    post_cancellation(client, appointment)
+
+    assert len(deliver_messages()) == 1
+
+
+def test_owner_can_cancel_without_notifying(client, appointment, deliver_messages):
+    post_cancellation(client, appointment, notifyClient=False)
+
+    assert deliver_messages() == []
+
+
+@pytest.mark.parametrize(("percent", "expected"), [(100, [15_000]), (50, [7_500]), (0, [])])
+def test_client_cancellation_applies_refund_percent(
+    session, paid_type, paid_appointment, percent, expected
+):
+    paid_type.refund_percent = percent
+
+    cancel_as_client(session, paid_appointment, NOW)
+
+    assert list_refund_amounts(session) == expected
+
+
+def test_earlier_refund_counts_towards_refund_percent(session, paid_type, paid_appointment):
+    paid_type.refund_percent = 50
+    request_refund(session, paid_appointment.payment, 5_000, NOW)
+
+    cancel_as_client(session, paid_appointment, NOW)
+
+    assert list_refund_amounts(session) == [2_500, 5_000]
+
+
+def test_client_cannot_cancel_after_the_cutoff(session, free_type, appointment):
+    free_type.cancellation_cutoff_min = 48 * 60
+
+    with pytest.raises(ConflictError, match="could be changed until"):
+        cancel_as_client(session, appointment, NOW)
+
+
+def test_timely_cancellation_returns_the_package_credit(session, paid_type, contact, purchase):
+    appointment = create_appointment(session, paid_type, contact, package_purchase_id=purchase.id)
+
+    cancel_as_client(session, appointment, NOW)
+
+    assert purchase.remaining_count == 2
