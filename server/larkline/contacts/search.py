@@ -1,6 +1,6 @@
 import re
 
-from sqlalchemy import and_, true
+from sqlalchemy import and_, func, true
 
 from larkline.contacts.search_text import normalize_search_text
 from larkline.models.contacts import Contact
@@ -23,6 +23,13 @@ def _match_term(term: str) -> Condition:
     digits = NON_DIGITS.sub("", term).lstrip("0")
     if PHONE_NUMBER.fullmatch(term) and len(digits) >= TRIGRAM_LENGTH:
         return Contact.search_text.contains(digits)
+    local_part, at_sign, _ = term.partition("@")
+    if at_sign and len(local_part) >= TRIGRAM_LENGTH:
+        # Most contacts share a domain's trigrams, so strpos keeps the domain out of the index scan.
+        return and_(
+            Contact.search_text.contains(local_part, autoescape=True),
+            func.strpos(Contact.search_text, term) > 0,
+        )
     # The trigram index serves a shorter term only at the start of a word.
     pattern = term if len(term) >= TRIGRAM_LENGTH else f" {term}"
     return Contact.search_text.contains(pattern, autoescape=True)

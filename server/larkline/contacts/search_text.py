@@ -1,6 +1,8 @@
 import re
 import unicodedata
 
+# At four bytes a character, this fits the 2,704 bytes of a B-tree index entry.
+MAX_SEARCH_TEXT_LENGTH = 600
 COMBINING_MARKS = re.compile(r"[\u0300-\u036f]")
 # Letters that Unicode does not decompose, and the apostrophe that iOS types.
 ASCII_EQUIVALENTS = str.maketrans({"ø": "o", "ł": "l", "đ": "d", "ß": "ss", "æ": "ae", "’": "'"})
@@ -17,4 +19,5 @@ def build_search_text(*values: str | None) -> str:
 
     Every word follows a space, so "% an%" matches word prefixes.
     """
-    return normalize_search_text("".join(f" {value}" for value in values if value))
+    text = normalize_search_text("".join(f" {value}" for value in values if value))
+    return text[:MAX_SEARCH_TEXT_LENGTH]

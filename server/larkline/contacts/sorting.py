@@ -1,6 +1,6 @@
 from enum import StrEnum
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, func, literal, select
 from sqlalchemy.orm import Session
 
 from larkline.core.pagination import PAGE_SIZE, SortKey, fetch_page
@@ -32,11 +32,19 @@ def fetch_contact_page(
     cursor: str | None,
     page_size: int = PAGE_SIZE,
 ) -> tuple[list[Contact], str | None]:
-    return fetch_page(
+    # Selecting only ids lets a search skip the rows that do not match without reading the table.
+    contact_ids, next_cursor = fetch_page(
         session,
-        select(Contact).where(condition),
+        select(Contact.id).where(condition),
         [SORT_KEYS[sort], Contact.id],
         cursor,
         descending=sort in DESCENDING_SORTS,
         page_size=page_size,
     )
+    id_array = literal(contact_ids, ARRAY(Uuid))
+    contacts = session.scalars(
+        select(Contact)
+        .where(Contact.id == any_(id_array))
+        .order_by(func.array_position(id_array, Contact.id))
+    )
+    return list(contacts), next_cursor

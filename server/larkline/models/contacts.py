@@ -41,7 +41,14 @@ class Contact(WorkspaceRecord):
         Index(None, "workspace_id", "email", unique=True, postgresql_where=IS_LIVE),
         Index(None, "workspace_id", "phone"),
         Index(None, "workspace_id", "created_at", "id", postgresql_where=IS_LIVE),
-        Index(None, "workspace_id", "last_activity_at", "id", postgresql_where=IS_LIVE),
+        Index(
+            None,
+            "workspace_id",
+            "last_activity_at",
+            "id",
+            postgresql_include=["search_text"],
+            postgresql_where=IS_LIVE,
+        ),
         Index(
             "ix_contacts_name", "workspace_id", text(NAME_SORT_SQL), "id", postgresql_where=IS_LIVE
         ),

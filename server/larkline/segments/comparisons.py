@@ -30,9 +30,11 @@ def compare_text(
 ) -> Condition:
     match operator:
         case RuleOperator.IS:
-            return func.lower(column).in_([func.lower(text) for text in parse_texts(value)])
+            texts = parse_texts(value)
+            return _convert_to_lower_case(column, texts).in_([func.lower(text) for text in texts])
         case RuleOperator.CONTAINS:
-            return column.icontains(parse_text(value), autoescape=True)
+            text = parse_text(value)
+            return func.strpos(_convert_to_lower_case(column, [text]), func.lower(text)) > 0
         case RuleOperator.IS_SET:
             return column != ""
     raise ValueError("op does not apply to text")
@@ -79,3 +81,11 @@ def compare_date(
         case RuleOperator.IS_SET:
             return column.is_not(None)
     raise ValueError("op does not apply to a date")
+
+
+def _convert_to_lower_case(
+    column: SQLColumnExpression[Any], compared_texts: list[str]
+) -> ColumnElement[str]:
+    # The C collation converts only ASCII letters, and is several times faster.
+    is_ascii = all(text.isascii() for text in compared_texts)
+    return func.lower(column.collate("C") if is_ascii else column)

@@ -297,6 +297,7 @@ def upgrade() -> None:
         "contacts",
         ["workspace_id", "last_activity_at", "id"],
         unique=False,
+        postgresql_include=["search_text"],
         postgresql_where=sa.text("deleted_at IS NULL"),
     )
     op.create_index(

@@ -53,8 +53,20 @@ def test_search_ignores_phone_punctuation(client, search, expected):
     assert list_first_names(client, search=search) == [expected]
 
 
-def test_search_matches_inside_email(client):
-    assert list_first_names(client, search="@example.org") == ["Søren"]
+@pytest.mark.parametrize(
+    ("search", "expected"),
+    [("@example.org", ["Søren"]), ("Z_N@example.com", ["Zoë"]), ("z_n@example.org", [])],
+)
+def test_search_matches_email(client, search, expected):
+    assert list_first_names(client, search=search) == expected
+
+
+def test_search_finds_contact_with_longest_names(client, session, workspace):
+    # Normalization turns each Hangul syllable into up to nine bytes.
+    syllables = "".join(chr(0xAC01 + index * 27) for index in range(400))
+    create_contact(session, workspace, first_name=syllables[:200], last_name=syllables[200:])
+
+    assert list_first_names(client, search=syllables[:3]) == [syllables[:200]]
 
 
 def test_short_term_matches_only_word_prefix(client):

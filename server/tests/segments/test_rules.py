@@ -56,6 +56,12 @@ def test_rule_selects_expected_contacts(client, field, op, value, expected):
     assert list_matching_names(client, build_rule(field, op, value)) == expected
 
 
+def test_text_rule_ignores_case_of_accented_letters(client, session, workspace):
+    create_contact(session, workspace, first_name="Émile")
+
+    assert list_matching_names(client, build_rule("firstName", "is", "émile")) == ["Émile"]
+
+
 @pytest.mark.usefixtures("ann_and_bob")
 def test_negated_rule_includes_contact_without_value(client):
     assert list_matching_names(client, build_rule("lastName", "is_not", "Lee")) == ["Bob"]
