@@ -83,7 +83,7 @@ export function FilterSheet({
   );
   return (
     <>
-      <Sheet isOpen={isOpen} onClose={onClose} title={t('filter.title')} footer={footer}>
+      <Sheet isOpen={isOpen} onClose={onClose} title={t('filter.title')} isTall footer={footer}>
         <ChipField
           label={t('filter.sort')}
           options={SORTS.map((value) => ({ value, label: t(`filter.sorts.${value}`) }))}

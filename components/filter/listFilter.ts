@@ -24,7 +24,7 @@ export function parseFilterParams({
   followUpDue,
 }: FilterParams): ListFilter {
   return {
-    segmentId,
+    segmentId: segmentId || undefined,
     stages: STAGES.filter((stage) => stages?.split(PARAM_SEPARATOR).includes(stage)),
     tags: tags ? tags.split(PARAM_SEPARATOR) : [],
     followUpDue: followUpDue === 'true',

@@ -6,11 +6,13 @@ import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { Notice } from '@/components/common/Notice';
 import { Skeleton, SkeletonBlock } from '@/components/common/Skeleton';
+import { ColorScope } from '@/context/ThemeContext';
 import { useContactCount } from '@/hooks/useContactCount';
 import type { RuleMatches } from '@/hooks/useRuleMatches';
 import { isNetworkError } from '@/services/api/errors';
 import { flattenPages } from '@/services/api/paging';
 import { formatCount } from '@/utils/numbers';
+import { COLORS_BY_SCHEME } from '@/utils/theme';
 
 const AVATAR_COUNT = 3;
 
@@ -48,11 +50,13 @@ export function MatchCount({ countQuery, contactsQuery }: RuleMatches): ReactNod
           <AppText variant="secondary">{t('segment.matchCount', { count: totalCount })}</AppText>
         )}
       </View>
-      {flattenPages(contactsQuery.data)
-        .slice(0, AVATAR_COUNT)
-        .map((contact) => (
-          <Avatar key={contact.id} name={contact.displayName} size={32} />
-        ))}
+      <ColorScope colors={COLORS_BY_SCHEME.light} className="flex-row gap-1">
+        {flattenPages(contactsQuery.data)
+          .slice(0, AVATAR_COUNT)
+          .map((contact) => (
+            <Avatar key={contact.id} name={contact.displayName} size={32} />
+          ))}
+      </ColorScope>
     </View>
   );
 }

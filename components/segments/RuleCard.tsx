@@ -28,7 +28,7 @@ export function RuleCard({ position, onRemove, ...input }: RuleCardProps): React
   const fieldSheet = useDisclosure();
   const operatorSheet = useDisclosure();
   return (
-    <Card className="gap-1.5 p-3">
+    <Card className="gap-1 p-3">
       <View className="-mr-3 flex-row">
         <View className="flex-1 flex-row flex-wrap gap-2">
           <SelectButton
@@ -77,7 +77,7 @@ function SelectButton({ label, text, onPress }: SelectButtonProps): ReactNode {
     <Touchable
       aria-label={`${label}: ${text}`}
       onPress={() => onPress()}
-      className="min-h-11 max-w-full grow flex-row items-center justify-between gap-1.5 rounded-input bg-input px-3"
+      className="min-h-11 min-w-[42%] max-w-full grow flex-row items-center justify-between gap-1.5 rounded-input bg-input px-3"
     >
       <AppText variant="row" numberOfLines={1} className="shrink">
         {text}

@@ -56,7 +56,7 @@ function TypedValue({
       {...field}
       label={t('rules.value', { field: definition.label })}
       isLabelHidden
-      className="mt-0.5"
+      className="mt-1"
       value={listRuleValues(rule)[0] ?? ''}
       onChange={setText}
       placeholder={t(`rules.placeholders.${inputType}`)}
@@ -87,7 +87,7 @@ function PickedValues({
   }
 
   return (
-    <Field {...field} label={definition.label} isLabelHidden>
+    <Field {...field} label={definition.label} isLabelHidden className="-mb-1">
       <ChipGroup>
         {formatRuleValues(rule, definition).map((label, index) => (
           <Chip

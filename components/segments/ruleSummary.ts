@@ -6,14 +6,18 @@ import { formatDay } from '@/utils/dates';
 import type { RuleFieldDefinition } from './ruleFields';
 import { getInputType, listRuleValues } from './rules';
 
-/** Returns a sentence such as "Tag is webinar and Stage is not Customer or Lost". */
+/** Returns a sentence such as "Tag is webinar, and stage is not Customer or Lost". */
 export function summarizeRuleSet(
   { match = 'all', rules }: RuleSet,
   getDefinition: (rule: SegmentRule) => RuleFieldDefinition,
 ): string {
   if (rules.length === 0) return t('segments:rules.everyone');
   return rules
-    .map((rule) => summarizeRule(rule, getDefinition(rule)))
+    .map((rule, index) => {
+      const clause = summarizeRule(rule, getDefinition(rule));
+      const keepsCase = index === 0 || rule.field === 'customField';
+      return keepsCase ? clause : clause.charAt(0).toLowerCase() + clause.slice(1);
+    })
     .join(t(`segments:rules.separators.${match}`));
 }
 

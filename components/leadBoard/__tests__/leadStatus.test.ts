@@ -5,9 +5,9 @@ const NOW = '2027-01-12T03:00:00Z';
 const LEAD = { isPending: false, followUpOn: null, stageChangedAt: '2027-01-11T14:00:00Z' };
 
 it.each([
-  ['Since today', {}],
+  ['Under a day in stage', {}],
   ['1 day in stage', { stageChangedAt: '2027-01-11T04:00:00Z' }],
-  ['Since today', { followUpOn: '2027-01-12' }],
+  ['Under a day in stage', { followUpOn: '2027-01-12' }],
   ['Follow up today', { followUpOn: '2027-01-11' }],
   ['Follow-up overdue', { followUpOn: '2027-01-10' }],
   ['Saved on this phone', { isPending: true }],

@@ -55,3 +55,14 @@ it.each([
 
   expect(changeOperator(rule, getDefinition(rule), op).value).toBe(expected);
 });
+
+it('joins rules into one sentence', () => {
+  const rules: SegmentRule[] = [
+    { field: 'tag', op: 'is', value: 'VIP' },
+    { field: 'hasBooked', op: 'is' },
+  ];
+
+  expect(summarizeRuleSet({ match: 'any', rules }, getDefinition)).toBe(
+    'Tag is VIP, or has booked',
+  );
+});
