@@ -3,7 +3,12 @@ import path from 'node:path';
 
 import type { LaunchOptions } from '@playwright/test';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Returns CHROMIUM_PATH or a browser on PATH. Undefined selects Playwright's own download. */
 function findChromium(): string | undefined {

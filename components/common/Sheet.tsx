@@ -93,7 +93,7 @@ function SheetModal({
         contentContainerStyle={{
           gap: 12,
           paddingHorizontal: 16,
-          paddingBottom: footer ? footerHeight + 12 : bottomInset + 4,
+          paddingBottom: footer ? 0 : bottomInset + 4,
         }}
       >
         {!isTitleHidden && (
@@ -105,6 +105,7 @@ function SheetModal({
           </View>
         )}
         {children}
+        {footer ? <View style={{ height: footerHeight }} /> : null}
       </BottomSheetScrollView>
       {footer ? (
         <View

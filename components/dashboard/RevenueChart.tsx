@@ -9,6 +9,8 @@ const PLOT_HEIGHT = 64;
 // LineChart draws 10 points above its plot, and reserves space for axis labels below it.
 const VISIBLE_HEIGHT = PLOT_HEIGHT + 14;
 const EDGE_SPACING = 5;
+// Keeps the last point's dot inside the plot.
+const HEADROOM_FACTOR = 1.1;
 
 /** Draws the running total of `days`. */
 export function RevenueChart({ days }: { days: DailyRevenue[] }): ReactNode {
@@ -36,7 +38,7 @@ export function RevenueChart({ days }: { days: DailyRevenue[] }): ReactNode {
           data={points}
           width={width}
           height={PLOT_HEIGHT}
-          maxValue={Math.max(...totals, 1) - baseline}
+          maxValue={(Math.max(...totals, 1) - baseline) * HEADROOM_FACTOR}
           initialSpacing={0}
           endSpacing={EDGE_SPACING}
           spacing={(width - EDGE_SPACING) / (points.length - 1)}

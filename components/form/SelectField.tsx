@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
@@ -30,14 +30,19 @@ export function SelectField<Value extends string | number | null>({
   const { t } = useTranslation();
   const colors = useColors();
   const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
+  // Dropdown cannot select an item whose value field is null.
+  const items = useMemo(
+    () => options.map((option) => ({ ...option, id: JSON.stringify(option.value) })),
+    [options],
+  );
   return (
     <Field {...field}>
       <Dropdown
         accessibilityLabel={field.label}
-        data={options}
+        data={items}
         labelField="label"
-        valueField="value"
-        value={options.find((option) => option.value === value) ?? null}
+        valueField="id"
+        value={items.find((item) => item.value === value) ?? null}
         onChange={(option: Option<Value>) => onChange(option.value)}
         placeholder={placeholder ?? t('form.choose')}
         search={isSearchable}
