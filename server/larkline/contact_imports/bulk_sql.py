@@ -1,6 +1,6 @@
-"""SQL over thousands of values, sent as one JSON parameter.
+"""SQL over thousands of values, sent as one parameter.
 
-Encoding JSON takes a fraction of the time that psycopg needs to adapt rows or arrays.
+Rows are sent as JSON, which pydantic_core encodes without a Python call per value.
 """
 
 from collections.abc import Iterable, Sequence
@@ -8,10 +8,12 @@ from typing import Any
 
 from pydantic_core import to_json
 from sqlalchemy import (
+    ARRAY,
     JSON,
     ColumnElement,
     TableValuedAlias,
     Text,
+    any_,
     cast,
     func,
     literal,
@@ -24,7 +26,11 @@ from larkline.models.base import Base
 
 
 def match_any_text(column: ColumnElement[Any], values: Iterable[str]) -> ColumnElement[bool]:
-    return column.in_(select(func.json_array_elements_text(_bind_json(list(values)))))
+    """Compare with a constant array, which PostgreSQL hashes.
+
+    Statistics are stale during an import, so a subquery can be planned as a quadratic loop.
+    """
+    return column == any_(literal(list(values), ARRAY(Text)))
 
 
 def build_row_source(
