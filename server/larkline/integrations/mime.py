@@ -1,43 +1,60 @@
-"""Serializes an OutgoingEmail. The email.mime classes take a third of the time of EmailMessage."""
+"""Serializes an OutgoingEmail.
 
+The parts are joined here because email.generator writes line by line, which took 40% of the
+time of a campaign. Every part is base64, so no content can contain a boundary.
+"""
+
+import base64
 from email.header import Header
-from email.message import Message
-from email.mime.multipart import MIMEMultipart
-from email.mime.text import MIMEText
-from email.policy import compat32
 from email.utils import formataddr, formatdate
 from uuid import uuid4
 
 from larkline.providers.email import OutgoingEmail
 
-# At the default of 78, long List-Unsubscribe and In-Reply-To values are folded.
-WIRE_POLICY = compat32.clone(linesep="\r\n", max_line_length=998)
-
 
 def serialize_email(email: OutgoingEmail, sender_address: str, message_id: str) -> bytes:
-    message = _build_body(email)
-    message["From"] = formataddr((_join_lines(email.sender_name), sender_address))
-    # An address cannot be an RFC 2047 word. Surrogates are written as raw UTF-8, for SMTPUTF8.
-    message["To"] = email.recipient.encode().decode("ascii", "surrogateescape")
-    message["Subject"] = Header(_join_lines(email.subject), header_name="Subject").encode()
-    message["Date"] = formatdate()
-    message["Message-ID"] = message_id
+    headers = {
+        "From": formataddr((_join_lines(email.sender_name), sender_address)),
+        "To": email.recipient,
+        "Subject": Header(_join_lines(email.subject), header_name="Subject").encode(),
+        "Date": formatdate(),
+        "Message-ID": message_id,
+        "MIME-Version": "1.0",
+    }
     for name, value in email.headers.items():
-        message[name] = _join_lines(value)
-    return message.as_bytes(policy=WIRE_POLICY)
+        # One Message-ID or URL per line. Mail clients do not accept them as RFC 2047 words.
+        headers[name] = _join_lines(value).replace("> <", ">\n <")
+    header_lines = "".join(f"{name}: {value}\n" for name, value in headers.items())
+    return (header_lines + _format_body(email)).replace("\n", "\r\n").encode()
 
 
-def _build_body(email: OutgoingEmail) -> Message:
-    body: Message = MIMEText(email.text_body, "plain", "utf-8")
+def _format_body(email: OutgoingEmail) -> str:
+    body = _format_text_part("text/plain", email.text_body)
     if email.html_body is not None:
-        html = MIMEText(email.html_body, "html", "utf-8")
-        body = MIMEMultipart("alternative", uuid4().hex, [body, html])
-    if email.calendar_invitation is not None:
-        invitation = MIMEText(email.calendar_invitation["content"], "calendar", "utf-8")
-        invitation.set_param("method", email.calendar_invitation["method"])
-        invitation.add_header("Content-Disposition", "attachment", filename="invite.ics")
-        body = MIMEMultipart("mixed", uuid4().hex, [body, invitation])
+        body = _format_multipart(
+            "alternative", body, _format_text_part("text/html", email.html_body)
+        )
+    if invitation := email.calendar_invitation:
+        part = _format_text_part(
+            f"text/calendar; method={invitation['method']}", invitation["content"]
+        )
+        disposition = "Content-Disposition: attachment; filename=invite.ics\n"
+        body = _format_multipart("mixed", body, disposition + part)
     return body
+
+
+def _format_text_part(content_type: str, text: str) -> str:
+    return (
+        f"Content-Type: {content_type}; charset=utf-8\n"
+        "Content-Transfer-Encoding: base64\n\n"
+        f"{base64.encodebytes(text.encode()).decode()}"
+    )
+
+
+def _format_multipart(subtype: str, *parts: str) -> str:
+    boundary = uuid4().hex
+    content = "".join(f"--{boundary}\n{part}\n" for part in parts)
+    return f"Content-Type: multipart/{subtype}; boundary={boundary}\n\n{content}--{boundary}--\n"
 
 
 def _join_lines(text: str) -> str:
