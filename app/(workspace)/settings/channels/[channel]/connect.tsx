@@ -1,0 +1,1 @@
+export { ConnectChannelScreen as default } from '@/components/channels/ConnectChannelScreen';

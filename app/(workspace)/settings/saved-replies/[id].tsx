@@ -1,0 +1,1 @@
+export { EditSavedReplyScreen as default } from '@/components/inbox/EditSavedReplyScreen';

@@ -1,0 +1,1 @@
+export { SavedReplyForm as default } from '@/components/inbox/SavedReplyForm';

@@ -1,0 +1,38 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/common/Card';
+import type { IconName } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
+import { Row } from '@/components/common/Row';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import type { MessageResponse } from '@/services/api/generated';
+import { formatTime } from '@/utils/dates';
+import type { Tone } from '@/utils/theme';
+
+import { type CallKind, describeCall, getCallKind } from './messageText';
+
+const CALL_STYLES: Record<CallKind, { icon: IconName; tone: Tone }> = {
+  voicemail: { icon: 'recording', tone: 'violet' },
+  missed: { icon: 'call', tone: 'red' },
+  incoming: { icon: 'call', tone: 'green' },
+  outgoing: { icon: 'call', tone: 'green' },
+  unanswered: { icon: 'call', tone: 'slate' },
+};
+
+export function CallCard({ call }: { call: MessageResponse }): ReactNode {
+  const { timeZone } = useWorkspace();
+  const [voicemail] = call.attachments;
+  return (
+    <Card>
+      <Row
+        title={describeCall(call)}
+        subtitle={[call.authorName, formatTime(call.sentAt, timeZone), call.body]
+          .filter(Boolean)
+          .join(' · ')}
+        leading={<IconTile {...CALL_STYLES[getCallKind(call)]} />}
+        onPress={voicemail && (() => void openBrowserAsync(voicemail.url))}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { describeDeliveryError } from '@/components/channels/deliveryErrors';
+import { AppText } from '@/components/common/AppText';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import type { MessageResponse, MessageStatus } from '@/services/api/generated';
+import { formatTime } from '@/utils/dates';
+
+const STATUS_ICONS: Partial<Record<MessageStatus, IconName>> = {
+  queued: 'time-outline',
+  sent: 'checkmark',
+  delivered: 'checkmark-done',
+  failed: 'alert-circle',
+};
+
+/** The author, time and status under a message, and the reason for a failed attempt. */
+export function DeliveryStatus({ message }: { message: MessageResponse }): ReactNode {
+  const { t } = useTranslation('inbox', { keyPrefix: 'status' });
+  const { timeZone } = useWorkspace();
+  const { status, errorCode, authorName, sentAt } = message;
+  const icon = STATUS_ICONS[status];
+  const color = status === 'failed' ? 'red' : 'muted';
+  const isRetrying = status === 'queued' && errorCode !== null;
+  const statusLabel = status !== 'received' && t(isRetrying ? 'retrying' : status);
+  return (
+    <>
+      <View className="max-w-full flex-row items-center gap-1 px-1">
+        <AppText variant="caption" color={color} className="shrink">
+          {[authorName?.split(' ')[0], formatTime(sentAt, timeZone), statusLabel]
+            .filter(Boolean)
+            .join(' · ')}
+        </AppText>
+        {icon && <Icon name={icon} size={14} color={status === 'delivered' ? 'blue' : color} />}
+      </View>
+      {errorCode && (
+        <AppText variant="caption" color={color} className="px-1 text-right">
+          {describeDeliveryError(errorCode)}
+        </AppText>
+      )}
+    </>
+  );
+}

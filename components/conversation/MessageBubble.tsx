@@ -1,0 +1,69 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import type { MessageResponse } from '@/services/api/generated';
+import { retryMessageMutation } from '@/services/api/generated/@tanstack/react-query.gen';
+import type { ColorName } from '@/utils/theme';
+
+import { AttachmentPreview } from './AttachmentPreview';
+import { DeliveryStatus } from './DeliveryStatus';
+import { LinkedText } from './LinkedText';
+
+export function MessageBubble({ message }: { message: MessageResponse }): ReactNode {
+  const { t } = useTranslation('inbox', { keyPrefix: 'thread' });
+  const { subject, body, attachments } = message;
+  const isOutbound = message.direction === 'out';
+  const { surface, color } = getBubbleStyle(message);
+  const isEmpty = !subject && !body && attachments.length === 0;
+
+  return (
+    <View className={`gap-1 ${isOutbound ? 'items-end pl-10' : 'items-start pr-10'}`}>
+      {attachments.map((attachment) => (
+        <AttachmentPreview key={attachment.id} attachment={attachment} />
+      ))}
+      {Boolean(subject || body || isEmpty) && (
+        <View className={`max-w-full gap-1 rounded-[18px] border px-3.5 py-2.5 ${surface}`}>
+          {subject ? (
+            <AppText variant="section" color={color} selectable>
+              {subject}
+            </AppText>
+          ) : null}
+          {body ? <LinkedText text={body} color={color} /> : null}
+          {isEmpty && <AppText color="muted">{t('unsupported')}</AppText>}
+        </View>
+      )}
+      <DeliveryStatus message={message} />
+      {message.status === 'failed' && <RetryButton messageId={message.id} />}
+    </View>
+  );
+}
+
+function getBubbleStyle({ direction, status }: MessageResponse): {
+  surface: string;
+  color: ColorName;
+} {
+  if (direction === 'in')
+    return { surface: 'rounded-bl-[6px] border-border bg-card', color: 'primary' };
+  if (status === 'failed')
+    return { surface: 'rounded-br-[6px] border-red bg-red-tint', color: 'primary' };
+  return { surface: 'rounded-br-[6px] border-accent bg-accent', color: 'on-accent' };
+}
+
+function RetryButton({ messageId }: { messageId: string }): ReactNode {
+  const { t } = useTranslation('inbox', { keyPrefix: 'thread' });
+  const retry = useMutation(retryMessageMutation());
+  return (
+    <Button
+      label={t('retry')}
+      icon="refresh"
+      variant="danger"
+      size="small"
+      isLoading={retry.isPending}
+      onPress={() => retry.mutate({ path: { message_id: messageId } })}
+    />
+  );
+}

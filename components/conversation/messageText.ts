@@ -1,0 +1,44 @@
+import { t } from 'i18next';
+
+import type { MessageAttachment, MessageResponse } from '@/services/api/generated';
+
+const SECONDS_PER_MINUTE = 60;
+
+export type CallKind = 'voicemail' | 'missed' | 'incoming' | 'outgoing' | 'unanswered';
+
+export function getCallKind({ direction, durationSec, attachments }: MessageResponse): CallKind {
+  if (direction === 'out') return durationSec ? 'outgoing' : 'unanswered';
+  if (attachments.length > 0) return 'voicemail';
+  return durationSec ? 'incoming' : 'missed';
+}
+
+/** Returns "0:42" for 42. */
+export function formatSeconds(seconds: number): string {
+  const remainder = String(seconds % SECONDS_PER_MINUTE).padStart(2, '0');
+  return `${Math.floor(seconds / SECONDS_PER_MINUTE)}:${remainder}`;
+}
+
+/** Returns "Voicemail · 0:42" or "Missed call". */
+export function describeCall(call: MessageResponse): string {
+  const label = t(`inbox:call.${getCallKind(call)}`);
+  return call.durationSec ? `${label} · ${formatSeconds(call.durationSec)}` : label;
+}
+
+export function isImage({ contentType }: MessageAttachment): boolean {
+  return contentType.startsWith('image/');
+}
+
+export function isFailedReply({ status, channel }: MessageResponse): boolean {
+  return status === 'failed' && channel !== 'call';
+}
+
+/** Returns the one line that stands for `message` in the Inbox. */
+export function formatPreview(message: MessageResponse): string {
+  if (message.channel === 'call') return describeCall(message);
+  if (isFailedReply(message)) return t('inbox:preview.failed');
+  const text =
+    message.body ||
+    message.subject ||
+    t(message.attachments.some(isImage) ? 'inbox:preview.photo' : 'inbox:preview.attachment');
+  return message.direction === 'out' ? t('inbox:preview.outbound', { text }) : text;
+}

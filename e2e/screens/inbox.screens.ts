@@ -1,0 +1,161 @@
+import type { Page } from '@playwright/test';
+
+import type { Account } from '../support/api';
+import { getButton, getTextbox, getVisibleText, openApp } from '../support/app';
+import { API_URL } from '../support/environment';
+import { test } from '../support/fixtures';
+import { connectMailbox, connectSendingNumber, receiveMessage } from '../support/inbox';
+import {
+  capturePublicPage,
+  captureScreen,
+  failRequests,
+  stallRequests,
+} from '../support/screenshots';
+
+async function openDemoThread(page: Page, account: Account, search: string) {
+  // Opening a thread would mark the shared demo conversation as read.
+  await page.route(`${API_URL}/conversations/*`, (route) =>
+    route.request().method() === 'PATCH' ? undefined : route.continue(),
+  );
+  const { data } = await account.api.get('/conversations', { params: { search } });
+  await openApp(page, account, `/conversation/${data.items[0].id}`);
+  await getButton(page, 'More actions').waitFor();
+}
+
+test('inbox list', async ({ page, demoAccount }) => {
+  await openApp(page, demoAccount, '/inbox');
+  await getButton(page, /^Amara/).waitFor();
+  await captureScreen(page, 'inbox/list');
+  await getButton(page, 'Filter conversations').click();
+  await captureScreen(page, 'inbox/list-filter');
+  await page.getByRole('radio', { name: /Assigned to me/ }).click();
+  await captureScreen(page, 'inbox/list-filtered-empty');
+  await getButton(page, 'New message').click();
+  await page.getByRole('dialog').getByRole('searchbox').fill('Amara');
+  await getButton(page, /^Amara/).click();
+  await captureScreen(page, 'inbox/list-new-message');
+});
+
+test('inbox states', async ({ page, account }) => {
+  await openApp(page, account, '/inbox');
+  await getButton(page, 'Connect a channel').waitFor();
+  await captureScreen(page, 'inbox/list-empty');
+  await failRequests(page, '/conversations');
+  await page.getByRole('radio', { name: 'Email' }).click();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'inbox/list-error');
+  await stallRequests(page, '/conversations');
+  await page.goto('/inbox?filter=unread');
+  await getVisibleText(page, 'Unread').waitFor();
+  await captureScreen(page, 'inbox/list-loading', { isLoading: true });
+});
+
+test('text thread', async ({ page, demoAccount }) => {
+  await openDemoThread(page, demoAccount, 'Amara');
+  await getTextbox(page, 'Message').fill('Congratulations! 2 works for me.');
+  await captureScreen(page, 'inbox/thread-text');
+  for (const [name, button] of Object.entries({
+    replies: 'Insert a saved reply',
+    booking: 'Insert a booking link',
+  })) {
+    await getButton(page, button).click();
+    await captureScreen(page, `inbox/sheet-${name}`);
+    await getButton(page, 'Close').click();
+  }
+  await getButton(page, 'More actions').click();
+  await captureScreen(page, 'inbox/sheet-menu');
+  await getButton(page, 'Assign').click();
+  await captureScreen(page, 'inbox/sheet-assign');
+  await getButton(page, 'Close').click();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'inbox/thread-offline');
+});
+
+test('other threads', async ({ page, demoAccount }) => {
+  const contacts = {
+    email: 'Sofia',
+    instagram: 'Priya',
+    calls: 'Daniel',
+    failed: 'Whitfield',
+    'window-closed': 'Grace',
+  };
+  for (const [name, search] of Object.entries(contacts)) {
+    await openDemoThread(page, demoAccount, search);
+    await captureScreen(page, `inbox/thread-${name}`);
+  }
+});
+
+test('thread states', async ({ page, account }) => {
+  const { data: contact } = await account.api.post('/contacts', {
+    firstName: 'Ann',
+    phone: '+12025550171',
+  });
+  await openApp(page, account, `/conversation/new?contactId=${contact.id}&channel=sms`);
+  await getButton(page, 'Connect it now').waitFor();
+  await captureScreen(page, 'inbox/state-not-connected');
+  await connectSendingNumber(account);
+  await receiveMessage(account, { channel: 'sms', from: contact.phone, body: 'STOP' });
+  await getVisibleText(page, /opted out/).waitFor();
+  await captureScreen(page, 'inbox/state-opted-out');
+});
+
+test('long content', async ({ page, account }) => {
+  await connectMailbox(account);
+  let path = '';
+  for (let index = 1; index <= 55; index++)
+    path = await receiveMessage(account, {
+      channel: 'email',
+      from: 'maximiliana.featherstonehaugh@international-consulting.example.com',
+      name: 'Maximiliana Featherstonehaugh-Cholmondeley',
+      subject: 'A few more thoughts about the spring mastermind and the payment plan',
+      body: `Message ${index}. See https://example.com/${'a'.repeat(70)} for the details.`,
+    });
+  await openApp(page, account, path);
+  await getVisibleText(page, /Message 55/).waitFor();
+  await captureScreen(page, 'inbox/state-long-content');
+});
+
+test('saved replies', async ({ page, demoAccount }) => {
+  await openApp(page, demoAccount, '/settings/saved-replies');
+  await getButton(page, /Welcome/).waitFor();
+  await captureScreen(page, 'inbox/replies-list');
+  await getButton(page, /Welcome/).click();
+  await captureScreen(page, 'inbox/replies-form');
+});
+
+test('channel set-up', async ({ page, account }) => {
+  await connectMailbox(account);
+  for (const path of ['', '/sms', '/sms/connect', '/ig/connect', '/email']) {
+    await openApp(page, account, `/settings/channels${path}`);
+    await getButton(page, 'Back').waitFor();
+    await captureScreen(page, `inbox/channels${path.replaceAll('/', '-')}`);
+  }
+  await getButton(page, 'Disconnect').click();
+  await captureScreen(page, 'inbox/channels-disconnect');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Change').click();
+  await page.getByLabel('App password').fill('wrong');
+  await getButton(page, 'Test and connect').click();
+  await captureScreen(page, 'inbox/channels-email-refused');
+});
+
+test('channel error', async ({ page, demoAccount }) => {
+  await page.route(`${API_URL}/channels/ig`, async (route) => {
+    const response = await route.fetch();
+    const error = {
+      status: 'error',
+      lastErrorCode: 'access_token_expired',
+      lastErrorAt: new Date(),
+    };
+    await route.fulfill({ response, json: { ...(await response.json()), ...error } });
+  });
+  await openApp(page, demoAccount, '/settings/channels/ig');
+  await getButton(page, 'Reconnect').waitFor();
+  await captureScreen(page, 'inbox/channels-error');
+});
+
+test('inbound simulator', async ({ page }) => {
+  await page.goto(`${API_URL}/dev?to=nobody`);
+  await page.getByText('Simulate an incoming message or call').click();
+  await capturePublicPage(page, 'inbox/simulator');
+});
