@@ -145,6 +145,25 @@ test('a coupon lowers the price at the checkout', async ({ page, account }) => {
   await expectTitle(page, '$120');
 });
 
+test('a package link books against the balance', async ({ page, account }) => {
+  const { api } = account;
+  const bookingTypeId = (await createPaidType(account)).id;
+  const offer = { name: 'Five sessions', bookingTypeId, sessionCount: 5, priceMinor: 60_000 };
+  const { data: purchase } = await api.post('/package-purchases', {
+    packageId: (await api.post('/packages', offer)).data.id,
+    contactId: (await api.post('/contacts', { firstName: 'Amara', email: createUniqueEmail() }))
+      .data.id,
+  });
+  await page.goto(purchase.url);
+
+  await page.getByRole('link', { name: 'Book a session' }).click();
+  await selectFirstTime(page);
+  await getButton(page, 'Continue').click();
+  await submitClientDetails(page);
+
+  await expect(page.getByText('Booked with your package')).toBeVisible();
+});
+
 test('a client books with the keyboard alone', async ({ page, account }) => {
   await openNextMonth(page, (await createBookingType(account)).bookingUrl);
   await getTimeOptions(page).first().waitFor();

@@ -1,6 +1,6 @@
 import { formatInTimeZone } from 'date-fns-tz';
 
-import { getButton, getTextbox, getVisibleText, openApp } from './support/app';
+import { getButton, getTextbox, getVisibleText, openApp, selectOption } from './support/app';
 import { bookByApi, createBookingType, listSlotStarts } from './support/booking';
 import { BUSY_EVERY_DAY_FEED, setDateTimeField, storeCalendarFeed } from './support/calendars';
 import { expect, test } from './support/fixtures';
@@ -19,7 +19,7 @@ test('saving the default booking type gives a link that can be booked', async ({
   await expect(page.getByRole('radio', { name: '4:00 PM' })).toBeVisible();
 });
 
-test('edited hours are copied to another day', async ({ page, account }) => {
+test('a schedule with copied hours and a buffer is saved', async ({ page, account }) => {
   const { id } = await createBookingType(account, {
     weeklyHours: [{ day: 1, start: '09:00', end: '17:00' }],
   });
@@ -31,15 +31,17 @@ test('edited hours are copied to another day', async ({ page, account }) => {
   await getButton(page, 'Copy Monday’s hours').click();
   await page.getByRole('checkbox', { name: 'Sunday' }).click();
   await getButton(page, 'Copy hours').click();
+  await selectOption(page, 'Buffer after each session', '15 minutes');
   await getButton(page, 'Save').click();
 
   await expect(getVisibleText(page, 'Changes saved')).toBeVisible();
-  expect((await account.api.get(`/booking-types/${id}`)).data.weeklyHours).toEqual(
-    [1, 7].flatMap((day) => [
+  expect((await account.api.get(`/booking-types/${id}`)).data).toMatchObject({
+    bufferMin: 15,
+    weeklyHours: [1, 7].flatMap((day) => [
       { day, start: '09:00', end: '17:00' },
       { day, start: '18:00', end: '24:00' },
     ]),
-  );
+  });
 });
 
 test('time off lists the appointment that it overlaps and closes the day', async ({

@@ -33,14 +33,6 @@ export function CopyHoursSheet({
       isOpen={isOpen}
       onClose={onClose}
       title={t('copyTitle', { weekday: formatWeekday(sourceDay) })}
-      footer={
-        <Button
-          label={t('copySubmit')}
-          isDisabled={targetDays.length === 0}
-          onPress={copyHours}
-          className="flex-1"
-        />
-      }
     >
       <RowGroup>
         {ISO_WEEKDAYS.filter((day) => day !== sourceDay).map((day) => (
@@ -53,6 +45,7 @@ export function CopyHoursSheet({
           />
         ))}
       </RowGroup>
+      <Button label={t('copySubmit')} isDisabled={targetDays.length === 0} onPress={copyHours} />
     </Sheet>
   );
 }

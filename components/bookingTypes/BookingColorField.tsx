@@ -9,7 +9,7 @@ import { useColors } from '@/context/ThemeContext';
 import type { FieldBinding } from '@/hooks/useForm';
 import type { BookingColor } from '@/services/api/generated';
 
-const BOOKING_COLORS: BookingColor[] = ['violet', 'blue', 'sky', 'green', 'pink'];
+const BOOKING_COLORS: BookingColor[] = ['violet', 'sky', 'pink', 'green', 'blue'];
 
 export function BookingColorField({ value, onChange }: FieldBinding<BookingColor>): ReactNode {
   const { t } = useTranslation('availability');

@@ -59,10 +59,12 @@ function PreviewDays({ days }: { days: PreviewDay[] }): ReactNode {
           />
         ))}
       </ChipBar>
-      <View className="flex-row flex-wrap gap-1.5 px-4 pb-3.5 pt-2">
+      <View className="flex-row flex-wrap px-3 pb-2.5 pt-1">
         {shown.startTimes.map((startAt) => (
-          <View key={startAt} className="rounded-badge bg-input px-2.5 py-1.5">
-            <AppText variant="label">{formatTime(startAt, timeZone)}</AppText>
+          <View key={startAt} className="w-1/3 p-1">
+            <View className="items-center rounded-badge bg-input py-1.5">
+              <AppText variant="label">{formatTime(startAt, timeZone)}</AppText>
+            </View>
           </View>
         ))}
       </View>

@@ -77,10 +77,10 @@
 .status {
   gap: 10px;
   margin: 8px auto 4px;
+  text-wrap: balance;
 }
 .status h1 {
   font-size: clamp(28px, 7vw, 34px);
-  text-wrap: balance;
 }
 .appointment {
   display: grid;
