@@ -48,3 +48,17 @@ test('dragging a question changes its position', async ({ page, account }) => {
     { key: 'first_name' },
   ]);
 });
+
+test('a form created in the picker is selected without leaving the screen', async ({
+  page,
+  account,
+}) => {
+  await openApp(page, account, '/booking-type/new');
+
+  await getButton(page, 'Intake form: No form').click();
+  await getButton(page, 'New form').click();
+  await saveForm(page);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getButton(page, 'Intake form: Session intake')).toBeVisible();
+});

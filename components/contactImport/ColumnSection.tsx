@@ -19,7 +19,7 @@ import type {
 import { mapContactImportColumnMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 
 import { DestinationChoices } from './DestinationChoices';
-import { isColumnMapped } from './importColumns';
+import { formatSample, isColumnMapped } from './importColumns';
 import { MappingRow } from './MappingRow';
 
 interface ColumnSectionProps {
@@ -67,7 +67,7 @@ export function ColumnSection({ draft, customFields }: ColumnSectionProps): Reac
           <MappingRow
             key={column.index}
             title={column.title}
-            caption={column.sample || t('columns.noSample')}
+            caption={formatSample(column.sample) || t('columns.noSample')}
           >
             <Touchable
               aria-label={`${column.title}: ${getDestinationLabel(column)}`}

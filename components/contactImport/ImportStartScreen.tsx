@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/common/Badge';
-import { Card } from '@/components/common/Card';
+import { Card, RowGroup } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { PagedList } from '@/components/common/PagedList';
 import { Row } from '@/components/common/Row';
@@ -29,6 +29,12 @@ const STATUS_TONES: Record<ImportStatus, Tone> = {
   undone: 'slate',
 };
 
+const RULE_ROWS = [
+  { name: 'merging', icon: 'git-merge-outline', tone: 'violet' },
+  { name: 'consent', icon: 'shield-checkmark-outline', tone: 'green' },
+  { name: 'undo', icon: 'arrow-undo-outline', tone: 'amber' },
+] as const;
+
 export function ImportStartScreen(): ReactNode {
   const { t } = useTranslation('imports');
   const query = usePagedQuery(listContactImportsOptions());
@@ -40,13 +46,31 @@ export function ImportStartScreen(): ReactNode {
         query={query}
         subject={t('history.subject')}
         header={<FileChooserCard upload={upload} />}
-        empty={null}
+        empty={<ImportRules />}
         renderItem={(contactImport, index) => {
           const card = <PastImportCard contactImport={contactImport} />;
           return index === 0 ? <Section title={t('history.title')}>{card}</Section> : card;
         }}
       />
     </Screen>
+  );
+}
+
+function ImportRules(): ReactNode {
+  const { t } = useTranslation('imports', { keyPrefix: 'rules' });
+  return (
+    <Section title={t('title')}>
+      <RowGroup>
+        {RULE_ROWS.map(({ name, ...tile }) => (
+          <Row
+            key={name}
+            title={t(`${name}.title`)}
+            subtitle={t(`${name}.message`)}
+            leading={<IconTile {...tile} />}
+          />
+        ))}
+      </RowGroup>
+    </Section>
   );
 }
 

@@ -1,3 +1,6 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+
 import type {
   CustomFieldResponse,
   DateOrder,
@@ -60,4 +63,10 @@ export function formatDateReading(ambiguousDate: string, order: DateOrder): stri
   const [first, second] = ambiguousDate.split(/\D+/).map((part) => part.padStart(2, '0'));
   const monthAndDay = order === 'month_first' ? `${first}-${second}` : `${second}-${first}`;
   return formatDay(`2000-${monthAndDay}`, 'MMMM d');
+}
+
+/** Returns a cell as it is, except that an ISO timestamp becomes "Apr 21, 2023". */
+export function formatSample(sample: string): string {
+  const day = /^\d{4}-\d{2}-\d{2}(?=$|[T ]\d)/.exec(sample)?.[0];
+  return day && isValid(parseISO(day)) ? formatDay(day) : sample;
 }

@@ -2,7 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
 import { StackHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { QueryScreen } from '@/components/common/QueryContent';
@@ -24,8 +26,7 @@ export function FormDetailScreen(): ReactNode {
       {(form) => (
         <Screen>
           <StackHeader
-            title={form.name}
-            subtitle={`${t('entryCount', { count: form.entryCount })} · ${t('questionCount', { count: form.fields.length })}`}
+            title={t('detail.title')}
             actions={
               <>
                 <IconButton
@@ -37,7 +38,14 @@ export function FormDetailScreen(): ReactNode {
                 <FormMenu form={form} />
               </>
             }
-          />
+          >
+            <View className="gap-0.5">
+              <AppText variant="title" role="heading" numberOfLines={3}>
+                {form.name}
+              </AppText>
+              <AppText variant="secondary">{`${t('entryCount', { count: form.entryCount })} · ${t('questionCount', { count: form.fields.length })}`}</AppText>
+            </View>
+          </StackHeader>
           <UnderlineTabs
             value={tab}
             onChange={setTab}

@@ -68,6 +68,7 @@ export function FormPickerField({
       <Sheet
         {...pickerSheet}
         title={field.label}
+        isTall
         footer={
           <Button
             label={t('newForm')}

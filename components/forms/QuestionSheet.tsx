@@ -41,6 +41,7 @@ export function QuestionSheet({
       isOpen={isOpen}
       onClose={onClose}
       title={field ? t(`types.${field.type}`) : ''}
+      isTall
       footer={
         <>
           <Button
@@ -77,6 +78,9 @@ function QuestionSettings({
         placeholder={t(`placeholders.${field.type}`)}
         value={field.label}
         onChange={(label) => updateField({ label })}
+        multiline
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
         maxLength={500}
       />
       {field.options && (

@@ -17,6 +17,9 @@ INVISIBLE_CHARACTERS = re.compile("[\x00\x1a\u200b\u200e\u200f\u202a-\u202e\ufef
 ADDRESS_SEPARATOR = re.compile(rf"{GOOGLE_SEPARATOR}|mailto:|[,;<>\n]| / ")
 PLAIN_EMAIL = re.compile(r"[\w+-]+(?:\.[\w+-]+)*@(?P<domain>[a-z0-9.-]+)", re.ASCII)
 SCIENTIFIC_NOTATION = re.compile(r"\d[.,]?\d*E\+?\d+", re.I)
+NORTH_AMERICAN_PHONE = re.compile(
+    r"(?:\+?1[ -]?)?\(?([2-9]\d\d)\)?[ .-]?(\d{3})[ .-]?(\d{4})", re.ASCII
+)
 UNPREFIXED_INTERNATIONAL_NUMBER = re.compile(r"[1-9]\d{10,14}")
 SOCIAL_ID = re.compile(r"(?:\S*instagram\.com/|@)?(?P<id>[\w.-]{1,100})/?(?:\?\S*)?", re.I)
 NUMBER_DECORATION = re.compile(r"[\s$€£¥'’]")
@@ -27,7 +30,9 @@ NUMBER_BY_DECIMAL_MARK = {
 
 
 def clean_cell(cell: str) -> str:
-    text = unescape_cell(INVISIBLE_CHARACTERS.sub("", cell).strip())
+    text = (cell if cell.isprintable() else INVISIBLE_CHARACTERS.sub("", cell)).strip()
+    if text.startswith("'"):
+        return unescape_cell(text)
     return "" if text in MISSING_VALUE_MARKERS else text
 
 
@@ -41,6 +46,10 @@ def parse_email(cell: str) -> str | None:
 
 def parse_phone(cell: str, country: str) -> str | None:
     """Return the first usable number in cell, in E.164 form."""
+    # phonenumbers takes ten times as long to give the same result for the most common form.
+    match = NORTH_AMERICAN_PHONE.fullmatch(cell)
+    if match and (cell.startswith("+") or country in ("US", "CA")):
+        return "+1" + "".join(match.groups())
     # A spreadsheet that wrote 1.20255E+10 has discarded the last digits.
     if SCIENTIFIC_NOTATION.fullmatch(cell):
         return None

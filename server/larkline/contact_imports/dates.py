@@ -1,10 +1,12 @@
 import re
 from collections.abc import Iterable
+from contextlib import suppress
 from datetime import UTC, datetime, timedelta, tzinfo
 from enum import StrEnum
 
 from dateutil import parser
 
+ISO_DATE = re.compile(r"\d{4}-\d\d-\d\d")
 YEAR_LAST_DATE = re.compile(r"(?<![\d./-])(\d{1,2})[./-] ?(\d{1,2})[./-] ?\d{2,4}\b")
 SPREADSHEET_SERIAL = re.compile(r"\d{5}(\.\d+)?")
 UNIX_TIME = re.compile(r"(?P<seconds>1\d{9})(\d{3})?")
@@ -36,8 +38,6 @@ def parse_instant(cell: str, date_order: DateOrder | None, zone: tzinfo) -> date
 
     A value without an offset is a wall-clock time in zone.
     """
-    if date_order is None and find_ambiguous_date(cell):
-        return None
     try:
         instant = _parse_datetime(cell, date_order, zone)
         # utcoffset raises ValueError for an offset of 24 hours or more.
@@ -50,22 +50,24 @@ def parse_instant(cell: str, date_order: DateOrder | None, zone: tzinfo) -> date
 
 
 def _parse_datetime(cell: str, date_order: DateOrder | None, zone: tzinfo) -> datetime:
+    if ISO_DATE.match(cell):
+        with suppress(ValueError):
+            return datetime.fromisoformat(cell)
+    if date_order is None and find_ambiguous_date(cell):
+        raise ValueError("date_order is required for an ambiguous date")
     if SPREADSHEET_SERIAL.fullmatch(cell):
         seconds = round(timedelta(days=float(cell)).total_seconds())
         return datetime(1899, 12, 30, tzinfo=zone) + timedelta(seconds=seconds)
     if unix_time := UNIX_TIME.fullmatch(cell):
         return datetime.fromtimestamp(int(unix_time["seconds"]), UTC)
-    try:
-        return datetime.fromisoformat(cell)
-    except ValueError:
-        return parser.parse(
-            cell,
-            # A cell without a year gets year 1, which is outside VALID_YEARS.
-            default=datetime(1, 1, 1, tzinfo=zone),
-            dayfirst=date_order == DateOrder.DAY_FIRST and bool(YEAR_LAST_DATE.search(cell)),
-            # An abbreviation such as CST names several zones, so only a numeric offset counts.
-            tzinfos=lambda _name, offset: offset,
-        )
+    return parser.parse(
+        cell,
+        # A cell without a year gets year 1, which is outside VALID_YEARS.
+        default=datetime(1, 1, 1, tzinfo=zone),
+        dayfirst=date_order == DateOrder.DAY_FIRST and bool(YEAR_LAST_DATE.search(cell)),
+        # An abbreviation such as CST names several zones, so only a numeric offset counts.
+        tzinfos=lambda _name, offset: offset,
+    )
 
 
 def _find_proven_order(cell: str) -> DateOrder | None:

@@ -30,6 +30,9 @@ class RowReader:
         """Return the cells of destination that are not blank."""
         return self._cells_by_destination.get(destination, ())
 
+    def has_any(self, destinations: frozenset[Destination]) -> bool:
+        return not destinations.isdisjoint(self._cells_by_destination)
+
     def read_value(
         self,
         destination: Destination,

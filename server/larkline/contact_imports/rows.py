@@ -70,7 +70,8 @@ class RowParser:
         stage_value = row.read_line(ImportTarget.STAGE)
         contact = self._read_contact(row, stage_value)
         contact.update_search_text()
-        if extra_text := cells.clean_cell(" ".join(source.cells[len(self.layout.headers) :])):
+        extra_cells = source.cells[len(self.layout.headers) :]
+        if extra_cells and (extra_text := cells.clean_cell(" ".join(extra_cells))):
             row.add_issue(ImportIssueCode.EXTRA_CELLS, extra_text)
         tag_cells = row.get_cells(ImportTarget.TAGS)
         tag_names = [name for cell in tag_cells for name in cells.parse_tag_names(cell)]

@@ -33,6 +33,16 @@ OPT_OUT_STATUSES = {
     "complained",
     "suppressed",
 }
+CONSENT_TARGETS = frozenset(
+    {
+        ImportTarget.STAGE,
+        ImportTarget.EMAIL_CONSENT,
+        ImportTarget.EMAIL_OPT_OUT,
+        ImportTarget.SMS_CONSENT,
+        ImportTarget.SMS_OPT_OUT,
+        ImportTarget.ALL_OPT_OUT,
+    }
+)
 FALSE_VALUES = {"no", "n", "false", "f", "0", "off", "disabled"}
 NO_CONSENT_VALUES = FALSE_VALUES | OPT_OUT_STATUSES
 NO_OPT_OUT_VALUES = FALSE_VALUES | {"subscribed", "optedin", "none", "na"}
@@ -43,6 +53,8 @@ def find_stage(cell: str) -> Stage | None:
 
 
 def has_email_opt_out(row: RowReader) -> bool:
+    if not row.has_any(CONSENT_TARGETS):
+        return False
     stage_cells = row.get_cells(ImportTarget.STAGE)
     if any(normalize_label(cell) in OPT_OUT_STATUSES for cell in stage_cells):
         return True
@@ -50,7 +62,9 @@ def has_email_opt_out(row: RowReader) -> bool:
 
 
 def has_sms_opt_out(row: RowReader) -> bool:
-    return _has_opt_out(row, ImportTarget.SMS_CONSENT, ImportTarget.SMS_OPT_OUT)
+    return row.has_any(CONSENT_TARGETS) and _has_opt_out(
+        row, ImportTarget.SMS_CONSENT, ImportTarget.SMS_OPT_OUT
+    )
 
 
 def _has_opt_out(

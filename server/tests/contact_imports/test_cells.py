@@ -4,13 +4,14 @@ import pytest
 from hypothesis import given, strategies
 
 from larkline.contact_imports.cells import (
+    NORTH_AMERICAN_PHONE,
     normalize_number,
     parse_email,
     parse_phone,
     split_full_name,
 )
 from larkline.contact_imports.dates import DateOrder, parse_instant
-from larkline.core.addresses import normalize_email
+from larkline.core.addresses import normalize_email, normalize_phone_number
 from larkline.core.csv_files import join_list_cell, split_list_cell
 
 DAYS = strategies.dates(date(1950, 1, 1), date(2100, 1, 1))
@@ -27,6 +28,14 @@ UNAMBIGUOUS_PATTERNS = [
 @given(strategies.from_regex(r"[a-z0-9._+-]{1,70}@[a-z0-9.-]{1,12}\.(com|test|c)", fullmatch=True))
 def test_cached_email_validation_equals_full_validation(text):
     assert parse_email(text) == normalize_email(text)
+
+
+@given(
+    strategies.from_regex(NORTH_AMERICAN_PHONE, fullmatch=True),
+    strategies.sampled_from(["US", "CA"]),
+)
+def test_north_american_phone_equals_full_parsing(text, country):
+    assert parse_phone(text, country) == normalize_phone_number(text, country)
 
 
 @given(strategies.lists(strategies.text('ab ,;|"', min_size=1).map(str.strip).filter(bool)))

@@ -1,4 +1,5 @@
 import io
+import sys
 from datetime import UTC, date, datetime
 
 import pytest
@@ -89,6 +90,13 @@ def test_unusable_file_is_refused_and_not_stored(client, settings, workspace, na
 
     assert (response.status_code, response.json()["code"]) == (422, expected_code)
     assert list_stored_files(settings, workspace) == []
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="macOS refuses the converter's memory limit")
+def test_workbook_that_exhausts_memory_is_refused(client):
+    response = upload_file(client, build_workbook(extra_cell="XFD1048576"))
+
+    assert response.json()["code"] == "import_workbook_unreadable"
 
 
 def test_oversized_file_is_refused(client):

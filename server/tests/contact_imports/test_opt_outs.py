@@ -1,5 +1,6 @@
 import pytest
 
+from larkline.contact_lifecycle.tasks import purge_expired_contacts
 from larkline.contacts.opt_outs import add_opt_out, find_opt_out
 from larkline.models.contacts import OptOutCause
 from tests.clock import NOW
@@ -44,8 +45,10 @@ def test_import_does_not_clear_opt_out(client, session):
 def test_opt_out_survives_purge(client, session, workspace, runtime, clock):
     contact = create_contact(session, workspace, email="ann@example.com")
     add_opt_out(session, workspace.id, "email", contact.email, OptOutCause.UNSUBSCRIBED, NOW)
-    session.delete(contact)
     session.commit()
+    client.delete(f"/contacts/{contact.id}")
+    clock.advance_time(days=31)
+    purge_expired_contacts(runtime)
 
     import_file(client, "Email,Status\nann@example.com,subscribed\n")
 
