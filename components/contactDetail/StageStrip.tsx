@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -22,6 +22,12 @@ interface StageStripProps {
 
 export function StageStrip({ value, onChange }: StageStripProps): ReactNode {
   const { t } = useTranslation('contacts');
+  const scrollView = useRef<ScrollView>(null);
+
+  // A narrow screen hides the last stage until the strip is scrolled.
+  function revealSelectedStage(): void {
+    if (value === STAGES.at(-1)) scrollView.current?.scrollToEnd({ animated: false });
+  }
 
   function selectStage(stage: Stage): void {
     if (stage === value) return;
@@ -31,6 +37,8 @@ export function StageStrip({ value, onChange }: StageStripProps): ReactNode {
 
   return (
     <ScrollView
+      ref={scrollView}
+      onContentSizeChange={revealSelectedStage}
       horizontal
       showsHorizontalScrollIndicator={false}
       className="-mx-4"
