@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CHANNEL_STYLES } from '@/components/channels/channelStyles';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { IconTile } from '@/components/common/IconTile';
 import { SwitchRow } from '@/components/form/SwitchRow';
-import { CHANNEL_STYLES } from '@/components/timeline/channelStyles';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ContactResponse, OptOutResponse } from '@/services/api/generated';

@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 
+import { CHANNEL_STYLES } from '@/components/channels/channelStyles';
 import type { TimelineEvent, TimelineMessage } from '@/services/api/generated';
 
-import { CHANNEL_STYLES } from './channelStyles';
 import type { EventSummary } from './eventSummary';
 
 const SECONDS_PER_MINUTE = 60;

@@ -75,8 +75,12 @@ test('opted-out contact', async ({ page, demoAccount }) => {
 
 test('offline contact', async ({ page, demoAccount }) => {
   await openContact(page, demoAccount, 'priya');
-  await captureScreen(page, 'contact/follow-up-due');
+  await getButton(page, /^Messaged you/)
+    .first()
+    .waitFor();
   await page.context().setOffline(true);
+  await getVisibleText(page, /^You’re offline/).waitFor();
+  await captureScreen(page, 'contact/follow-up-due');
   await getButton(page, 'Call').click();
   await captureScreen(page, 'contact/sheet-offline');
   await getButton(page, 'Add a note').click();
