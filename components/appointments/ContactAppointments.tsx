@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AddButton } from '@/components/common/AddButton';
-import { Button } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
@@ -17,6 +16,7 @@ import { flattenPages } from '@/services/api/paging';
 import type { PagedQuery } from '@/services/api/queryState';
 
 import { AppointmentRow } from './AppointmentRow';
+import { ShowMoreButton } from './ShowMoreButton';
 
 /** The content of a contact's Bookings tab. The parent scrolls. */
 export function ContactAppointments({ contactId }: { contactId: string }): ReactNode {
@@ -71,7 +71,6 @@ interface AppointmentGroupProps {
 }
 
 function AppointmentGroup({ title, query }: AppointmentGroupProps): ReactNode {
-  const { t } = useTranslation('appointments');
   const appointments = flattenPages(query.data);
   if (appointments.length === 0) return null;
   return (
@@ -81,14 +80,7 @@ function AppointmentGroup({ title, query }: AppointmentGroupProps): ReactNode {
           <AppointmentRow key={appointment.id} appointment={appointment} />
         ))}
       </RowGroup>
-      {query.hasNextPage && (
-        <Button
-          label={t('list.showMore')}
-          variant="link"
-          isLoading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <ShowMoreButton query={query} />
     </Section>
   );
 }

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoBookingTypes } from '@/components/bookingTypes/NoBookingTypes';
+import { parseDayParameter } from '@/components/calendar/dayParameter';
 import { StackHeader } from '@/components/common/Header';
 import { QueryScreen } from '@/components/common/QueryContent';
 import { Screen, ScreenScroll } from '@/components/common/Screen';
@@ -32,8 +33,7 @@ export function NewAppointmentScreen(): ReactNode {
   const bookingTypes = flattenPages(query.data);
   const bookingType = bookingTypes.find(({ id }) => id === bookingTypeId) ?? bookingTypes[0];
   const hasStart = isValid(parseISO(startAt));
-  const initialDay =
-    day && isValid(parseISO(day)) ? day : getLocalDay(hasStart ? startAt : now, timeZone);
+  const initialDay = parseDayParameter(day) ?? getLocalDay(hasStart ? startAt : now, timeZone);
 
   return (
     <QueryScreen query={query} title={t('title')} subject={t('subject')}>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { formatBookingTypeSummary } from '@/components/bookingTypes/bookingTypeLabels';
 import { BookingTypeTile } from '@/components/bookingTypes/BookingTypeTile';
 import { Avatar } from '@/components/common/Avatar';
-import { Button } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
 import { ChoiceRow } from '@/components/common/ChoiceRow';
 import { IconTile } from '@/components/common/IconTile';
@@ -23,6 +22,8 @@ import type {
 import { flattenPages } from '@/services/api/paging';
 import type { PagedQuery } from '@/services/api/queryState';
 import { formatMinorAmount } from '@/utils/money';
+
+import { ShowMoreButton } from './ShowMoreButton';
 
 interface ClientSectionProps extends FieldBinding<string> {
   contact: ContactResponse | undefined;
@@ -92,15 +93,8 @@ export function BookingTypeSection({ query, value, onChange }: BookingTypeSectio
             onPress={() => onChange(bookingType.id)}
           />
         ))}
-        {query.hasNextPage && (
-          <Button
-            label={t('list.showMore')}
-            variant="link"
-            isLoading={query.isFetchingNextPage}
-            onPress={query.fetchNextPage}
-          />
-        )}
       </RowGroup>
+      <ShowMoreButton query={query} />
     </Section>
   );
 }

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,6 +20,7 @@ import { listWeekDays } from '@/utils/weeks';
 
 import { Agenda } from './Agenda';
 import { listSessions } from './agendaEntries';
+import { parseDayParameter } from './dayParameter';
 import { type DayMarker, WeekStrip } from './WeekStrip';
 import { WeekSwitcher } from './WeekSwitcher';
 
@@ -28,14 +29,12 @@ const VIEWS = ['day', 'week', 'types', 'hours'] as const;
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation(['appointments', 'common']);
   const { timeZone } = useWorkspace();
-  const parameters = useLocalSearchParams<{ view?: string }>();
+  const parameters = useLocalSearchParams<{ view?: string; day?: string }>();
   const view = VIEWS.find((name) => name === parameters.view) ?? 'day';
   const isAgenda = view === 'day' || view === 'week';
   const now = useNow();
   const today = getLocalDay(now, timeZone);
-  // Null follows today across midnight.
-  const [selectedDay, setSelectedDay] = useState<string | null>(null);
-  const day = selectedDay ?? today;
+  const day = parseDayParameter(parameters.day) ?? today;
   const agenda = useAgenda(day);
   const datePrompt = useDisclosure();
   const bookingPath = `/appointment/new?day=${day < today ? today : day}`;
@@ -47,7 +46,8 @@ export function CalendarScreen(): ReactNode {
   };
 
   function selectDay(nextDay: string): void {
-    setSelectedDay(nextDay === today ? null : nextDay);
+    // Without the parameter, the screen follows today across midnight.
+    router.setParams({ day: nextDay === today ? undefined : nextDay });
   }
 
   function describeDays(days: string[]): DayMarker {

@@ -4,6 +4,7 @@ import {
   createHold,
   createPaidAppointment,
   createPaidSessionType,
+  getWorkspaceDay,
   getWorkspaceInstant,
 } from '../support/appointments';
 import { test } from '../support/fixtures';
@@ -26,8 +27,7 @@ test('agenda', async ({ page, demoAccount }) => {
 });
 
 test('agenda with a cancellation', async ({ page, demoAccount }) => {
-  await page.clock.setSystemTime(getWorkspaceInstant(1, '09:10'));
-  await openApp(page, demoAccount, '/calendar');
+  await openApp(page, demoAccount, `/calendar?day=${getWorkspaceDay(1)}`);
   await getButton(page, /^Cancelled/).waitFor();
   await captureScreen(page, 'appointments/day-cancellation');
   await getButton(page, /^Cancelled/).click();
@@ -35,8 +35,7 @@ test('agenda with a cancellation', async ({ page, demoAccount }) => {
 });
 
 test('no-show', async ({ page, demoAccount }) => {
-  await page.clock.setSystemTime(getWorkspaceInstant(-2, '18:00'));
-  await openApp(page, demoAccount, '/calendar');
+  await openApp(page, demoAccount, `/calendar?day=${getWorkspaceDay(-2)}`);
   await getButton(page, /^Jonas/).click();
   await captureScreen(page, 'appointments/detail-no-show');
   await getButton(page, 'Book again').click();
@@ -59,6 +58,8 @@ test('agenda states', async ({ page, account }) => {
   await failRequests(page, '/agenda');
   await getButton(page, 'Previous week').click();
   await captureScreen(page, 'appointments/week-error');
+  await getButton(page, 'Today').click();
+  await getVisibleText(page, 'Nothing booked').waitFor();
   await getButton(page, 'Book a client').click();
   await captureScreen(page, 'appointments/new-without-types');
 });
@@ -111,9 +112,7 @@ test('hold with long content', async ({ page, account }) => {
   });
   await openApp(page, account, '/calendar');
   await getButton(page, 'Go to a date').click();
-  await page
-    .locator('input[type=date]')
-    .fill(getWorkspaceInstant(1, '10:00').toISOString().slice(0, 10));
+  await page.locator('input[type=date]').fill(getWorkspaceDay(1));
   await getButton(page, 'Done').click();
   await captureScreen(page, 'appointments/day-hold');
   await getButton(page, /^Maximiliana/).click();

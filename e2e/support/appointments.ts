@@ -1,25 +1,22 @@
 import { type Account, createUniqueEmail, publicApi } from './api';
+import { createBookingType } from './booking';
 import { connectPayments } from './payments';
 import { getLocalDay, getZonedInstant, shiftDay } from '../../utils/dates';
 
 const TIME_ZONE = 'America/New_York';
 
+export function getWorkspaceDay(dayOffset: number) {
+  return shiftDay(getLocalDay(new Date(), TIME_ZONE), dayOffset);
+}
+
 /** Returns `time` ("HH:mm") in the workspace zone, `dayOffset` days from today. */
 export function getWorkspaceInstant(dayOffset: number, time: string) {
-  return getZonedInstant(shiftDay(getLocalDay(new Date(), TIME_ZONE), dayOffset), time, TIME_ZONE);
+  return getZonedInstant(getWorkspaceDay(dayOffset), time, TIME_ZONE);
 }
 
 export async function createPaidSessionType(account: Account, overrides: object = {}) {
   await connectPayments(account);
-  const { data } = await account.api.post('/booking-types', {
-    name: 'Strategy session',
-    durationMin: 60,
-    priceMinor: 15_000,
-    reminderOffsetsMin: [60],
-    weeklyHours: [1, 2, 3, 4, 5, 6, 7].map((day) => ({ day, start: '09:00', end: '17:00' })),
-    ...overrides,
-  });
-  return data;
+  return createBookingType(account, { priceMinor: 15_000, reminderOffsetsMin: [60], ...overrides });
 }
 
 /** Holds tomorrow at 10:00 for Amara Lindqvist. */
