@@ -24,21 +24,9 @@ interface PresetFieldProps<Value> extends FieldProps, FieldBinding<Value> {
 export function PresetField<Value extends number | null>({
   presets,
   formatValue,
-  value,
-  onChange,
   ...field
 }: PresetFieldProps<Value>): ReactNode {
-  const options = buildSortedOptions([...presets, value], formatValue);
-  // The dropdown reads null as no selection, so it is given the labels as its values.
   return (
-    <SelectField
-      {...field}
-      value={formatValue(value)}
-      options={options.map(({ label }) => ({ label, value: label }))}
-      onChange={(label) => {
-        const selected = options.find((option) => option.label === label);
-        if (selected) onChange(selected.value);
-      }}
-    />
+    <SelectField {...field} options={buildSortedOptions([...presets, field.value], formatValue)} />
   );
 }

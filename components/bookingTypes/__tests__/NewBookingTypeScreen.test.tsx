@@ -45,3 +45,9 @@ it('refuses a video link that is not a URL', async () => {
 
   expect(await screen.findByText(/Paste the whole link/)).toBeOnTheScreen();
 });
+
+it('shows an unset daily limit as "No limit"', async () => {
+  await renderForm();
+
+  expect(screen.getByText('No limit')).toBeOnTheScreen();
+});
