@@ -47,6 +47,15 @@ test('fills in a new custom field', async ({ page, account }) => {
   await expect(getVisibleText(page, 'Mastermind')).toBeVisible();
 });
 
+test('opens the email conversation from the header', async ({ page, account }) => {
+  await openApp(page, account, `/contact/${await createContact(account)}`);
+
+  await getButton(page, 'Email').click();
+
+  await expect(page).toHaveURL(/\/conversation\//);
+  await expect(getVisibleText(page, 'Ann Lee')).toBeVisible();
+});
+
 test('undoes a stage change', async ({ page, account }) => {
   await openApp(page, account, `/contact/${await createContact(account)}`);
   await page.getByRole('radio', { name: 'Qualified' }).click();

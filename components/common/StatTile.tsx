@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 const TILE_CLASS_NAME =
   'flex-auto basis-0 rounded-card border border-border bg-card py-2.5 pl-3 pr-1';
-const MAX_LARGE_VALUE_LENGTH = 4;
+const MAX_LARGE_VALUE_LENGTH = 5;
 
 interface StatTileProps {
   value: string;

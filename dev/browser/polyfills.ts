@@ -4,6 +4,18 @@ export function installBrowserPolyfills(): void {
   // BottomSheetTextInput calls this on blur, and react-native-web does not have it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 
+  // NetInfo listens only to navigator.connection, on which the headless shell fires no event.
+  const { connection } = navigator as { connection?: EventTarget };
+  for (const eventName of ['online', 'offline']) {
+    window.addEventListener(eventName, () => connection?.dispatchEvent(new Event('change')));
+  }
+
+  // Focusing an input in a sheet that is still sliding in would scroll the sheet's container.
+  const { focus } = HTMLElement.prototype;
+  HTMLElement.prototype.focus = function focusWithoutScrolling(options) {
+    focus.call(this, { preventScroll: true, ...options });
+  };
+
   // A phone draws no focus ring: fields show focus with their own border.
   const style = document.createElement('style');
   style.textContent = 'input, textarea { outline: none; }';

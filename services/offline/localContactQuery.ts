@@ -1,7 +1,6 @@
 import type { ContactResponse, ListContactsData } from '@/services/api/generated';
 import { buildSearchPatterns, buildSearchText } from '@/utils/searchText';
-
-import { includesTag } from './localContacts';
+import { hasTagName } from '@/utils/tags';
 
 export type ContactListQuery = NonNullable<ListContactsData['query']>;
 
@@ -36,7 +35,7 @@ export function buildContactPredicate(
   const patterns = buildSearchPatterns(search);
   return (contact) =>
     (stages.length === 0 || stages.includes(contact.stage)) &&
-    (tags.length === 0 || tags.some((name) => includesTag(contact.tags, name))) &&
+    (tags.length === 0 || tags.some((name) => hasTagName(contact.tags, name))) &&
     (!followUpDue || (contact.followUpOn !== null && contact.followUpOn <= today)) &&
     patterns.every((pattern) => getSearchText(contact).includes(pattern));
 }

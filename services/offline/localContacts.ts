@@ -5,6 +5,7 @@ import type {
   ContactTagsUpdate,
   ContactUpdate,
 } from '@/services/api/generated';
+import { hasTagName } from '@/utils/tags';
 
 import type { ContactEdit } from './contactEdits';
 
@@ -54,10 +55,6 @@ export function applyEdits(contact: ContactResponse, edits: ContactEdit[]): Cont
     }, contact);
 }
 
-export function includesTag(names: string[], name: string): boolean {
-  return names.some((other) => other.toLowerCase() === name.toLowerCase());
-}
-
 function applyChanges(contact: ContactResponse, changes: ContactUpdate): ContactResponse {
   const customEntries = Object.entries({ ...contact.customValues, ...changes.customValues });
   const customValues = Object.fromEntries(
@@ -77,7 +74,7 @@ function applyTagChanges(
   contact: ContactResponse,
   { add = [], remove = [] }: ContactTagsUpdate,
 ): ContactResponse {
-  const newNames = add.filter((name) => !includesTag(contact.tags, name));
-  const tags = [...contact.tags, ...newNames].filter((name) => !includesTag(remove, name));
+  const newNames = add.filter((name) => !hasTagName(contact.tags, name));
+  const tags = [...contact.tags, ...newNames].filter((name) => !hasTagName(remove, name));
   return { ...contact, tags: tags.sort((a, b) => a.localeCompare(b)) };
 }
