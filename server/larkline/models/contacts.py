@@ -11,7 +11,7 @@ from larkline.models.base import Base, WorkspaceRecord
 
 IS_LIVE = text("deleted_at IS NULL")
 # search_text starts with the unaccented display name. A prefix in byte order is cheap to index.
-NAME_SORT_SQL = 'left(search_text, 32) COLLATE "C"'
+NAME_SORT_SQL = "substr(search_text, 1, 32)"
 NAME_SORT_KEY = literal_column(NAME_SORT_SQL, Text)
 
 
@@ -89,7 +89,7 @@ class Contact(WorkspaceRecord):
     # Maps CustomField.id to a string (text, choice), a number, or an ISO date string.
     custom_values: Mapped[dict[str, Any]] = mapped_column(default=dict)
     # The output of contacts.search_text.build_search_text.
-    search_text: Mapped[str]
+    search_text: Mapped[str] = mapped_column(Text(collation="C"))
     # The import that created the contact. Such a contact is not a new lead.
     import_id: Mapped[UUID | None]
     created_at: Mapped[datetime]

@@ -229,7 +229,7 @@ def upgrade() -> None:
         sa.Column("sms_opt_out", sa.Boolean(), nullable=False),
         sa.Column("follow_up_on", sa.Date(), nullable=True),
         sa.Column("custom_values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(collation="C"), nullable=False),
         sa.Column("import_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -252,7 +252,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_contacts_name",
         "contacts",
-        ["workspace_id", sa.literal_column('left(search_text, 32) COLLATE "C"'), "id"],
+        ["workspace_id", sa.literal_column("substr(search_text, 1, 32)"), "id"],
         unique=False,
         postgresql_where=sa.text("deleted_at IS NULL"),
     )
