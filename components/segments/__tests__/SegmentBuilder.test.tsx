@@ -1,14 +1,19 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderScreen } from '@/jest/renderScreen';
 import type { SegmentRule } from '@/services/api/generated';
 
 import { SegmentBuilder } from '../SegmentBuilder';
 
-function renderBuilder(rules: SegmentRule[]) {
-  return renderScreen(<SegmentBuilder segment={{ id: 'segment-1', name: 'Warm leads', rules }} />, {
-    mockApi: (server) => server.onPut(/segments\/segment-1/).reply(200, {}),
-  });
+async function renderBuilder(rules: SegmentRule[]) {
+  const { server, queryClient } = await renderScreen(
+    <SegmentBuilder segment={{ id: 'segment-1', name: 'Warm leads', rules }} />,
+    {
+      mockApi: (server) => server.onPut(/segments\/segment-1/).reply(200, {}),
+    },
+  );
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  return { server };
 }
 
 it('says what an incomplete rule needs on saving', async () => {
