@@ -8,7 +8,6 @@ from typing import Any
 
 from pydantic_core import to_json
 from sqlalchemy import (
-    ARRAY,
     JSON,
     ColumnElement,
     TableValuedAlias,
@@ -26,11 +25,11 @@ from larkline.models.base import Base
 
 
 def match_any_text(column: ColumnElement[Any], values: Iterable[str]) -> ColumnElement[bool]:
-    """Compare with a constant array, which PostgreSQL hashes.
+    """Compare with a constant array, which PostgreSQL hashes. No value has a line break.
 
     Statistics are stale during an import, so a subquery can be planned as a quadratic loop.
     """
-    return column == any_(literal(list(values), ARRAY(Text)))
+    return column == any_(func.string_to_array(literal("\n".join(values), Text), "\n"))
 
 
 def build_row_source(

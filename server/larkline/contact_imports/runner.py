@@ -1,7 +1,9 @@
 """Running a claimed import. Each batch commits with its counts, from which a rerun resumes."""
 
-from collections.abc import Mapping, Sequence
+import gc
+from collections.abc import Iterator, Mapping, Sequence
 from concurrent.futures import Future, ThreadPoolExecutor
+from contextlib import contextmanager
 from uuid import UUID
 
 from larkline.contact_imports.batch_writer import write_batch
@@ -24,8 +26,19 @@ class LeaseLostError(Exception):
 def run_import(runtime: Runtime, claimed: ContactImport) -> None:
     has_remaining_rows = claimed.processed_row_count < claimed.row_count
     if has_remaining_rows and claimed.attempt_count <= MAX_ATTEMPT_COUNT:
-        _write_remaining_rows(runtime, claimed)
+        with _freeze_existing_objects():
+            _write_remaining_rows(runtime, claimed)
     _finish_import(runtime, claimed.id)
+
+
+@contextmanager
+def _freeze_existing_objects() -> Iterator[None]:
+    """Each batch triggers a garbage collection, which would traverse every loaded module."""
+    gc.freeze()
+    try:
+        yield
+    finally:
+        gc.unfreeze()
 
 
 def _write_remaining_rows(runtime: Runtime, claimed: ContactImport) -> None:
