@@ -19,6 +19,7 @@ from larkline.funnels.blocks import BookingBlock, CountdownBlock, FormBlock, Tes
 from larkline.funnels.page_content import PageContent
 
 LIBRARY_DIRECTORY = Path(__file__).with_name("template_library")
+FEATURED_TEMPLATE_IDS = ("pricing-guide", "masterclass", "brand-studio")
 DEFAULT_COUNTDOWN_DURATION = timedelta(days=7)
 
 
@@ -67,12 +68,13 @@ class PageTemplate(PageContent):
 
 @functools.cache
 def load_templates() -> dict[str, PageTemplate]:
-    """Return the templates by id. Their order alternates between the categories."""
+    """Return the templates by id. After the featured ones, the categories alternate."""
     paths_by_category = [
         sorted((LIBRARY_DIRECTORY / category).glob("*.json")) for category in TemplateCategory
     ]
     paths = itertools.chain.from_iterable(itertools.zip_longest(*paths_by_category))
-    return {path.stem: _read_template(path) for path in paths if path is not None}
+    templates = {path.stem: _read_template(path) for path in paths if path is not None}
+    return {key: templates[key] for key in (*FEATURED_TEMPLATE_IDS, *templates)}
 
 
 def load_template(template_id: str) -> PageTemplate:
