@@ -7,7 +7,10 @@ import { connectPayments } from './support/payments';
 
 const HEADLINE_BLOCK = 'Heading block Price your work with confidence';
 
-test('a template opens in the editor and its funnel is listed as a draft', async ({ page, account }) => {
+test('a template opens in the editor and its funnel is listed as a draft', async ({
+  page,
+  account,
+}) => {
   await openApp(page, account, '/funnels');
   await getButton(page, 'New funnel').click();
   await getButton(page, 'Use Pricing guide').click();
@@ -32,7 +35,10 @@ test('publishing is refused with a slug error for "Sale Page!"', async ({ page, 
   await expect(getTextbox(page, 'Slug')).toHaveValue('Sale Page!');
 });
 
-test('a pending domain is named in the refusal and the funnel stays a draft', async ({ page, account }) => {
+test('a pending domain is named in the refusal and the funnel stays a draft', async ({
+  page,
+  account,
+}) => {
   const { funnel } = await createFunnel(account);
   await account.api.post('/domains', { hostname: 'learn.coach.example' });
   await openApp(page, account, `/funnels/${funnel.id}`);
@@ -60,7 +66,11 @@ test('a pasted URL becomes a verified domain once its records exist', async ({ p
   await expect(page.getByRole('dialog').getByText('Ready for your funnels')).toBeVisible();
 });
 
-test('a reordered template is published and a submission reaches the timeline', async ({ page, account, browser }) => {
+test('a reordered template is published and a submission reaches the timeline', async ({
+  page,
+  account,
+  browser,
+}) => {
   await openApp(page, account, '/funnels/new');
   await getButton(page, 'Preview Pricing guide').click();
   await getButton(page, 'Use this template').click();
@@ -99,6 +109,17 @@ test('dragging a block’s handle to the edge scrolls the canvas', async ({ page
   await expect(getBlocks(page).first()).toHaveAccessibleName(HEADLINE_BLOCK);
 });
 
+test('a new block keeps its input focused through an autosave', async ({ page, account }) => {
+  await openEditor(page, account, (await createFunnel(account, null)).pageId);
+  await getButton(page, 'Start with a heading').click();
+
+  await getTextbox(page, 'Your heading').pressSequentially('Hello there');
+  await getVisibleText(page, 'Draft saved').waitFor();
+  await page.keyboard.type('!');
+
+  await expect(getButton(page, 'Heading block Hello there!')).toBeVisible();
+});
+
 test('an offline edit syncs after the editor is closed', async ({ page, account, context }) => {
   const { pageId } = await createFunnel(account);
   await openEditor(page, account, pageId);
@@ -132,5 +153,7 @@ test('a visitor pays at an accessible checkout block and is tagged', async ({ pa
   await getButton(page, 'Buy').click();
   await getButton(page, 'Pay').click();
 
-  await expect.poll(async () => (await account.api.get('/contacts')).data.items[0].tags).toEqual(['buyer']);
+  await expect
+    .poll(async () => (await account.api.get('/contacts')).data.items[0].tags)
+    .toEqual(['buyer']);
 });

@@ -1,12 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionSheet } from '@/components/common/ActionSheet';
 import { Screen } from '@/components/common/Screen';
-import { usePageDraft, usePageDraftStore } from '@/hooks/usePageDrafts';
+import { usePageDraftStore } from '@/hooks/usePageDrafts';
 import type { FunnelPageResponse, PageTheme } from '@/services/api/generated';
-import { selectContent } from '@/services/offline/pageDraftStore';
 
 import { BlockPanel } from './BlockPanel';
 import { BLOCK_TILES, type BlockType } from './blocks';
@@ -34,7 +33,10 @@ export function PageEditor({ page, themes, initialProblem }: PageEditorProps): R
     return store;
   });
   const { selectedBlockId, openTool } = useEditorState(editor);
-  const content = selectContent(page, usePageDraft(page.id));
+  // Not page.content: the prop lags behind the query cache when a synced draft is removed.
+  const content = useSyncExternalStore(draftStore.drafts.addListener, () =>
+    draftStore.getContent(page.id),
+  );
   const selectedBlock = content.blocks.find(({ id }) => id === selectedBlockId);
   const theme = themes.find(({ id }) => id === content.themeId) ?? themes[0];
   if (!theme) throw new Error('themes is empty');

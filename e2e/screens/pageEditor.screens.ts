@@ -4,7 +4,20 @@ import { createFunnel, openEditor, saveBlocks } from '../support/funnels';
 import { connectPayments } from '../support/payments';
 import { capturePublicPage, captureScreen } from '../support/screenshots';
 
-const BLOCK_NAMES = ['Text', 'Button', 'Image', 'Video', 'Countdown', 'Form', 'Checkout', 'Booking', 'Feature list', 'Testimonial', 'FAQ', 'Divider'];
+const BLOCK_NAMES = [
+  'Text',
+  'Button',
+  'Image',
+  'Video',
+  'Countdown',
+  'Form',
+  'Checkout',
+  'Booking',
+  'Feature list',
+  'Testimonial',
+  'FAQ',
+  'Divider',
+];
 
 test('editor', async ({ page, account, context }) => {
   const { pageId } = await createFunnel(account);
@@ -51,17 +64,34 @@ test('published website', async ({ page, account }) => {
   await connectPayments(account);
   const { funnel, pageId } = await createFunnel(account, null);
   const weeklyHours = [2, 3, 4].map((day) => ({ day, start: '09:00', end: '17:00' }));
-  const { data: bookingType } = await account.api.post('/booking-types', { name: 'Discovery call', durationMin: 20, weeklyHours });
+  const { data: bookingType } = await account.api.post('/booking-types', {
+    name: 'Discovery call',
+    durationMin: 20,
+    weeklyHours,
+  });
   const artworkUrl = '/static/artwork/desert-hills.svg';
   const offer = { kind: 'product', name: 'The autumn retreat', priceMinor: 129_000 };
-  await saveBlocks(account, pageId, [
-    { type: 'image', props: { url: artworkUrl, shape: 'banner', ratio: 'wide' } },
-    { type: 'heading', props: { text: 'Three quiet days in *the desert*', size: 'large' } },
-    { type: 'video', props: { url: 'example.com/film', posterUrl: artworkUrl } },
-    { type: 'button', props: { label: 'Read the guide', layout: 'row', note: 'Free' } },
-    { type: 'booking', props: { bookingTypeId: bookingType.id, buttonLabel: 'Pick a time' }, style: { background: 'inverse' } },
-    { type: 'checkout', props: { offer, buttonLabel: 'Reserve my room' }, style: { background: 'inverse', column: 'right' } },
-  ], 'noir');
+  await saveBlocks(
+    account,
+    pageId,
+    [
+      { type: 'image', props: { url: artworkUrl, shape: 'banner', ratio: 'wide' } },
+      { type: 'heading', props: { text: 'Three quiet days in *the desert*', size: 'large' } },
+      { type: 'video', props: { url: 'example.com/film', posterUrl: artworkUrl } },
+      { type: 'button', props: { label: 'Read the guide', layout: 'row', note: 'Free' } },
+      {
+        type: 'booking',
+        props: { bookingTypeId: bookingType.id, buttonLabel: 'Pick a time' },
+        style: { background: 'inverse' },
+      },
+      {
+        type: 'checkout',
+        props: { offer, buttonLabel: 'Reserve my room' },
+        style: { background: 'inverse', column: 'right' },
+      },
+    ],
+    'noir',
+  );
   await account.api.post(`/funnels/${funnel.id}/pages`, { templateId: 'pricing-guide' });
   await account.api.put(`/funnels/${funnel.id}`, { ...funnel, hasNavigation: true });
   await account.api.post(`/funnels/${funnel.id}/publish`);

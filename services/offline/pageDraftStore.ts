@@ -40,7 +40,8 @@ export class PageDraftStore {
 
   /** Returns what the editor shows for a page whose query has loaded. */
   getContent(pageId: string): PageContentOutput {
-    return selectContent(this.getCachedPage(pageId), this.drafts.getValue().get(pageId));
+    const draft = this.drafts.getValue().get(pageId);
+    return (draft && draft.status !== 'conflict' ? draft : this.getCachedPage(pageId)).content;
   }
 
   saveDraft(pageId: string, content: PageContentOutput): Promise<void> {
@@ -121,11 +122,4 @@ export class PageDraftStore {
     );
     this.isRestored.setValue(true);
   }
-}
-
-export function selectContent(
-  page: FunnelPageResponse,
-  draft: PageDraft | undefined,
-): PageContentOutput {
-  return draft && draft.status !== 'conflict' ? draft.content : page.content;
 }

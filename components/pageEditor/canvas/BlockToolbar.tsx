@@ -15,14 +15,14 @@ const TOOLBAR_GAP = 4;
 
 interface BlockToolbarProps {
   block: Block;
-  /** The offset in the block above which the toolbar sits. The first block has no room for that. */
-  bottomEdge?: number;
+  /** The offset in the block above which the toolbar sits. */
+  bottomEdge: number;
 }
 
 export function BlockToolbar({ block, bottomEdge }: BlockToolbarProps): ReactNode {
   const { t } = useTranslation('funnels');
   const { editor } = useCanvas();
-  const top = bottomEdge === undefined ? TOOLBAR_GAP : bottomEdge - TOOLBAR_HEIGHT - TOOLBAR_GAP;
+  const top = bottomEdge - TOOLBAR_HEIGHT - TOOLBAR_GAP;
   return (
     <View
       className="absolute right-2.5 flex-row rounded-button bg-header px-1"

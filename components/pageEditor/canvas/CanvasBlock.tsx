@@ -13,6 +13,8 @@ import { BlockAppearanceContext, FLEX_ALIGNMENTS, useCanvas } from './canvasCont
 const SPACE_ABOVE = { compact: 10, normal: 20, roomy: 44 };
 const SECTION_PADDING = 44;
 const PAGE_TOP_PADDING = 24;
+// Room for the toolbar, which elsewhere overlaps the previous block.
+const SELECTED_PAGE_TOP_PADDING = 60;
 // The distance from a block's content to its selection outline.
 const OUTLINE_GAP = 6;
 
@@ -29,7 +31,8 @@ export function CanvasBlock({ block, isFirst, startsSection, endsSection }: Canv
   const { background, alignment, spacing } = block.style;
   const colors = theme.surfaces[background];
   const isSelected = block.id === selectedBlockId;
-  const sectionTop = isFirst ? PAGE_TOP_PADDING : SECTION_PADDING;
+  const pageTop = isSelected ? SELECTED_PAGE_TOP_PADDING : PAGE_TOP_PADDING;
+  const sectionTop = isFirst ? pageTop : SECTION_PADDING;
   const paddingTop = startsSection ? sectionTop : SPACE_ABOVE[spacing] - OUTLINE_GAP;
   const paddingBottom = endsSection ? SECTION_PADDING : OUTLINE_GAP;
 
@@ -68,9 +71,7 @@ export function CanvasBlock({ block, isFirst, startsSection, endsSection }: Canv
       ) : (
         <Sortable.Handle style={StyleSheet.absoluteFill}>{pressTarget}</Sortable.Handle>
       )}
-      {isSelected && (
-        <BlockToolbar block={block} bottomEdge={isFirst ? undefined : paddingTop - OUTLINE_GAP} />
-      )}
+      {isSelected && <BlockToolbar block={block} bottomEdge={paddingTop - OUTLINE_GAP} />}
     </View>
   );
 }

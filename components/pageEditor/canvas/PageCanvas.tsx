@@ -10,13 +10,13 @@ import { usePanelLayout } from '@/components/pageEditor/usePanelLayout';
 import { useStableValue } from '@/hooks/useStableValue';
 import type { PageContentOutput, PageTheme } from '@/services/api/generated';
 import { playImpactHaptic, playSelectionHaptic } from '@/services/haptics';
+import { RADII } from '@/utils/theme';
 
 import { CanvasBlock, type CanvasItem } from './CanvasBlock';
 import { CanvasContext } from './canvasContexts';
 
 // Room for the toolbar above the selected block.
 const MIN_TOP_GAP = 48;
-const AUTO_SCROLL_EDGE = 70;
 
 interface PageCanvasProps {
   editor: EditorStore;
@@ -36,7 +36,7 @@ export function PageCanvas({
   const [blockHeights] = useState(() => new Map<string, number>());
   const [canvasHeight, setCanvasHeight] = useState(0);
   const { panelHeight, keyboardHeight } = usePanelLayout();
-  const coveredHeight = selectedBlockId ? panelHeight + keyboardHeight : 0;
+  const coveredHeight = selectedBlockId ? panelHeight + keyboardHeight - RADII.sheet : 0;
   const { blocks } = content;
   const selectedIndex = blocks.findIndex(({ id }) => id === selectedBlockId);
   const items = useStableValue(buildCanvasItems(blocks));
@@ -50,11 +50,11 @@ export function PageCanvas({
     if (selectedIndex < 0) return;
     const heights = blocks.map(({ id }) => blockHeights.get(id) ?? 0);
     const top = heights.slice(0, selectedIndex).reduce((sum, height) => sum + height, 0);
-    const freeHeight = canvasHeight - coveredHeight - (heights[selectedIndex] ?? 0);
+    const freeHeight = canvasHeight - (heights[selectedIndex] ?? 0);
     scrollView.current?.scrollTo({ y: Math.max(top - Math.max(freeHeight / 2, MIN_TOP_GAP), 0) });
   }
   const handleViewportChange = useEffectEvent(centerSelectedBlock);
-  useEffect(() => handleViewportChange(), [selectedIndex, coveredHeight]);
+  useEffect(() => handleViewportChange(), [selectedIndex, canvasHeight]);
 
   const lastBlock = blocks.at(-1);
   if (!lastBlock)
@@ -78,8 +78,10 @@ export function PageCanvas({
         keyboardShouldPersistTaps="handled"
         onLayout={(event) => setCanvasHeight(event.nativeEvent.layout.height)}
         onContentSizeChange={centerSelectedBlock}
-        style={{ backgroundColor: theme.surfaces[lastBlock.style.background].background }}
-        contentContainerStyle={{ paddingBottom: coveredHeight }}
+        style={{
+          backgroundColor: theme.surfaces[lastBlock.style.background].background,
+          marginBottom: coveredHeight,
+        }}
       >
         <Sortable.Grid
           data={items}
@@ -89,7 +91,6 @@ export function PageCanvas({
           // With a selection, only its handle drags. Without one, holding any block does.
           dragActivationDelay={selectedBlockId ? 0 : 250}
           scrollableRef={scrollView}
-          autoScrollActivationOffset={[AUTO_SCROLL_EDGE, AUTO_SCROLL_EDGE + coveredHeight]}
           reorderTriggerOrigin="touch"
           overDrag="vertical"
           enableActiveItemSnap={false}

@@ -73,7 +73,8 @@ def build_theme(definition: ThemeDefinition) -> PageTheme:
     on_accent = _raise_contrast(page, [accent])
     # Moving away from the text color keeps the text readable on the card.
     accent_card = mix_colors(accent, choose_text_color(on_accent), 0.18)
-    inverse_card = mix_colors(definition.inverse, page, 0.08)
+    is_inverse_dark = choose_text_color(definition.inverse) == WHITE
+    inverse_card = mix_colors(definition.inverse, page, 0.08) if is_inverse_dark else WHITE
     surfaces = ThemeSurfaces(
         page=_build_surface(page, card, text, accent),
         card=_build_surface(card, page, text, accent),

@@ -12,6 +12,7 @@
 }
 .site-footer {
   padding-block: 28px;
+  border-top: 1px solid var(--border);
 }
 .site-footer .note {
   margin: 0;

@@ -1,0 +1,44 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { renderScreen } from '@/jest/renderScreen';
+
+import { type Block, BLOCK_TILES, type BlockType, createBlock } from '../blocks';
+import { PageEditorScreen } from '../PageEditorScreen';
+
+const COLORS = { background: '#FFFFFF', text: '#000000', muted: '#555555', accent: '#9A3F1E' };
+const THEME = {
+  id: 'brand',
+  fontPair: 'warm',
+  cardRadius: 12,
+  buttonRadius: 12,
+  surfaces: { page: COLORS, card: COLORS, tint: COLORS, accent: COLORS, inverse: COLORS },
+};
+
+function renderEditor(blocks: Block[]) {
+  const content = { title: 'Offer', slug: 'offer', themeId: 'brand', blocks };
+  return renderScreen(<PageEditorScreen />, {
+    mockApi: (server) => {
+      server.onGet('/page-themes').reply(200, [THEME]);
+      server.onGet(/^\/pages\//).reply(200, { content, updatedAt: '2027-01-01T00:00:00Z' });
+    },
+  });
+}
+
+it('draws a selectable block for every type in the palette', async () => {
+  const blocks = (Object.keys(BLOCK_TILES) as BlockType[]).map((type) => createBlock(type));
+
+  await renderEditor(blocks);
+
+  expect(await screen.findAllByRole('button', { name: / block/ })).toHaveLength(blocks.length);
+});
+
+it('stops marking a testimonial as a sample once its quote is edited', async () => {
+  const block = createBlock('testimonial');
+  await renderEditor([{ ...block, props: { ...block.props, isSample: true } } as Block]);
+  await userEvent.press(await screen.findByRole('button', { name: 'Testimonial block' }));
+  const hint = await screen.findByText(/^This is a sample/);
+
+  fireEvent.changeText(screen.getByLabelText('Their words'), 'Maya changed how I work.');
+
+  expect(hint).not.toBeOnTheScreen();
+});
