@@ -3,7 +3,8 @@
 import re
 from collections.abc import Collection, Mapping
 
-MERGE_FIELD_PATTERN = re.compile(r"\{(?P<name>\w+)(?:\|(?P<fallback>[^{}]*))?\}")
+# A fallback has no angle brackets, so a field in HTML never contains part of a tag.
+MERGE_FIELD_PATTERN = re.compile(r"\{(?P<name>\w+)(?:\|(?P<fallback>[^{}<>]*))?\}")
 
 
 def substitute_merge_fields(text: str, values: Mapping[str, str | None]) -> str:

@@ -698,6 +698,78 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "campaigns",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum(
+                "email", "sms", "call", "ig", "fb", name="channel", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "scheduled",
+                "sending",
+                "sent",
+                "cancelled",
+                name="campaignstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("segment_id", sa.Uuid(), nullable=True),
+        sa.Column("is_for_all_contacts", sa.Boolean(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("link_urls", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("start_error_code", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["segment_id"],
+            ["segments.id"],
+            name=op.f("fk_campaigns_segment_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_campaigns_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_campaigns")),
+    )
+    op.create_index(
+        op.f("ix_campaigns_scheduled_at"),
+        "campaigns",
+        ["scheduled_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'scheduled'"),
+    )
+    op.create_index(op.f("ix_campaigns_segment_id"), "campaigns", ["segment_id"], unique=False)
+    op.create_index(
+        op.f("ix_campaigns_started_at"),
+        "campaigns",
+        ["started_at"],
+        unique=False,
+        postgresql_where=sa.text("finished_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_campaigns_workspace_id_created_at_id"),
+        "campaigns",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "contact_import_issues",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("import_id", sa.Uuid(), nullable=False),
@@ -1357,6 +1429,66 @@ def upgrade() -> None:
         "refunds",
         ["workspace_id", "succeeded_at"],
         unique=False,
+    )
+    op.create_table(
+        "campaign_recipients",
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "skip_reason",
+            sa.Enum(
+                "opted_out",
+                "no_address",
+                "duplicate_address",
+                "recipient_deleted",
+                "campaign_cancelled",
+                name="skipreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("clicked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["campaign_id"],
+            ["campaigns.id"],
+            name=op.f("fk_campaign_recipients_campaign_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_campaign_recipients_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_campaign_recipients_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("campaign_id", "contact_id", name=op.f("pk_campaign_recipients")),
+    )
+    op.create_index(
+        op.f("ix_campaign_recipients_contact_id"),
+        "campaign_recipients",
+        ["contact_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_campaign_recipients_message_id"),
+        "campaign_recipients",
+        ["message_id"],
+        unique=True,
+        postgresql_where=sa.text("message_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_campaign_recipients_unprocessed",
+        "campaign_recipients",
+        ["campaign_id", "contact_id"],
+        unique=False,
+        postgresql_where=sa.text("message_id IS NULL AND skip_reason IS NULL"),
     )
     op.create_table(
         "daily_page_visits",

@@ -1,0 +1,52 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RichTextField, type RichTextHandle } from '@/components/form/RichTextField';
+import { TextField } from '@/components/form/TextField';
+import type { FieldBinding } from '@/hooks/useForm';
+import { useTextInsertion } from '@/hooks/useTextInsertion';
+
+import { PersonalizeButton } from './PersonalizeButton';
+
+const MAX_SUBJECT_LENGTH = 200;
+
+interface EmailEditorProps {
+  subject: FieldBinding<string>;
+  /** An HTML fragment, as RichTextField takes it. */
+  body: FieldBinding<string>;
+}
+
+/** The subject and body of a marketing email. A merge field goes into the last focused one. */
+export function EmailEditor({ subject, body }: EmailEditorProps): ReactNode {
+  const { t } = useTranslation('campaigns', { keyPrefix: 'messageEditor' });
+  const bodyEditor = useRef<RichTextHandle>(null);
+  const subjectInsertion = useTextInsertion(subject);
+  const [focusedName, setFocusedName] = useState<keyof EmailEditorProps>('body');
+
+  function insertMergeField(mergeField: string): void {
+    if (focusedName === 'subject') subjectInsertion.insertText(mergeField);
+    else bodyEditor.current?.insertText(mergeField);
+  }
+
+  return (
+    <View className="gap-3">
+      <TextField
+        {...subject}
+        label={t('subject')}
+        maxLength={MAX_SUBJECT_LENGTH}
+        onFocus={() => setFocusedName('subject')}
+        onSelectionChange={subjectInsertion.onSelectionChange}
+      />
+      <RichTextField
+        {...body}
+        ref={bodyEditor}
+        label={t('body')}
+        isLabelHidden
+        placeholder={t('emailPlaceholder')}
+        onFocus={() => setFocusedName('body')}
+        footer={<PersonalizeButton onInsert={insertMergeField} />}
+      />
+    </View>
+  );
+}
