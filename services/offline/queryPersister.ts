@@ -4,6 +4,7 @@ import {
   experimental_createQueryPersister,
   type PersistedQuery,
 } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
 
 import { getQueryParameters } from '@/services/api/queryClient';
 
@@ -34,6 +35,8 @@ export function createQueryPersister(storagePrefix: string): StoragePersister {
   return experimental_createQueryPersister({
     prefix,
     maxAge: MAX_AGE_MS,
+    // A response stored by an earlier release may lack fields that this one reads.
+    buster: Constants.expoConfig?.version,
     refetchOnRestore: 'always',
     serialize: (query) => JSON.stringify(truncatePages(query)),
     storage: {
