@@ -79,3 +79,18 @@ test('the owner connects a mailbox', async ({ page, account }) => {
 
   await expect(getButton(page, 'Disconnect')).toBeVisible();
 });
+
+test('a deleted saved reply can be restored', async ({ page, account }) => {
+  await openApp(page, account, '/settings/saved-replies');
+  await getButton(page, 'Add a saved reply').click();
+  await getTextbox(page, 'Name').fill('Welcome');
+  await getTextbox(page, 'Reply text').fill('Lovely to meet you!');
+  await getButton(page, 'Save reply').click();
+  await getButton(page, /Welcome/).click();
+  await getButton(page, 'Delete reply').click();
+  await getButton(page, 'Add a saved reply').waitFor();
+
+  await getButton(page, 'Undo').click();
+
+  await expect(getButton(page, /Welcome/)).toBeVisible();
+});

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Account } from '../support/api';
 import { getButton, getTextbox, getVisibleText, openApp } from '../support/app';
 import { API_URL } from '../support/environment';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { connectMailbox, connectSendingNumber, receiveMessage } from '../support/inbox';
 import {
   capturePublicPage,
@@ -68,6 +68,7 @@ test('text thread', async ({ page, demoAccount }) => {
   await captureScreen(page, 'inbox/sheet-assign');
   await getButton(page, 'Close').click();
   await page.context().setOffline(true);
+  await getVisibleText(page, /Sending needs a connection/).waitFor();
   await captureScreen(page, 'inbox/thread-offline');
 });
 
@@ -113,6 +114,12 @@ test('long content', async ({ page, account }) => {
   await openApp(page, account, path);
   await getVisibleText(page, /Message 55/).waitFor();
   await captureScreen(page, 'inbox/state-long-content');
+  await getVisibleText(page, /Message 55/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -4000);
+    await expect(getVisibleText(page, /Message 1\./)).toBeVisible({ timeout: 500 });
+  }).toPass();
+  await captureScreen(page, 'inbox/state-older-messages');
 });
 
 test('saved replies', async ({ page, demoAccount }) => {

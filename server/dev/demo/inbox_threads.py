@@ -62,7 +62,7 @@ THREADS = {
         DemoMessage(
             SENT,
             DAY + 3 * HOUR,
-            "Here is the workbook I promised: https://northlight.example.com/workbook\n\n"
+            "Here is the workbook I promised: https://example.com/workbook\n\n"
             "Start with the floor price exercise and tell me what number you get.",
             "Re: Your pricing guide",
         ),

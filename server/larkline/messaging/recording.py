@@ -95,6 +95,7 @@ def store_attachments(
                     session, workspace_id, source, now, file_name=file.name, is_private=True
                 )
             )
-        except AppError as error:
-            logger.warning("attachment_not_stored", error_code=error.code)
+        # Pillow raises SyntaxError or ValueError for some corrupt images.
+        except (AppError, SyntaxError, ValueError) as error:
+            logger.warning("attachment_not_stored", error_type=type(error).__name__)
     return attachments
