@@ -77,6 +77,30 @@ def upgrade() -> None:
         sa.UniqueConstraint("workspace_id", name=op.f("uq_appointment_feeds_workspace_id")),
     )
     op.create_table(
+        "automations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("enabled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("definition", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_automations_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_automations")),
+    )
+    op.create_index(
+        op.f("ix_automations_workspace_id_created_at_id"),
+        "automations",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "booking_message_templates",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -638,6 +662,19 @@ def upgrade() -> None:
         "time_off",
         ["workspace_id", "end_at"],
         unique=False,
+    )
+    op.create_table(
+        "automation_versions",
+        sa.Column("automation_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("definition", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["automation_id"],
+            ["automations.id"],
+            name=op.f("fk_automation_versions_automation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("automation_id", "version", name=op.f("pk_automation_versions")),
     )
     op.create_table(
         "booking_types",
@@ -1431,6 +1468,94 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "automation_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("automation_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "running",
+                "waiting",
+                "done",
+                "failed",
+                "cancelled",
+                name="runstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("step_index", sa.Integer(), nullable=False),
+        sa.Column("step_id", sa.Text(), nullable=True),
+        sa.Column("resume_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "causing_automation_ids", sa.ARRAY(sa.Uuid()), server_default="{}", nullable=False
+        ),
+        sa.Column("import_id", sa.Uuid(), nullable=True),
+        sa.Column("is_manual", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["automation_id"],
+            ["automations.id"],
+            name=op.f("fk_automation_runs_automation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_automation_runs_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_automation_runs_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_automation_runs_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_automation_runs")),
+    )
+    op.create_index(
+        op.f("ix_automation_runs_automation_id_started_at_id"),
+        "automation_runs",
+        ["automation_id", "started_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_automation_runs_contact_id"), "automation_runs", ["contact_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_automation_runs_message_id"),
+        "automation_runs",
+        ["message_id"],
+        unique=False,
+        postgresql_where=sa.text("message_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_automation_runs_resume_at"),
+        "automation_runs",
+        ["resume_at"],
+        unique=False,
+        postgresql_where=sa.text("resume_at IS NOT NULL"),
+    )
+    op.create_index(
+        "uq_automation_runs_active",
+        "automation_runs",
+        ["automation_id", "contact_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('running', 'waiting')"),
+    )
+    op.create_table(
         "campaign_recipients",
         sa.Column("campaign_id", sa.Uuid(), nullable=False),
         sa.Column("contact_id", sa.Uuid(), nullable=False),
@@ -1791,6 +1916,52 @@ def upgrade() -> None:
         ["workspace_id", "start_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "run_log_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("automation_id", sa.Uuid(), nullable=False),
+        sa.Column("step_id", sa.Text(), nullable=True),
+        sa.Column(
+            "outcome",
+            sa.Enum(
+                "completed",
+                "waiting",
+                "queued",
+                "sent",
+                "skipped",
+                "matched",
+                "not_matched",
+                "failed",
+                "exited",
+                "cancelled",
+                "retried",
+                "loop_refused",
+                name="runoutcome",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("attempt_number", sa.Integer(), nullable=True),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["run_id"],
+            ["automation_runs.id"],
+            name=op.f("fk_run_log_entries_run_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_run_log_entries")),
+    )
+    op.create_index(
+        op.f("ix_run_log_entries_automation_id_step_id"),
+        "run_log_entries",
+        ["automation_id", "step_id"],
+        unique=False,
+        postgresql_where=sa.text("outcome = 'sent'"),
+    )
+    op.create_index(op.f("ix_run_log_entries_run_id"), "run_log_entries", ["run_id"], unique=False)
     op.create_table(
         "sent_reminders",
         sa.Column("id", sa.Uuid(), nullable=False),
