@@ -7,6 +7,7 @@ import {
   listContactSourcesOptions,
   listCustomFieldsOptions,
   listFormsOptions,
+  listCoursesOptions,
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { Page } from '@/services/api/paging';
 import type { Option } from '@/utils/options';
@@ -57,11 +58,16 @@ export function useRuleFields(): RuleFields {
 
 function useBuiltInOptions(): Partial<Record<BuiltInRuleField, Option<string>[]>> {
   const { t } = useTranslation('contacts');
+  const courses = useQuery(listCoursesOptions()).data?.items ?? [];
+  const courseOptions = courses.map(({ id, title }) => ({ value: id, label: title }));
   return {
     stage: STAGES.map((stage) => ({ value: stage, label: t(`stages.${stage}`) })),
     source: listTextOptions(useQuery(listContactSourcesOptions()).data?.items),
     hasBooked: listRecordOptions(useQuery(listBookingTypesOptions()).data),
     submittedForm: listRecordOptions(useQuery(listFormsOptions()).data),
+    enrolledInCourse: courseOptions,
+    completedLesson: courseOptions,
+    completedCourse: courseOptions,
   };
 }
 

@@ -9,7 +9,15 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import type { EventType } from '@/services/api/generated';
 import type { Tone } from '@/utils/theme';
 
-const FILTER_NAMES = ['all', 'notes', 'messages', 'bookings', 'payments', 'forms'] as const;
+const FILTER_NAMES = [
+  'all',
+  'notes',
+  'messages',
+  'bookings',
+  'payments',
+  'forms',
+  'courses',
+] as const;
 
 export type TimelineFilterName = (typeof FILTER_NAMES)[number];
 
@@ -33,6 +41,11 @@ export const TIMELINE_FILTERS: Record<
   },
   payments: { icon: 'card', tone: 'green', types: ['payment_succeeded', 'payment_refunded'] },
   forms: { icon: 'clipboard', tone: 'sky', types: ['form_submitted'] },
+  courses: {
+    icon: 'school',
+    tone: 'pink',
+    types: ['course_enrolled', 'course_revoked', 'lesson_completed'],
+  },
 };
 
 interface TimelineFilterProps {

@@ -19,6 +19,12 @@ const APPOINTMENT_STYLES = {
   appointment_no_show: { icon: 'alert-circle', tone: 'amber' },
 } as const;
 
+const COURSE_STYLES = {
+  course_enrolled: { icon: 'school', tone: 'pink' },
+  course_revoked: { icon: 'lock-closed', tone: 'slate' },
+  lesson_completed: { icon: 'checkmark-circle', tone: 'green' },
+} as const;
+
 /** The switch is exhaustive, so a new EventType fails to compile until it has a case. */
 export function summarizeEvent(
   event: TimelineEvent,
@@ -101,6 +107,15 @@ export function summarizeEvent(
         }),
         detail: data.name,
         href: `/payment/${subjectId}`,
+      };
+    case 'course_enrolled':
+    case 'course_revoked':
+    case 'lesson_completed':
+      return {
+        ...COURSE_STYLES[type],
+        title: t(`courses:timeline.${type}`, { name: data.name }),
+        detail: data.courseName,
+        href: `/courses/${data.courseId ?? subjectId}?tab=members`,
       };
   }
 }

@@ -7,6 +7,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from larkline.contact_imports.bulk_sql import build_bulk_insert
+from larkline.contact_imports.course_access import grant_imported_courses
 from larkline.contact_imports.matching import MatchedRow
 from larkline.contact_imports.schemas import ImportOptions
 from larkline.models.contact_imports import ContactImport
@@ -36,6 +37,7 @@ def write_tags(
         _record_tag_events(session, contact_import, tags, added)
     else:
         session.execute(statement)
+    grant_imported_courses(session, contact_import, assignments)
 
 
 def remove_imported_tags(session: Session, contact_import: ContactImport) -> None:

@@ -44,7 +44,7 @@ def undo_next_import(runtime: Runtime) -> None:
             .with_for_update(skip_locked=True)
         )
         if contact_import is not None:
-            undo_import(session, contact_import)
+            undo_import(session, contact_import, runtime.providers.clock.get_time())
 
 
 def delete_expired_imports(runtime: Runtime) -> None:

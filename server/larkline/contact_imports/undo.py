@@ -1,7 +1,10 @@
+from datetime import datetime
+
 from sqlalchemy import delete, exists, func, select
 from sqlalchemy.orm import Session
 
 from larkline.contact_imports.batch_writer import lock_workspace_imports
+from larkline.contact_imports.course_access import revoke_imported_courses
 from larkline.contact_imports.tags import remove_imported_tags
 from larkline.core.errors import ConflictError
 from larkline.core.invalidation import Topic, invalidate_topics
@@ -24,12 +27,13 @@ def request_undo(contact_import: ContactImport) -> None:
         contact_import.status = ImportStatus.UNDOING
 
 
-def undo_import(session: Session, contact_import: ContactImport) -> None:
+def undo_import(session: Session, contact_import: ContactImport, now: datetime) -> None:
     """Remove the tags that the import added, and its contacts that have had no activity since.
 
     Opt-outs stay, and so do the values and notes that it gave to other contacts.
     """
     lock_workspace_imports(session, contact_import.workspace_id)
+    revoke_imported_courses(session, contact_import, now)
     remove_imported_tags(session, contact_import)
     contact_import.removed_count = _delete_inactive_contacts(session, contact_import)
     contact_import.status = ImportStatus.UNDONE

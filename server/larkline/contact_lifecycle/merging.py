@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from larkline.contacts.opt_outs import OptOutChannel, add_opt_out, find_opt_out, get_opt_out_address
 from larkline.contacts.records import update_derived_columns
 from larkline.core.invalidation import Topic, invalidate_topics
+from larkline.enrollments.merging import merge_enrollments
 from larkline.events.recording import record_events
 from larkline.messaging.conversations import merge_conversations
 from larkline.models.base import Base
@@ -73,6 +74,7 @@ def list_contact_reference_columns() -> list[Column[Any]]:
 def _move_history(session: Session, source: Contact, target: Contact) -> None:
     # A table with a unique key on its contact column must be emptied of source's rows here.
     transfer_tags(session, source.id, target.id)
+    merge_enrollments(session, source.id, target.id)
     merge_conversations(session, source, target)
     for column in list_contact_reference_columns():
         session.execute(update(column.table).where(column == source.id).values({column: target.id}))

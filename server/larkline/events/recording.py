@@ -12,8 +12,13 @@ from larkline.models.contacts import Contact
 from larkline.models.events import Event, EventType
 
 AUTOMATION_IDS_KEY = "automation_ids"
-# Tagging is bookkeeping, often in bulk, and does not make a contact recently active.
-PASSIVE_EVENT_TYPES = {EventType.TAG_ADDED, EventType.TAG_REMOVED}
+# Tagging and enrolling are bookkeeping, often in bulk, and do not make a contact recently active.
+PASSIVE_EVENT_TYPES = {
+    EventType.TAG_ADDED,
+    EventType.TAG_REMOVED,
+    EventType.COURSE_ENROLLED,
+    EventType.COURSE_REVOKED,
+}
 
 
 def set_causing_automations(session: Session, automation_ids: list[UUID]) -> None:

@@ -29,6 +29,9 @@ class EventType(StrEnum):
     APPOINTMENT_NO_SHOW = "appointment_no_show"  # As BOOKING_MADE
     PAYMENT_SUCCEEDED = "payment_succeeded"  # Payment; name, amount_minor, purpose
     PAYMENT_REFUNDED = "payment_refunded"  # As PAYMENT_SUCCEEDED
+    COURSE_ENROLLED = "course_enrolled"  # Course; name
+    COURSE_REVOKED = "course_revoked"  # Course; name
+    LESSON_COMPLETED = "lesson_completed"  # Lesson; name, course_id, course_name
 
 
 class Event(Base):

@@ -24,6 +24,9 @@ from larkline.segments.comparisons import (
 from larkline.segments.predicates import (
     match_any_tag,
     match_booking,
+    match_completed_course,
+    match_completed_lesson,
+    match_enrollment,
     match_form_entry,
     match_payment,
 )
@@ -110,6 +113,12 @@ def _compile_predicate(
             return match_booking(booking_type_ids)
         case RuleField.SUBMITTED_FORM, form_ids:
             return match_form_entry(form_ids)
+        case RuleField.ENROLLED_IN_COURSE, course_ids:
+            return match_enrollment(course_ids)
+        case RuleField.COMPLETED_LESSON, course_ids:
+            return match_completed_lesson(course_ids)
+        case RuleField.COMPLETED_COURSE, course_ids:
+            return match_completed_course(course_ids)
         case RuleField.HAS_PAID, None:
             return match_payment()
         case RuleField.FOLLOW_UP_DUE, None:

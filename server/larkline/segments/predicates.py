@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from larkline.models.bookings import Appointment, AppointmentStatus
 from larkline.models.contacts import Contact
+from larkline.models.courses import Enrollment, Lesson, LessonCompletion
 from larkline.models.forms import FormEntry
 from larkline.models.payments import Payment, PaymentStatus
 from larkline.models.tags import ContactTag
@@ -58,6 +59,51 @@ def match_form_entry(form_ids: RuleValue) -> Condition:
         exists()
         .where(FormEntry.contact_id == Contact.id, _match_optional_ids(FormEntry.form_id, form_ids))
         .correlate(Contact)
+    )
+
+
+def match_enrollment(course_ids: RuleValue) -> Condition:
+    return _match_enrollment_where(course_ids, Enrollment.revoked_at.is_(None))
+
+
+def match_completed_lesson(course_ids: RuleValue) -> Condition:
+    return _match_enrollment_where(course_ids, _match_lesson(is_completed=True))
+
+
+def match_completed_course(course_ids: RuleValue) -> Condition:
+    is_finished = _match_lesson(is_completed=True) & ~_match_lesson(is_completed=False)
+    return _match_enrollment_where(course_ids, is_finished)
+
+
+def _match_enrollment_where(course_ids: RuleValue, condition: Condition) -> Condition:
+    return (
+        exists()
+        .where(
+            Enrollment.contact_id == Contact.id,
+            _match_optional_ids(Enrollment.course_id, course_ids),
+            condition,
+        )
+        .correlate(Contact)
+    )
+
+
+def _match_lesson(*, is_completed: bool) -> Condition:
+    """Match an enrollment whose course has a published lesson in the state is_completed."""
+    has_completion = (
+        exists()
+        .where(
+            LessonCompletion.enrollment_id == Enrollment.id, LessonCompletion.lesson_id == Lesson.id
+        )
+        .correlate(Enrollment, Lesson)
+    )
+    return (
+        exists()
+        .where(
+            Lesson.course_id == Enrollment.course_id,
+            Lesson.is_published,
+            has_completion if is_completed else ~has_completion,
+        )
+        .correlate(Enrollment)
     )
 
 

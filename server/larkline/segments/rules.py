@@ -35,6 +35,9 @@ class RuleField(StrEnum):
     HAS_BOOKED = "hasBooked"
     HAS_PAID = "hasPaid"
     SUBMITTED_FORM = "submittedForm"
+    ENROLLED_IN_COURSE = "enrolledInCourse"
+    COMPLETED_LESSON = "completedLesson"
+    COMPLETED_COURSE = "completedCourse"
     CUSTOM_FIELD = "customField"
 
 
@@ -79,7 +82,8 @@ class SegmentRule(ApiModel):
         description=(
             "Text, a number, an ISO date, a day count, or a list of which any item may match. "
             "Tags are given by name. hasBooked and submittedForm take booking type ids and "
-            "form ids, or no value for any."
+            "form ids, and enrolledInCourse, completedLesson and completedCourse take course ids. "
+            "Without a value they match any."
         ),
     )
     custom_field_id: UUID | None = None

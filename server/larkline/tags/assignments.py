@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from larkline.core.invalidation import Topic, invalidate_topics
+from larkline.enrollments.tag_access import grant_tag_courses, revoke_tag_courses
 from larkline.events.recording import record_events
 from larkline.models.events import EventType
 from larkline.models.tags import ContactTag, Tag
@@ -28,6 +29,7 @@ def add_tags(
             .returning(ContactTag.contact_id)
         ).all()
         _record_change(session, tag, tagged_ids, EventType.TAG_ADDED, now)
+        grant_tag_courses(session, tag, tagged_ids, now)
 
 
 def remove_tags(
@@ -41,6 +43,7 @@ def remove_tags(
             .returning(ContactTag.contact_id)
         ).all()
         _record_change(session, tag, untagged_ids, EventType.TAG_REMOVED, now)
+        revoke_tag_courses(session, tag, untagged_ids, now)
 
 
 def transfer_tags(session: Session, source_contact_id: UUID, target_contact_id: UUID) -> None:

@@ -6,8 +6,9 @@ from sqlalchemy import select
 from larkline.core.invalidation import Topic
 from larkline.core.pagination import Page, fetch_page
 from larkline.core.schemas import ShortText
+from larkline.enrollments.tag_access import list_tag_courses, set_access_tag
 from larkline.models.tags import Tag
-from larkline.runtime.dependencies import DatabaseSession
+from larkline.runtime.dependencies import DatabaseSession, Now
 from larkline.tags.names import get_or_create_tags, normalize_tag_name, set_tag_name
 from larkline.tags.schemas import TagInput, TagResponse
 from larkline.tags.serialization import serialize_tags
@@ -51,6 +52,11 @@ def rename_tag(
 
 
 @router.delete("/{tag_id}", status_code=204)
-def delete_tag(tag_id: UUID, workspace: CurrentWorkspace, session: DatabaseSession) -> None:
-    """Delete a tag and remove it from every contact."""
-    session.delete(get_workspace_record(session, Tag, workspace.id, tag_id))
+def delete_tag(
+    tag_id: UUID, workspace: CurrentWorkspace, session: DatabaseSession, now: Now
+) -> None:
+    """Delete a tag, remove it from every contact and revoke the access that it granted."""
+    tag = get_workspace_record(session, Tag, workspace.id, tag_id)
+    for course in list_tag_courses(session, [tag.id]):
+        set_access_tag(session, course, None, now)
+    session.delete(tag)

@@ -23,6 +23,8 @@ class TimelineEventData(ApiModel):
     channel: OptOutChannel | None = None
     cause: OptOutCause | None = None
     form_id: UUID | None = None
+    course_id: UUID | None = None
+    course_name: str | None = None
     start_at: datetime | None = None
     amount_minor: int | None = None
 

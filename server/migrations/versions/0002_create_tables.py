@@ -923,6 +923,49 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "courses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("cover_media_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "access",
+            sa.Enum("free", "paid", "tag", name="courseaccess", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("price_minor", sa.BigInteger(), nullable=True),
+        sa.Column("access_tag_id", sa.Uuid(), nullable=True),
+        sa.Column("is_published", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["access_tag_id"],
+            ["tags.id"],
+            name=op.f("fk_courses_access_tag_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["cover_media_id"],
+            ["media.id"],
+            name=op.f("fk_courses_cover_media_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_courses_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_courses")),
+    )
+    op.create_index(op.f("ix_courses_access_tag_id"), "courses", ["access_tag_id"], unique=False)
+    op.create_index(
+        op.f("ix_courses_workspace_id_created_at_id"),
+        "courses",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "events",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -947,6 +990,9 @@ def upgrade() -> None:
                 "appointment_no_show",
                 "payment_succeeded",
                 "payment_refunded",
+                "course_enrolled",
+                "course_revoked",
+                "lesson_completed",
                 name="eventtype",
                 native_enum=False,
                 length=40,
@@ -1089,6 +1135,23 @@ def upgrade() -> None:
         "funnels",
         ["workspace_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "member_sessions",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_member_sessions_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_member_sessions")),
+    )
+    op.create_index(
+        op.f("ix_member_sessions_contact_id"), "member_sessions", ["contact_id"], unique=False
     )
     op.create_table(
         "notes",
@@ -1252,6 +1315,107 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_coupon_redemptions_coupon_id"), "coupon_redemptions", ["coupon_id"], unique=False
+    )
+    op.create_table(
+        "course_invitations",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_course_invitations_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["course_id"],
+            ["courses.id"],
+            name=op.f("fk_course_invitations_course_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_course_invitations")),
+    )
+    op.create_index(
+        op.f("ix_course_invitations_contact_id"), "course_invitations", ["contact_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_course_invitations_course_id"), "course_invitations", ["course_id"], unique=False
+    )
+    op.create_table(
+        "course_modules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"],
+            ["courses.id"],
+            name=op.f("fk_course_modules_course_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_course_modules_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_course_modules")),
+    )
+    op.create_index(
+        op.f("ix_course_modules_course_id"), "course_modules", ["course_id"], unique=False
+    )
+    op.create_table(
+        "enrollments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("sources", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("granted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("invitation_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("invited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(cardinality(sources) = 0) = (revoked_at IS NOT NULL)",
+            name=op.f("ck_enrollments_sources"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_enrollments_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_enrollments_course_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_enrollments_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_enrollments")),
+        sa.UniqueConstraint(
+            "contact_id", "course_id", name=op.f("uq_enrollments_contact_id_course_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_enrollments_course_id_granted_at_id"),
+        "enrollments",
+        ["course_id", "granted_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_enrollments_course_id_invitation_due_at"),
+        "enrollments",
+        ["course_id", "invitation_due_at"],
+        unique=False,
+        postgresql_where=sa.text("invitation_due_at IS NOT NULL"),
     )
     op.create_table(
         "funnel_pages",
@@ -1662,6 +1826,51 @@ def upgrade() -> None:
         op.f("ix_funnel_conversions_page_id"), "funnel_conversions", ["page_id"], unique=False
     )
     op.create_table(
+        "lessons",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("module_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("video_media_id", sa.Uuid(), nullable=True),
+        sa.Column("video_url", sa.Text(), nullable=True),
+        sa.Column("file_media_id", sa.Uuid(), nullable=True),
+        sa.Column("duration_min", sa.Integer(), nullable=True),
+        sa.Column("is_published", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_lessons_course_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["file_media_id"],
+            ["media.id"],
+            name=op.f("fk_lessons_file_media_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["module_id"],
+            ["course_modules.id"],
+            name=op.f("fk_lessons_module_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["video_media_id"],
+            ["media.id"],
+            name=op.f("fk_lessons_video_media_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_lessons_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lessons")),
+    )
+    op.create_index(op.f("ix_lessons_course_id"), "lessons", ["course_id"], unique=False)
+    op.create_index(op.f("ix_lessons_module_id"), "lessons", ["module_id"], unique=False)
+    op.create_table(
         "message_attachments",
         sa.Column("message_id", sa.Uuid(), nullable=False),
         sa.Column("media_id", sa.Uuid(), nullable=False),
@@ -1915,6 +2124,27 @@ def upgrade() -> None:
         "appointments",
         ["workspace_id", "start_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "lesson_completions",
+        sa.Column("enrollment_id", sa.Uuid(), nullable=False),
+        sa.Column("lesson_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["enrollment_id"],
+            ["enrollments.id"],
+            name=op.f("fk_lesson_completions_enrollment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["lesson_id"],
+            ["lessons.id"],
+            name=op.f("fk_lesson_completions_lesson_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("enrollment_id", "lesson_id", name=op.f("pk_lesson_completions")),
+    )
+    op.create_index(
+        op.f("ix_lesson_completions_lesson_id"), "lesson_completions", ["lesson_id"], unique=False
     )
     op.create_table(
         "run_log_entries",

@@ -1,0 +1,43 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from pydantic import Field
+
+from larkline.core.money import MinorAmount
+from larkline.core.schemas import ApiModel, LongText, Name
+from larkline.models.courses import CourseAccess
+
+
+class CourseFields(ApiModel):
+    title: Name
+    description: LongText = ""
+    cover_media_id: UUID | None = None
+    access: CourseAccess
+    price_minor: MinorAmount | None = None
+    access_tag: Name | None = None
+
+
+class CourseCreate(CourseFields):
+    id: UUID = Field(default_factory=uuid4)
+
+
+class CoursePublicationUpdate(ApiModel):
+    is_published: bool
+
+
+class CourseResponse(ApiModel):
+    id: UUID
+    title: str
+    description: str
+    cover_media_id: UUID | None
+    cover_url: str | None
+    access: CourseAccess
+    price_minor: int | None
+    access_tag: str | None
+    is_published: bool
+    lesson_count: int
+    member_count: int
+    # The public page on which the course is sold or joined.
+    url: str
+    portal_url: str
+    created_at: datetime

@@ -1,0 +1,52 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from larkline.courses.links import build_course_url, build_cover_url, build_portal_url
+from larkline.courses.schemas import CourseResponse
+from larkline.enrollments.progress import count_published_lessons
+from larkline.models.contacts import Contact
+from larkline.models.courses import Course, Enrollment
+from larkline.runtime.context import get_settings
+
+
+def serialize_courses(session: Session, courses: Sequence[Course]) -> list[CourseResponse]:
+    settings = get_settings(session)
+    course_ids = [course.id for course in courses]
+    lesson_counts = count_published_lessons(session, course_ids)
+    member_counts = _count_members(session, course_ids)
+    return [
+        CourseResponse(
+            id=course.id,
+            title=course.title,
+            description=course.description,
+            cover_media_id=course.cover_media_id,
+            cover_url=build_cover_url(settings, course),
+            access=course.access,
+            price_minor=course.price_minor,
+            access_tag=course.access_tag.name if course.access_tag else None,
+            is_published=course.is_published,
+            lesson_count=lesson_counts[course.id],
+            member_count=member_counts.get(course.id, 0),
+            url=build_course_url(settings, course.id),
+            portal_url=build_portal_url(settings, course.workspace_id),
+            created_at=course.created_at,
+        )
+        for course in courses
+    ]
+
+
+def _count_members(session: Session, course_ids: list[UUID]) -> dict[UUID, int]:
+    rows = session.execute(
+        select(Enrollment.course_id, func.count())
+        .join(Contact)
+        .where(
+            Enrollment.course_id.in_(course_ids),
+            Enrollment.revoked_at.is_(None),
+            Contact.deleted_at.is_(None),
+        )
+        .group_by(Enrollment.course_id)
+    )
+    return dict(rows.all())
