@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Uuid, any_, literal, update
 from sqlalchemy.orm import Session, selectinload
 
+from larkline.automations.stopping import cancel_contact_runs, count_contact_runs
 from larkline.bookings.cancellation import cancel_appointment
 from larkline.bookings.locking import lock_calendar
 from larkline.bookings.queries import select_upcoming_appointments
@@ -21,6 +22,7 @@ def build_deletion_preview(
     return ContactDeletionPreview(
         contact_count=len(contact_ids),
         appointment_count=len(appointments),
+        automation_run_count=count_contact_runs(session, contact_ids),
         refundable_minor=sum(_get_refundable_minor(appointment) for appointment in appointments),
     )
 
@@ -28,7 +30,8 @@ def build_deletion_preview(
 def soft_delete_contacts(
     session: Session, workspace_id: UUID, contact_ids: list[UUID], now: datetime, *, refund: bool
 ) -> None:
-    """Set deleted_at on contact_ids and cancel their future appointments."""
+    """Set deleted_at on contact_ids and cancel their automation runs and future appointments."""
+    cancel_contact_runs(session, workspace_id, contact_ids, now)
     lock_calendar(session, workspace_id, now)
     for appointment in _list_future_appointments(session, workspace_id, contact_ids, now):
         refund_minor = _get_refundable_minor(appointment) if refund else 0

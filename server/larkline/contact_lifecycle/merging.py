@@ -6,6 +6,7 @@ from typing import Any, get_args
 from sqlalchemy import Column, update
 from sqlalchemy.orm import Session
 
+from larkline.automations.stopping import cancel_duplicate_runs
 from larkline.contacts.opt_outs import OptOutChannel, add_opt_out, find_opt_out, get_opt_out_address
 from larkline.contacts.records import update_derived_columns
 from larkline.core.invalidation import Topic, invalidate_topics
@@ -45,6 +46,7 @@ def build_merged_values(source: Contact, target: Contact) -> dict[str, Any]:
 def merge_into_contact(session: Session, source: Contact, target: Contact, now: datetime) -> None:
     """Merge source into target. The caller holds the row locks of both."""
     merged_values = build_merged_values(source, target)
+    cancel_duplicate_runs(session, source, target, now)
     _move_history(session, source, target)
     session.delete(source)
     # The unique email index needs source gone before target takes its address.

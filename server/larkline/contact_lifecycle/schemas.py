@@ -18,6 +18,7 @@ class ContactDeletionCreate(ApiModel):
 class ContactDeletionPreview(ApiModel):
     contact_count: int
     appointment_count: int
+    automation_run_count: int
     refundable_minor: int
 
 

@@ -47,7 +47,12 @@ def test_preview_counts_only_future_appointments(client, session, contact, paid_
 
     preview = client.post("/contact-deletions/preview", json={"ids": [str(contact.id)]}).json()
 
-    assert preview == {"contactCount": 1, "appointmentCount": 1, "refundableMinor": 15000}
+    assert preview == {
+        "contactCount": 1,
+        "appointmentCount": 1,
+        "automationRunCount": 0,
+        "refundableMinor": 15000,
+    }
 
 
 def test_deletion_cancels_future_appointments(client, session, contact, paid_appointment):
