@@ -17,7 +17,6 @@ import { EditorStore } from './editorStore';
 import { HistoryButtons } from './HistoryButtons';
 import { usePanelLayout } from './usePanelLayout';
 
-const EXPANDED_SNAP_POINT = '88%';
 const INPUT_TOP_GAP = 8;
 
 interface EditorPanelProps extends PropsWithChildren {
@@ -34,10 +33,8 @@ export function EditorPanel({ editor, title, contentKey, children }: EditorPanel
   const bottomInset = useBottomInset();
   const { panelHeight, keyboardHeight } = usePanelLayout();
   const isTyping = keyboardHeight > 0;
-  const snapPoints = useMemo(
-    () => (isTyping ? [panelHeight] : [panelHeight, EXPANDED_SNAP_POINT]),
-    [isTyping, panelHeight],
-  );
+  // Below a second, higher snap point, the end of the content would be off the screen.
+  const snapPoints = useMemo(() => [panelHeight], [panelHeight]);
   const scrollView = useRef<BottomSheetScrollViewMethods>(null);
   const content = useRef<View>(null);
 
@@ -58,7 +55,7 @@ export function EditorPanel({ editor, title, contentKey, children }: EditorPanel
     <BottomSheet
       snapPoints={snapPoints}
       enableDynamicSizing={false}
-      // Otherwise the content scrolls only at the highest snap point.
+      // Scrolling the fields back to the top must not close the sheet.
       enableContentPanningGesture={false}
       enablePanDownToClose
       onClose={closePanel}
@@ -68,7 +65,9 @@ export function EditorPanel({ editor, title, contentKey, children }: EditorPanel
       accessibilityLabel={null}
       backgroundStyle={{
         backgroundColor: colors.card,
-        borderRadius: RADII.sheet,
+        borderRadius: 0,
+        borderTopLeftRadius: RADII.sheet,
+        borderTopRightRadius: RADII.sheet,
         boxShadow: `0 -4px 24px ${colors.scrim}33`,
       }}
       handleStyle={{ paddingBottom: 2 }}

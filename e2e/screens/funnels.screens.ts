@@ -15,6 +15,7 @@ test('funnels', async ({ page, demoAccount }) => {
   await getButton(page, 'Delete').click();
   await captureScreen(page, 'funnels/delete-step');
   await getButton(page, 'Cancel').click();
+  await getButton(page, 'Cancel').waitFor({ state: 'detached' });
   await getButton(page, 'More actions').click();
   await captureScreen(page, 'funnels/menu');
   await getButton(page, 'Settings').click();

@@ -35,6 +35,8 @@ test('editor', async ({ page, account, context }) => {
   await getButton(page, 'Back').click();
   await getButton(page, /^Heading block Price/).click();
   await captureScreen(page, 'editor/heading');
+  await getButton(page, 'Move down').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'editor/placement');
   await getButton(page, 'Publish').click();
   await getVisibleText(page, 'You’re live!').waitFor();
   await captureScreen(page, 'editor/published');
