@@ -1,1 +1,2 @@
 export const DEMO_OWNER_EMAIL = 'maya@example.com';
+export const DEMO_ASSISTANT_EMAIL = 'jules@example.com';

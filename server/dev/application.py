@@ -12,6 +12,7 @@ from dev import (
 )
 from larkline.application import create_app
 from larkline.runtime.context import Runtime
+from larkline.support.router import HelpSettings, get_help_settings
 
 DEV_ROUTERS = [
     fake_calendars.router,
@@ -22,10 +23,14 @@ DEV_ROUTERS = [
     outbox_router.router,
     sessions.router,
 ]
+DEV_HELP_SETTINGS = HelpSettings(
+    live_chat_url="https://example.com/live-chat", training_url="https://example.com/training"
+)
 
 
 def create_dev_app(runtime: Runtime) -> FastAPI:
     app = create_app(runtime, DEV_ROUTERS)
+    app.dependency_overrides[get_help_settings] = lambda: DEV_HELP_SETTINGS
     # The browser preview runs on Expo's origin.
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]

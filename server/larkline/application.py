@@ -45,6 +45,7 @@ from larkline.runtime.context import Runtime
 from larkline.runtime.health import router as health_router
 from larkline.search.router import router as search_router
 from larkline.segments.router import router as segments_router
+from larkline.support.router import router as support_router
 from larkline.tags.router import router as tags_router
 from larkline.team.router import router as team_router
 from larkline.timeline.router import router as timeline_router
@@ -90,6 +91,7 @@ ROUTERS = [
     team_router,
     account_lifecycle_router,
     search_router,
+    support_router,
     passkeys_router,
     notifications_router,
     dashboard_router,

@@ -55,6 +55,8 @@ class Membership(WorkspaceRecord):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     role: Mapped[Role]
     invited_at: Mapped[datetime]
+    inviter_name: Mapped[str] = mapped_column(default="")
+    # NULL while the row is a pending invitation, which grants no access.
     accepted_at: Mapped[datetime | None]
 
     user: Mapped[User] = relationship()

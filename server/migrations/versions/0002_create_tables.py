@@ -10,6 +10,11 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "deleted_workspaces",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deleted_workspaces")),
+    )
+    op.create_table(
         "payment_webhook_events",
         sa.Column("event_id", sa.Text(), nullable=False),
         sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
@@ -529,6 +534,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("invited_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("inviter_name", sa.Text(), nullable=False),
         sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_memberships_user_id"), ondelete="CASCADE"
@@ -662,6 +668,31 @@ def upgrade() -> None:
         "time_off",
         ["workspace_id", "end_at"],
         unique=False,
+    )
+    op.create_table(
+        "workspace_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "building", "ready", "failed", name="exportstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("progress_percent", sa.Integer(), nullable=False),
+        sa.Column("byte_count", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_workspace_exports_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_workspace_exports")),
+        sa.UniqueConstraint("workspace_id", name=op.f("uq_workspace_exports_workspace_id")),
     )
     op.create_table(
         "automation_versions",
