@@ -3,26 +3,22 @@ import './services/i18n';
 
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { AppProviders } from './components/shell/AppProviders';
-import { observeConnectivity } from './services/api/connectivity';
-import { configureHttpClient } from './services/api/httpClient';
-import { SessionStore } from './services/api/sessionStore';
+import type { SessionStore } from './services/api/sessionStore';
 import type { Adapters } from './services/device/adapters';
 
 const routes = require.context('./app');
 
 void preventAutoHideAsync();
 
-export function App({ adapters }: { adapters: Adapters }): ReactNode {
-  const [sessionStore] = useState(() => new SessionStore(adapters.tokenStore));
+interface AppProps {
+  adapters: Adapters;
+  sessionStore: SessionStore;
+}
 
-  useEffect(() => {
-    configureHttpClient(adapters.apiUrl, sessionStore);
-    void observeConnectivity().then(() => sessionStore.restoreSession());
-  }, [adapters.apiUrl, sessionStore]);
-
+export function App({ adapters, sessionStore }: AppProps): ReactNode {
   return (
     <AppProviders adapters={adapters} sessionStore={sessionStore}>
       <ExpoRoot context={routes} />

@@ -5,9 +5,11 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { App } from '@/App';
+import { startAppRuntime } from '@/services/appRuntime';
 import type { Adapters } from '@/services/device/adapters';
 import { nativeAdapters } from '@/services/device/native';
 
+import { FakeBilling } from './billing.fake';
 import { browserAdapters } from './browser';
 import { installBrowserPolyfills } from './browser/polyfills';
 
@@ -26,6 +28,11 @@ if (isBrowser) installBrowserPolyfills();
 const adapters: Adapters = {
   ...(isBrowser ? browserAdapters : nativeAdapters),
   apiUrl: getApiUrl(),
+  billing: new FakeBilling(),
 };
+const { sessionStore } = startAppRuntime(adapters);
 
-registerRootComponent(() => <App adapters={adapters} />);
+// The debugger console and Playwright control the fakes: `devAdapters.billing.outcome = 'fail'`.
+Object.assign(globalThis, { devAdapters: adapters });
+
+registerRootComponent(() => <App adapters={adapters} sessionStore={sessionStore} />);

@@ -1,4 +1,5 @@
 import type {
+  LocalNotification,
   NotificationPermission,
   Notifications,
   ScheduledNotification,
@@ -7,6 +8,7 @@ import type {
 export class FakeNotifications implements Notifications {
   permission: NotificationPermission = 'undetermined';
   scheduled: ScheduledNotification[] = [];
+  shown: LocalNotification[] = [];
   private readonly tapListeners = new Set<(href: string) => void>();
 
   constructor(private readonly promptResult: NotificationPermission = 'granted') {}
@@ -22,6 +24,14 @@ export class FakeNotifications implements Notifications {
 
   async replaceSchedule(notifications: ScheduledNotification[]): Promise<void> {
     this.scheduled = notifications;
+  }
+
+  async showNotification(notification: LocalNotification): Promise<void> {
+    this.shown.push(notification);
+  }
+
+  async dismissAll(): Promise<void> {
+    this.shown = [];
   }
 
   addTapListener(listener: (href: string) => void): () => void {

@@ -20,6 +20,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('react-native-passkeys', () => ({
+  isSupported: () => true,
+  create: jest.fn(),
+  get: jest.fn(),
+}));
 
 // Cache garbage collection timers must not keep the Jest process alive.
 timeoutManager.setTimeoutProvider({

@@ -1,4 +1,4 @@
-// Renders the app icon, adaptive icon and splash image from assets/mark.svg.
+// Renders the app icon, adaptive icon, notification icon and splash image from assets/mark.svg.
 import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
@@ -12,6 +12,8 @@ const IMAGES = [
   // Android masks everything outside the central 61% of an adaptive icon or splash image.
   { path: 'assets/adaptive-icon.png', markSize: 470, background: 'transparent' },
   { path: 'assets/splash-icon.png', markSize: 720, background: 'transparent' },
+  // Android draws only the alpha channel of this one.
+  { path: 'assets/notification-icon.png', markSize: 940, background: 'transparent' },
 ];
 
 async function main(): Promise<void> {

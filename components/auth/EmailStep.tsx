@@ -7,6 +7,7 @@ import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { FormScroll } from '@/components/form/FormScroll';
 import { EMAIL_INPUT, TextField } from '@/components/form/TextField';
+import { PasskeySignInButton } from '@/components/passkeys/PasskeySignInButton';
 import { useSession } from '@/context/SessionContext';
 import { useForm } from '@/hooks/useForm';
 import { startSignInMutation } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -54,6 +55,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
           onSubmitEditing={form.submitForm}
         />
       </StepCard>
+      <PasskeySignInButton />
     </FormScroll>
   );
 }

@@ -7,6 +7,7 @@ import { QueryContent, QueryScreen } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
 import { useBottomInset } from '@/components/common/tabBarLayout';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useVisibleConversation } from '@/hooks/useVisibleConversation';
 import {
   getConversationOptions,
   listMessagesOptions,
@@ -26,6 +27,7 @@ export function Thread({ conversationId }: { conversationId: string }): ReactNod
   const path = { conversation_id: conversationId };
   const query = useQuery({ ...getConversationOptions({ path }), staleTime: 0 });
   const messagesQuery = usePagedQuery(listMessagesOptions({ path }));
+  useVisibleConversation(conversationId);
   useMarkRead(conversationId, messagesQuery.isSuccess && Boolean(query.data?.unread));
 
   return (

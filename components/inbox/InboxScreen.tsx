@@ -13,6 +13,7 @@ import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SearchBar } from '@/components/common/SearchBar';
 import { Sheet } from '@/components/common/Sheet';
+import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 import { useDebouncedSearch } from '@/hooks/useDebouncedSearch';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useNow } from '@/hooks/useNow';
@@ -20,6 +21,7 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useUnreadCount } from '@/hooks/useUnreadCount';
 import type { Channel, InboxFilter } from '@/services/api/generated';
 import { listConversationsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { flattenPages } from '@/services/api/paging';
 
 import { ChannelErrorNotice } from './ChannelErrorNotice';
 import { ConversationRow } from './ConversationRow';
@@ -104,6 +106,9 @@ export function InboxScreen(): ReactNode {
         ))}
       </ChipBar>
       <ChannelErrorNotice />
+      {flattenPages(query.data).length > 0 && (
+        <NotificationPrompt kind="messages" className="mx-4 mt-2" />
+      )}
       <PagedList
         query={query}
         subject={t('list.subject')}

@@ -8,8 +8,8 @@ import { RowGroup } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
-import { NOTIFICATION_OFFSET_MINUTES } from '@/hooks/useAppointmentNotifications';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { NOTIFICATION_OFFSET_MINUTES } from '@/services/notifications/content';
 
 export function OwnerAlertsSection(): ReactNode {
   const { t } = useTranslation('appointments', { keyPrefix: 'alerts' });

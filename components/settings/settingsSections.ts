@@ -1,3 +1,5 @@
+import { useAdapters } from '@/context/AdaptersContext';
+
 export const SETTINGS_SECTIONS = [
   {
     name: 'business',
@@ -23,4 +25,32 @@ export const SETTINGS_SECTIONS = [
       { name: 'savedReplies', href: '/settings/saved-replies', icon: 'flash', tone: 'amber' },
     ],
   },
+  {
+    name: 'you',
+    rows: [
+      {
+        name: 'notifications',
+        href: '/settings/notifications',
+        icon: 'notifications',
+        tone: 'amber',
+      },
+      { name: 'security', href: '/settings/security', icon: 'shield-checkmark', tone: 'green' },
+      { name: 'plan', href: '/settings/plan', icon: 'sparkles', tone: 'violet' },
+    ],
+  },
 ] as const;
+
+type SectionDefinition = (typeof SETTINGS_SECTIONS)[number];
+
+interface SettingsSection {
+  name: SectionDefinition['name'];
+  rows: SectionDefinition['rows'][number][];
+}
+
+export function useSettingsSections(): SettingsSection[] {
+  const hasBilling = useAdapters().billing !== undefined;
+  return SETTINGS_SECTIONS.map(({ name, rows }) => ({
+    name,
+    rows: rows.filter((row) => row.name !== 'plan' || hasBilling),
+  }));
+}

@@ -9,6 +9,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 
+import { AppLockGate } from '@/components/appLock/AppLockGate';
 import { useSession } from '@/context/SessionContext';
 
 import { AppStack } from './AppStack';
@@ -35,17 +36,19 @@ export function RootLayout(): ReactNode {
   return (
     <>
       <StatusBar style="light" />
-      <AppStack>
-        <Stack.Protected guard={workspaceId !== null}>
-          <Stack.Screen name="(workspace)" />
-        </Stack.Protected>
-        <Stack.Protected guard={tokens !== null && workspaceId === null}>
-          <Stack.Screen name="workspaces" />
-        </Stack.Protected>
-        <Stack.Protected guard={tokens === null}>
-          <Stack.Screen name="(auth)" />
-        </Stack.Protected>
-      </AppStack>
+      <AppLockGate>
+        <AppStack>
+          <Stack.Protected guard={workspaceId !== null}>
+            <Stack.Screen name="(workspace)" />
+          </Stack.Protected>
+          <Stack.Protected guard={tokens !== null && workspaceId === null}>
+            <Stack.Screen name="workspaces" />
+          </Stack.Protected>
+          <Stack.Protected guard={tokens === null}>
+            <Stack.Screen name="(auth)" />
+          </Stack.Protected>
+        </AppStack>
+      </AppLockGate>
       <ToastHost />
     </>
   );

@@ -6,7 +6,7 @@ import { OfflineProvider } from '@/context/OfflineContext';
 import { useSession } from '@/context/SessionContext';
 import { StoragePrefixContext } from '@/context/WorkspaceContext';
 import { createQueryClient } from '@/services/api/queryClient';
-import { getUserStoragePrefix } from '@/services/api/sessionStore';
+import { getWorkspaceStoragePrefix } from '@/services/api/sessionStore';
 import { createQueryPersister } from '@/services/offline/queryPersister';
 
 import { AppStack } from './AppStack';
@@ -16,7 +16,7 @@ import { WorkspaceServices } from './WorkspaceServices';
 export function WorkspaceLayout(): ReactNode {
   const { tokens, workspaceId } = useSession();
   if (!tokens || !workspaceId) return null;
-  const storagePrefix = `${getUserStoragePrefix(tokens.userId)}${workspaceId}/`;
+  const storagePrefix = getWorkspaceStoragePrefix(tokens.userId, workspaceId);
   return <WorkspaceScope key={storagePrefix} storagePrefix={storagePrefix} />;
 }
 

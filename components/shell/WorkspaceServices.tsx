@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { useAppointmentNotifications } from '@/hooks/useAppointmentNotifications';
 import { useContactCopyRefresh } from '@/hooks/useContactCopy';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { useNotifications } from '@/hooks/useNotifications';
 import { usePageDraftSync } from '@/hooks/usePageDrafts';
 import { listTagsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 
@@ -12,7 +12,7 @@ export function WorkspaceServices(): ReactNode {
   useLiveUpdates();
   useContactCopyRefresh();
   usePageDraftSync();
-  useAppointmentNotifications();
+  useNotifications();
   // Keeps the tag picker's list stored on the device.
   useQuery(listTagsOptions());
   return null;

@@ -1,6 +1,8 @@
 import { fakeAddressBook } from '@/dev/addressBook.fake';
+import { FakeBiometrics } from '@/dev/biometrics.fake';
 import { FakeNotifications } from '@/dev/notifications.fake';
 import type { Adapters } from '@/services/device/adapters';
+import { nativePasskeys } from '@/services/device/native/nativePasskeys';
 
 import { browserDateTimePicker } from './browserDateTimePicker';
 import { browserFiles } from './browserFiles';
@@ -9,9 +11,12 @@ import { BrowserWebView } from './BrowserWebView';
 
 export const browserAdapters = {
   addressBook: fakeAddressBook,
+  biometrics: new FakeBiometrics(),
   dateTimePicker: browserDateTimePicker,
   files: browserFiles,
   notifications: new FakeNotifications(),
+  // react-native-passkeys calls the browser's WebAuthn API.
+  passkeys: nativePasskeys,
   tokenStore: browserTokenStore,
   WebView: BrowserWebView,
 } satisfies Partial<Adapters>;

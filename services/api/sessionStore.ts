@@ -20,6 +20,10 @@ export function getUserStoragePrefix(userId: string): string {
   return `larkline/${userId}/`;
 }
 
+export function getWorkspaceStoragePrefix(userId: string, workspaceId: string): string {
+  return `${getUserStoragePrefix(userId)}${workspaceId}/`;
+}
+
 function getWorkspaceIdKey(userId: string): string {
   return `${getUserStoragePrefix(userId)}workspaceId`;
 }

@@ -1,9 +1,13 @@
 import type { ComponentType } from 'react';
 
 import type { AddressBook } from './addressBook';
+import type { Billing } from './billing';
+import type { Biometrics } from './biometrics';
+import type { CrashReporter } from './crashReporter';
 import type { DateTimePicker } from './dateTimePicker';
 import type { Files } from './files';
 import type { Notifications } from './notifications';
+import type { Passkeys } from './passkeys';
 import type { TokenStore } from './tokenStore';
 import type { WebViewProps } from './webView';
 
@@ -11,9 +15,14 @@ import type { WebViewProps } from './webView';
 export interface Adapters {
   apiUrl: string;
   addressBook: AddressBook;
+  /** Without it, Settings has no Plan row. */
+  billing?: Billing;
+  biometrics: Biometrics;
+  crashReporter?: CrashReporter;
   dateTimePicker: DateTimePicker;
   files: Files;
   notifications: Notifications;
+  passkeys: Passkeys;
   tokenStore: TokenStore;
   WebView: ComponentType<WebViewProps>;
 }

@@ -17,6 +17,9 @@ export interface Notifications {
   requestPermission(): Promise<NotificationPermission>;
   /** Cancels every scheduled notification and schedules `notifications`. */
   replaceSchedule(notifications: ScheduledNotification[]): Promise<void>;
+  /** Shows `notification` now, in place of one with the same id. */
+  showNotification(notification: LocalNotification): Promise<void>;
+  dismissAll(): Promise<void>;
   /** Reports each tap, including the one that launched the app. Returns the unsubscribe function. */
   addTapListener(listener: (href: string) => void): () => void;
 }

@@ -1,7 +1,8 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { FakeNotifications } from '@/dev/notifications.fake';
-import { useAppointmentNotifications } from '@/hooks/useAppointmentNotifications';
+import { useNotifications } from '@/hooks/useNotifications';
+import { buildNotificationFeed } from '@/jest/notificationFeed';
 import { renderScreen } from '@/jest/renderScreen';
 import type { AppointmentDetail } from '@/services/api/generated';
 
@@ -44,7 +45,7 @@ const APPOINTMENT: AppointmentDetail = {
 };
 
 function ScreenWithNotifications({ appointment }: { appointment: AppointmentDetail }) {
-  useAppointmentNotifications();
+  useNotifications();
   return <AppointmentView appointment={appointment} />;
 }
 
@@ -53,11 +54,12 @@ function renderAppointment(
   notifications = new FakeNotifications(),
 ) {
   const appointment = { ...APPOINTMENT, ...overrides };
-  const hold = { ...APPOINTMENT, id: 'hold-1', status: 'pending_payment' };
+  const feed = buildNotificationFeed({
+    upcomingAppointments: [{ ...appointment, contactName: appointment.contact.displayName }],
+  });
   return renderScreen(<ScreenWithNotifications appointment={appointment} />, {
     adapters: { notifications },
-    mockApi: (server) =>
-      server.onGet(/^\/appointments/).reply(200, { items: [appointment, hold], nextCursor: null }),
+    mockApi: (server) => server.onGet('/notification-feed').reply(200, feed),
   });
 }
 

@@ -43,6 +43,7 @@ def book_for_contact(
     appointment = build_appointment(request.id, booking_type, request.start_at, now)
     assign_contact(appointment, contact, _find_time_zone(session, contact) or workspace.time_zone)
     appointment.sms_consent = request.sms_consent
+    appointment.is_owner_booking = True
     method = request.payment_method if booking_type.price_minor else BookingPaymentMethod.FREE
     checkout = None
     if method == BookingPaymentMethod.PAYMENT_LINK:

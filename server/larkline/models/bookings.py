@@ -68,6 +68,8 @@ class Appointment(WorkspaceRecord):
     hold_expires_at: Mapped[datetime | None]
     # Set on first entering `booked`, so it is null for a released hold.
     booked_at: Mapped[datetime | None]
+    # Made by a user in the app, so phones do not announce it as a new booking.
+    is_owner_booking: Mapped[bool] = mapped_column(server_default="false")
     payment_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("payments.id", ondelete="SET NULL"), index=True
     )

@@ -2,7 +2,7 @@ import * as ExpoNotifications from 'expo-notifications';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 
-import type { Notifications } from '@/services/device/notifications';
+import type { LocalNotification, Notifications } from '@/services/device/notifications';
 
 const CHANNEL_ID = 'default';
 // iOS keeps only the 64 soonest scheduled notifications.
@@ -25,6 +25,17 @@ async function createAndroidChannel(): Promise<void> {
   });
 }
 
+async function scheduleNotification(
+  { id, title, body, href }: LocalNotification,
+  trigger: ExpoNotifications.NotificationTriggerInput,
+): Promise<void> {
+  await ExpoNotifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data: { href }, sound: true },
+    trigger,
+  });
+}
+
 export const nativeNotifications: Notifications = {
   async getPermission() {
     const { granted, canAskAgain } = await ExpoNotifications.getPermissionsAsync();
@@ -42,18 +53,24 @@ export const nativeNotifications: Notifications = {
     await createAndroidChannel();
     await ExpoNotifications.cancelAllScheduledNotificationsAsync();
     const soonestFirst = [...notifications].sort((a, b) => a.fireAt.getTime() - b.fireAt.getTime());
-    for (const { id, title, body, href, fireAt } of soonestFirst.slice(0, MAX_SCHEDULED_COUNT)) {
-      await ExpoNotifications.scheduleNotificationAsync({
-        identifier: id,
-        content: { title, body, data: { href }, sound: true },
-        trigger: {
-          type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
-          date: fireAt,
-          channelId: CHANNEL_ID,
-        },
+    for (const notification of soonestFirst.slice(0, MAX_SCHEDULED_COUNT)) {
+      await scheduleNotification(notification, {
+        type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
+        date: notification.fireAt,
+        channelId: CHANNEL_ID,
       });
     }
   },
+
+  async showNotification(notification) {
+    await createAndroidChannel();
+    await scheduleNotification(
+      notification,
+      Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
+    );
+  },
+
+  dismissAll: () => ExpoNotifications.dismissAllNotificationsAsync(),
 
   addTapListener(listener) {
     function handleResponse(response: ExpoNotifications.NotificationResponse | null): void {

@@ -8,12 +8,17 @@ import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { useStoragePrefix } from '@/context/WorkspaceContext';
-import { NOTIFICATION_OFFSET_MINUTES } from '@/hooks/useAppointmentNotifications';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
+import { NOTIFICATION_OFFSET_MINUTES } from '@/services/notifications/content';
+
+interface NotificationPromptProps {
+  kind: 'appointments' | 'messages';
+  className?: string;
+}
 
 /** Explains the alerts before the system asks for the permission. It stays away once dismissed. */
-export function NotificationPrompt(): ReactNode {
-  const { t } = useTranslation('appointments', { keyPrefix: 'alerts' });
+export function NotificationPrompt({ kind, className }: NotificationPromptProps): ReactNode {
+  const { t } = useTranslation('device', { keyPrefix: 'notifications.prompt' });
   const { permission, requestPermission } = useNotificationPermission();
   const storageKey = `${useStoragePrefix()}isNotificationPromptDismissed`;
   const [isDismissed, setIsDismissed] = useState(true);
@@ -29,10 +34,10 @@ export function NotificationPrompt(): ReactNode {
 
   if (isDismissed || permission !== 'undetermined') return null;
   return (
-    <Card>
+    <Card className={className}>
       <Row
-        title={t('title')}
-        subtitle={t('undetermined', { count: NOTIFICATION_OFFSET_MINUTES })}
+        title={t(`${kind}.title`)}
+        subtitle={t(`${kind}.message`, { minutes: NOTIFICATION_OFFSET_MINUTES })}
         leading={<IconTile icon="notifications-outline" tone="amber" />}
       />
       <View className="flex-row gap-2 px-3.5 pb-3.5">

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppLockSection } from '@/components/appLock/AppLockSection';
+import { AddButton } from '@/components/common/AddButton';
+import { AppText } from '@/components/common/AppText';
+import { CalloutCard } from '@/components/common/CalloutCard';
+import { RowGroup } from '@/components/common/Card';
+import { StackHeader } from '@/components/common/Header';
+import { Notice } from '@/components/common/Notice';
+import { QueryContent } from '@/components/common/QueryContent';
+import { Screen, ScreenScroll } from '@/components/common/Screen';
+import { Section } from '@/components/common/Section';
+import { useAdapters } from '@/context/AdaptersContext';
+import { useAllPages } from '@/hooks/useAllPages';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import type { PasskeyResponse } from '@/services/api/generated';
+import { listPasskeysOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+
+import { AddPasskeySheet } from './AddPasskeySheet';
+import { PasskeyRow } from './PasskeyRow';
+
+export function SecurityScreen(): ReactNode {
+  const { t } = useTranslation('device');
+  const query = useAllPages(listPasskeysOptions());
+  return (
+    <Screen>
+      <StackHeader title={t('security.title')} subtitle={t('security.subtitle')} />
+      <QueryContent query={query} subject={t('passkeys.subject')}>
+        {(passkeys) => (
+          <ScreenScroll>
+            <PasskeySection passkeys={passkeys} />
+            <AppLockSection />
+          </ScreenScroll>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function PasskeySection({ passkeys }: { passkeys: PasskeyResponse[] }): ReactNode {
+  const { t } = useTranslation('device', { keyPrefix: 'passkeys' });
+  const isSupported = useAdapters().passkeys.isSupported();
+  const sheet = useDisclosure();
+  const addAction = isSupported ? { label: t('add'), onPress: sheet.onOpen } : undefined;
+  return (
+    <Section title={t('title')}>
+      {passkeys.length === 0 ? (
+        <CalloutCard
+          icon="finger-print"
+          tone="green"
+          title={t('emptyTitle')}
+          message={t('emptyMessage')}
+          action={addAction}
+        />
+      ) : (
+        <>
+          <RowGroup>
+            {passkeys.map((passkey) => (
+              <PasskeyRow key={passkey.id} passkey={passkey} />
+            ))}
+          </RowGroup>
+          {addAction && <AddButton {...addAction} />}
+        </>
+      )}
+      {isSupported ? (
+        <AppText variant="caption" className="px-0.5">
+          {t('emailCode')}
+        </AppText>
+      ) : (
+        <Notice tone="amber" icon="information-circle-outline" message={t('unsupported')} />
+      )}
+      <AddPasskeySheet {...sheet} />
+    </Section>
+  );
+}

@@ -1,0 +1,10 @@
+const { hasFirebase } = require('./firebase.config');
+
+const UNLINKED = { platforms: { android: null, ios: null } };
+
+// Crashlytics' build steps fail without the Firebase project files.
+module.exports = {
+  dependencies: hasFirebase
+    ? {}
+    : { '@react-native-firebase/app': UNLINKED, '@react-native-firebase/crashlytics': UNLINKED },
+};
