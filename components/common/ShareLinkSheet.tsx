@@ -2,7 +2,6 @@ import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { useAdapters } from '@/context/AdaptersContext';
 import { copyText } from '@/services/clipboard';
@@ -10,6 +9,7 @@ import { copyText } from '@/services/clipboard';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { QrCode } from './QrCode';
 import { Sheet, type SheetControl } from './Sheet';
 
 interface ShareLinkSheetProps extends SheetControl {
@@ -30,13 +30,7 @@ export function ShareLinkSheet({
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title}>
       <AppText color="secondary">{message}</AppText>
-      <View
-        role="img"
-        aria-label={t('link.qrCode')}
-        className="self-center rounded-card border border-border bg-on-accent p-4"
-      >
-        {url !== '' && <QRCode value={url} size={168} />}
-      </View>
+      <QrCode url={url} />
       <View className="flex-row items-center rounded-input bg-input pl-3.5">
         <AppText variant="secondary" numberOfLines={1} selectable className="flex-1">
           {url}

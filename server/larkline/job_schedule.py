@@ -11,7 +11,6 @@ from larkline.contact_imports import tasks as contact_imports_tasks
 from larkline.contact_lifecycle import tasks as contact_lifecycle_tasks
 from larkline.courses import tasks as courses_tasks
 from larkline.domains import tasks as domains_tasks
-from larkline.funnels import tasks as funnels_tasks
 from larkline.inbox import tasks as inbox_tasks
 from larkline.messaging import tasks as messaging_tasks
 from larkline.payments import tasks as payments_tasks
@@ -33,7 +32,6 @@ PERIODIC_JOBS = [
     *payments_tasks.PERIODIC_JOBS,
     *domains_tasks.PERIODIC_JOBS,
     *inbox_tasks.PERIODIC_JOBS,
-    *funnels_tasks.PERIODIC_JOBS,
 ]
 
 MIN_TASK_LIFETIME_SECONDS = 10

@@ -1,3 +1,0 @@
-from larkline.runtime.jobs import PeriodicJob
-
-PERIODIC_JOBS: list[PeriodicJob] = []
