@@ -47,11 +47,11 @@ function FeatureRow({ title, text, layout, position, isLast }: FeatureRowProps):
   if (layout === 'rows')
     return (
       <View className="flex-row gap-4" style={ruledStyle}>
-        <CanvasText font="strong" color="accent" align="left" style={{ flex: 2 }}>
+        <CanvasText font="strong" color="accent" align="left" style={{ flex: 1, minWidth: 96 }}>
           {title}
         </CanvasText>
         {text ? (
-          <View style={{ flex: 3 }}>
+          <View style={{ flex: 2 }}>
             <DetailText text={text} />
           </View>
         ) : null}

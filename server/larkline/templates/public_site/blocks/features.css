@@ -60,7 +60,7 @@
 }
 .features-rows div {
   display: grid;
-  grid-template-columns: 2fr 3fr;
+  grid-template-columns: minmax(6em, 1fr) 2fr;
   gap: 16px;
   align-items: baseline;
 }

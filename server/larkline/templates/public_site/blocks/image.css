@@ -2,6 +2,9 @@
   position: relative;
   width: 100%;
   overflow: hidden;
+}
+
+.picture:not(:has(img)) {
   background: var(--soft);
 }
 .picture img {
@@ -61,6 +64,10 @@
   margin-bottom: calc(-1 * var(--section-padding));
 }
 @media (min-width: 900px) {
+  .row:not(.split) > .block:has(> .shape-banner) + .block {
+    margin-top: 64px;
+  }
+
   .row.split > .block > .shape-banner {
     width: 100%;
     margin-block: 0;
