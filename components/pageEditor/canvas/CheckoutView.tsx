@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useAllPages } from '@/hooks/useAllPages';
+import { useCourseProducts } from '@/hooks/useCourseProducts';
 import type { CheckoutPropsOutput } from '@/services/api/generated';
 import { listPackagesOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { formatMinorAmount } from '@/utils/money';
@@ -23,10 +24,8 @@ export function CheckoutView({
   const workspace = useWorkspace();
   const { colors } = useBlockAppearance();
   const cardStyle = useCardStyle();
-  const packages = useAllPages(listPackagesOptions()).data;
-  const product =
-    offer.kind === 'package' ? packages?.find(({ id }) => id === offer.packageId) : offer;
-  if (!product) return <CanvasPrompt icon="card-outline" text={t('prompts.package')} />;
+  const product = useProduct(offer);
+  if (!product) return <CanvasPrompt icon="card-outline" text={t(`prompts.${offer.kind}`)} />;
   return (
     <View className="w-full" style={cardStyle}>
       <View className="mb-4 gap-1.5 border-b pb-4" style={{ borderColor: colors.border }}>
@@ -57,4 +56,19 @@ export function CheckoutView({
       <CanvasNote text={note} align="center" />
     </View>
   );
+}
+
+function useProduct(
+  offer: CheckoutPropsOutput['offer'],
+): { name: string; priceMinor: number } | undefined {
+  const packages = useAllPages(listPackagesOptions()).data;
+  const courses = useCourseProducts().data;
+  switch (offer.kind) {
+    case 'product':
+      return offer;
+    case 'package':
+      return packages?.find(({ id }) => id === offer.packageId);
+    case 'course':
+      return courses?.find(({ id }) => id === offer.courseId);
+  }
 }

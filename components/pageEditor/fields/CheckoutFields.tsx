@@ -8,9 +8,11 @@ import { MoneyField } from '@/components/form/MoneyField';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useAllPages } from '@/hooks/useAllPages';
+import { useCourseProducts } from '@/hooks/useCourseProducts';
 import type { FieldBinding } from '@/hooks/useForm';
 import type {
   CheckoutPropsOutput,
+  CourseOfferOutput,
   NamedOfferOutput,
   PackageOfferOutput,
 } from '@/services/api/generated';
@@ -28,6 +30,7 @@ type Offer = CheckoutPropsOutput['offer'];
 const EMPTY_OFFERS: { [Item in Offer as Item['kind']]: Item } = {
   product: { kind: 'product', name: '', priceMinor: 0 },
   package: { kind: 'package', packageId: null },
+  course: { kind: 'course', courseId: null },
 };
 
 export function CheckoutFields(props: BlockFieldsProps<'checkout'>): ReactNode {
@@ -53,6 +56,7 @@ export function CheckoutFields(props: BlockFieldsProps<'checkout'>): ReactNode {
       />
       {offer.kind === 'product' && <ProductFields value={offer} onChange={setOffer} />}
       {offer.kind === 'package' && <PackageFields value={offer} onChange={setOffer} />}
+      {offer.kind === 'course' && <CourseFields value={offer} onChange={setOffer} />}
       <ParagraphsField {...bindField('description')} label={t('description')} />
       <LineField {...bindField('buttonLabel')} label={t('buttonLabel')} />
       <LineField {...bindField('note')} label={t('note')} />
@@ -108,6 +112,20 @@ function PackageFields({ value: offer, onChange }: FieldBinding<PackageOfferOutp
       value={offer.packageId}
       onChange={(packageId) => onChange({ ...offer, packageId })}
       createAction={{ label: t('newPackage'), onPress: () => router.push('/package/new') }}
+    />
+  );
+}
+
+function CourseFields({ value: offer, onChange }: FieldBinding<CourseOfferOutput>): ReactNode {
+  const { t } = useTranslation('funnels', { keyPrefix: 'fields' });
+  const query = useCourseProducts();
+  return (
+    <RecordChoiceField
+      label={t('course')}
+      query={query}
+      value={offer.courseId}
+      onChange={(courseId) => onChange({ ...offer, courseId })}
+      createAction={{ label: t('newCourse'), onPress: () => router.push('/courses/new') }}
     />
   );
 }

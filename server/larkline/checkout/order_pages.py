@@ -11,6 +11,7 @@ from larkline.branding.pages import render_page
 from larkline.checkout.orders import TOKEN_PURPOSE, build_order_url
 from larkline.core.errors import AppError, NotFoundError
 from larkline.core.signed_ids import verify_signed_id
+from larkline.courses.links import build_portal_url
 from larkline.models.payments import Order, PaymentStatus
 from larkline.models.workspaces import Workspace
 from larkline.packages.links import build_purchase_url
@@ -71,5 +72,6 @@ def _render_status(
         order=order,
         state=_get_state(order, now),
         purchase_url=build_purchase_url(settings, order.id) if order.package_id else None,
+        portal_url=build_portal_url(settings, order.workspace_id) if order.course_id else None,
         error_text=error_text,
     )

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from larkline.checkout.course_orders import grant_ordered_course
 from larkline.models.contacts import Contact
 from larkline.models.packages import Package
 from larkline.models.payments import Order, Payment
@@ -33,9 +34,11 @@ def find_open_order(
 
 
 def fulfill_order(session: Session, order: Order, now: datetime) -> None:
-    """Give the buyer the order's tags and package. The purchase takes the id of the order."""
+    """Give the buyer the order's tags, course and package. The purchase takes the order's id."""
     tags = get_or_create_tags(session, order.workspace_id, order.tag_names)
     add_tags(session, [order.contact_id], tags, now)
+    if order.course_id is not None:
+        grant_ordered_course(session, order, now)
     if order.package_id is not None:
         purchase = grant_package(
             session,

@@ -16,6 +16,7 @@ from larkline.core.settings import Settings
 from larkline.core.signed_ids import sign_id
 from larkline.coupons.quotes import COUPON_ERROR_TEXTS, quote_price
 from larkline.coupons.redemptions import redeem_coupon
+from larkline.models.courses import Course
 from larkline.models.packages import Package
 from larkline.models.payments import Order, PaymentPurpose
 from larkline.models.workspaces import Workspace
@@ -35,6 +36,7 @@ ORDER_ERROR_TEXTS = {
     **COUPON_ERROR_TEXTS,
     **CHECKOUT_ERROR_TEXTS,
     "package_not_on_sale": "This package is no longer on sale.",
+    "course_not_on_sale": "This course is open to invited members only.",
 }
 
 
@@ -45,8 +47,15 @@ class Offer:
     # The page on which the buyer can start again after the checkout expires.
     offer_url: str
     package: Package | None = None
+    course: Course | None = None
     tag_names: Sequence[str] = ()
     next_url: str | None = None
+
+    @property
+    def purpose(self) -> PaymentPurpose:
+        if self.package is not None:
+            return PaymentPurpose.PACKAGE
+        return PaymentPurpose.COURSE if self.course else PaymentPurpose.CHECKOUT
 
 
 class Buyer(ApiModel):
@@ -69,6 +78,8 @@ def place_order(
     """
     if offer.package is not None and not offer.package.is_on_sale:
         raise ConflictError("package_not_on_sale", f"package_id={offer.package.id} is archived")
+    if offer.course is not None and not offer.course.is_on_sale:
+        raise ConflictError("course_not_on_sale", f"course_id={offer.course.id} is not on sale")
     try:
         quote = quote_price(session, workspace, offer.price_minor, buyer.coupon_code, now)
     except ConflictError:
@@ -94,9 +105,13 @@ def place_order(
     with session.begin_nested():
         order.contact_id = _match_buyer(session, workspace, offer, buyer, now)
         if checkout is not None:
-            purpose = PaymentPurpose.PACKAGE if offer.package else PaymentPurpose.CHECKOUT
             order.payment = record_pending_payment(
-                session, workspace, checkout, now, contact_id=order.contact_id, purpose=purpose
+                session,
+                workspace,
+                checkout,
+                now,
+                contact_id=order.contact_id,
+                purpose=offer.purpose,
             )
         session.add(order)
         redeem_coupon(session, quote, order.payment, now)
@@ -117,6 +132,7 @@ def _build_order(workspace: Workspace, offer: Offer, now: datetime) -> Order:
         name=offer.name,
         package_id=offer.package.id if offer.package else None,
         session_count=offer.package.session_count if offer.package else None,
+        course_id=offer.course.id if offer.course else None,
         tag_names=list(offer.tag_names),
         offer_url=offer.offer_url,
         next_url=offer.next_url,

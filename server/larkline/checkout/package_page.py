@@ -5,37 +5,22 @@ from uuid import UUID
 
 from fastapi import APIRouter, Form, Response
 from fastapi.responses import HTMLResponse, RedirectResponse
-from pydantic import BaseModel, ValidationError
 from sqlalchemy.orm import Session
 
 from larkline.branding.brand import build_brand
 from larkline.branding.pages import render_page
-from larkline.checkout.orders import ORDER_ERROR_TEXTS, Buyer, Offer, place_order
-from larkline.core.errors import AppError, NotFoundError
-from larkline.coupons.quotes import COUPON_ERROR_TEXTS
+from larkline.checkout.buyer_form import BuyerForm, submit_buyer_form
+from larkline.checkout.orders import ORDER_ERROR_TEXTS, Offer
+from larkline.core.errors import NotFoundError
 from larkline.models.packages import Package
 from larkline.models.workspaces import Workspace
 from larkline.packages.links import build_package_url
 from larkline.payments.checkouts import can_take_payments
 from larkline.runtime.context import Runtime
 from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession, Now
-from larkline.runtime.rate_limits import ClientAddress, enforce_rate_limit
-
-FIELD_ERROR_TEXTS = {
-    "name": "Enter your name.",
-    "email": "Enter an email address, such as name@example.com.",
-    "coupon_code": COUPON_ERROR_TEXTS["coupon_not_found"],
-}
+from larkline.runtime.rate_limits import ClientAddress
 
 router = APIRouter(prefix="/packages/{package_id}/buy")
-
-
-class BuyerForm(BaseModel):
-    """What the buyer typed. It is shown again if it is not a valid Buyer."""
-
-    name: str = ""
-    email: str = ""
-    coupon_code: str = ""
 
 
 @router.get("")
@@ -56,25 +41,16 @@ def buy_package(
     now: Now,
 ) -> Response:
     workspace, package = _get_package(session, package_id)
-    enforce_rate_limit(runtime, "20 per hour", "order", str(workspace.id), client_address)
     offer = Offer(
         name=package.name,
         price_minor=package.price_minor,
         offer_url=build_package_url(runtime.settings, package.id),
         package=package,
     )
-    try:
-        buyer = Buyer.model_validate(form)
-        url = place_order(session, runtime.providers.payment_gateway, workspace, offer, buyer, now)
-    except ValidationError as error:
-        field_names = [str(detail["loc"][0]) for detail in error.errors()]
-        errors = {field_name: FIELD_ERROR_TEXTS[field_name] for field_name in field_names}
-    except AppError as error:
-        field_name = "coupon_code" if error.code in COUPON_ERROR_TEXTS else "form"
-        errors = {field_name: ORDER_ERROR_TEXTS[error.code]}
-    else:
-        return RedirectResponse(url, status_code=303)
-    return _render_package(runtime, workspace, package, form, errors)
+    result = submit_buyer_form(session, runtime, workspace, offer, form, client_address, now)
+    if result.redirect_url is not None:
+        return RedirectResponse(result.redirect_url, status_code=303)
+    return _render_package(runtime, workspace, package, form, result.errors)
 
 
 def _get_package(session: Session, package_id: UUID) -> tuple[Workspace, Package]:
@@ -101,7 +77,8 @@ def _render_package(
         build_brand(runtime.settings, workspace),
         status_code=422 if errors else 200,
         package=package,
-        currency=workspace.currency,
+        workspace=workspace,
+        price_minor=package.price_minor,
         unavailable_text=unavailable_text,
         form=form,
         errors=errors,

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 
 from larkline.bookings.locking import lock_calendar
 from larkline.bookings.settlement import confirm_paid_appointment
+from larkline.checkout.course_orders import revoke_refunded_course
 from larkline.checkout.order_records import fulfill_order
 from larkline.checkout.receipts import queue_receipt, queue_refund_receipt
 from larkline.models.events import EventType
@@ -71,6 +72,7 @@ def settle_refund(session: Session, refund: Refund, status: GatewayStatus, now: 
     if payment.refunded_minor == payment.amount_minor:
         payment.status = PaymentStatus.REFUNDED
         revoke_refunded_purchase(session, payment.id, now)
+        revoke_refunded_course(session, payment, now)
     record_payment_event(session, payment, EventType.PAYMENT_REFUNDED, refund.amount_minor, now)
     if not payment.is_paid_elsewhere:
         queue_refund_receipt(session, payment, refund, now)
@@ -88,6 +90,9 @@ def _fulfill_payment(session: Session, payment: Payment, now: datetime) -> None:
     # The order is gone if its contact was purged.
     elif order := session.scalar(select(Order).where(Order.payment_id == payment.id)):
         fulfill_order(session, order, now)
+        if payment.purpose == PaymentPurpose.COURSE and order.course_id is None:
+            # The course was deleted during the checkout.
+            request_refund(session, payment, payment.amount_minor, now)
 
 
 def _refund_second_charge(

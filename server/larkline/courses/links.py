@@ -21,5 +21,5 @@ def build_portal_url(settings: Settings, workspace_id: UUID) -> str:
     return f"{settings.public_url}{build_portal_path(workspace_id)}"
 
 
-def build_invitation_url(settings: Settings, workspace_id: UUID, token: str) -> str:
-    return f"{build_portal_url(settings, workspace_id)}/invitations/{token}"
+def build_invitation_path(workspace_id: UUID, token: str) -> str:
+    return f"/portal/invitations/{workspace_id}/{token}"

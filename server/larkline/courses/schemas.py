@@ -3,9 +3,10 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
+from larkline.contacts.summary import ContactSummary
 from larkline.core.money import MinorAmount
-from larkline.core.schemas import ApiModel, LongText, Name
-from larkline.models.courses import CourseAccess
+from larkline.core.schemas import ApiModel, LongText, Name, ShortText
+from larkline.models.courses import CourseAccess, EnrollmentSource
 
 
 class CourseFields(ApiModel):
@@ -41,3 +42,34 @@ class CourseResponse(ApiModel):
     url: str
     portal_url: str
     created_at: datetime
+
+
+class EnrollmentQuery(ApiModel):
+    course_id: UUID | None = None
+    contact_id: UUID | None = None
+    search: ShortText = ""
+    cursor: str | None = None
+
+
+class EnrollmentCreate(ApiModel):
+    course_id: UUID
+    contact_id: UUID
+
+
+class EnrollmentFields(ApiModel):
+    id: UUID
+    course_id: UUID
+    contact_id: UUID
+    contact: ContactSummary
+    sources: list[EnrollmentSource]
+    granted_at: datetime
+    revoked_at: datetime | None
+    invitation_due_at: datetime | None
+    invited_at: datetime | None
+    last_activity_at: datetime | None
+
+
+class EnrollmentResponse(EnrollmentFields):
+    completed_lesson_ids: list[UUID]
+    lesson_count: int
+    progress_percent: int

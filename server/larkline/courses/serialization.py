@@ -5,8 +5,12 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from larkline.courses.links import build_course_url, build_cover_url, build_portal_url
-from larkline.courses.schemas import CourseResponse
-from larkline.enrollments.progress import count_published_lessons
+from larkline.courses.schemas import CourseResponse, EnrollmentFields, EnrollmentResponse
+from larkline.enrollments.progress import (
+    compute_progress_percent,
+    count_published_lessons,
+    load_completed_lesson_ids,
+)
 from larkline.models.contacts import Contact
 from larkline.models.courses import Course, Enrollment
 from larkline.runtime.context import get_settings
@@ -35,6 +39,24 @@ def serialize_courses(session: Session, courses: Sequence[Course]) -> list[Cours
             created_at=course.created_at,
         )
         for course in courses
+    ]
+
+
+def serialize_enrollments(
+    session: Session, enrollments: Sequence[Enrollment]
+) -> list[EnrollmentResponse]:
+    lesson_counts = count_published_lessons(session, {item.course_id for item in enrollments})
+    completed_ids = load_completed_lesson_ids(session, [item.id for item in enrollments])
+    return [
+        EnrollmentResponse(
+            **dict(EnrollmentFields.model_validate(item)),
+            completed_lesson_ids=completed_ids[item.id],
+            lesson_count=lesson_counts[item.course_id],
+            progress_percent=compute_progress_percent(
+                len(completed_ids[item.id]), lesson_counts[item.course_id]
+            ),
+        )
+        for item in enrollments
     ]
 
 

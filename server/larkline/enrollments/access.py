@@ -65,6 +65,15 @@ def grant_course(
     _record_change(session, course, enrolled_ids, EventType.COURSE_ENROLLED, now, import_id)
 
 
+def enroll_contact(
+    session: Session, course: Course, contact_id: UUID, source: EnrollmentSource, now: datetime
+) -> Enrollment:
+    grant_course(session, course, [contact_id], source, now)
+    enrollment = find_enrollment(session, course.id, contact_id)
+    assert enrollment is not None
+    return enrollment
+
+
 def revoke_course(
     session: Session,
     course: Course,

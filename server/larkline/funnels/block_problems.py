@@ -3,9 +3,9 @@ from dataclasses import dataclass
 from enum import StrEnum, auto
 from uuid import UUID
 
+from larkline.core.links import normalize_asset_url, normalize_link_url
 from larkline.funnels import blocks
 from larkline.funnels.block_props import ButtonProps, FormProps
-from larkline.funnels.links import normalize_asset_url, normalize_link_url
 from larkline.funnels.resources import BlockResources, find_identifying_field
 
 

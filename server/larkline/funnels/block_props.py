@@ -94,8 +94,13 @@ class PackageOffer(ContentModel):
     package_id: UUID | None = None
 
 
+class CourseOffer(ContentModel):
+    kind: Literal["course"]
+    course_id: UUID | None = None
+
+
 class CheckoutProps(ContentModel):
-    offer: NamedOffer | PackageOffer = Field(discriminator="kind")
+    offer: NamedOffer | PackageOffer | CourseOffer = Field(discriminator="kind")
     description: Paragraphs = ""
     button_label: Line = ""
     note: Line = ""

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
 from larkline.core.invalidation import Topic
 from larkline.models.base import Base, WorkspaceRecord
@@ -46,6 +46,15 @@ class Course(WorkspaceRecord):
     created_at: Mapped[datetime]
 
     access_tag: Mapped[Tag | None] = relationship()
+
+    @property
+    def name(self) -> str:
+        """The title, under the attribute that a checkout block reads from every product."""
+        return self.title
+
+    @property
+    def is_on_sale(self) -> bool:
+        return self.is_published and self.access != CourseAccess.TAG
 
 
 class CourseModule(WorkspaceRecord):
@@ -116,6 +125,10 @@ class Enrollment(WorkspaceRecord):
     course: Mapped[Course] = relationship(viewonly=True)
     contact: Mapped[Contact] = relationship(viewonly=True)
 
+    @property
+    def has_access(self) -> bool:
+        return self.revoked_at is None and self.course.is_published
+
 
 class LessonCompletion(Base):
     __tablename__ = "lesson_completions"
@@ -128,34 +141,39 @@ class LessonCompletion(Base):
     )
 
 
-class CourseInvitation(Base):
+class MemberToken(Base):
+    """A secret that stands for a contact, while the contact has the email that it was issued to."""
+
+    __abstract__ = True
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    contact_id: Mapped[UUID] = mapped_column(
+        ForeignKey("contacts.id", ondelete="CASCADE"), index=True
+    )
+    email: Mapped[str]
+    expires_at: Mapped[datetime]
+
+    @declared_attr
+    @classmethod
+    def contact(cls) -> Mapped[Contact]:
+        return relationship(viewonly=True)
+
+    def is_valid(self, now: datetime) -> bool:
+        is_current = self.contact.deleted_at is None and self.contact.email == self.email
+        return is_current and now < self.expires_at
+
+
+class CourseInvitation(MemberToken):
     """A single-use link that signs a contact in to the portal and opens a course."""
 
     __tablename__ = "course_invitations"
 
-    token_hash: Mapped[str] = mapped_column(primary_key=True)
     course_id: Mapped[UUID] = mapped_column(
         ForeignKey("courses.id", ondelete="CASCADE"), index=True
     )
-    contact_id: Mapped[UUID] = mapped_column(
-        ForeignKey("contacts.id", ondelete="CASCADE"), index=True
-    )
-    # The recipient. The link is valid only while the contact has this address.
-    email: Mapped[str]
-    expires_at: Mapped[datetime]
-    accepted_at: Mapped[datetime | None]
 
     course: Mapped[Course] = relationship(viewonly=True)
-    contact: Mapped[Contact] = relationship(viewonly=True)
 
 
-class MemberSession(Base):
+class MemberSession(MemberToken):
     __tablename__ = "member_sessions"
-
-    token_hash: Mapped[str] = mapped_column(primary_key=True)
-    contact_id: Mapped[UUID] = mapped_column(
-        ForeignKey("contacts.id", ondelete="CASCADE"), index=True
-    )
-    # The address that was verified. The session is valid only while the contact has it.
-    email: Mapped[str]
-    expires_at: Mapped[datetime]

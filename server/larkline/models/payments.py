@@ -148,6 +148,9 @@ class Order(WorkspaceRecord):
     package_id: Mapped[UUID | None] = mapped_column(ForeignKey("packages.id", ondelete="CASCADE"))
     # Copied from the package, so that editing it does not change an open checkout.
     session_count: Mapped[int | None]
+    course_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("courses.id", ondelete="SET NULL"), index=True
+    )
     tag_names: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     offer_url: Mapped[str]
     next_url: Mapped[str | None]

@@ -3,18 +3,16 @@
 from collections.abc import Mapping
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
-from urllib.parse import urljoin, urlsplit
+from urllib.parse import urljoin
 from uuid import UUID
 
+from larkline.core.links import normalize_asset_url, normalize_link_url
 from larkline.funnels.block_props import ButtonProps
 from larkline.funnels.blocks import Block, ConversionBlock
-from larkline.funnels.links import normalize_asset_url, normalize_link_url
 from larkline.funnels.page_content import PageContent
 from larkline.funnels.resources import BlockResources
 from larkline.funnels.themes import PageTheme
 from larkline.public_site.booking_calendar import CalendarDay
-
-VIDEO_FILE_SUFFIXES = (".mp4", ".m4v", ".mov", ".webm")
 
 
 @dataclass(frozen=True)
@@ -97,8 +95,3 @@ class PageView:
         minutes, seconds = divmod(remaining.seconds, 60)
         hours, minutes = divmod(minutes, 60)
         return {"days": remaining.days, "hours": hours, "min": minutes, "sec": seconds}
-
-
-def is_video_file(url: str) -> bool:
-    """Any other video URL is another site's page, which is linked and not embedded."""
-    return url.startswith("/media/") or urlsplit(url).path.lower().endswith(VIDEO_FILE_SUFFIXES)

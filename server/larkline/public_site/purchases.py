@@ -10,6 +10,7 @@ from larkline.forms.answers import VISITOR_TEXT_BY_ERROR_CODE
 from larkline.funnels.addresses import build_funnel_origin
 from larkline.funnels.blocks import CheckoutBlock
 from larkline.funnels.resources import load_block_resources
+from larkline.models.courses import Course
 from larkline.models.packages import Package
 from larkline.public_site.page_view import Submission
 from larkline.public_site.submissions import SubmissionRefusedError, record_conversion
@@ -60,8 +61,9 @@ def _build_offer(session: Session, visit: Visit, block: CheckoutBlock) -> Offer:
     next_step = visit.find_next_step()
     return Offer(
         name=product.name,
-        price_minor=product.price_minor,
+        price_minor=product.price_minor or 0,
         package=product if isinstance(product, Package) else None,
+        course=product if isinstance(product, Course) else None,
         tag_names=block.props.tags,
         offer_url=origin + visit.build_href(visit.step),
         next_url=origin + visit.build_href(next_step) if next_step else None,

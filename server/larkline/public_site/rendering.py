@@ -6,9 +6,9 @@ from sqlalchemy.orm import Session
 
 from larkline.availability.booking_types import build_booking_url
 from larkline.branding.fonts import HEADING_AND_BODY_FONTS
+from larkline.core.links import is_video_file, normalize_asset_url
 from larkline.core.templates import render_template
 from larkline.funnels.addresses import build_page_url
-from larkline.funnels.links import normalize_asset_url
 from larkline.funnels.resources import BlockResources, load_block_resources
 from larkline.funnels.templates import PageTemplate, build_template_content
 from larkline.funnels.themes import THEMES, get_theme
@@ -20,7 +20,6 @@ from larkline.public_site.page_view import (
     PageView,
     SiteNavigation,
     Submission,
-    is_video_file,
 )
 from larkline.public_site.sections import group_sections
 from larkline.public_site.visits import Visit

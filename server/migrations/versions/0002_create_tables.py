@@ -1386,12 +1386,11 @@ def upgrade() -> None:
     )
     op.create_table(
         "course_invitations",
-        sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("course_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("contact_id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["contact_id"],
             ["contacts.id"],
@@ -1968,12 +1967,16 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("package_id", sa.Uuid(), nullable=True),
         sa.Column("session_count", sa.Integer(), nullable=True),
+        sa.Column("course_id", sa.Uuid(), nullable=True),
         sa.Column("tag_names", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("offer_url", sa.Text(), nullable=False),
         sa.Column("next_url", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["contact_id"], ["contacts.id"], name=op.f("fk_orders_contact_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_orders_course_id"), ondelete="SET NULL"
         ),
         sa.ForeignKeyConstraint(
             ["package_id"], ["packages.id"], name=op.f("fk_orders_package_id"), ondelete="CASCADE"
@@ -1991,6 +1994,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("payment_id", name=op.f("uq_orders_payment_id")),
     )
     op.create_index(op.f("ix_orders_contact_id"), "orders", ["contact_id"], unique=False)
+    op.create_index(op.f("ix_orders_course_id"), "orders", ["course_id"], unique=False)
     op.create_table(
         "package_purchases",
         sa.Column("id", sa.Uuid(), nullable=False),

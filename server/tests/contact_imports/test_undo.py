@@ -1,28 +1,21 @@
 import pytest
 
-from larkline.contact_imports.tasks import undo_next_import
 from larkline.contacts.opt_outs import find_opt_out
 from larkline.contacts.stages import change_stage
 from larkline.models.contacts import Stage
 from tests.clock import NOW
 from tests.factories.contact_imports import (
     create_draft,
-    get_import,
     import_file,
     load_contacts,
     load_only_contact,
     load_tags,
     start_import,
+    undo_import,
 )
 from tests.factories.contacts import create_contact
 
 CONTENT = 'Email,Tags,Notes\nann@example.com,"vip, coach",Prefers mornings\n'
-
-
-def undo_import(client, result):
-    client.post(f"/contact-imports/{result['id']}/undo").raise_for_status()
-    undo_next_import(client.app.state.runtime)
-    return get_import(client, result)
 
 
 @pytest.mark.parametrize("starts_automations", [False, True])

@@ -145,4 +145,8 @@ def test_only_handled_tables_have_a_unique_contact_column():
     """A new table in this set needs its own step in merging._move_history."""
     columns = filter(is_in_unique_key, list_contact_reference_columns())
 
-    assert {column.table.name for column in columns} == {"contact_tags", "conversations"}
+    assert {column.table.name for column in columns} == {
+        "contact_tags",
+        "conversations",
+        "enrollments",
+    }

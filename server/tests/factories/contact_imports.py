@@ -1,6 +1,6 @@
 from sqlalchemy import select
 
-from larkline.contact_imports.tasks import run_started_imports
+from larkline.contact_imports.tasks import run_started_imports, undo_next_import
 from larkline.models.contacts import Contact
 from larkline.tags.assignments import load_tag_names
 
@@ -30,6 +30,12 @@ def run_draft(client, draft, **options):
 def import_file(client, content, **options):
     """Upload content, accept the proposed columns, run the worker and return the import."""
     return run_draft(client, create_draft(client, content), **options)
+
+
+def undo_import(client, result):
+    client.post(f"/contact-imports/{result['id']}/undo").raise_for_status()
+    undo_next_import(client.app.state.runtime)
+    return get_import(client, result)
 
 
 def get_counts(result):

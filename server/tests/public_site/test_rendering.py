@@ -1,6 +1,6 @@
 import pytest
 
-from larkline.funnels.links import normalize_link_url
+from larkline.core.links import normalize_link_url
 from tests.clock import NOW
 from tests.factories.booking_types import create_booking_type
 from tests.factories.funnels import (

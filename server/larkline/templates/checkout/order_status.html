@@ -18,8 +18,10 @@
 </p>
 {% if error_text %}<p class="banner error" role="alert">{{ error_text }}</p>{% endif %}
 {% if state == "paid" %}
+  {% if portal_url %}<p class="banner">We’re emailing you a private link that opens your course.</p>{% endif %}
   {% if order.next_url %}<a class="button" href="{{ order.next_url }}">Continue</a>{% endif %}
   {% if purchase_url %}<a class="button{{ ' secondary' if order.next_url }}" href="{{ purchase_url }}">Book your sessions</a>{% endif %}
+  {% if portal_url %}<a class="button secondary" href="{{ portal_url }}">Go to my courses</a>{% endif %}
 {% elif state == "declined" %}
   <form method="post"><button class="button">Try again</button></form>
 {% elif state == "processing" %}

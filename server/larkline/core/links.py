@@ -1,6 +1,7 @@
 """Turns the addresses that users type into URLs that cannot run script."""
 
 import re
+from urllib.parse import urlsplit
 
 from pydantic import HttpUrl, ValidationError
 
@@ -8,6 +9,7 @@ from larkline.core.addresses import normalize_email
 
 CONTACT_LINK_PATTERN = re.compile(r"mailto:\S+@\S+|tel:\+?[\d ()-]+")
 SERVER_ASSET_PATTERN = re.compile(r"/(static|media)/[\w./-]+")
+VIDEO_FILE_SUFFIXES = (".mp4", ".m4v", ".mov", ".webm")
 
 
 def normalize_web_url(text: str) -> str | None:
@@ -32,3 +34,8 @@ def normalize_link_url(text: str) -> str | None:
 def normalize_asset_url(text: str) -> str | None:
     """Return the src for a web address, or for the path of an upload or of built-in artwork."""
     return text if SERVER_ASSET_PATTERN.fullmatch(text) else normalize_web_url(text)
+
+
+def is_video_file(url: str) -> bool:
+    """Any other video URL is another site's page, which is linked and not embedded."""
+    return url.startswith("/media/") or urlsplit(url).path.lower().endswith(VIDEO_FILE_SUFFIXES)

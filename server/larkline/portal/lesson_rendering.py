@@ -1,0 +1,29 @@
+from fastapi.responses import HTMLResponse
+from sqlalchemy.orm import Session
+
+from larkline.branding.brand import build_brand
+from larkline.branding.pages import render_page
+from larkline.core.links import is_video_file
+from larkline.models.courses import Lesson
+from larkline.models.workspaces import Workspace
+from larkline.portal.lesson_links import LessonLink
+from larkline.runtime.context import get_settings
+
+
+def render_lesson_page(
+    session: Session, template_name: str, lesson: Lesson, link: LessonLink, **context: object
+) -> HTMLResponse:
+    """Render a template that includes portal/lesson_content.html."""
+    settings = get_settings(session)
+    is_uploaded = lesson.video_media_id is not None
+    response = render_page(
+        template_name,
+        build_brand(settings, session.get_one(Workspace, lesson.workspace_id)),
+        status_code=200,
+        lesson=lesson,
+        video_url=link.build_url(settings, lesson, "video") if is_uploaded else lesson.video_url,
+        is_video_playable=is_uploaded or is_video_file(lesson.video_url or ""),
+        **context,
+    )
+    response.headers["Content-Security-Policy"] += "; media-src 'self' https:"
+    return response

@@ -1,0 +1,37 @@
+"""Members' sign-in codes. They are stored apart from the code of a user with the same email."""
+
+from datetime import datetime
+
+from sqlalchemy.orm import Session
+
+from larkline.auth.code_email import send_code_email
+from larkline.auth.codes import consume_code, issue_code
+from larkline.auth.router import CODE_RATE_PER_CLIENT, CODE_RATE_PER_EMAIL
+from larkline.core.errors import UnauthorizedError
+from larkline.runtime.context import Runtime
+from larkline.runtime.rate_limits import enforce_rate_limit
+
+
+def send_member_code(
+    session: Session,
+    runtime: Runtime,
+    email: str,
+    client_address: str,
+    now: datetime,
+    sender_name: str = "Larkline",
+) -> None:
+    """Any email gets a code, so that the response does not reveal who is a member."""
+    enforce_rate_limit(runtime, CODE_RATE_PER_CLIENT, "sign_in_client", client_address)
+    enforce_rate_limit(runtime, CODE_RATE_PER_EMAIL, "sign_in_email", email)
+    code = issue_code(session, _build_code_key(email), now)
+    send_code_email(runtime.providers.email_sender, email, code, sender_name)
+
+
+def consume_member_code(
+    session: Session, email: str, code: str, now: datetime
+) -> UnauthorizedError | None:
+    return consume_code(session, _build_code_key(email), code, now)
+
+
+def _build_code_key(email: str) -> str:
+    return f"member:{email}"

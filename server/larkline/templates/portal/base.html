@@ -1,0 +1,6 @@
+{% extends "branding/page.html" %}
+{% block head %}
+<meta name="robots" content="noindex">
+<link rel="stylesheet" href="/static/portal/portal.css">
+<link rel="stylesheet" href="/static/portal/lesson.css">
+{% endblock %}
