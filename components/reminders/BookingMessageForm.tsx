@@ -10,6 +10,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { FormSection } from '@/components/form/FormSection';
 import { TextField, type TextFieldProps } from '@/components/form/TextField';
 import { useForm } from '@/hooks/useForm';
+import { useTextInsertion } from '@/hooks/useTextInsertion';
 import type {
   BookingMergeField,
   BookingMessageResponse,
@@ -18,6 +19,7 @@ import type {
 import { updateBookingMessageMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
+import { formatMergeField } from '@/utils/mergeFields';
 
 import { MessagePreview } from './MessagePreview';
 import { isSameText } from './messageText';
@@ -36,10 +38,6 @@ export function BookingMessageForm({
   const { t } = useTranslation(['appointments', 'common']);
   const isEmail = kind !== 'reminder_text';
   const [focusedName, setFocusedName] = useState<FieldName>('body');
-  const [cursorIndexes, setCursorIndexes] = useState({
-    subject: text.subject.length,
-    body: text.body.length,
-  });
   const saveMessage = useMutation(updateBookingMessageMutation());
   const requiredText = string().trim().required(t('common:form.required'));
   const form = useForm({
@@ -51,26 +49,18 @@ export function BookingMessageForm({
       closeScreen();
     },
   });
-
-  function moveCursor(name: FieldName, index: number): void {
-    setCursorIndexes((indexes) => ({ ...indexes, [name]: index }));
-  }
+  const insertions = {
+    subject: useTextInsertion(form.bindField('subject')),
+    body: useTextInsertion(form.bindField('body')),
+  };
 
   function bindTextField(name: FieldName): TextFieldProps {
     return {
       ...form.bindField(name),
       label: t(`messages.${name}Label`),
       onFocus: () => setFocusedName(name),
-      onSelectionChange: ({ nativeEvent }) => moveCursor(name, nativeEvent.selection.end),
+      onSelectionChange: insertions[name].onSelectionChange,
     };
-  }
-
-  function insertMergeField(mergeField: BookingMergeField): void {
-    const { value, onChange } = form.bindField(focusedName);
-    const index = cursorIndexes[focusedName];
-    const textBeforeCursor = `${value.slice(0, index)}{${mergeField}}`;
-    onChange(textBeforeCursor + value.slice(index));
-    moveCursor(focusedName, textBeforeCursor.length);
   }
 
   return (
@@ -90,7 +80,7 @@ export function BookingMessageForm({
                 key={mergeField}
                 label={t(`messages.fields.${mergeField}`)}
                 variant="tinted"
-                onPress={() => insertMergeField(mergeField)}
+                onPress={() => insertions[focusedName].insertText(formatMergeField(mergeField))}
               />
             ))}
           </ChipGroup>

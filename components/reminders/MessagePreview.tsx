@@ -9,6 +9,7 @@ import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { LabeledValue } from '@/components/detail/LabeledValue';
+import { TextPreview } from '@/components/messageEditor/TextPreview';
 import { ColorScope } from '@/context/ThemeContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useNow } from '@/hooks/useNow';
@@ -46,14 +47,7 @@ export function MessagePreview({ kind, text }: MessagePreviewProps): ReactNode {
   if (kind === 'reminder_text')
     return (
       <Section title={t('title')}>
-        <Card className="gap-2 p-3.5">
-          <AppText variant="caption" className="text-center">
-            {name}
-          </AppText>
-          <View className="max-w-[85%] self-start rounded-card rounded-bl bg-input px-3.5 py-2.5">
-            <AppText>{body}</AppText>
-          </View>
-        </Card>
+        <TextPreview text={body} />
       </Section>
     );
   return (

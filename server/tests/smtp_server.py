@@ -29,9 +29,9 @@ def find_free_port():
 
 
 @contextmanager
-def run_smtp_server():
+def run_smtp_server(handler=None):
     controller = Controller(
-        RecordingHandler(), hostname="127.0.0.1", port=find_free_port(), ready_timeout=30
+        handler or RecordingHandler(), hostname="127.0.0.1", port=find_free_port(), ready_timeout=30
     )
     controller.start()
     try:

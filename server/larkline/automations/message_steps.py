@@ -10,12 +10,13 @@ from sqlalchemy import or_, select, update
 from sqlalchemy.orm import Session, defer
 
 from larkline.automations.run_log import StepResult, build_failure, match_ids
-from larkline.campaigns.content import EmailContent, TextMessageContent
-from larkline.campaigns.marketing_messages import queue_marketing_message
+from larkline.campaigns.content import EmailContent, TextMessageContent, build_message_parts
+from larkline.campaigns.marketing_messages import queue_marketing_messages
 from larkline.models.automations import AutomationRun, RunOutcome, RunStatus
 from larkline.models.contacts import Contact
 from larkline.models.messaging import Message, MessageStatus
 from larkline.models.workspaces import Workspace
+from larkline.runtime.context import get_settings
 
 
 def queue_step_messages(
@@ -26,13 +27,14 @@ def queue_step_messages(
     now: datetime,
 ) -> dict[UUID, StepResult]:
     contacts = session.scalars(select(Contact).where(match_ids(Contact.id, contact_ids))).all()
+    parts = build_message_parts(get_settings(session), workspace, content)
+    queued_by_contact_id = queue_marketing_messages(session, workspace, contacts, parts, now)
     results = {}
-    for contact in contacts:
-        queued = queue_marketing_message(session, workspace, contact, content, now)
-        if isinstance(queued, Message):
-            results[contact.id] = StepResult(RunOutcome.QUEUED, message_id=queued.id)
+    for contact_id, queued in queued_by_contact_id.items():
+        if isinstance(queued, UUID):
+            results[contact_id] = StepResult(RunOutcome.QUEUED, message_id=queued)
         else:
-            results[contact.id] = StepResult(RunOutcome.SKIPPED, queued.value)
+            results[contact_id] = StepResult(RunOutcome.SKIPPED, queued.value)
     return results
 
 

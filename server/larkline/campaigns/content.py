@@ -15,11 +15,11 @@ from larkline.core.rich_text import RichText, convert_to_plain_text
 from larkline.core.schemas import ApiModel, Name
 from larkline.core.settings import Settings
 from larkline.core.templates import render_email
+from larkline.inbox.restrictions import MAX_BODY_LENGTHS
+from larkline.models.campaigns import Campaign
 from larkline.models.contacts import Contact
 from larkline.models.messaging import Channel
 from larkline.models.workspaces import Workspace
-
-MAX_TEXT_LENGTH = 1600
 
 
 class MergeField(StrEnum):
@@ -41,7 +41,9 @@ def _validate_wording(text: str) -> str:
     return text
 
 
-TextBody = Annotated[str, StringConstraints(strip_whitespace=True, max_length=MAX_TEXT_LENGTH)]
+TextBody = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=MAX_BODY_LENGTHS[Channel.SMS])
+]
 
 
 class EmailContent(ApiModel):
@@ -69,26 +71,39 @@ def build_message_parts(
     """Return the parts that every recipient shares, with their merge fields in place."""
     if isinstance(content, TextMessageContent):
         return MessageParts(Channel.SMS, content.body)
+    return _build_email_parts(settings, workspace, content.subject, content.body)
+
+
+def build_campaign_parts(settings: Settings, campaign: Campaign) -> MessageParts:
+    """As build_message_parts, for a campaign, whose wording may be an unfinished draft."""
+    if campaign.channel == Channel.SMS:
+        return MessageParts(Channel.SMS, campaign.body)
+    return _build_email_parts(settings, campaign.workspace, campaign.subject, campaign.body)
+
+
+def _build_email_parts(
+    settings: Settings, workspace: Workspace, subject: str, sanitized_html: str
+) -> MessageParts:
+    html_body = render_email_layout(settings, workspace, sanitized_html)
+    return MessageParts(Channel.EMAIL, convert_to_plain_text(sanitized_html), subject, html_body)
+
+
+def render_email_layout(settings: Settings, workspace: Workspace, sanitized_html: str) -> str:
     brand = build_brand(settings, workspace)
-    return MessageParts(
-        Channel.EMAIL,
-        convert_to_plain_text(content.body),
-        content.subject,
-        render_email("campaigns/email.html", brand=brand, sanitized_html=content.body),
-    )
+    return render_email("campaigns/email.html", brand=brand, sanitized_html=sanitized_html)
 
 
-def get_merge_values(workspace: Workspace, contact: Contact) -> dict[str, str]:
+def get_merge_values(workspace: Workspace, contact: Contact | None) -> dict[str, str | None]:
     return {
-        MergeField.FIRST_NAME: contact.first_name,
-        MergeField.LAST_NAME: contact.last_name or "",
-        MergeField.EMAIL: contact.email or "",
+        MergeField.FIRST_NAME: contact.first_name if contact else None,
+        MergeField.LAST_NAME: contact.last_name if contact else None,
+        MergeField.EMAIL: contact.email if contact else None,
         MergeField.BUSINESS: workspace.name,
     }
 
 
-def personalize_message(parts: MessageParts, values: Mapping[str, str]) -> MessageParts:
-    escaped_values = {name: html.escape(value) for name, value in values.items()}
+def personalize_message(parts: MessageParts, values: Mapping[str, str | None]) -> MessageParts:
+    escaped_values = {name: html.escape(value or "") for name, value in values.items()}
     return MessageParts(
         parts.channel,
         substitute_merge_fields(parts.body, values),

@@ -7,6 +7,7 @@ from sqlalchemy import Column, update
 from sqlalchemy.orm import Session
 
 from larkline.automations.stopping import cancel_duplicate_runs
+from larkline.campaigns.merging import delete_duplicate_recipients
 from larkline.contacts.opt_outs import OptOutChannel, add_opt_out, find_opt_out, get_opt_out_address
 from larkline.contacts.records import update_derived_columns
 from larkline.core.invalidation import Topic, invalidate_topics
@@ -78,6 +79,7 @@ def _move_history(session: Session, source: Contact, target: Contact) -> None:
     transfer_tags(session, source.id, target.id)
     merge_enrollments(session, source.id, target.id)
     merge_conversations(session, source, target)
+    delete_duplicate_recipients(session, source.id, target.id)
     for column in list_contact_reference_columns():
         session.execute(update(column.table).where(column == source.id).values({column: target.id}))
 

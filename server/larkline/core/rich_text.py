@@ -28,8 +28,9 @@ def sanitize_rich_text(html: str) -> str:
     return _cleaner.clean(html).strip() if has_text else ""
 
 
+UnsanitizedHtml = Annotated[str, StringConstraints(max_length=100_000)]
 # A request field that is sanitized when it is parsed.
-RichText = Annotated[str, StringConstraints(max_length=100_000), AfterValidator(sanitize_rich_text)]
+RichText = Annotated[UnsanitizedHtml, AfterValidator(sanitize_rich_text)]
 
 
 def convert_to_plain_text(html: str) -> str:

@@ -5,6 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from larkline.contacts.opt_outs import add_opt_out, remove_opt_out
+from larkline.messaging.opt_out_attribution import attribute_opt_out
 from larkline.messaging.recording import (
     get_or_create_phone_contact,
     is_duplicate_message,
@@ -49,6 +50,7 @@ def receive_text(
         remove_opt_out(session, workspace_id, "sms", sender, sent_at)
     else:
         add_opt_out(session, workspace_id, "sms", sender, OptOutCause.STOP_KEYWORD, sent_at)
+        attribute_opt_out(session, workspace_id, sender, sent_at)
 
 
 def _parse_keyword(body: str) -> str | None:

@@ -63,6 +63,10 @@ class Campaign(WorkspaceRecord):
     workspace: Mapped[Workspace] = relationship()
     segment: Mapped[Segment | None] = relationship()
 
+    @property
+    def has_audience(self) -> bool:
+        return self.is_for_all_contacts or self.segment_id is not None
+
 
 class CampaignRecipient(Base):
     """A contact in the audience of a started campaign. It gets a message or a skip_reason."""
@@ -87,6 +91,7 @@ class CampaignRecipient(Base):
     message_id: Mapped[UUID | None] = mapped_column(ForeignKey("messages.id", ondelete="CASCADE"))
     skip_reason: Mapped[SkipReason | None]
     clicked_at: Mapped[datetime | None]
+    unsubscribed_at: Mapped[datetime | None]
 
     contact: Mapped[Contact] = relationship()
     message: Mapped[Message | None] = relationship()

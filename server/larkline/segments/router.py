@@ -6,9 +6,11 @@ from fastapi import APIRouter
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from larkline.core.errors import ConflictError
 from larkline.core.invalidation import Topic
 from larkline.core.pagination import Page, fetch_page
 from larkline.core.schemas import CountResponse
+from larkline.models.campaigns import Campaign, CampaignStatus
 from larkline.models.segments import Segment
 from larkline.models.workspaces import Workspace
 from larkline.runtime.dependencies import DatabaseSession, Now
@@ -75,7 +77,14 @@ def update_segment(
 
 @router.delete("/{segment_id}", status_code=204)
 def delete_segment(segment_id: UUID, workspace: CurrentWorkspace, session: DatabaseSession) -> None:
-    session.delete(get_workspace_record(session, Segment, workspace.id, segment_id))
+    segment = get_workspace_record(session, Segment, workspace.id, segment_id)
+    campaign_id = session.scalar(
+        select(Campaign.id).filter_by(segment_id=segment.id, status=CampaignStatus.SCHEDULED)
+    )
+    if campaign_id is not None:
+        message = f"segment_id={segment.id} is the audience of campaign_id={campaign_id}"
+        raise ConflictError("segment_has_scheduled_campaign", message)
+    session.delete(segment)
 
 
 def _save_segment(

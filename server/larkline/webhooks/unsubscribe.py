@@ -11,6 +11,7 @@ from larkline.branding.brand import build_brand
 from larkline.branding.pages import render_page
 from larkline.contacts.opt_outs import add_opt_out, find_opt_out, remove_opt_out
 from larkline.core.errors import NotFoundError
+from larkline.messaging.opt_out_attribution import attribute_opt_out
 from larkline.messaging.unsubscribe_links import parse_unsubscribe_token
 from larkline.models.contacts import OptOutCause
 from larkline.models.workspaces import Workspace
@@ -53,6 +54,7 @@ def unsubscribe_address(
 ) -> HTMLResponse:
     workspace_id = subscription.workspace.id
     add_opt_out(session, workspace_id, "email", subscription.address, OptOutCause.UNSUBSCRIBED, now)
+    attribute_opt_out(session, workspace_id, subscription.address, now)
     return _render_state(session, subscription, "unsubscribed")
 
 

@@ -1806,6 +1806,7 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("clicked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("unsubscribed_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["campaign_id"],
             ["campaigns.id"],

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/common/Notice';
+import type { FieldBinding } from '@/hooks/useForm';
+
+/** Offers to append opt-out wording to a text that has none. */
+export function OptOutHint({ value, onChange }: FieldBinding<string>): ReactNode {
+  const { t } = useTranslation('campaigns', { keyPrefix: 'editor.optOut' });
+  if (!value.trim() || value.includes('STOP')) return null;
+  return (
+    <Notice
+      tone="blue"
+      icon="information-circle-outline"
+      message={t('hint')}
+      action={{ label: t('add'), onPress: () => onChange(`${value.trimEnd()} ${t('wording')}`) }}
+    />
+  );
+}

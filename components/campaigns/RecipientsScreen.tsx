@@ -1,0 +1,93 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeDeliveryError } from '@/components/channels/deliveryErrors';
+import { Avatar } from '@/components/common/Avatar';
+import { Card } from '@/components/common/Card';
+import { ChipBar, ToggleChip } from '@/components/common/Chip';
+import { EmptyState } from '@/components/common/EmptyState';
+import { StackHeader } from '@/components/common/Header';
+import { PagedList } from '@/components/common/PagedList';
+import { Row } from '@/components/common/Row';
+import { Screen } from '@/components/common/Screen';
+import { useWorkspace } from '@/context/WorkspaceContext';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import type { CampaignRecipientResponse } from '@/services/api/generated';
+import { listCampaignRecipientsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { formatCount } from '@/utils/numbers';
+import { formatPhoneNumber } from '@/utils/phoneNumbers';
+
+import { DELIVERY_OUTCOMES, RESPONSE_OUTCOMES } from './CampaignResults';
+import type { CampaignChannel, CampaignProps } from './campaignValues';
+import { RouteCampaign } from './RouteCampaign';
+
+export function RecipientsScreen(): ReactNode {
+  return <RouteCampaign>{(campaign) => <RecipientList campaign={campaign} />}</RouteCampaign>;
+}
+
+function RecipientList({ campaign }: CampaignProps): ReactNode {
+  const { t } = useTranslation('campaigns');
+  const parameters = useLocalSearchParams<{ outcome?: string }>();
+  const outcomes = [...DELIVERY_OUTCOMES, ...RESPONSE_OUTCOMES[campaign.channel]];
+  const outcome = outcomes.find((name) => name === parameters.outcome) ?? 'sent';
+  const query = usePagedQuery(
+    listCampaignRecipientsOptions({ path: { campaign_id: campaign.id }, query: { outcome } }),
+  );
+  return (
+    <Screen>
+      <StackHeader title={t(`outcomes.${outcome}`)} subtitle={campaign.name} />
+      <ChipBar>
+        {outcomes.map((name) => (
+          <ToggleChip
+            key={name}
+            label={`${t(`outcomes.${name}`)} ${formatCount(campaign[`${name}Count`])}`}
+            isSelected={name === outcome}
+            onPress={() => router.setParams({ outcome: name })}
+          />
+        ))}
+      </ChipBar>
+      <PagedList
+        query={query}
+        subject={t('recipients.subject')}
+        renderItem={(recipient) => (
+          <RecipientCard recipient={recipient} channel={campaign.channel} />
+        )}
+        empty={
+          <EmptyState
+            icon="people-outline"
+            tone="slate"
+            title={t('recipients.emptyTitle')}
+            message={t(`recipients.emptyMessages.${outcome}`)}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+interface RecipientCardProps {
+  recipient: CampaignRecipientResponse;
+  channel: CampaignChannel;
+}
+
+function RecipientCard({
+  recipient: { contact, errorCode },
+  channel,
+}: RecipientCardProps): ReactNode {
+  const { country } = useWorkspace();
+  const address =
+    channel === 'email'
+      ? contact.email
+      : contact.phone && formatPhoneNumber(contact.phone, country);
+  return (
+    <Card>
+      <Row
+        title={contact.displayName}
+        subtitle={errorCode ? describeDeliveryError(errorCode) : (address ?? undefined)}
+        leading={<Avatar name={contact.displayName} />}
+        onPress={() => router.push(`/contact/${contact.id}`)}
+      />
+    </Card>
+  );
+}

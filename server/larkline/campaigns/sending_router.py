@@ -1,0 +1,60 @@
+from fastapi import APIRouter
+
+from larkline.campaigns.lifecycle import schedule_draft, start_campaign
+from larkline.campaigns.outcomes import retry_failed_messages
+from larkline.campaigns.queueing import skip_unsent_recipients
+from larkline.campaigns.records import LockedCampaign, require_status
+from larkline.campaigns.schemas import CampaignResponse
+from larkline.campaigns.serialization import serialize_campaign
+from larkline.core.invalidation import Topic
+from larkline.models.campaigns import CampaignStatus
+from larkline.runtime.dependencies import DatabaseSession, Now
+
+router = APIRouter(prefix="/campaigns/{campaign_id}", tags=[Topic.CAMPAIGNS])
+
+
+@router.post("/send")
+def send_campaign(campaign: LockedCampaign, session: DatabaseSession, now: Now) -> CampaignResponse:
+    """Start now. This also confirms a campaign that is overdue."""
+    require_status(campaign, CampaignStatus.DRAFT, CampaignStatus.SCHEDULED)
+    campaign.scheduled_at = None
+    start_campaign(session, campaign, now)
+    return serialize_campaign(session, campaign, now)
+
+
+@router.post("/schedule")
+def schedule_campaign(
+    campaign: LockedCampaign, session: DatabaseSession, now: Now
+) -> CampaignResponse:
+    """Start at the draft's scheduledAt."""
+    require_status(campaign, CampaignStatus.DRAFT)
+    schedule_draft(session, campaign, now)
+    return serialize_campaign(session, campaign, now)
+
+
+@router.post("/unschedule")
+def unschedule_campaign(
+    campaign: LockedCampaign, session: DatabaseSession, now: Now
+) -> CampaignResponse:
+    require_status(campaign, CampaignStatus.SCHEDULED)
+    campaign.status = CampaignStatus.DRAFT
+    return serialize_campaign(session, campaign, now)
+
+
+@router.post("/cancel")
+def cancel_campaign(
+    campaign: LockedCampaign, session: DatabaseSession, now: Now
+) -> CampaignResponse:
+    require_status(campaign, CampaignStatus.SCHEDULED, CampaignStatus.SENDING)
+    campaign.status = CampaignStatus.CANCELLED
+    skip_unsent_recipients(session, campaign)
+    return serialize_campaign(session, campaign, now)
+
+
+@router.post("/retry")
+def retry_campaign(
+    campaign: LockedCampaign, session: DatabaseSession, now: Now
+) -> CampaignResponse:
+    require_status(campaign, CampaignStatus.SENT)
+    retry_failed_messages(session, campaign, now)
+    return serialize_campaign(session, campaign, now)
