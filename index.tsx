@@ -8,6 +8,7 @@ import type { CrashReporter } from './services/device/crashReporter';
 import { nativeAdapters } from './services/device/native';
 import { registerBackgroundTask } from './services/device/native/backgroundTask';
 import type * as CrashlyticsModule from './services/device/native/crashlyticsReporter';
+import { nativeVoice } from './services/device/native/nativeVoice';
 
 const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
 if (typeof apiUrl !== 'string')
@@ -20,7 +21,12 @@ function loadCrashReporter(): CrashReporter | undefined {
   return crashlytics.createCrashlyticsReporter();
 }
 
-const adapters: Adapters = { ...nativeAdapters, apiUrl, crashReporter: loadCrashReporter() };
+const adapters: Adapters = {
+  ...nativeAdapters,
+  apiUrl,
+  crashReporter: loadCrashReporter(),
+  voice: nativeVoice,
+};
 const { sessionStore, syncNotifications } = startAppRuntime(adapters);
 
 void registerBackgroundTask(syncNotifications);

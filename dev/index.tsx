@@ -12,6 +12,7 @@ import { nativeAdapters } from '@/services/device/native';
 import { FakeBilling } from './billing.fake';
 import { browserAdapters } from './browser';
 import { installBrowserPolyfills } from './browser/polyfills';
+import { FakeVoice } from './voice.fake';
 
 const API_PORT = 8000;
 const isBrowser = Platform.OS === 'web';
@@ -29,6 +30,7 @@ const adapters: Adapters = {
   ...(isBrowser ? browserAdapters : nativeAdapters),
   apiUrl: getApiUrl(),
   billing: new FakeBilling(),
+  voice: new FakeVoice(),
 };
 const { sessionStore } = startAppRuntime(adapters);
 

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CallButton } from '@/components/calls/CallButton';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { StackHeader } from '@/components/common/Header';
@@ -43,10 +44,10 @@ function JoinButton({ appointment }: AppointmentProps): ReactNode {
     return <Button label={t('join')} icon="videocam" onPress={() => void openURL(videoUrl)} />;
   if (locationType !== 'phone' || !phone) return null;
   return (
-    <Button
+    <CallButton
       label={t('call', { phone: formatPhoneNumber(phone, country) })}
-      icon="call"
-      onPress={() => void openURL(`tel:${phone}`)}
+      contact={contact}
+      phone={phone}
     />
   );
 }

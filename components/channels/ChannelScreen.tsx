@@ -14,11 +14,11 @@ import { QueryContent } from '@/components/common/QueryContent';
 import { Screen, ScreenFooter, ScreenScroll } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import type { ChannelResponse } from '@/services/api/generated';
+import type { Channel, ChannelResponse } from '@/services/api/generated';
 import { getChannelOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { formatDateTime } from '@/utils/dates';
 
-import { CHANNEL_STYLES, type MessageChannel } from './channelStyles';
+import { CHANNEL_STYLES } from './channelStyles';
 import { ChannelSummary } from './ChannelSummary';
 import { ConnectionActions } from './ConnectionActions';
 import { describeDeliveryError } from './deliveryErrors';
@@ -31,7 +31,7 @@ const FACTS = [
 
 export function ChannelScreen(): ReactNode {
   const { t } = useTranslation('inbox');
-  const { channel } = useLocalSearchParams<{ channel: MessageChannel }>();
+  const { channel } = useLocalSearchParams<{ channel: Channel }>();
   const query = useQuery(getChannelOptions({ path: { channel } }));
   return (
     <Screen>
@@ -44,7 +44,7 @@ export function ChannelScreen(): ReactNode {
 }
 
 interface ChannelDetailsProps {
-  channel: MessageChannel;
+  channel: Channel;
   connection: ChannelResponse;
 }
 

@@ -10,7 +10,7 @@ import type { ChannelResponse, ChannelStatus } from '@/services/api/generated';
 import { formatPhoneNumber } from '@/utils/phoneNumbers';
 import type { Tone } from '@/utils/theme';
 
-import { CHANNEL_STYLES, type MessageChannel } from './channelStyles';
+import { CHANNEL_STYLES } from './channelStyles';
 
 const STATUS_TONES: Record<ChannelStatus, Tone> = {
   unavailable: 'slate',
@@ -23,8 +23,9 @@ export function ChannelSummary({ connection }: { connection: ChannelResponse }):
   const { t } = useTranslation('inbox');
   const { country } = useWorkspace();
   const { channel, status, accountName } = connection;
+  const hasPhoneNumber = channel === 'sms' || channel === 'call';
   const account =
-    channel === 'sms' && accountName ? formatPhoneNumber(accountName, country) : accountName;
+    hasPhoneNumber && accountName ? formatPhoneNumber(accountName, country) : accountName;
   return (
     <View className="flex-1 flex-row items-center gap-3">
       <IconTile {...CHANNEL_STYLES[channel]} />
@@ -34,7 +35,7 @@ export function ChannelSummary({ connection }: { connection: ChannelResponse }):
           <Badge label={t(`channels.status.${status}`)} tone={STATUS_TONES[status]} />
         </View>
         <AppText variant="secondary" numberOfLines={2}>
-          {account ?? t(`channels.${channel as MessageChannel}.summary`)}
+          {account ?? t(`channels.${channel}.summary`)}
         </AppText>
       </View>
     </View>

@@ -4,18 +4,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/common/QueryContent';
+import type { Channel } from '@/services/api/generated';
 import { getChannelOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 
-import type { MessageChannel } from './channelStyles';
 import { MailboxForm } from './MailboxForm';
-import { SendingNumberForm } from './SendingNumberForm';
+import { PhoneNumberForm } from './PhoneNumberForm';
 import { SocialAccountForm } from './SocialAccountForm';
 
 export function ConnectChannelScreen(): ReactNode {
   const { t } = useTranslation('inbox', { keyPrefix: 'channels' });
-  const { channel } = useLocalSearchParams<{ channel: MessageChannel }>();
+  const { channel } = useLocalSearchParams<{ channel: Channel }>();
   const query = useQuery(getChannelOptions({ path: { channel } }));
 
   function handleConnected(): void {
@@ -25,10 +25,17 @@ export function ConnectChannelScreen(): ReactNode {
 
   return (
     <QueryScreen query={query} title={t('title')} subject={t('subject')}>
-      {({ mailbox }) => {
+      {({ mailbox, accountName }) => {
         if (channel === 'email')
           return <MailboxForm mailbox={mailbox} onConnected={handleConnected} />;
-        if (channel === 'sms') return <SendingNumberForm onConnected={handleConnected} />;
+        if (channel === 'sms' || channel === 'call')
+          return (
+            <PhoneNumberForm
+              channel={channel}
+              currentNumber={accountName}
+              onConnected={handleConnected}
+            />
+          );
         return <SocialAccountForm network={channel} onConnected={handleConnected} />;
       }}
     </QueryScreen>

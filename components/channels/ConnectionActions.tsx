@@ -6,15 +6,14 @@ import { Button } from '@/components/common/Button';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { Section } from '@/components/common/Section';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import type { Channel } from '@/services/api/generated';
 import {
   checkChannelMutation,
   disconnectChannelMutation,
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import { showToast } from '@/services/toast';
 
-import type { MessageChannel } from './channelStyles';
-
-export function ConnectionActions({ channel }: { channel: MessageChannel }): ReactNode {
+export function ConnectionActions({ channel }: { channel: Channel }): ReactNode {
   const { t } = useTranslation('inbox', { keyPrefix: 'channels' });
   const confirmSheet = useDisclosure();
   const check = useMutation({

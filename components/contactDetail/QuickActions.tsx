@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MicrophoneNote } from '@/components/calls/MicrophoneNote';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
@@ -38,6 +39,7 @@ export function QuickActions({ contact, actions }: QuickActionsProps): ReactNode
         >
           <Icon name={icon} size={23} color={tone} />
           <AppText variant="badge">{t(`actions.${name}`)}</AppText>
+          {name === 'call' && <MicrophoneNote />}
         </Touchable>
       ))}
     </View>

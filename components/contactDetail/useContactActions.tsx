@@ -1,15 +1,13 @@
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useStartCall } from '@/components/calls/useStartCall';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { NoteSheet } from '@/components/timeline/NoteSheet';
 import { useContactEdits } from '@/hooks/useContactEdits';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ContactResponse } from '@/services/api/generated';
-import { showToast } from '@/services/toast';
-
 
 const ADDRESS_FIELDS = { call: 'phone', sms: 'phone', email: 'email' } as const;
 
@@ -27,6 +25,7 @@ export interface ContactActions {
 export function useContactActions(): ContactActions {
   const { t } = useTranslation(['contacts', 'common']);
   const isOnline = useIsOnline();
+  const { startCall, callSheet } = useStartCall();
   const { addNote } = useContactEdits();
   const [activeContact, setActiveContact] = useState<ContactResponse | null>(null);
   const [activeChannel, setActiveChannel] = useState<ContactChannel>('call');
@@ -37,18 +36,12 @@ export function useContactActions(): ContactActions {
     setOpenSheet(null);
   }
 
-  function startCall(contact: ContactResponse): void {
-    openURL(`tel:${contact.phone}`).catch(() =>
-      showToast({ message: t('actions.callFailed'), isError: true }),
-    );
-  }
-
   function openChannel(contact: ContactResponse, channel: ContactChannel): void {
     setActiveContact(contact);
     setActiveChannel(channel);
     if (!contact[ADDRESS_FIELDS[channel]]) setOpenSheet('missingAddress');
     else if (!isOnline) setOpenSheet('offline');
-    else if (channel === 'call') startCall(contact);
+    else if (channel === 'call' && contact.phone) void startCall(contact, contact.phone);
     else router.push(`/conversation/new?contactId=${contact.id}&channel=${channel}`);
   }
 
@@ -62,6 +55,7 @@ export function useContactActions(): ContactActions {
     },
     sheets: activeContact && (
       <>
+        {callSheet}
         <ConfirmSheet
           isOpen={openSheet === 'missingAddress'}
           onClose={closeSheet}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { CallCard } from '@/components/calls/CallCard';
 import { AppText } from '@/components/common/AppText';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useNow } from '@/hooks/useNow';
@@ -9,7 +10,6 @@ import type { MessageResponse } from '@/services/api/generated';
 import { formatDate, getLocalDay, shiftDay } from '@/utils/dates';
 
 import { AutomatedMessage } from './AutomatedMessage';
-import { CallCard } from './CallCard';
 import { MessageBubble } from './MessageBubble';
 
 interface MessageRowProps {

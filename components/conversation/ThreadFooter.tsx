@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { CallActions } from '@/components/calls/CallActions';
 import { ScreenFooter } from '@/components/common/Screen';
 import type { ConversationDetail } from '@/services/api/generated';
 
-import { CallActions } from './CallActions';
 import { Composer } from './Composer';
 import { RestrictionNotice } from './RestrictionNotice';
 

@@ -1,6 +1,7 @@
 import { fakeAddressBook } from '@/dev/addressBook.fake';
 import { FakeBiometrics } from '@/dev/biometrics.fake';
 import { FakeNotifications } from '@/dev/notifications.fake';
+import { FakeVoice } from '@/dev/voice.fake';
 import type { Adapters } from '@/services/device/adapters';
 import { nativePasskeys } from '@/services/device/native/nativePasskeys';
 
@@ -18,5 +19,6 @@ export const browserAdapters = {
   // react-native-passkeys calls the browser's WebAuthn API.
   passkeys: nativePasskeys,
   tokenStore: browserTokenStore,
+  voice: new FakeVoice(),
   WebView: BrowserWebView,
 } satisfies Partial<Adapters>;

@@ -10,6 +10,8 @@ from pydantic import Field
 from sqlalchemy.orm import Session
 
 from dev.sample_files import draw_sample_image, synthesize_voicemail
+from larkline.calls.records import record_call, record_voicemail
+from larkline.calls.schemas import CallReport
 from larkline.core.addresses import normalize_email, normalize_phone_number
 from larkline.core.errors import InvalidInputError, NotFoundError
 from larkline.core.schemas import ApiModel, LongText, Name, ShortText
@@ -19,11 +21,8 @@ from larkline.inbox.inbound_social import SocialMessage, receive_social_message
 from larkline.inbox.inbound_texts import receive_text
 from larkline.messaging.recording import (
     ReceivedFile,
-    get_or_create_phone_contact,
-    record_message,
-    store_attachments,
 )
-from larkline.models.messaging import Channel, Message, MessageDirection, MessageStatus
+from larkline.models.messaging import Channel, MessageDirection
 from larkline.models.workspaces import Workspace
 from larkline.providers.social import SocialProfile
 from larkline.runtime.dependencies import DatabaseSession, Now
@@ -97,23 +96,19 @@ def _simulate_social_message(session: Session, body: SimulatedMessage, now: date
 
 
 def _simulate_call(session: Session, body: SimulatedMessage, phone: str, now: datetime) -> None:
-    contact = get_or_create_phone_contact(
-        session, body.workspace_id, phone, now, source="Phone call"
-    )
-    call = Message(
-        channel=Channel.CALL,
+    is_voicemail = body.channel == "voicemail"
+    report = CallReport(
+        call_id=uuid4().hex,
         direction=MessageDirection.IN,
-        status=MessageStatus.RECEIVED,
-        address=phone,
-        body="",
-        duration_sec=0,
-        sent_at=now,
+        phone=phone,
+        started_at=now,
+        duration_sec=body.duration_sec if is_voicemail else 0,
     )
-    if body.channel == "voicemail":
-        recording = ReceivedFile("voicemail.wav", synthesize_voicemail(body.duration_sec))
-        call.attachments = store_attachments(session, body.workspace_id, [recording], now)
-        call.duration_sec = body.duration_sec
-    record_message(session, contact, call, is_unread=True)
+    if is_voicemail:
+        audio = synthesize_voicemail(body.duration_sec)
+        record_voicemail(session, body.workspace_id, report, audio, now)
+    else:
+        record_call(session, body.workspace_id, report, now)
 
 
 def _list_files(body: SimulatedMessage) -> list[ReceivedFile]:

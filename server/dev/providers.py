@@ -5,6 +5,7 @@ from dev.fake_mail import FakeEmailSender, FakeMailboxReader
 from dev.fake_payments import FakePaymentGateway
 from dev.fake_sms import FakeSmsGateway
 from dev.fake_social import FakeSocialGateway
+from dev.fake_telephony import FakeTelephonyGateway
 from dev.outbox import DevOutbox
 from dev.store import DevStore
 from larkline.core.settings import Settings
@@ -20,6 +21,7 @@ def create_fake_providers(store: DevStore) -> Providers:
         mailbox_reader=FakeMailboxReader(store),
         sms_gateway=FakeSmsGateway(outbox),
         social_gateway=FakeSocialGateway(outbox),
+        telephony_gateway=FakeTelephonyGateway(),
         payment_gateway=FakePaymentGateway(store),
         calendar_fetcher=FakeCalendarFetcher(store),
         dns_resolver=FakeDnsResolver(store),

@@ -8,6 +8,7 @@ from larkline.integrations.dns_resolver import SystemDnsResolver
 from larkline.integrations.graph_api import create_social_gateway
 from larkline.integrations.hyperswitch import create_payment_gateway
 from larkline.integrations.imap import ImapMailboxReader
+from larkline.integrations.kamailio import create_telephony_gateway
 from larkline.integrations.kannel import create_sms_gateway
 from larkline.integrations.smtp import SmtpEmailSender, SmtpSettings
 from larkline.integrations.system_clock import SystemClock
@@ -28,6 +29,7 @@ def create_production_runtime() -> Runtime:
         mailbox_reader=ImapMailboxReader(address_guard),
         sms_gateway=create_sms_gateway(),
         social_gateway=create_social_gateway(address_guard),
+        telephony_gateway=create_telephony_gateway(),
         payment_gateway=create_payment_gateway(),
         calendar_fetcher=HttpCalendarFetcher(address_guard),
         dns_resolver=SystemDnsResolver(),

@@ -9,6 +9,7 @@ import type { Files } from './files';
 import type { Notifications } from './notifications';
 import type { Passkeys } from './passkeys';
 import type { TokenStore } from './tokenStore';
+import type { Voice } from './voice';
 import type { WebViewProps } from './webView';
 
 /** The server address and device capabilities that an entry point passes to App. */
@@ -24,5 +25,6 @@ export interface Adapters {
   notifications: Notifications;
   passkeys: Passkeys;
   tokenStore: TokenStore;
+  voice: Voice;
   WebView: ComponentType<WebViewProps>;
 }

@@ -5,14 +5,13 @@ from datetime import datetime, timedelta
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from larkline.channels.connections import save_connection
+from larkline.channels.connections import PHONE_CHANNELS, save_connection
 from larkline.channels.credentials import encrypt_account
 from larkline.models.channels import ChannelConnection
 from larkline.models.messaging import Channel
 from larkline.models.workspaces import Workspace
 from larkline.providers.email import MailAccount
 from larkline.providers.mailbox import MailboxPosition
-from larkline.providers.sms import SmsGateway
 from larkline.providers.social import SocialAccount
 from larkline.runtime.context import get_settings
 
@@ -66,8 +65,25 @@ def save_sending_number(
     )
 
 
-def list_unassigned_numbers(session: Session, gateway: SmsGateway) -> list[str]:
-    assigned = set(
-        session.scalars(select(ChannelConnection.account_id).filter_by(channel=Channel.SMS))
+def save_calling_number(
+    session: Session, workspace: Workspace, number: str, now: datetime
+) -> ChannelConnection:
+    return save_connection(
+        session, workspace, Channel.CALL, now, account_id=number, account_name=number
     )
-    return [number for number in gateway.list_numbers() if number not in assigned]
+
+
+def list_unassigned_numbers(
+    session: Session, workspace: Workspace, channel: Channel, numbers: list[str]
+) -> list[str]:
+    """Return the numbers that workspace can connect to channel, its other channel's one first."""
+    connections = session.scalars(
+        select(ChannelConnection).where(ChannelConnection.channel.in_(PHONE_CHANNELS))
+    ).all()
+    assigned = {connection.account_id for connection in connections}
+    shareable = {item.account_id for item in connections if item.workspace_id == workspace.id}
+    shareable -= {item.account_id for item in connections if item.channel == channel}
+    return [
+        *shareable.intersection(numbers),
+        *(number for number in numbers if number not in assigned),
+    ]

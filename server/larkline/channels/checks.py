@@ -3,7 +3,11 @@ from datetime import datetime
 
 from larkline.channels.connections import set_receive_error, set_send_error
 from larkline.channels.credentials import decrypt_mail_account, decrypt_social_account
-from larkline.channels.gateways import require_sms_gateway, require_social_gateway
+from larkline.channels.gateways import (
+    require_sms_gateway,
+    require_social_gateway,
+    require_telephony_gateway,
+)
 from larkline.models.channels import ChannelConnection
 from larkline.models.messaging import Channel
 from larkline.providers.errors import DeliveryError
@@ -22,6 +26,9 @@ def check_connection(runtime: Runtime, connection: ChannelConnection, now: datet
         )
     elif connection.channel == Channel.SMS:
         send_error = _get_error_code(require_sms_gateway(providers).check_login)
+    elif connection.channel == Channel.CALL:
+        telephony = require_telephony_gateway(providers)
+        send_error = _get_error_code(lambda: telephony.check_login(connection.account_id, now))
     else:
         account = decrypt_social_account(runtime.settings, connection)
         gateway = require_social_gateway(providers)

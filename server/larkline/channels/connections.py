@@ -12,6 +12,9 @@ from larkline.models.channels import ChannelConnection
 from larkline.models.messaging import Channel
 from larkline.models.workspaces import Workspace
 
+# A number belongs to one workspace on both, so a client who calls a texting number reaches it.
+PHONE_CHANNELS = (Channel.SMS, Channel.CALL)
+
 
 def find_connection(
     session: Session, workspace_id: UUID, channel: Channel
@@ -32,7 +35,7 @@ def find_connection_by_account(
 def is_channel_connected(session: Session, workspace: Workspace, channel: Channel) -> bool:
     if channel == Channel.EMAIL:
         return workspace.sender_email is not None
-    if channel in (Channel.SMS, Channel.CALL):
+    if channel == Channel.SMS:
         return workspace.sending_number is not None
     return find_connection(session, workspace.id, channel) is not None
 
@@ -47,12 +50,9 @@ def save_connection(
     account_name: str,
 ) -> ChannelConnection:
     """Create or replace the connection of channel, with no error."""
-    acquire_advisory_lock(session, f"channel_connections:{channel}")
+    acquire_advisory_lock(session, "channel_connections")
     if channel != Channel.EMAIL:
-        existing = find_connection_by_account(session, channel, account_id)
-        if existing is not None and existing.workspace_id != workspace.id:
-            message = f"account_id={account_id} is connected to another workspace"
-            raise ConflictError("channel_account_in_use", message)
+        _require_unassigned_account(session, workspace, channel, account_id)
     connection = find_connection(session, workspace.id, channel) or ChannelConnection(
         workspace_id=workspace.id, channel=channel
     )
@@ -82,6 +82,16 @@ def set_receive_error(connection: ChannelConnection, error_code: str | None, now
     connection.receive_error_code = error_code
     if error_code is not None:
         connection.last_error_at = now
+
+
+def _require_unassigned_account(
+    session: Session, workspace: Workspace, channel: Channel, account_id: str
+) -> None:
+    for related_channel in PHONE_CHANNELS if channel in PHONE_CHANNELS else [channel]:
+        existing = find_connection_by_account(session, related_channel, account_id)
+        if existing is not None and existing.workspace_id != workspace.id:
+            message = f"account_id={account_id} is connected to another workspace"
+            raise ConflictError("channel_account_in_use", message)
 
 
 def _set_workspace_address(workspace: Workspace, channel: Channel, address: str | None) -> None:

@@ -2,6 +2,7 @@ from fastapi import APIRouter, Depends
 
 from larkline.channels.accounts import (
     list_unassigned_numbers,
+    save_calling_number,
     save_mail_account,
     save_sending_number,
     save_social_account,
@@ -9,7 +10,11 @@ from larkline.channels.accounts import (
 from larkline.channels.checks import check_connection
 from larkline.channels.connections import delete_connection, find_connection
 from larkline.channels.credentials import report_refusal_on_field
-from larkline.channels.gateways import require_sms_gateway, require_social_gateway
+from larkline.channels.gateways import (
+    require_sms_gateway,
+    require_social_gateway,
+    require_telephony_gateway,
+)
 from larkline.channels.responses import build_channel_response
 from larkline.channels.schemas import (
     ChannelList,
@@ -28,7 +33,6 @@ from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession, Now
 from larkline.runtime.rate_limits import enforce_rate_limit
 from larkline.workspaces.dependencies import CurrentWorkspace, OwnedWorkspace
 
-MESSAGE_CHANNELS = [Channel.EMAIL, Channel.SMS, Channel.INSTAGRAM, Channel.FACEBOOK]
 OFFERED_NUMBER_COUNT = 6
 LOGIN_ATTEMPT_RATE = "30 per 10 minutes"
 
@@ -48,7 +52,7 @@ def list_channels(
             build_channel_response(
                 runtime, channel, find_connection(session, workspace.id, channel)
             )
-            for channel in MESSAGE_CHANNELS
+            for channel in Channel
         ]
     )
 
@@ -90,7 +94,8 @@ def connect_mailbox(
 def list_sending_numbers(
     workspace: OwnedWorkspace, session: DatabaseSession, runtime: CurrentRuntime
 ) -> SendingNumberList:
-    numbers = list_unassigned_numbers(session, require_sms_gateway(runtime.providers))
+    routed_numbers = require_sms_gateway(runtime.providers).list_numbers()
+    numbers = list_unassigned_numbers(session, workspace, Channel.SMS, routed_numbers)
     return SendingNumberList(items=numbers[:OFFERED_NUMBER_COUNT])
 
 
@@ -106,6 +111,32 @@ def connect_sending_number(
         raise InvalidInputError("number_not_offered", f"number={body.number} is not routed here")
     connection = save_sending_number(session, workspace, body.number, now)
     return build_channel_response(runtime, Channel.SMS, connection)
+
+
+@router.get("/call/numbers")
+def list_calling_numbers(
+    workspace: OwnedWorkspace, session: DatabaseSession, runtime: CurrentRuntime
+) -> SendingNumberList:
+    routed_numbers = require_telephony_gateway(runtime.providers).list_numbers()
+    numbers = list_unassigned_numbers(session, workspace, Channel.CALL, routed_numbers)
+    return SendingNumberList(items=numbers[:OFFERED_NUMBER_COUNT])
+
+
+@router.put("/call", dependencies=[Depends(limit_login_attempts)])
+def connect_calling_number(
+    body: SendingNumberConnect,
+    workspace: OwnedWorkspace,
+    session: DatabaseSession,
+    runtime: CurrentRuntime,
+    now: Now,
+) -> ChannelResponse:
+    gateway = require_telephony_gateway(runtime.providers)
+    if body.number not in gateway.list_numbers():
+        raise InvalidInputError("number_not_offered", f"number={body.number} is not routed here")
+    with report_refusal_on_field("number"):
+        gateway.check_login(body.number, now)
+    connection = save_calling_number(session, workspace, body.number, now)
+    return build_channel_response(runtime, Channel.CALL, connection)
 
 
 @router.put("/social/{network}", dependencies=[Depends(limit_login_attempts)])

@@ -8,6 +8,7 @@ from larkline.providers.mailbox import MailboxReader
 from larkline.providers.payments import PaymentGateway
 from larkline.providers.sms import SmsGateway
 from larkline.providers.social import SocialGateway
+from larkline.providers.telephony import TelephonyGateway
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -19,6 +20,7 @@ class Providers:
     mailbox_reader: MailboxReader
     sms_gateway: SmsGateway | None
     social_gateway: SocialGateway | None
+    telephony_gateway: TelephonyGateway | None
     payment_gateway: PaymentGateway | None
     calendar_fetcher: CalendarFetcher
     dns_resolver: DnsResolver

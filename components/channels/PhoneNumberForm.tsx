@@ -12,18 +12,36 @@ import { QueryContent } from '@/components/common/QueryContent';
 import { Screen, ScreenFooter, ScreenScroll } from '@/components/common/Screen';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import {
+  connectCallingNumberMutation,
   connectSendingNumberMutation,
+  listCallingNumbersOptions,
   listSendingNumbersOptions,
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import { formatPhoneNumber } from '@/utils/phoneNumbers';
 
-export function SendingNumberForm({ onConnected }: { onConnected: () => void }): ReactNode {
+const REQUESTS_BY_CHANNEL = {
+  sms: { listOptions: listSendingNumbersOptions, connectMutation: connectSendingNumberMutation },
+  call: { listOptions: listCallingNumbersOptions, connectMutation: connectCallingNumberMutation },
+};
+
+interface PhoneNumberFormProps {
+  channel: keyof typeof REQUESTS_BY_CHANNEL;
+  currentNumber?: string | null;
+  onConnected: () => void;
+}
+
+export function PhoneNumberForm({
+  channel,
+  currentNumber,
+  onConnected,
+}: PhoneNumberFormProps): ReactNode {
   const { t } = useTranslation('inbox', { keyPrefix: 'numbers' });
-  const { country, sendingNumber } = useWorkspace();
+  const { country } = useWorkspace();
+  const { listOptions, connectMutation } = REQUESTS_BY_CHANNEL[channel];
   const [selectedNumber, setSelectedNumber] = useState<string>();
-  const query = useQuery({ ...listSendingNumbersOptions(), staleTime: 0 });
+  const query = useQuery({ ...listOptions(), staleTime: 0 });
   const connect = useMutation({
-    ...connectSendingNumberMutation(),
+    ...connectMutation(),
     onSuccess: onConnected,
     // Another workspace may have taken the number.
     onError: () => void query.refetch(),
@@ -33,15 +51,17 @@ export function SendingNumberForm({ onConnected }: { onConnected: () => void }):
 
   return (
     <Screen>
-      <StackHeader title={t('title')} subtitle={t('subtitle')} />
+      <StackHeader title={t('title')} subtitle={t(`subtitle.${channel}`)} />
       <QueryContent query={query} subject={t('subject')}>
         {() => (
           <ScreenScroll>
-            {number && sendingNumber && (
+            {number && currentNumber && (
               <Notice
                 tone="amber"
                 icon="swap-horizontal"
-                message={t('replaces', { number: formatPhoneNumber(sendingNumber, country) })}
+                message={t(`replaces.${channel}`, {
+                  number: formatPhoneNumber(currentNumber, country),
+                })}
               />
             )}
             {number ? (

@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { ScreenFooter } from '@/components/common/Screen';
 import type { ContactSummary } from '@/services/api/generated';
+
+import { CallButton } from './CallButton';
 
 export function CallActions({ contact }: { contact: ContactSummary }): ReactNode {
   const { t } = useTranslation('inbox', { keyPrefix: 'call' });
@@ -19,12 +20,7 @@ export function CallActions({ contact }: { contact: ContactSummary }): ReactNode
         onPress={() => router.push(`/conversation/new?contactId=${contact.id}&channel=sms`)}
         className="flex-1"
       />
-      <Button
-        label={t('start')}
-        icon="call"
-        onPress={() => void openURL(`tel:${contact.phone}`)}
-        className="flex-1"
-      />
+      <CallButton label={t('start')} contact={contact} phone={contact.phone} className="flex-1" />
     </ScreenFooter>
   );
 }

@@ -1,16 +1,17 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import type { IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
+import { type CallKind, describeCall, getCallKind } from '@/components/conversation/messageText';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { MessageResponse } from '@/services/api/generated';
 import { formatTime } from '@/utils/dates';
 import type { Tone } from '@/utils/theme';
 
-import { type CallKind, describeCall, getCallKind } from './messageText';
+import { VoicemailPlayer } from './VoicemailPlayer';
 
 const CALL_STYLES: Record<CallKind, { icon: IconName; tone: Tone }> = {
   voicemail: { icon: 'recording', tone: 'violet' },
@@ -31,8 +32,16 @@ export function CallCard({ call }: { call: MessageResponse }): ReactNode {
           .filter(Boolean)
           .join(' · ')}
         leading={<IconTile {...CALL_STYLES[getCallKind(call)]} />}
-        onPress={voicemail && (() => void openBrowserAsync(voicemail.url))}
       />
+      {voicemail && (
+        <View className="px-3.5 pb-3.5">
+          <VoicemailPlayer
+            key={voicemail.id}
+            url={voicemail.url}
+            durationSec={call.durationSec ?? 0}
+          />
+        </View>
+      )}
     </Card>
   );
 }

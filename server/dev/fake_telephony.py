@@ -1,0 +1,26 @@
+from datetime import datetime
+
+from dev.fake_sms import AREA_CODES
+from larkline.providers.telephony import SipCredentials
+
+WEBHOOK_SIGNATURE = "development-signature"
+
+
+class FakeTelephonyGateway:
+    def list_numbers(self) -> list[str]:
+        return [f"+1{area_code}55501{index:02d}" for index in range(40) for area_code in AREA_CODES]
+
+    def create_credentials(self, number: str, now: datetime) -> SipCredentials:
+        return SipCredentials(
+            websocket_url="wss://sip.invalid",
+            uri=f"sip:{number}@sip.invalid",
+            username=number,
+            password=number,
+            ice_servers=[],
+        )
+
+    def check_login(self, number: str, now: datetime) -> None:
+        """The fake has no credentials to refuse."""
+
+    def is_signature_valid(self, body: bytes, signature: str) -> bool:
+        return signature == WEBHOOK_SIGNATURE
