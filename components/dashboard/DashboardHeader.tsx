@@ -33,7 +33,7 @@ export function DashboardHeader({
   dashboard: DashboardResponse | undefined;
   isLoading: boolean;
 }): ReactNode {
-  const { t } = useTranslation('dashboard');
+  const { t } = useTranslation(['dashboard', 'common']);
   const workspace = useWorkspace();
   const now = useNow();
   const name = useQuery(getCurrentUserOptions()).data?.displayName.split(' ')[0] ?? '';
@@ -48,12 +48,20 @@ export function DashboardHeader({
       title={name ? t('greeting.withName', { greeting, name }) : greeting}
       subtitle={isEmpty ? workspace.name : `${workspace.name} · ${today}`}
       actions={
-        <IconButton
-          icon="settings-outline"
-          label={t('settings')}
-          variant="outlined"
-          onPress={() => router.push('/settings')}
-        />
+        <>
+          <IconButton
+            icon="search"
+            label={t('common:actions.search')}
+            variant="outlined"
+            onPress={() => router.push('/search')}
+          />
+          <IconButton
+            icon="settings-outline"
+            label={t('settings')}
+            variant="outlined"
+            onPress={() => router.push('/settings')}
+          />
+        </>
       }
     >
       {isLoading && <SkeletonBlock className="h-[84px]" />}

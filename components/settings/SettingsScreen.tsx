@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountSection } from '@/components/account/AccountSection';
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { Card, RowGroup } from '@/components/common/Card';
@@ -13,13 +14,11 @@ import { Row } from '@/components/common/Row';
 import { Screen, ScreenScroll } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { useSessionStore } from '@/context/SessionContext';
 import { type ThemePreference, useAppearance } from '@/context/ThemeContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { getCurrentUserOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 
 import { SETTINGS_SECTIONS } from './settingsSections';
-import { useSignOut } from './useSignOut';
 
 const ICON_SIZE = 36;
 const THEME_PREFERENCES: ThemePreference[] = ['system', 'light', 'dark'];
@@ -27,10 +26,8 @@ const THEME_PREFERENCES: ThemePreference[] = ['system', 'light', 'dark'];
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'auth']);
   const workspace = useWorkspace();
-  const sessionStore = useSessionStore();
   const { preference, setPreference } = useAppearance();
   const { data: user } = useQuery(getCurrentUserOptions());
-  const { requestSignOut, signOutSheet } = useSignOut();
 
   return (
     <Screen>
@@ -70,27 +67,11 @@ export function SettingsScreen(): ReactNode {
             onChange={setPreference}
           />
         </Section>
-        <Section title={t('sections.account')}>
-          <RowGroup>
-            <Row
-              title={t('switchWorkspace')}
-              leading={<IconTile icon="swap-horizontal" tone="slate" size={ICON_SIZE} />}
-              onPress={() => void sessionStore.selectWorkspace(null)}
-            />
-            <Row
-              title={t('auth:signOut')}
-              titleColor="red"
-              leading={<IconTile icon="log-out" tone="red" size={ICON_SIZE} />}
-              trailing={null}
-              onPress={requestSignOut}
-            />
-          </RowGroup>
-        </Section>
+        <AccountSection />
         <AppText variant="caption" className="pt-3 text-center">
           {t('version', { version: Constants.expoConfig?.version })}
         </AppText>
       </ScreenScroll>
-      {signOutSheet}
     </Screen>
   );
 }

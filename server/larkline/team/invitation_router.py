@@ -38,7 +38,7 @@ def serialize_invitation(membership: Membership, now: datetime) -> TeamInvitatio
     )
 
 
-@router.get("/team-invitations/{token}", include_in_schema=False)
+@router.get("/invitation/{token}", include_in_schema=False)
 def show_invitation_page(
     token: str, session: DatabaseSession, runtime: CurrentRuntime, now: Now
 ) -> HTMLResponse:

@@ -30,7 +30,7 @@ def get_membership_status(membership: Membership, now: datetime) -> MembershipSt
 def build_invitation_url(settings: Settings, membership_id: UUID) -> str:
     """Return a link that describes the invitation. Accepting needs the invited user's session."""
     token = sign_id(settings, SIGNING_PURPOSE, membership_id)
-    return f"{settings.public_url}/team-invitations/{token}"
+    return f"{settings.public_url}/invitation/{token}"
 
 
 def get_invitation_by_token(session: Session, token: str) -> Membership:

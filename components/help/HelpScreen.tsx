@@ -1,0 +1,61 @@
+import { useQuery } from '@tanstack/react-query';
+import { openBrowserAsync } from 'expo-web-browser';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/common/Card';
+import { StackHeader } from '@/components/common/Header';
+import { Icon } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
+import { Notice } from '@/components/common/Notice';
+import { Row } from '@/components/common/Row';
+import { Screen, ScreenScroll } from '@/components/common/Screen';
+import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
+import { getHelpLinksOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+
+import { GettingStartedGuide } from './GettingStartedGuide';
+
+const LINKS = [
+  { name: 'liveChatUrl', icon: 'chatbubbles', tone: 'green' },
+  { name: 'trainingUrl', icon: 'school', tone: 'violet' },
+] as const;
+
+export function HelpScreen(): ReactNode {
+  const { t } = useTranslation(['team', 'common']);
+  const query = useQuery(getHelpLinksOptions());
+  return (
+    <Screen>
+      <StackHeader title={t('help.title')} subtitle={t('help.subtitle')} />
+      <ScreenScroll>
+        {query.isPending && (
+          <Skeleton>
+            <SkeletonRows rowCount={LINKS.length} />
+          </Skeleton>
+        )}
+        {query.isLoadingError && (
+          <Notice
+            tone="amber"
+            icon="cloud-offline-outline"
+            message={t('help.linksFailed')}
+            action={{ label: t('common:actions.retry'), onPress: query.refetch }}
+          />
+        )}
+        {LINKS.map(({ name, icon, tone }) => {
+          const url = query.data?.[name];
+          return url ? (
+            <Card key={name}>
+              <Row
+                title={t(`help.${name}.title`)}
+                subtitle={t(`help.${name}.subtitle`)}
+                leading={<IconTile icon={icon} tone={tone} />}
+                trailing={<Icon name="open-outline" size={18} color="muted" />}
+                onPress={() => void openBrowserAsync(url)}
+              />
+            </Card>
+          ) : null;
+        })}
+        <GettingStartedGuide />
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/common/AppText';
+import { RowGroup } from '@/components/common/Card';
+import { NoSearchResults } from '@/components/common/EmptyState';
+import { ErrorState } from '@/components/common/ErrorState';
+import { Notice } from '@/components/common/Notice';
+import { Row } from '@/components/common/Row';
+import { Section } from '@/components/common/Section';
+import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
+import { isNetworkError } from '@/services/api/errors';
+
+import { SEARCH_KINDS, type SearchScope } from './searchKinds';
+import { useSearchRows } from './useSearchRows';
+
+const PREVIEW_ROW_COUNT = 3;
+const MAX_ROW_COUNT = 50;
+
+interface SearchResultsProps {
+  search: string;
+  scope: SearchScope;
+  onScopeChange: (scope: SearchScope) => void;
+  onOpen: (href: string) => void;
+  onClear: () => void;
+}
+
+export function SearchResults({
+  search,
+  scope,
+  onScopeChange,
+  onOpen,
+  onClear,
+}: SearchResultsProps): ReactNode {
+  const { t } = useTranslation(['team', 'common']);
+  const { rowsByKind, isLoading, error, refetch } = useSearchRows(search);
+  const kinds = (scope === 'all' ? SEARCH_KINDS : [scope]).filter(
+    (kind) => rowsByKind[kind].length > 0,
+  );
+  const rowLimit = scope === 'all' ? PREVIEW_ROW_COUNT : MAX_ROW_COUNT;
+
+  if (kinds.length === 0) {
+    if (isLoading)
+      return (
+        <Skeleton>
+          <SkeletonRows rowCount={4} />
+        </Skeleton>
+      );
+    if (error) return <ErrorState error={error} subject={t('search.subject')} onRetry={refetch} />;
+    return <NoSearchResults search={search} onClear={onClear} />;
+  }
+  return (
+    <>
+      {Boolean(error) && (
+        <Notice
+          tone="amber"
+          icon="alert-circle-outline"
+          message={t(isNetworkError(error) ? 'search.offline' : 'search.incomplete')}
+          action={{ label: t('common:actions.retry'), onPress: refetch }}
+        />
+      )}
+      {kinds.map((kind) => {
+        const rows = rowsByKind[kind];
+        const hasMoreRows = scope === 'all' && rows.length > rowLimit;
+        const seeAll = { label: t('search.seeAll'), onPress: () => onScopeChange(kind) };
+        return (
+          <Section
+            key={kind}
+            title={t(`search.scopes.${kind}`)}
+            action={hasMoreRows ? seeAll : undefined}
+          >
+            <RowGroup>
+              {rows.slice(0, rowLimit).map(({ href, ...row }) => (
+                <Row key={href} {...row} onPress={() => onOpen(href)} />
+              ))}
+            </RowGroup>
+          </Section>
+        );
+      })}
+      {scope !== 'all' && rowsByKind[scope].length >= MAX_ROW_COUNT && (
+        <AppText variant="caption" className="text-center">
+          {t('search.truncated', { rowCount: MAX_ROW_COUNT })}
+        </AppText>
+      )}
+    </>
+  );
+}

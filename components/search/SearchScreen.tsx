@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, ScrollView, Keyboard } from 'react-native';
+
+import { ChipBar, ToggleChip } from '@/components/common/Chip';
+import { HeaderSurface } from '@/components/common/Header';
+import { IconButton } from '@/components/common/IconButton';
+import { Screen } from '@/components/common/Screen';
+import { SearchBar } from '@/components/common/SearchBar';
+import { useContentBottomPadding } from '@/components/common/tabBarLayout';
+import { useDebouncedSearch } from '@/hooks/useDebouncedSearch';
+import { useRecentSearches } from '@/hooks/useRecentSearches';
+import { closeScreen } from '@/services/navigation';
+
+import { RecentSearchList } from './RecentSearchList';
+import { SEARCH_KINDS, type SearchScope } from './searchKinds';
+import { SearchResults } from './SearchResults';
+
+const SCOPES: SearchScope[] = ['all', ...SEARCH_KINDS];
+
+export function SearchScreen(): ReactNode {
+  const { t } = useTranslation(['team', 'common']);
+  const [text, setText] = useState('');
+  const [scope, setScope] = useState<SearchScope>('all');
+  const search = useDebouncedSearch(text);
+  const recent = useRecentSearches();
+
+  return (
+    <Screen>
+      <HeaderSurface>
+        <View className="min-h-12 flex-row items-center gap-2">
+          <IconButton
+            icon="arrow-back"
+            label={t('common:actions.back')}
+            variant="outlined"
+            onPress={closeScreen}
+          />
+          <View className="flex-1">
+            <SearchBar
+              value={text}
+              onChange={setText}
+              placeholder={t('search.placeholder')}
+              autoFocus
+            />
+          </View>
+        </View>
+      </HeaderSurface>
+      <ChipBar>
+        {SCOPES.map((name) => (
+          <ToggleChip
+            key={name}
+            label={t(`search.scopes.${name}`)}
+            isSelected={name === scope}
+            onPress={() => setScope(name)}
+          />
+        ))}
+      </ChipBar>
+      <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
+        <View className="gap-2 px-4 pt-1" style={{ paddingBottom: useContentBottomPadding() }}>
+          {search === '' ? (
+            <RecentSearchList {...recent} onSelect={setText} />
+          ) : (
+            <SearchResults
+              search={search}
+              scope={scope}
+              onScopeChange={setScope}
+              onClear={() => setText('')}
+              onOpen={(href) => {
+                Keyboard.dismiss();
+                recent.addSearch(search);
+                router.push(href);
+              }}
+            />
+          )}
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
