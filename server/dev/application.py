@@ -10,6 +10,8 @@ from dev import (
     outbox_router,
     sessions,
 )
+from dev.passkeys import get_preview_relying_party
+from larkline.passkeys.relying_party import get_relying_party
 from larkline.application import create_app
 from larkline.runtime.context import Runtime
 from larkline.support.router import HelpSettings, get_help_settings
@@ -35,4 +37,5 @@ def create_dev_app(runtime: Runtime) -> FastAPI:
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
     )
+    app.dependency_overrides[get_relying_party] = get_preview_relying_party
     return app
