@@ -2,6 +2,7 @@ const path = require('node:path');
 
 const { FIREBASE_FILES, hasFirebase } = require('./firebase.config');
 const { version } = require('./package.json');
+const withAsyncStorageSize = require('./plugins/withAsyncStorageSize');
 
 const HEADER_COLOR = '#0B1E3D';
 const ACCENT_COLOR = '#2563EB';
@@ -73,6 +74,8 @@ module.exports = {
     allowBackup: false,
     intentFilters: linkDomain ? [appLinkFilter] : [],
     googleServicesFile: hasFirebase ? FIREBASE_FILES.android : undefined,
+    // Without it, Android 12 and later can deliver a reminder after its session has started.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // Libraries declare these for features that the app does not use.
     blockedPermissions: [
       'android.permission.CAMERA',
@@ -99,6 +102,7 @@ module.exports = {
       'expo-splash-screen',
       { image: resolveAsset('splash-icon.png'), imageWidth: 160, backgroundColor: HEADER_COLOR },
     ],
+    [withAsyncStorageSize, { megabytes: 200 }],
     ...(hasFirebase ? firebasePlugins : []),
   ],
   extra: { apiUrl, hasFirebase },

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { vars } from 'nativewind';
+import { colorScheme as nativeColorScheme, vars } from 'nativewind';
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useColorScheme, View } from 'react-native';
 
@@ -56,6 +56,9 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
       if (stored === 'light' || stored === 'dark') setPreference(stored);
     });
   }, []);
+
+  // System dialogs, share sheets and Android's navigation bar follow the app's native scheme.
+  useEffect(() => nativeColorScheme.set(preference), [preference]);
 
   const appearance = useMemo<Appearance>(
     () => ({

@@ -1,7 +1,14 @@
 import { getButton, getVisibleText, openApp } from './support/app';
 import { createHold } from './support/appointments';
 import { createBookingType } from './support/booking';
-import { addPasskey, addVirtualAuthenticator, enableNotifications, listShownNotifications, signOutFromSecurity, tapNotification } from './support/device';
+import {
+  addPasskey,
+  addVirtualAuthenticator,
+  enableNotifications,
+  listShownNotifications,
+  signOutFromSecurity,
+  tapNotification,
+} from './support/device';
 import { expect, test } from './support/fixtures';
 import { receiveMessage } from './support/inbox';
 
@@ -40,7 +47,9 @@ test.describe('with notifications on', () => {
 
   test('the notification of a new booking opens its appointment', async ({ page, account }) => {
     await createHold((await createBookingType(account)).id);
-    await expect.poll(() => listShownNotifications(page)).toMatchObject([{ title: 'New booking from Amara Lindqvist' }]);
+    await expect
+      .poll(() => listShownNotifications(page))
+      .toMatchObject([{ title: 'New booking from Amara Lindqvist' }]);
 
     await tapNotification(page, (await listShownNotifications(page))[0]!.href);
 
@@ -48,8 +57,10 @@ test.describe('with notifications on', () => {
   });
 
   test('only a thread that is not on screen notifies', async ({ page, account }) => {
-    const receiveText = (from: string, body: string) => receiveMessage(account, { channel: 'sms', from, body });
-    const listShownBodies = async () => (await listShownNotifications(page)).map(({ body }) => body);
+    const receiveText = (from: string, body: string) =>
+      receiveMessage(account, { channel: 'sms', from, body });
+    const listShownBodies = async () =>
+      (await listShownNotifications(page)).map(({ body }) => body);
     const href = await receiveText('+12025550143', 'First');
     await expect.poll(listShownBodies).toEqual(['First']);
     await tapNotification(page, href);

@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useQuery } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
@@ -17,12 +18,15 @@ export function useNotifications(): void {
   const { notifications } = useAdapters();
   const storagePrefix = useStoragePrefix();
   const pathname = usePathname();
+  const sheets = useBottomSheetModal();
   const isGranted = useNotificationPermission().permission === 'granted';
   const { disabledKinds } = useNotificationPreferences();
   const { data: feed } = useQuery({ ...getNotificationFeedOptions(), enabled: isGranted });
 
   const openRoute = useEffectEvent((href: string) => {
     if (href === pathname) return;
+    // Sheets are drawn above the stack, so an open one would cover the new screen.
+    sheets.dismissAll();
     // Pushing a tab from another screen would stack a second copy of the tabs.
     if (href === DUE_FOLLOW_UPS_HREF && router.canDismiss()) router.dismissTo(href);
     else router.push(href);

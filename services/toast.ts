@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 export interface ToastContent {
@@ -10,6 +11,8 @@ const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 
 export function showToast(content: ToastContent): void {
+  // iOS has no live regions.
+  AccessibilityInfo.announceForAccessibility(content.message);
   Toast.show({
     type: 'app',
     props: content,

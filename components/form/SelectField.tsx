@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
 import { AppText } from '@/components/common/AppText';
@@ -13,6 +13,7 @@ import { FLOATING_SHADOW, FONTS, RADII, TEXT_STYLES } from '@/utils/theme';
 import { Field, type FieldProps } from './Field';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 25;
+const DIALOG_HEIGHT = 380;
 
 interface SelectFieldProps<Value> extends FieldProps, FieldBinding<Value> {
   options: Option<Value>[];
@@ -30,6 +31,8 @@ export function SelectField<Value extends string | number | null>({
   const { t } = useTranslation();
   const colors = useColors();
   const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
+  // In an edge-to-edge Android window, Dropdown anchors its list one status bar too low.
+  const isDialog = isSearchable || Platform.OS === 'android';
   // Dropdown cannot select an item whose value field is null.
   const items = useMemo(
     () => options.map((option) => ({ ...option, id: JSON.stringify(option.value) })),
@@ -48,8 +51,8 @@ export function SelectField<Value extends string | number | null>({
         search={isSearchable}
         searchPlaceholder={t('actions.search')}
         searchPlaceholderTextColor={colors.muted}
-        mode={isSearchable ? 'modal' : 'default'}
-        backgroundColor={isSearchable ? `${colors.scrim}80` : undefined}
+        mode={isDialog ? 'modal' : 'default'}
+        backgroundColor={isDialog ? `${colors.scrim}80` : undefined}
         autoScroll={false}
         fontFamily={FONTS.medium}
         activeColor={colors['blue-tint']}
@@ -70,7 +73,8 @@ export function SelectField<Value extends string | number | null>({
             backgroundColor: colors.card,
             boxShadow: FLOATING_SHADOW,
           },
-          isSearchable && { height: 380 },
+          isDialog && { maxHeight: DIALOG_HEIGHT },
+          isSearchable && { height: DIALOG_HEIGHT },
         ]}
         selectedTextStyle={[TEXT_STYLES.body, { color: colors.primary }]}
         selectedTextProps={{ numberOfLines: 1 }}

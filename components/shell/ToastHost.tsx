@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { AppText } from '@/components/common/AppText';
@@ -15,13 +16,22 @@ const CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactNode {
+  // The library avoids the keyboard only on iOS, and an edge-to-edge Android window does not resize.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   return (
-    <Toast
-      config={CONFIG}
-      type="app"
-      position="bottom"
-      bottomOffset={useBottomInset() + TAB_BAR_HEIGHT + 12}
-    />
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-0 top-0"
+      style={{ bottom: keyboardHeight }}
+    >
+      <Toast
+        config={CONFIG}
+        type="app"
+        position="bottom"
+        avoidKeyboard={false}
+        bottomOffset={useBottomInset() + TAB_BAR_HEIGHT + 12}
+      />
+    </View>
   );
 }
 
@@ -30,7 +40,6 @@ function ToastCard({ message, isError = false, action }: ToastContent): ReactNod
     <ColorScope colors={HEADER_COLORS} className="w-full px-4">
       <View
         role="alert"
-        aria-live="polite"
         className="min-h-12 flex-row items-center gap-2.5 rounded-card border border-border bg-header pl-3.5"
       >
         <Icon

@@ -1,5 +1,13 @@
 import { getButton, getVisibleText, openApp } from '../support/app';
-import { addPasskey, addVirtualAuthenticator, configureFake, enableNotifications, setAppVisibility, signOutFromSecurity, submitPasskey } from '../support/device';
+import {
+  addPasskey,
+  addVirtualAuthenticator,
+  configureFake,
+  enableNotifications,
+  setAppVisibility,
+  signOutFromSecurity,
+  submitPasskey,
+} from '../support/device';
 import { test } from '../support/fixtures';
 import { captureScreen, failRequests } from '../support/screenshots';
 

@@ -14,7 +14,11 @@ interface DevAdapters {
 /** Set by dev/index.tsx. */
 declare const devAdapters: DevAdapters;
 
-export async function configureFake<Name extends keyof DevAdapters>(page: Page, name: Name, fields: Partial<DevAdapters[Name]>) {
+export async function configureFake<Name extends keyof DevAdapters>(
+  page: Page,
+  name: Name,
+  fields: Partial<DevAdapters[Name]>,
+) {
   const change: { name: keyof DevAdapters; fields: object } = { name, fields };
   await page.evaluate((fake) => void Object.assign(devAdapters[fake.name], fake.fields), change);
 }
@@ -39,7 +43,13 @@ export async function addVirtualAuthenticator(page: Page) {
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('WebAuthn.enable');
   const { authenticatorId } = await devTools.send('WebAuthn.addVirtualAuthenticator', {
-    options: { protocol: 'ctap2', transport: 'internal', hasResidentKey: true, hasUserVerification: true, isUserVerified: true },
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
   });
   return () => devTools.send('WebAuthn.clearCredentials', { authenticatorId });
 }

@@ -11,8 +11,8 @@ from dev import (
     sessions,
 )
 from dev.passkeys import get_preview_relying_party
-from larkline.passkeys.relying_party import get_relying_party
 from larkline.application import create_app
+from larkline.passkeys.relying_party import get_relying_party
 from larkline.runtime.context import Runtime
 from larkline.support.router import HelpSettings, get_help_settings
 

@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { FakeNotifications } from '@/dev/notifications.fake';
 import { useNotifications } from '@/hooks/useNotifications';
-import { buildNotificationFeed } from '@/jest/notificationFeed';
+import { buildNotificationFeed, FEED_APPOINTMENT } from '@/jest/notificationFeed';
 import { renderScreen } from '@/jest/renderScreen';
 import type { AppointmentDetail } from '@/services/api/generated';
 
@@ -55,7 +55,7 @@ function renderAppointment(
 ) {
   const appointment = { ...APPOINTMENT, ...overrides };
   const feed = buildNotificationFeed({
-    upcomingAppointments: [{ ...appointment, contactName: appointment.contact.displayName }],
+    upcomingAppointments: [FEED_APPOINTMENT],
   });
   return renderScreen(<ScreenWithNotifications appointment={appointment} />, {
     adapters: { notifications },

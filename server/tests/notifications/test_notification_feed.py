@@ -30,9 +30,15 @@ def list_feed_values(client, section, field):
 
 @pytest.mark.parametrize(
     ("status", "expected_count"),
-    [(AppointmentStatus.BOOKED, 1), (AppointmentStatus.PENDING_PAYMENT, 0), (AppointmentStatus.CANCELLED, 0)],
+    [
+        (AppointmentStatus.BOOKED, 1),
+        (AppointmentStatus.PENDING_PAYMENT, 0),
+        (AppointmentStatus.CANCELLED, 0),
+    ],
 )
-def test_only_booked_appointments_are_upcoming(client, session, booking_type, contact, status, expected_count):
+def test_only_booked_appointments_are_upcoming(
+    client, session, booking_type, contact, status, expected_count
+):
     create_appointment(session, booking_type, contact, status=status)
 
     assert len(list_feed_values(client, "upcomingAppointments", "id")) == expected_count

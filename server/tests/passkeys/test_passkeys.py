@@ -51,7 +51,9 @@ def teammate_client(app, session, workspace):
 
 @pytest.fixture
 def app_identity(app, monkeypatch):
-    identity = AppIdentitySettings(apple_team_id="TEAM123456", android_certificate_fingerprints=[FINGERPRINT])
+    identity = AppIdentitySettings(
+        apple_team_id="TEAM123456", android_certificate_fingerprints=[FINGERPRINT]
+    )
     monkeypatch.setitem(app.dependency_overrides, load_app_identity, lambda: identity)
 
 

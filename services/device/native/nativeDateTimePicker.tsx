@@ -1,5 +1,5 @@
 import SystemDateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback, useLayoutEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
 import type { DateTimePicker, DateTimePickerProps } from '@/services/device/dateTimePicker';
@@ -13,14 +13,25 @@ function SystemPicker({
   onChange,
   onDismiss,
 }: DateTimePickerProps): ReactNode {
+  // A new callback reopens Android's dialog at `value`, which discards the user's selection.
+  const callbacks = useRef({ onChange, onDismiss });
+  useLayoutEffect(() => {
+    callbacks.current = { onChange, onDismiss };
+  });
+  const handleChange = useCallback(
+    (_event: unknown, date: Date) => callbacks.current.onChange(date),
+    [],
+  );
+  const handleDismiss = useCallback(() => callbacks.current.onDismiss(), []);
+
   return (
     <SystemDateTimePicker
       mode={mode}
       value={value}
       display={Platform.OS === 'ios' ? IOS_DISPLAY_BY_MODE[mode] : 'default'}
       themeVariant={colorScheme}
-      onValueChange={(_event, date) => onChange(date)}
-      onDismiss={onDismiss}
+      onValueChange={handleChange}
+      onDismiss={handleDismiss}
     />
   );
 }

@@ -1,4 +1,5 @@
 import * as ExpoNotifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { nativeNotifications } from '../nativeNotifications';
 
@@ -49,4 +50,15 @@ it('reports the tap that launched the app', () => {
   nativeNotifications.addTapListener(listener);
 
   expect(listener).toHaveBeenCalledWith('/appointment/1');
+});
+
+it('shows a notification at once, with its route', async () => {
+  await nativeNotifications.showNotification({ id: '1', title: 'Ann', body: 'Hi', href: '/inbox' });
+
+  expect(expoNotifications.scheduleNotificationAsync.mock.lastCall).toMatchObject([
+    {
+      content: { data: { href: '/inbox' } },
+      trigger: Platform.OS === 'android' ? { channelId: 'default' } : null,
+    },
+  ]);
 });

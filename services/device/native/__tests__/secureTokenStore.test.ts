@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { TEST_TOKENS } from '@/jest/testSession';
 
 import { secureTokenStore } from '../secureTokenStore';
@@ -21,6 +23,14 @@ it('reads null after deleting the tokens', async () => {
   await secureTokenStore.writeTokens(TEST_TOKENS);
 
   await secureTokenStore.deleteTokens();
+
+  expect(await secureTokenStore.readTokens()).toBeNull();
+});
+
+it('ignores the tokens of an earlier installation', async () => {
+  await secureTokenStore.writeTokens(TEST_TOKENS);
+
+  await AsyncStorage.clear();
 
   expect(await secureTokenStore.readTokens()).toBeNull();
 });
