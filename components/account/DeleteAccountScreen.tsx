@@ -1,7 +1,9 @@
 import { useQuery, useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
 import { StackHeader } from '@/components/common/Header';
 import { IconTile } from '@/components/common/IconTile';
@@ -10,7 +12,7 @@ import { QueryContent } from '@/components/common/QueryContent';
 import { Row } from '@/components/common/Row';
 import { Screen, ScreenScroll } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
-import { useSessionStore } from '@/context/SessionContext';
+import { useSession, useSessionStore } from '@/context/SessionContext';
 import type { AccountDeletionPreview } from '@/services/api/generated';
 import {
   deleteAccountMutation,
@@ -43,6 +45,10 @@ function AccountDeletion({ email, workspaces }: AccountDeletionPreview): ReactNo
     ...deleteAccountMutation({ timeout: 0 }),
     meta: { skipsRefetch: true },
   });
+  const { workspaceId } = useSession();
+  const blockingIds = workspaces
+    .filter(({ effect }) => effect === 'needs_owner')
+    .map(({ id }) => id);
   const consequences = (
     <Section title={t('consequences')}>
       <RowGroup>
@@ -63,7 +69,7 @@ function AccountDeletion({ email, workspaces }: AccountDeletionPreview): ReactNo
     </Section>
   );
 
-  if (workspaces.some(({ effect }) => effect === 'needs_owner'))
+  if (blockingIds.length > 0)
     return (
       <ScreenScroll>
         <Notice
@@ -73,6 +79,13 @@ function AccountDeletion({ email, workspaces }: AccountDeletionPreview): ReactNo
           message={t('blocked')}
         />
         {consequences}
+        {workspaceId !== null && blockingIds.includes(workspaceId) && (
+          <Button
+            label={t('chooseOwner')}
+            onPress={() => router.push('/settings/users')}
+            className="mt-1"
+          />
+        )}
       </ScreenScroll>
     );
   return (

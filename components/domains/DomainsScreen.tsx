@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { StackHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
+import { Notice } from '@/components/common/Notice';
 import { PagedList } from '@/components/common/PagedList';
 import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
@@ -50,6 +51,11 @@ export function DomainsScreen(): ReactNode {
       <PagedList
         query={query}
         subject={t('subject')}
+        header={
+          isOwner ? undefined : (
+            <Notice tone="amber" icon="lock-closed-outline" message={t('teamLimits')} />
+          )
+        }
         renderItem={(domain) => (
           <Card>
             <Row

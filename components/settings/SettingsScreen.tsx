@@ -18,7 +18,7 @@ import { type ThemePreference, useAppearance } from '@/context/ThemeContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { getCurrentUserOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 
-import { SETTINGS_SECTIONS } from './settingsSections';
+import { useSettingsSections } from './settingsSections';
 
 const ICON_SIZE = 36;
 const THEME_PREFERENCES: ThemePreference[] = ['system', 'light', 'dark'];
@@ -26,6 +26,7 @@ const THEME_PREFERENCES: ThemePreference[] = ['system', 'light', 'dark'];
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'auth']);
   const workspace = useWorkspace();
+  const sections = useSettingsSections();
   const { preference, setPreference } = useAppearance();
   const { data: user } = useQuery(getCurrentUserOptions());
 
@@ -44,7 +45,7 @@ export function SettingsScreen(): ReactNode {
             onPress={() => router.push('/settings/profile')}
           />
         </Card>
-        {SETTINGS_SECTIONS.map((section) => (
+        {sections.map((section) => (
           <Section key={section.name} title={t(`sections.${section.name}`)}>
             <RowGroup>
               {section.rows.map(({ name, href, icon, tone }) => (

@@ -1,11 +1,12 @@
 import { useAdapters } from '@/context/AdaptersContext';
 
-export const SETTINGS_SECTIONS = [
+const SETTINGS_SECTIONS = [
   {
     name: 'business',
     rows: [
       { name: 'workspace', href: '/settings/workspace', icon: 'briefcase', tone: 'blue' },
       { name: 'brand', href: '/settings/brand', icon: 'color-palette', tone: 'pink' },
+      { name: 'users', href: '/settings/users', icon: 'people', tone: 'violet' },
     ],
   },
   {
@@ -36,6 +37,13 @@ export const SETTINGS_SECTIONS = [
       },
       { name: 'security', href: '/settings/security', icon: 'shield-checkmark', tone: 'green' },
       { name: 'plan', href: '/settings/plan', icon: 'sparkles', tone: 'violet' },
+    ],
+  },
+  {
+    name: 'support',
+    rows: [
+      { name: 'help', href: '/settings/help', icon: 'help-buoy', tone: 'sky' },
+      { name: 'export', href: '/settings/export', icon: 'archive', tone: 'blue' },
     ],
   },
 ] as const;

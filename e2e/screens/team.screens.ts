@@ -15,6 +15,7 @@ const OWNER_SETTINGS = [
   'channels/email/connect',
   'domains',
   'export',
+  'plan',
 ];
 
 test('team', async ({ page, demoAccount }) => {
@@ -35,6 +36,7 @@ test('removal', async ({ page, account }) => {
   await openApp(page, account, '/settings/users');
   await getButton(page, /Rowan/).click();
   await getButton(page, 'Remove from team').click();
+  await getButton(page, 'Remove').click({ trial: true });
   await captureScreen(page, 'team/remove');
   await getButton(page, 'Remove').click();
   await getVisibleText(page, 'Rowan Pike was removed').waitFor();
@@ -91,7 +93,7 @@ test('help and deletion', async ({ page, demoAccount }) => {
     await getButton(page, 'Back').click();
   }
   await captureScreen(page, 'settings/account');
-  await page.goto('/settings/help');
+  await getButton(page, /^Help/).click();
   await getButton(page, /^Live chat/).waitFor();
   await captureScreen(page, 'settings/help');
 });
