@@ -13,6 +13,9 @@ import { formatMinorAmount } from '@/utils/money';
 
 export const FEATURES = [
   { name: 'funnels', icon: 'funnel', tone: 'blue', createHref: '/funnels/new' },
+  { name: 'campaigns', icon: 'megaphone', tone: 'amber', createHref: '/campaigns/new' },
+  { name: 'automations', icon: 'flash', tone: 'violet', createHref: '/automations/new' },
+  { name: 'courses', icon: 'school', tone: 'green', createHref: '/courses/new' },
   { name: 'forms', icon: 'clipboard', tone: 'sky', createHref: '/forms/new' },
   { name: 'payments', icon: 'card', tone: 'pink', createHref: '/package/new' },
 ] as const;
@@ -23,6 +26,9 @@ export function FeatureGrid({ summary }: { summary: MarketingSummary | undefined
   const isNarrow = useIsNarrowScreen();
   const captions = summary && {
     funnels: t('funnels.summary', { count: summary.liveFunnelCount }),
+    campaigns: t('campaigns.summary', { count: summary.scheduledCampaignCount }),
+    automations: t('automations.summary', { count: summary.enabledAutomationCount }),
+    courses: t('courses.summary', { count: summary.memberCount }),
     forms: t('forms.summary', { count: summary.formCount }),
     payments: formatMinorAmount(summary.revenueMinor, workspace),
   };
