@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UpNextSection } from '@/components/campaigns/UpNextSection';
 import { ActionSheet } from '@/components/common/ActionSheet';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
@@ -50,6 +51,7 @@ export function MarketingScreen(): ReactNode {
           />
         )}
         {summary && summary.liveFunnelCount > 0 && <TopFunnelCard />}
+        <UpNextSection />
       </ScreenScroll>
       <ActionSheet
         {...createSheet}

@@ -2,6 +2,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import { type PropsWithChildren, type ReactNode, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, TextInput, View } from 'react-native';
@@ -50,7 +51,7 @@ export function EditorPanel({ editor, title, contentKey, children }: EditorPanel
     );
   }
 
-  useAndroidBack(true, closePanel);
+  useAndroidBack(useIsFocused(), closePanel);
   return (
     <BottomSheet
       snapPoints={snapPoints}

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { TabHeader } from '@/components/common/Header';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
-import { useSessionStore } from '@/context/SessionContext';
 import { WorkspaceContext } from '@/context/WorkspaceContext';
+import { useWorkspaceExit } from '@/hooks/useWorkspaceExit';
 import { getErrorCode } from '@/services/api/errors';
 import { getWorkspaceOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { showToast } from '@/services/toast';
@@ -14,15 +14,15 @@ import { showToast } from '@/services/toast';
 /** Renders `children` once the selected workspace is loaded, from the server or the device. */
 export function WorkspaceGate({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation(['common', 'auth']);
-  const sessionStore = useSessionStore();
+  const exitWorkspace = useWorkspaceExit();
   const query = useQuery(getWorkspaceOptions());
   const hasLostAccess = getErrorCode(query.error) === 'not_a_member';
 
   useEffect(() => {
     if (!hasLostAccess) return;
     showToast({ message: t('errors.not_a_member'), isError: true });
-    void sessionStore.selectWorkspace(null);
-  }, [hasLostAccess, sessionStore, t]);
+    void exitWorkspace();
+  }, [hasLostAccess, exitWorkspace, t]);
 
   if (query.data) return <WorkspaceContext value={query.data}>{children}</WorkspaceContext>;
   return (

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
+import { AccountMenuButton } from '@/components/account/AccountMenuButton';
 import { Button } from '@/components/common/Button';
 import { StackHeader, TabHeader } from '@/components/common/Header';
 import { QueryContent } from '@/components/common/QueryContent';
@@ -23,7 +24,6 @@ import {
 import { createId } from '@/utils/ids';
 
 import { RegionFields } from './RegionFields';
-import { SignOutButton } from './SignOutButton';
 
 export function CreateWorkspaceScreen({
   isFirstWorkspace = false,
@@ -37,7 +37,7 @@ export function CreateWorkspaceScreen({
   return (
     <Screen>
       {isFirstWorkspace ? (
-        <TabHeader {...titles} actions={<SignOutButton />} />
+        <TabHeader {...titles} actions={<AccountMenuButton />} />
       ) : (
         <StackHeader {...titles} />
       )}
