@@ -6,7 +6,7 @@ import {
   addVirtualAuthenticator,
   enableNotifications,
   listShownNotifications,
-  signOutFromSecurity,
+  signOutFromSettings,
   tapNotification,
 } from './support/device';
 import { expect, test } from './support/fixtures';
@@ -20,7 +20,7 @@ test.describe('with a passkey', () => {
   });
 
   test('the user signs in without a code', async ({ page }) => {
-    await signOutFromSecurity(page);
+    await signOutFromSettings(page);
 
     await getButton(page, 'Sign in with a passkey').click();
 
@@ -31,7 +31,7 @@ test.describe('with a passkey', () => {
     await getButton(page, 'Remove Work phone').click();
     await getButton(page, 'Remove').click();
     await getVisibleText(page, 'Passkey removed').waitFor();
-    await signOutFromSecurity(page);
+    await signOutFromSettings(page);
 
     await getButton(page, 'Sign in with a passkey').click();
 

@@ -5,16 +5,16 @@ import { AppLockSection } from '@/components/appLock/AppLockSection';
 import { AddButton } from '@/components/common/AddButton';
 import { AppText } from '@/components/common/AppText';
 import { CalloutCard } from '@/components/common/CalloutCard';
-import { RowGroup } from '@/components/common/Card';
+import { Card, RowGroup } from '@/components/common/Card';
+import { ErrorState } from '@/components/common/ErrorState';
 import { StackHeader } from '@/components/common/Header';
 import { Notice } from '@/components/common/Notice';
-import { QueryContent } from '@/components/common/QueryContent';
 import { Screen, ScreenScroll } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
+import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useAllPages } from '@/hooks/useAllPages';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import type { PasskeyResponse } from '@/services/api/generated';
 import { listPasskeysOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 
 import { AddPasskeySheet } from './AddPasskeySheet';
@@ -22,29 +22,40 @@ import { PasskeyRow } from './PasskeyRow';
 
 export function SecurityScreen(): ReactNode {
   const { t } = useTranslation('device');
-  const query = useAllPages(listPasskeysOptions());
   return (
     <Screen>
       <StackHeader title={t('security.title')} subtitle={t('security.subtitle')} />
-      <QueryContent query={query} subject={t('passkeys.subject')}>
-        {(passkeys) => (
-          <ScreenScroll>
-            <PasskeySection passkeys={passkeys} />
-            <AppLockSection />
-          </ScreenScroll>
-        )}
-      </QueryContent>
+      <ScreenScroll>
+        <Section title={t('passkeys.title')}>
+          <PasskeyList />
+        </Section>
+        <AppLockSection />
+      </ScreenScroll>
     </Screen>
   );
 }
 
-function PasskeySection({ passkeys }: { passkeys: PasskeyResponse[] }): ReactNode {
+function PasskeyList(): ReactNode {
   const { t } = useTranslation('device', { keyPrefix: 'passkeys' });
   const isSupported = useAdapters().passkeys.isSupported();
   const sheet = useDisclosure();
   const addAction = isSupported ? { label: t('add'), onPress: sheet.onOpen } : undefined;
+  const { data: passkeys, error, refetch } = useAllPages(listPasskeysOptions());
+
+  if (!passkeys && error)
+    return (
+      <Card>
+        <ErrorState error={error} subject={t('subject')} onRetry={refetch} />
+      </Card>
+    );
+  if (!passkeys)
+    return (
+      <Skeleton>
+        <SkeletonRows rowCount={2} />
+      </Skeleton>
+    );
   return (
-    <Section title={t('title')}>
+    <>
       {passkeys.length === 0 ? (
         <CalloutCard
           icon="finger-print"
@@ -71,6 +82,6 @@ function PasskeySection({ passkeys }: { passkeys: PasskeyResponse[] }): ReactNod
         <Notice tone="amber" icon="information-circle-outline" message={t('unsupported')} />
       )}
       <AddPasskeySheet {...sheet} />
-    </Section>
+    </>
   );
 }

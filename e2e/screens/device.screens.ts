@@ -5,7 +5,7 @@ import {
   configureFake,
   enableNotifications,
   setAppVisibility,
-  signOutFromSecurity,
+  signOutFromSettings,
   submitPasskey,
 } from '../support/device';
 import { test } from '../support/fixtures';
@@ -29,7 +29,7 @@ test('passkeys', async ({ page, account }) => {
   await captureScreen(page, 'device/passkey-remove');
   await getButton(page, 'Remove').click();
   await getVisibleText(page, 'Passkey removed').waitFor();
-  await signOutFromSecurity(page);
+  await signOutFromSettings(page);
   await getButton(page, 'Sign in with a passkey').click();
   await getVisibleText(page, /doesn’t work any more/).waitFor();
   await captureScreen(page, 'device/passkey-refused');

@@ -56,6 +56,7 @@ export async function addVirtualAuthenticator(page: Page) {
 
 export async function submitPasskey(page: Page, name: string) {
   await getButton(page, 'Add a passkey').click();
+  await expect(getButton(page, 'Continue')).toBeInViewport({ ratio: 1 });
   await getTextbox(page, 'Name').fill(name);
   await getButton(page, 'Continue').click();
 }
@@ -66,7 +67,7 @@ export async function addPasskey(page: Page, name: string) {
   await getButton(page, `Remove ${name}`).waitFor();
 }
 
-export async function signOutFromSecurity(page: Page) {
+export async function signOutFromSettings(page: Page) {
   await page.goto('/settings');
   await getButton(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
