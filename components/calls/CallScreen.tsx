@@ -9,7 +9,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { useBottomInset } from '@/components/common/tabBarLayout';
 import { ColorScope } from '@/context/ThemeContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { HEADER_COLORS } from '@/utils/theme';
+import { COLORS_BY_SCHEME, HEADER_COLORS } from '@/utils/theme';
 
 import { CallStatus, type CallViewProps } from './CallStatus';
 
@@ -68,14 +68,16 @@ export function CallScreen({
               {!isCompact && (
                 <View className="mb-4 rounded-[58px] border border-border p-3">
                   <View className="rounded-[46px] bg-card p-3">
-                    <Avatar name={party.number ? party.name : ''} size={104} />
+                    <ColorScope colors={COLORS_BY_SCHEME.light} className="shrink-0">
+                      <Avatar name={party.number ? party.name : ''} size={104} />
+                    </ColorScope>
                   </View>
                 </View>
               )}
               <AppText
-                variant={isCompact ? 'title' : 'figure'}
+                variant="title"
                 role="heading"
-                numberOfLines={2}
+                numberOfLines={isCompact ? 1 : 3}
                 className="text-center"
               >
                 {party.name}

@@ -14,10 +14,15 @@ export function summarizeMessage(
 ): EventSummary {
   if (!message)
     return { icon: 'chatbubble', tone: 'slate', title: t('contacts:timeline.messageRemoved') };
-  const { channel, direction, conversationId } = message;
+  const { channel, direction, conversationId, hasAttachment } = message;
+  const isVoicemail = channel === 'call' && hasAttachment;
   return {
     ...CHANNEL_STYLES[channel],
-    title: t(`contacts:timeline.message.${direction}.${channel}`),
+    title: t(
+      isVoicemail
+        ? 'calls:voicemail.received'
+        : `contacts:timeline.message.${direction}.${channel}`,
+    ),
     detail: describeContent(message),
     ...describeDelivery(message),
     href: conversationId

@@ -26,6 +26,7 @@ test('outgoing call', async ({ page, account }) => {
   await captureScreen(page, 'calls/minimized');
   await getButton(page, /^Return to call/).click();
   await getButton(page, 'End call').click();
+  await captureScreen(page, 'calls/after-call-empty');
   await getTextbox(page, 'Note').fill('Ready for the spring group. Send the payment plan.');
   await page.getByRole('radio', { name: 'In 3 days' }).click();
   await captureScreen(page, 'calls/after-call');
@@ -56,12 +57,14 @@ test('incoming call and refused microphone', async ({ page, account }) => {
   await captureScreen(page, 'calls/incoming-microphone-denied');
   await page.evaluate(() => devAdapters.voice.simulateRemoteEnd('noAnswer'));
   await captureScreen(page, 'calls/missed');
+  await getButton(page, 'View').waitFor({ state: 'hidden' });
   await getButton(page, /^Call\s*Mic off/).click();
   await captureScreen(page, 'calls/microphone-denied');
 });
 
 test('calls channel', async ({ page, account }) => {
   await openClient(page, account);
+  await captureScreen(page, 'calls/contact');
   await getButton(page, 'Call').click();
   await captureScreen(page, 'calls/not-connected');
   await getButton(page, 'Connect a business number').click();

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { FakeVoice } from '@/dev/voice.fake';
@@ -33,7 +33,7 @@ async function renderCalls(accountName: string | null = '+12025550100') {
 }
 
 async function pressControl(name: string, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }
 
 async function startAnsweredCall() {

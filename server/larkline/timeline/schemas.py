@@ -37,6 +37,7 @@ class TimelineMessage(ApiModel):
     subject: str | None
     body: str
     duration_sec: int | None
+    has_attachment: bool = False
 
 
 class TimelineEvent(ApiModel):

@@ -14,7 +14,7 @@ from larkline.models.base import Record
 from larkline.models.contacts import Contact
 from larkline.models.events import Event, EventType
 from larkline.models.forms import FormEntry
-from larkline.models.messaging import Message
+from larkline.models.messaging import Message, message_attachments
 from larkline.models.notes import Note
 from larkline.timeline.schemas import TimelineEvent, TimelineEventData, TimelineMessage
 
@@ -30,6 +30,12 @@ def serialize_events(session: Session, events: Sequence[Event]) -> list[Timeline
     """Return events with their subjects, in one query per kind of subject."""
     notes = _load_subjects(session, Note, events, EventType.NOTE_ADDED)
     messages = _load_subjects(session, Message, events, EventType.MESSAGE)
+    attachment_message_id = message_attachments.c.message_id
+    ids_with_attachment = set(
+        session.scalars(
+            select(attachment_message_id).where(attachment_message_id.in_(list(messages)))
+        )
+    )
     entries = _load_subjects(session, FormEntry, events, EventType.FORM_SUBMITTED)
     items = [TimelineEvent.model_validate(event) for event in events]
     for item in items:
@@ -38,6 +44,7 @@ def serialize_events(session: Session, events: Sequence[Event]) -> list[Timeline
         elif item.subject_id in messages:
             item.message = TimelineMessage.model_validate(messages[item.subject_id])
             item.message.body = item.message.body[:MESSAGE_PREVIEW_LENGTH]
+            item.message.has_attachment = item.subject_id in ids_with_attachment
         elif item.subject_id in entries:
             item.answers = _list_answers(entries[item.subject_id])
     return _combine_tag_events(items)

@@ -119,6 +119,14 @@ def test_voicemail_url_serves_the_audio(client):
     assert client.get(attachment["url"]).content == AUDIO
 
 
+def test_timeline_distinguishes_a_voicemail(client):
+    post_webhook(client, "voicemails", **VOICEMAIL)
+
+    timeline = client.get(f"/contacts/{get_conversation(client)['contact']['id']}/timeline").json()
+
+    assert timeline["items"][0]["message"]["hasAttachment"] is True
+
+
 def test_contact_id_takes_precedence_over_phone(client, session, workspace):
     create_contact(session, workspace, phone=CONTACT_NUMBER)
     called_id = str(create_contact(session, workspace).id)
