@@ -5,7 +5,7 @@ import { networkInterfaces } from 'node:os';
 import { concurrently } from 'concurrently';
 
 import { API_COMMAND, PREPARE_COMMAND, WORKER_COMMAND } from './serverCommands';
-import { DEMO_OWNER_EMAIL } from '../dev/logins';
+import { DEMO_MEMBER_EMAIL, DEMO_OWNER_EMAIL } from '../dev/logins';
 
 const API_PORT = 8000;
 const EXPO_PORT = 8081;
@@ -30,6 +30,7 @@ console.log(`
   API                 http://localhost:${API_PORT}
   Outbox              http://localhost:${API_PORT}/dev
   Demo login          ${DEMO_OWNER_EMAIL} (the code appears in the outbox)
+  Demo course member  ${DEMO_MEMBER_EMAIL} (choose "Taking a course?")
 `);
 
 concurrently(

@@ -5,37 +5,34 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { FormScroll } from '@/components/form/FormScroll';
-import { useSessionStore } from '@/context/SessionContext';
 import { getErrorMessage } from '@/services/api/errors';
-import {
-  startSignInMutation,
-  verifySignInMutation,
-} from '@/services/api/generated/@tanstack/react-query.gen';
 import { showToast } from '@/services/toast';
 
 import { CODE_LENGTH, CodeField } from './CodeField';
 import { StepCard } from './StepCard';
 
-export function CodeStep({
-  email,
-  onChangeEmail,
-}: {
+export interface CodeRequests {
+  sendCode: (email: string) => Promise<unknown>;
+  verifyCode: (email: string, code: string) => Promise<void>;
+}
+
+interface CodeStepProps extends CodeRequests {
   email: string;
   onChangeEmail: () => void;
-}): ReactNode {
+}
+
+export function CodeStep({ email, sendCode, verifyCode, onChangeEmail }: CodeStepProps): ReactNode {
   const { t } = useTranslation('auth');
-  const sessionStore = useSessionStore();
   const [code, setCode] = useState('');
   const [error, setError] = useState<string>();
 
   const verification = useMutation({
-    ...verifySignInMutation(),
+    mutationFn: (digits: string) => verifyCode(email, digits),
     meta: { showsErrorInline: true },
-    onSuccess: (tokens) => sessionStore.saveTokens(tokens),
     onError: (refusal) => setError(getErrorMessage(refusal)),
   });
   const resending = useMutation({
-    ...startSignInMutation(),
+    mutationFn: sendCode,
     onSuccess: () => {
       setCode('');
       setError(undefined);
@@ -45,7 +42,7 @@ export function CodeStep({
 
   function submitCode(digits: string): void {
     if (digits.length < CODE_LENGTH) setError(t('code.incomplete'));
-    else verification.mutate({ body: { email, code: digits } });
+    else verification.mutate(digits);
   }
 
   function changeCode(digits: string): void {
@@ -73,7 +70,7 @@ export function CodeStep({
           label={t('code.resend')}
           variant="link"
           isLoading={resending.isPending}
-          onPress={() => resending.mutate({ body: { email } })}
+          onPress={() => resending.mutate(email)}
         />
         <Button label={t('code.changeEmail')} variant="link" onPress={onChangeEmail} />
       </View>

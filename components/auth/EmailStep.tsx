@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
@@ -7,28 +7,39 @@ import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { FormScroll } from '@/components/form/FormScroll';
 import { EMAIL_INPUT, TextField } from '@/components/form/TextField';
-import { PasskeySignInButton } from '@/components/passkeys/PasskeySignInButton';
-import { useSession } from '@/context/SessionContext';
 import { useForm } from '@/hooks/useForm';
-import { startSignInMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 
 import { StepCard } from './StepCard';
 
-interface EmailStepProps {
+export interface EmailStepProps extends PropsWithChildren {
+  title: string;
+  message: string;
+  placeholder: string;
+  /** Says that the previous session has ended. */
+  expiryMessage: string | undefined;
+  sendCode: (email: string) => Promise<unknown>;
   initialEmail: string;
   onCodeSent: (email: string) => void;
 }
 
-export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNode {
+export function EmailStep({
+  title,
+  message,
+  placeholder,
+  expiryMessage,
+  sendCode,
+  initialEmail,
+  onCodeSent,
+  children,
+}: EmailStepProps): ReactNode {
   const { t } = useTranslation(['auth', 'common']);
-  const { hasExpired } = useSession();
-  const startSignIn = useMutation(startSignInMutation());
+  const sending = useMutation({ mutationFn: sendCode });
   const invalidEmail = t('common:errors.invalid_email');
   const form = useForm({
     initialValues: { email: initialEmail },
     validationSchema: object({ email: string().trim().required(invalidEmail).email(invalidEmail) }),
     onSubmit: async ({ email }) => {
-      await startSignIn.mutateAsync({ body: { email } });
+      await sending.mutateAsync(email);
       onCodeSent(email.trim());
     },
   });
@@ -44,18 +55,20 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
         />
       }
     >
-      <StepCard title={t('email.title')} message={t('email.message')}>
-        {hasExpired && <Notice tone="amber" icon="time-outline" message={t('sessionExpired')} />}
+      <StepCard title={title} message={message}>
+        {expiryMessage !== undefined && (
+          <Notice tone="amber" icon="time-outline" message={expiryMessage} />
+        )}
         <TextField
           {...form.bindField('email')}
           {...EMAIL_INPUT}
           label={t('email.label')}
-          placeholder={t('email.placeholder')}
+          placeholder={placeholder}
           autoComplete="email"
           onSubmitEditing={form.submitForm}
         />
       </StepCard>
-      <PasskeySignInButton />
+      {children}
     </FormScroll>
   );
 }

@@ -1,37 +1,45 @@
-import { type ReactNode, useState } from 'react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
+import { Button } from '@/components/common/Button';
 import { HeaderSurface } from '@/components/common/Header';
 import { Logo } from '@/components/common/Logo';
 import { Screen } from '@/components/common/Screen';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { PasskeySignInButton } from '@/components/passkeys/PasskeySignInButton';
+import { useSession } from '@/context/SessionContext';
 
-import { CodeStep } from './CodeStep';
-import { EmailStep } from './EmailStep';
+import { EmailCodeFlow } from './EmailCodeFlow';
+import { useUserCodeRequests } from './useUserCodeRequests';
 
 export function SignInScreen(): ReactNode {
-  const [email, setEmail] = useState('');
-  const [isCodeSent, setIsCodeSent] = useState(false);
-  useAndroidBack(isCodeSent, () => setIsCodeSent(false));
+  const { t } = useTranslation(['auth', 'courses']);
+  const codeRequests = useUserCodeRequests();
+  const { hasExpired } = useSession();
 
   return (
     <Screen>
       <SignInHeader />
-      {isCodeSent ? (
-        <CodeStep email={email} onChangeEmail={() => setIsCodeSent(false)} />
-      ) : (
-        <EmailStep
-          initialEmail={email}
-          onCodeSent={(recipient) => {
-            setEmail(recipient);
-            setIsCodeSent(true);
-          }}
+      <EmailCodeFlow
+        title={t('email.title')}
+        message={t('email.message')}
+        placeholder={t('email.placeholder')}
+        expiryMessage={hasExpired ? t('sessionExpired') : undefined}
+        {...codeRequests}
+      >
+        <PasskeySignInButton />
+        <Button
+          label={t('courses:portal.entry')}
+          variant="link"
+          size="small"
+          icon="school-outline"
+          onPress={() => router.push('/portal/sign-in')}
         />
-      )}
+      </EmailCodeFlow>
     </Screen>
   );
 }

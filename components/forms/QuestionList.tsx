@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Sortable from 'react-native-sortables';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
+import { DragHandle, SortableList } from '@/components/common/SortableList';
 import type { FormField } from '@/services/api/generated';
-import { playImpactHaptic, playSelectionHaptic } from '@/services/haptics';
 
 import { FIELD_TYPES, findFieldError, getFieldTitle } from './formFields';
 
@@ -27,18 +24,11 @@ export function QuestionList({
   onEdit,
 }: QuestionListProps): ReactNode {
   return (
-    <Sortable.Grid
-      data={fields}
-      keyExtractor={(field) => field.key}
-      rowGap={8}
-      customHandle
-      overDrag="vertical"
-      activeItemScale={1.02}
-      dragActivationDelay={0}
-      onDragStart={playImpactHaptic}
-      onOrderChange={playSelectionHaptic}
-      onDragEnd={({ data }) => onReorder(data)}
-      renderItem={({ item: field }) => (
+    <SortableList
+      items={fields}
+      getKey={(field) => field.key}
+      onReorder={onReorder}
+      renderItem={(field) => (
         <QuestionCard
           field={field}
           error={showsErrors ? findFieldError(field) : undefined}
@@ -71,17 +61,7 @@ function QuestionCard({ field, error, onPress }: QuestionCardProps): ReactNode {
         subtitle={details.filter(Boolean).join(' · ')}
         leading={<IconTile icon={icon} tone={tone} />}
         onPress={onPress}
-        action={
-          <Sortable.Handle>
-            <View
-              role="img"
-              aria-label={t('question.dragHandle', { title })}
-              className="h-11 w-11 items-center justify-center"
-            >
-              <Icon name="reorder-three" size={24} color="muted" />
-            </View>
-          </Sortable.Handle>
-        }
+        action={<DragHandle label={t('question.dragHandle', { title })} />}
       />
       {error ? (
         <AppText variant="secondary" color="red" role="alert" className="bg-red-tint px-3.5 py-2">

@@ -10,6 +10,8 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 
 import { AppLockGate } from '@/components/appLock/AppLockGate';
+import { MemberSessionProvider } from '@/components/portal/MemberSessionProvider';
+import { useMemberSession } from '@/context/MemberSessionContext';
 import { useSession } from '@/context/SessionContext';
 
 import { AppStack } from './AppStack';
@@ -24,9 +26,18 @@ const FONT_ASSETS = {
 };
 
 export function RootLayout(): ReactNode {
+  return (
+    <MemberSessionProvider>
+      <RootStack />
+    </MemberSessionProvider>
+  );
+}
+
+function RootStack(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const { isRestored, tokens, workspaceId } = useSession();
-  const isReady = isRestored && (areFontsLoaded || fontError !== null);
+  const member = useMemberSession();
+  const isReady = isRestored && member.isRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     if (isReady) hideSplashScreen();
@@ -44,9 +55,10 @@ export function RootLayout(): ReactNode {
           <Stack.Protected guard={tokens !== null && workspaceId === null}>
             <Stack.Screen name="workspaces" />
           </Stack.Protected>
-          <Stack.Protected guard={tokens === null}>
+          <Stack.Protected guard={tokens === null && member.session === null}>
             <Stack.Screen name="(auth)" />
           </Stack.Protected>
+          <Stack.Screen name="portal" />
         </AppStack>
       </AppLockGate>
       <ToastHost />

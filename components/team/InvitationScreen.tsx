@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CodeStep } from '@/components/auth/CodeStep';
+import { useUserCodeRequests } from '@/components/auth/useUserCodeRequests';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
@@ -69,10 +70,17 @@ export function InvitationScreen(): ReactNode {
 function SignInStep({ invitation }: { invitation: TeamInvitation }): ReactNode {
   const { t } = useTranslation(['team', 'auth']);
   const { email } = invitation;
+  const userCodeRequests = useUserCodeRequests();
   const codeRequest = useMutation(startSignInMutation());
 
   if (codeRequest.isSuccess)
-    return <CodeStep email={email} onChangeEmail={() => router.dismissTo('/sign-in')} />;
+    return (
+      <CodeStep
+        {...userCodeRequests}
+        email={email}
+        onChangeEmail={() => router.dismissTo('/sign-in')}
+      />
+    );
   return (
     <ScreenScroll>
       <InvitationCard invitation={invitation}>

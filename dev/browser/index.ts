@@ -7,7 +7,7 @@ import { nativePasskeys } from '@/services/device/native/nativePasskeys';
 
 import { browserDateTimePicker } from './browserDateTimePicker';
 import { browserFiles } from './browserFiles';
-import { browserTokenStore } from './browserTokenStore';
+import { browserMemberTokenStore, browserTokenStore } from './browserTokenStore';
 import { BrowserWebView } from './BrowserWebView';
 
 export const browserAdapters = {
@@ -15,6 +15,7 @@ export const browserAdapters = {
   biometrics: new FakeBiometrics(),
   dateTimePicker: browserDateTimePicker,
   files: browserFiles,
+  memberTokenStore: browserMemberTokenStore,
   notifications: new FakeNotifications(),
   // react-native-passkeys calls the browser's WebAuthn API.
   passkeys: nativePasskeys,

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { PortalSession } from '@/services/api/generated';
+
 import type { AddressBook } from './addressBook';
 import type { Billing } from './billing';
 import type { Biometrics } from './biometrics';
@@ -22,6 +24,7 @@ export interface Adapters {
   crashReporter?: CrashReporter;
   dateTimePicker: DateTimePicker;
   files: Files;
+  memberTokenStore: TokenStore<PortalSession>;
   notifications: Notifications;
   passkeys: Passkeys;
   tokenStore: TokenStore;

@@ -1,7 +1,7 @@
 import type { TokenPair } from '@/services/api/generated';
 
-export interface TokenStore {
-  readTokens(): Promise<TokenPair | null>;
-  writeTokens(tokens: TokenPair): Promise<void>;
+export interface TokenStore<Tokens = TokenPair> {
+  readTokens(): Promise<Tokens | null>;
+  writeTokens(tokens: Tokens): Promise<void>;
   deleteTokens(): Promise<void>;
 }

@@ -146,6 +146,8 @@ def test_only_handled_tables_have_a_unique_contact_column():
     columns = filter(is_in_unique_key, list_contact_reference_columns())
 
     assert {column.table.name for column in columns} == {
+        "automation_runs",
+        "campaign_recipients",
         "contact_tags",
         "conversations",
         "enrollments",

@@ -7,13 +7,14 @@ import { nativeFiles } from './nativeFiles';
 import { nativeNotifications } from './nativeNotifications';
 import { nativePasskeys } from './nativePasskeys';
 import { NativeWebView } from './NativeWebView';
-import { secureTokenStore } from './secureTokenStore';
+import { secureMemberTokenStore, secureTokenStore } from './secureTokenStore';
 
 export const nativeAdapters = {
   addressBook: nativeAddressBook,
   biometrics: nativeBiometrics,
   dateTimePicker: nativeDateTimePicker,
   files: nativeFiles,
+  memberTokenStore: secureMemberTokenStore,
   notifications: nativeNotifications,
   passkeys: nativePasskeys,
   tokenStore: secureTokenStore,

@@ -1,0 +1,1 @@
+export { LessonPreviewScreen as default } from '@/components/courses/LessonPreviewScreen';

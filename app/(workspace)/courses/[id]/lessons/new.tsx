@@ -1,0 +1,1 @@
+export { NewLessonScreen as default } from '@/components/courses/NewLessonScreen';

@@ -1,0 +1,1 @@
+export { CoursePreviewScreen as default } from '@/components/courses/CoursePreviewScreen';

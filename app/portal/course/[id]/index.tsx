@@ -1,0 +1,1 @@
+export { MemberCourseScreen as default } from '@/components/portal/MemberCourseScreen';

@@ -1,0 +1,1 @@
+export { CourseInvitationScreen as default } from '@/components/portal/CourseInvitationScreen';

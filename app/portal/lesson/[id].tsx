@@ -1,0 +1,1 @@
+export { MemberLessonScreen as default } from '@/components/portal/MemberLessonScreen';

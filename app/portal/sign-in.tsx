@@ -1,0 +1,1 @@
+export { MemberSignInScreen as default } from '@/components/portal/MemberSignInScreen';
