@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useCallback } from 'react';
 
 import { useSessionStore } from '@/context/SessionContext';
 import { useStoragePrefix } from '@/context/WorkspaceContext';
@@ -7,9 +8,9 @@ import { useStoragePrefix } from '@/context/WorkspaceContext';
 export function useWorkspaceExit(): () => Promise<void> {
   const sessionStore = useSessionStore();
   const storagePrefix = useStoragePrefix();
-  return async () => {
+  return useCallback(async () => {
     await sessionStore.selectWorkspace(null);
     const keys = await AsyncStorage.getAllKeys();
     await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(storagePrefix)));
-  };
+  }, [sessionStore, storagePrefix]);
 }

@@ -9,6 +9,7 @@ import { Notice } from '@/components/common/Notice';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { isNetworkError } from '@/services/api/errors';
 
 import { SEARCH_KINDS, type SearchScope } from './searchKinds';
@@ -33,6 +34,7 @@ export function SearchResults({
   onClear,
 }: SearchResultsProps): ReactNode {
   const { t } = useTranslation(['team', 'common']);
+  const isNarrow = useIsNarrowScreen();
   const { rowsByKind, isLoading, error, refetch } = useSearchRows(search);
   const kinds = (scope === 'all' ? SEARCH_KINDS : [scope]).filter(
     (kind) => rowsByKind[kind].length > 0,
@@ -70,8 +72,13 @@ export function SearchResults({
             action={hasMoreRows ? seeAll : undefined}
           >
             <RowGroup>
-              {rows.slice(0, rowLimit).map(({ href, ...row }) => (
-                <Row key={href} {...row} onPress={() => onOpen(href)} />
+              {rows.slice(0, rowLimit).map(({ href, leading, ...row }) => (
+                <Row
+                  key={href}
+                  {...row}
+                  leading={!isNarrow && leading}
+                  onPress={() => onOpen(href)}
+                />
               ))}
             </RowGroup>
           </Section>

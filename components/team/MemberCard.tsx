@@ -7,6 +7,7 @@ import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { MembershipResponse } from '@/services/api/generated';
 import { formatDate } from '@/utils/dates';
 
@@ -21,6 +22,7 @@ interface MemberCardProps {
 
 export function MemberCard({ membership, onPress }: MemberCardProps): ReactNode {
   const { t } = useTranslation(['team', 'auth']);
+  const isNarrow = useIsNarrowScreen();
   const { timeZone } = useWorkspace();
   const { email, role, status, invitedAt, isCurrentUser } = membership;
   const name = getMemberName(membership);
@@ -31,7 +33,7 @@ export function MemberCard({ membership, onPress }: MemberCardProps): ReactNode 
         <Row
           title={isCurrentUser ? t('currentUser', { name }) : name}
           subtitle={email}
-          leading={<Avatar name={name} />}
+          leading={!isNarrow && <Avatar name={name} />}
           trailing={
             <Badge label={t(`roles.${role}.badge`)} tone={role === 'owner' ? 'violet' : 'slate'} />
           }
@@ -45,7 +47,7 @@ export function MemberCard({ membership, onPress }: MemberCardProps): ReactNode 
       <Row
         title={email}
         subtitle={`${t(`auth:roles.${role}`)} · ${formatDate(invitedAt, timeZone)}`}
-        leading={<IconTile icon="mail" tone={tone} />}
+        leading={!isNarrow && <IconTile icon="mail" tone={tone} />}
         trailing={<Badge label={t(`status.${status}`)} tone={tone} />}
         onPress={onPress}
       />
