@@ -9,6 +9,8 @@ export class FakeNotifications implements Notifications {
   permission: NotificationPermission = 'undetermined';
   scheduled: ScheduledNotification[] = [];
   shown: LocalNotification[] = [];
+  /** The route of the notification whose tap launched the app. */
+  launchHref: string | null = null;
   private readonly tapListeners = new Set<(href: string) => void>();
 
   constructor(private readonly promptResult: NotificationPermission = 'granted') {}
@@ -35,6 +37,8 @@ export class FakeNotifications implements Notifications {
   }
 
   addTapListener(listener: (href: string) => void): () => void {
+    if (this.launchHref) listener(this.launchHref);
+    this.launchHref = null;
     this.tapListeners.add(listener);
     return () => this.tapListeners.delete(listener);
   }

@@ -114,3 +114,12 @@ it('opens the appointment of a tapped notification', async () => {
 
   expect(await screen.findByText('route: /appointment/appointment-2')).toBeOnTheScreen();
 });
+
+it('opens the appointment of the notification that launched the app', async () => {
+  const notifications = new FakeNotifications();
+  notifications.launchHref = '/appointment/appointment-2';
+
+  await renderAppointment({}, notifications);
+
+  expect(await screen.findByText('route: /appointment/appointment-2')).toBeOnTheScreen();
+});
