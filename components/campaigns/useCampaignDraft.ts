@@ -6,7 +6,10 @@ import { useDebouncedCallback } from 'use-debounce';
 import { useStoragePrefix } from '@/context/WorkspaceContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { CampaignResponse } from '@/services/api/generated';
-import { updateCampaignMutation } from '@/services/api/generated/@tanstack/react-query.gen';
+import {
+  getCampaignQueryKey,
+  updateCampaignMutation,
+} from '@/services/api/generated/@tanstack/react-query.gen';
 import { invalidateTopics } from '@/services/api/queryClient';
 
 import { type DraftValues, getDraftValues } from './campaignValues';
@@ -39,7 +42,9 @@ export function useCampaignDraft(campaign: CampaignResponse): CampaignDraft {
     ...updateCampaignMutation(),
     scope: { id: storageKey },
     meta: { showsErrorInline: true, skipsRefetch: true },
-    onSuccess: async (_saved, { body }) => {
+    onSuccess: async (saved, { body }) => {
+      // The review screen must never show an older send time or audience.
+      queryClient.setQueryData(getCampaignQueryKey({ path: request.path }), saved);
       void invalidateTopics(queryClient, ['campaigns']);
       const isLatestEdit = (await AsyncStorage.getItem(storageKey)) === JSON.stringify(body);
       if (isLatestEdit) await AsyncStorage.removeItem(storageKey);

@@ -2,6 +2,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Card } from '@/components/common/Card';
 import { RichTextField, type RichTextHandle } from '@/components/form/RichTextField';
 import { TextField } from '@/components/form/TextField';
 import type { FieldBinding } from '@/hooks/useForm';
@@ -30,14 +31,16 @@ export function EmailEditor({ subject, body }: EmailEditorProps): ReactNode {
   }
 
   return (
-    <View className="gap-3">
-      <TextField
-        {...subject}
-        label={t('subject')}
-        maxLength={MAX_SUBJECT_LENGTH}
-        onFocus={() => setFocusedName('subject')}
-        onSelectionChange={subjectInsertion.onSelectionChange}
-      />
+    <View className="gap-2">
+      <Card className="p-3.5">
+        <TextField
+          {...subject}
+          label={t('subject')}
+          maxLength={MAX_SUBJECT_LENGTH}
+          onFocus={() => setFocusedName('subject')}
+          onSelectionChange={subjectInsertion.onSelectionChange}
+        />
+      </Card>
       <RichTextField
         {...body}
         ref={bodyEditor}
