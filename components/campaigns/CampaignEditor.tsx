@@ -13,6 +13,7 @@ import { EmailEditor } from '@/components/messageEditor/EmailEditor';
 import { TextMessageEditor } from '@/components/messageEditor/TextMessageEditor';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { FieldBinding } from '@/hooks/useForm';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useNow } from '@/hooks/useNow';
 import { getErrorMessage } from '@/services/api/errors';
 import { showToast } from '@/services/toast';
@@ -33,6 +34,7 @@ export function CampaignEditor({ campaign }: CampaignProps): ReactNode {
   const { values, baseVersion, saveStatus, updateValues, saveNow } = useCampaignDraft(campaign);
   const errors = findDraftErrors(values, channel, useNow());
   const [rejectedReview, setRejectedReview] = useState<{ fieldName: string }>();
+  const isNarrow = useIsNarrowScreen();
   const testSheet = useDisclosure();
   const renameSheet = useDisclosure();
 
@@ -65,7 +67,10 @@ export function CampaignEditor({ campaign }: CampaignProps): ReactNode {
     <Screen>
       <StackHeader
         title={values.name}
-        subtitle={joinDetails([t(`kind.${channel}`), t(`editor.saveStatus.${saveStatus}`)])}
+        subtitle={joinDetails([
+          !isNarrow && t(`kind.${channel}`),
+          t(`editor.saveStatus.${saveStatus}`),
+        ])}
         actions={
           <CampaignMenu
             campaign={{ ...campaign, ...values }}

@@ -57,7 +57,7 @@ export function TextMessageEditor({ body }: { body: FieldBinding<string> }): Rea
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             style={{
-              minHeight: 116,
+              minHeight: 136,
               padding: 14,
               paddingTop: 14,
               lineHeight: TEXT_STYLES.body.lineHeight,
