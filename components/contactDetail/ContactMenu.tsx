@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddToAutomationSheet } from '@/components/automations/AddToAutomationSheet';
 import { ActionSheet } from '@/components/common/ActionSheet';
 import type { SheetControl } from '@/components/common/Sheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -22,7 +23,8 @@ export function ContactMenu({
   onEditFollowUp,
   ...control
 }: ContactMenuProps): ReactNode {
-  const { t } = useTranslation(['contacts', 'common']);
+  const { t } = useTranslation(['contacts', 'common', 'automations']);
+  const automationSheet = useDisclosure();
   const deleteSheet = useDisclosure();
   return (
     <>
@@ -32,6 +34,12 @@ export function ContactMenu({
         actions={[
           { label: t('followUp.action'), icon: 'alarm', tone: 'amber', onPress: onEditFollowUp },
           { label: t('detail.editTags'), icon: 'pricetags', tone: 'blue', onPress: onEditTags },
+          {
+            label: t('automations:add.title'),
+            icon: 'flash',
+            tone: 'violet',
+            onPress: automationSheet.onOpen,
+          },
           {
             label: t('detail.merge'),
             icon: 'git-merge',
@@ -46,6 +54,7 @@ export function ContactMenu({
           },
         ]}
       />
+      <AddToAutomationSheet {...automationSheet} selection={{ ids: [contact.id] }} />
       <DeleteContactsSheet
         {...deleteSheet}
         selection={{ ids: [contact.id] }}

@@ -16,11 +16,11 @@ interface DeletionEffectsProps {
 }
 
 export function DeletionEffects({
-  preview: { appointmentCount, refundableMinor },
+  preview: { appointmentCount, automationRunCount, refundableMinor },
   refund,
   onChangeRefund,
 }: DeletionEffectsProps): ReactNode {
-  const { t } = useTranslation('contacts');
+  const { t } = useTranslation(['contacts', 'automations']);
   const workspace = useWorkspace();
   return (
     <RowGroup>
@@ -36,6 +36,13 @@ export function DeletionEffects({
           leading={<IconTile icon="card" tone="green" />}
           value={refund}
           onChange={onChangeRefund}
+        />
+      )}
+      {automationRunCount > 0 && (
+        <Row
+          title={t('automations:contact.deletion', { count: automationRunCount })}
+          subtitle={t('automations:contact.deletionDetail')}
+          leading={<IconTile icon="flash" tone="violet" />}
         />
       )}
       <Row

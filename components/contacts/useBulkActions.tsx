@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AddToAutomationSheet } from '@/components/automations/AddToAutomationSheet';
 import type { SheetAction } from '@/components/common/ActionSheet';
 import { DeleteContactsSheet } from '@/components/contactDetail/DeleteContactsSheet';
 import { TagPickerSheet } from '@/components/tags/TagPickerSheet';
@@ -28,6 +29,7 @@ export function useBulkActions(selection: SelectionControl): BulkAction[] {
     useTagAction(selection, 'add'),
     useTagAction(selection, 'remove'),
     useStageAction(selection),
+    useAutomationAction(selection),
     useExportAction(selection),
     useDeleteAction(selection),
   ];
@@ -92,6 +94,25 @@ function useStageAction({ body, count, stopSelecting }: SelectionControl): BulkA
         {...sheet}
         title={t('bulk.stage.title', { count })}
         onSelect={(stage) => change.mutate({ body: { selection: body, stage } })}
+      />
+    ),
+  };
+}
+
+function useAutomationAction({ body, count, stopSelecting }: SelectionControl): BulkAction {
+  const { t } = useTranslation('automations');
+  const sheet = useDisclosure();
+  return {
+    label: t('add.bulkLabel'),
+    icon: 'flash-outline',
+    tone: 'pink',
+    onPress: sheet.onOpen,
+    sheet: (
+      <AddToAutomationSheet
+        {...sheet}
+        selection={body}
+        contactCount={count}
+        onAdded={stopSelecting}
       />
     ),
   };

@@ -60,6 +60,7 @@ class SimulatedMessage(ApiModel):
 
 
 class SimulatedStep(RunEntryResponse):
+    step: Step
     message: SimulatedMessage | None = None
 
 

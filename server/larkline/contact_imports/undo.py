@@ -3,6 +3,7 @@ from datetime import datetime
 from sqlalchemy import delete, exists, func, select
 from sqlalchemy.orm import Session
 
+from larkline.automations.stopping import cancel_import_runs
 from larkline.contact_imports.batch_writer import lock_workspace_imports
 from larkline.contact_imports.course_access import revoke_imported_courses
 from larkline.contact_imports.tags import remove_imported_tags
@@ -33,6 +34,7 @@ def undo_import(session: Session, contact_import: ContactImport, now: datetime) 
     Opt-outs stay, and so do the values and notes that it gave to other contacts.
     """
     lock_workspace_imports(session, contact_import.workspace_id)
+    cancel_import_runs(session, contact_import, now)
     revoke_imported_courses(session, contact_import, now)
     remove_imported_tags(session, contact_import)
     contact_import.removed_count = _delete_inactive_contacts(session, contact_import)

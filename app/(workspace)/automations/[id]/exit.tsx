@@ -1,0 +1,1 @@
+export { ExitConditionScreen as default } from '@/components/automations/ExitConditionScreen';

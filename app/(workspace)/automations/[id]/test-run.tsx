@@ -1,0 +1,1 @@
+export { TestRunScreen as default } from '@/components/automations/TestRunScreen';

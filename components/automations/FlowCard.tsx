@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
+import { Touchable } from '@/components/common/Touchable';
+import type { AutomationProblem } from '@/services/api/generated';
+
+import type { StepSummary } from './useStepSummary';
+
+interface FlowCardProps extends StepSummary {
+  badge?: ReactNode;
+  problem?: AutomationProblem;
+  onPress: () => void;
+}
+
+export function FlowCard({
+  icon,
+  tone,
+  title,
+  detail,
+  badge,
+  problem,
+  onPress,
+}: FlowCardProps): ReactNode {
+  const { t } = useTranslation('automations');
+  return (
+    <Card>
+      <Touchable onPress={() => onPress()} className="flex-row items-center gap-3 px-3.5 py-3">
+        <IconTile icon={icon} tone={tone} />
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <View className="shrink grow basis-32 gap-0.5">
+            <AppText variant="row" numberOfLines={3}>
+              {title}
+            </AppText>
+            <AppText variant="secondary" numberOfLines={2}>
+              {detail}
+            </AppText>
+          </View>
+          {badge}
+        </View>
+        {!badge && <Icon name="chevron-forward" size={18} color="muted" />}
+      </Touchable>
+      {problem && (
+        <AppText variant="secondary" color="red" role="alert" className="bg-red-tint px-3.5 py-2">
+          {t(`problems.${problem.code}`)}
+        </AppText>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,82 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/common/Avatar';
+import { ChipBar, ToggleChip } from '@/components/common/Chip';
+import { EmptyState } from '@/components/common/EmptyState';
+import { PagedList } from '@/components/common/PagedList';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import type { RunStatus } from '@/services/api/generated';
+import { listAutomationRunsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+
+import type { AutomationProps } from './RouteAutomation';
+import { RunCard } from './RunCard';
+
+const STATUSES_BY_FILTER = {
+  all: [],
+  waiting: ['waiting', 'running'],
+  failed: ['failed'],
+  done: ['done'],
+  cancelled: ['cancelled'],
+} satisfies Record<string, RunStatus[]>;
+
+type RunFilter = keyof typeof STATUSES_BY_FILTER;
+
+const FILTERS = Object.keys(STATUSES_BY_FILTER) as RunFilter[];
+
+export function RunLog({ automation }: AutomationProps): ReactNode {
+  const { t } = useTranslation('automations', { keyPrefix: 'runs' });
+  const [filter, setFilter] = useState<RunFilter>('all');
+  const query = usePagedQuery(
+    listAutomationRunsOptions({
+      query: { automationId: automation.id, statuses: STATUSES_BY_FILTER[filter] },
+    }),
+  );
+
+  const empty =
+    filter === 'all' ? (
+      <EmptyState
+        icon="footsteps-outline"
+        tone="violet"
+        title={t('emptyTitle')}
+        message={t(automation.enabled ? 'emptyMessage' : 'emptyMessageOff')}
+      />
+    ) : (
+      <EmptyState
+        icon="filter-outline"
+        tone="slate"
+        title={t('noMatchesTitle', { filter: t(`statuses.${filter}`) })}
+        message={t('noMatchesMessage')}
+        action={{ label: t('showAll'), variant: 'tinted', onPress: () => setFilter('all') }}
+      />
+    );
+
+  return (
+    <>
+      {automation.runCounts.started > 0 && (
+        <ChipBar>
+          {FILTERS.map((value) => (
+            <ToggleChip
+              key={value}
+              label={t(`statuses.${value}`)}
+              isSelected={value === filter}
+              onPress={() => setFilter(value)}
+            />
+          ))}
+        </ChipBar>
+      )}
+      <PagedList
+        query={query}
+        subject={t('subject')}
+        empty={empty}
+        renderItem={(run) => (
+          <RunCard
+            run={run}
+            title={run.contact.displayName}
+            leading={<Avatar name={run.contact.displayName} />}
+          />
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ActionSheet } from '@/components/common/ActionSheet';
+import { AppText } from '@/components/common/AppText';
+import { FormScreen } from '@/components/form/FormScreen';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useForm } from '@/hooks/useForm';
+import { closeScreen } from '@/services/navigation';
+
+import { FlowCard } from './FlowCard';
+import { type AutomationProps, RouteAutomation } from './RouteAutomation';
+import { SaveError } from './SaveError';
+import { TriggerFilterFields } from './TriggerFilterFields';
+import { TRIGGER_STYLES, TRIGGER_TYPES, createTrigger } from './triggerTypes';
+import { useAutomationUpdate } from './useAutomationUpdate';
+
+export function TriggerScreen(): ReactNode {
+  return (
+    <RouteAutomation>{(automation) => <TriggerForm automation={automation} />}</RouteAutomation>
+  );
+}
+
+function TriggerForm({ automation }: AutomationProps): ReactNode {
+  const { t } = useTranslation(['automations', 'common']);
+  const typeSheet = useDisclosure();
+  const update = useAutomationUpdate(automation.id, { showsErrorInline: true });
+  const form = useForm({
+    initialValues: { trigger: automation.trigger },
+    onSubmit: (values) => update.mutateAsync(values, { onSuccess: closeScreen }),
+  });
+  const { value: trigger, onChange: setTrigger } = form.bindField('trigger');
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('trigger.title')}
+      subtitle={automation.name}
+      submitLabel={t('common:actions.save')}
+    >
+      <SaveError error={update.error} />
+      <AppText variant="secondary" className="px-0.5 py-1">
+        {t('trigger.hint')}
+      </AppText>
+      <FlowCard
+        {...TRIGGER_STYLES[trigger.type]}
+        title={t(`triggers.${trigger.type}.title`)}
+        detail={t('trigger.change')}
+        onPress={typeSheet.onOpen}
+      />
+      <View className="mt-2 gap-4">
+        <TriggerFilterFields trigger={trigger} onChange={setTrigger} />
+      </View>
+      <ActionSheet
+        {...typeSheet}
+        title={t('trigger.choose')}
+        actions={TRIGGER_TYPES.map((type) => ({
+          ...TRIGGER_STYLES[type],
+          label: t(`triggers.${type}.label`),
+          onPress: () => type !== trigger.type && setTrigger(createTrigger(type)),
+        }))}
+      />
+    </FormScreen>
+  );
+}
