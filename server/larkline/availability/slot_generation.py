@@ -15,15 +15,17 @@ def generate_slots(
     window: Interval,
     blocked_time: IntervalSet,
     excluded_dates: Collection[date] = (),
+    *,
+    duration: timedelta | None = None,
 ) -> list[Interval]:
     """Return, in order, the slots that start in window and do not overlap blocked_time."""
-    duration = timedelta(minutes=booking_type.duration_min)
+    duration = duration or timedelta(minutes=booking_type.duration_min)
     # A set, because ranges on both sides of a DST gap can resolve to the same instants.
     start_times = {
         start_at
         for day in _iterate_dates(window, time_zone)
         if day not in excluded_dates
-        for start_at in _iterate_start_times(booking_type, day, time_zone)
+        for start_at in _iterate_start_times(booking_type, duration, day, time_zone)
         if window.start_at <= start_at < window.end_at
         and not blocked_time.has_overlap(start_at, start_at + duration)
     }
@@ -39,9 +41,8 @@ def _iterate_dates(window: Interval, time_zone: str) -> Iterator[date]:
 
 
 def _iterate_start_times(
-    booking_type: BookingType, day: date, time_zone: str
+    booking_type: BookingType, duration: timedelta, day: date, time_zone: str
 ) -> Iterator[datetime]:
-    duration = timedelta(minutes=booking_type.duration_min)
     default_step_min = booking_type.duration_min + booking_type.buffer_min
     step = timedelta(minutes=booking_type.start_interval_min or default_step_min)
     day_end = resolve_wall_clock_time(day, "24:00", time_zone)

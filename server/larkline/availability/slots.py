@@ -36,22 +36,28 @@ def list_available_slots(
     range_end: datetime,
     now: datetime,
     *,
-    ignored_appointment_id: UUID | None = None,
+    moved_appointment: Appointment | None = None,
 ) -> list[Interval]:
-    """Return the slots of booking_type that start in [range_start, range_end)."""
+    """Return the slots of booking_type that start in [range_start, range_end).
+
+    moved_appointment blocks nothing, and its duration and buffer replace those of booking_type.
+    """
     window = Interval(
         max(range_start, now + timedelta(minutes=booking_type.min_notice_min)),
         min(range_end, get_horizon_end(workspace, booking_type, now)),
     )
     if window.start_at >= window.end_at:
         return []
-    appointments = _list_appointments(session, workspace.id, window, now, ignored_appointment_id)
+    ignored_id = moved_appointment.id if moved_appointment else None
+    buffer_min = (moved_appointment or booking_type).buffer_min
+    appointments = _list_appointments(session, workspace.id, window, now, ignored_id)
     return generate_slots(
         booking_type,
         workspace.time_zone,
         window,
-        _load_blocked_time(session, workspace.id, window, appointments, booking_type.buffer_min),
+        _load_blocked_time(session, workspace.id, window, appointments, buffer_min),
         _find_full_dates(booking_type, appointments, workspace.time_zone),
+        duration=moved_appointment.duration if moved_appointment else None,
     )
 
 
@@ -62,7 +68,7 @@ def is_slot_available(
     start_at: datetime,
     now: datetime,
     *,
-    ignored_appointment_id: UUID | None = None,
+    moved_appointment: Appointment | None = None,
 ) -> bool:
     """Return whether list_available_slots offers a slot at start_at."""
     return now <= start_at < get_horizon_end(workspace, booking_type, now) and bool(
@@ -73,7 +79,7 @@ def is_slot_available(
             start_at,
             start_at + timedelta.resolution,
             now,
-            ignored_appointment_id=ignored_appointment_id,
+            moved_appointment=moved_appointment,
         )
     )
 

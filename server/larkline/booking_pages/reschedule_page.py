@@ -32,7 +32,7 @@ def list_reschedule_slots(
 ) -> SlotList:
     workspace, booking_type = appointment.workspace, appointment.booking_type
     slots = list_available_slots(
-        session, workspace, booking_type, *slot_range, now, ignored_appointment_id=appointment.id
+        session, workspace, booking_type, *slot_range, now, moved_appointment=appointment
     )
     return SlotList(items=[slot for slot in slots if slot.start_at != appointment.start_at])
 
@@ -78,6 +78,6 @@ def _render_picker(
         get_settings(session),
         appointment,
         error.status_code if error else 200,
-        picker=build_slot_picker(session, workspace, booking_type, now, appointment.id),
+        picker=build_slot_picker(session, workspace, booking_type, now, appointment),
         error_text=TEXT_BY_ERROR_CODE[error.code] if error else "",
     )

@@ -2,12 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from uuid import UUID
 
 from sqlalchemy.orm import Session
 
 from larkline.availability.slots import get_horizon_end, list_available_slots
 from larkline.models.availability import BookingType
+from larkline.models.bookings import Appointment
 from larkline.models.workspaces import Workspace
 from larkline.workspaces.regions import RegionOption, build_region_options
 
@@ -26,7 +26,7 @@ def build_slot_picker(
     workspace: Workspace,
     booking_type: BookingType,
     now: datetime,
-    ignored_appointment_id: UUID | None = None,
+    moved_appointment: Appointment | None = None,
 ) -> SlotPicker | None:
     """Return None if booking_type has no slot before its horizon."""
     horizon_end = get_horizon_end(workspace, booking_type, now)
@@ -39,7 +39,7 @@ def build_slot_picker(
             range_start,
             range_start + SEARCH_STEP,
             now,
-            ignored_appointment_id=ignored_appointment_id,
+            moved_appointment=moved_appointment,
         )
         if slots:
             return SlotPicker(slots[0].start_at, horizon_end, build_region_options().time_zones)

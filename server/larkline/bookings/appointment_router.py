@@ -52,7 +52,7 @@ def list_reschedule_slots(
         appointment.booking_type,
         *slot_range,
         now,
-        ignored_appointment_id=appointment.id,
+        moved_appointment=appointment,
     )
     return SlotList(items=slots)
 

@@ -43,7 +43,7 @@ def is_time_free(
     session: Session, appointment: Appointment, start_at: datetime, now: datetime
 ) -> bool:
     """Return whether appointment, with its own duration and buffer, fits at start_at."""
-    end_at = start_at + (appointment.end_at - appointment.start_at)
+    end_at = start_at + appointment.duration
     return not has_conflict(
         session,
         appointment.workspace_id,

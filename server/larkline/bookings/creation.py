@@ -32,6 +32,8 @@ def build_appointment(
         name=booking_type.name,
         buffer_min=booking_type.buffer_min,
         price_minor=booking_type.price_minor,
+        cancellation_cutoff_min=booking_type.cancellation_cutoff_min,
+        refund_percent=booking_type.refund_percent,
         created_at=now,
     )
 

@@ -1,4 +1,4 @@
-"""Changes that a client makes from her private link, under the booking type's policy."""
+"""Changes that a client makes from her private link, under the policy that she booked with."""
 
 from datetime import datetime, timedelta
 
@@ -15,7 +15,7 @@ from larkline.models.bookings import Appointment, AppointmentStatus, Cancellatio
 
 
 def get_change_deadline(appointment: Appointment) -> datetime:
-    cutoff = timedelta(minutes=appointment.booking_type.cancellation_cutoff_min)
+    cutoff = timedelta(minutes=appointment.cancellation_cutoff_min)
     return appointment.start_at - cutoff
 
 
@@ -28,7 +28,7 @@ def calculate_client_refund(appointment: Appointment) -> int:
     payment = appointment.payment
     if payment is None:
         return 0
-    policy_minor = (payment.amount_minor * appointment.booking_type.refund_percent + 50) // 100
+    policy_minor = (payment.amount_minor * appointment.refund_percent + 50) // 100
     retained_minor = payment.amount_minor - policy_minor
     return max(payment.refundable_minor - retained_minor, 0)
 
@@ -48,7 +48,7 @@ def reschedule_as_client(
         appointment.booking_type,
         start_at,
         now,
-        ignored_appointment_id=appointment.id,
+        moved_appointment=appointment,
     ):
         raise SlotUnavailableError(start_at)
     move_appointment(session, appointment, start_at, now)

@@ -28,7 +28,7 @@ def add_contact(
     reserve_email(session, workspace.id, contact.email)
     insert_contact(session, contact, now)
     # The device's time is the version, so that an edit queued behind the create is not older.
-    contact.updated_at = min(body.updated_at or now, now)
+    contact.updated_at = contact.stage_changed_at = min(body.updated_at or now, now)
     add_tags(session, [contact.id], get_or_create_tags(session, workspace.id, body.tags), now)
     if body.email_opt_out and contact.email:
         add_opt_out(session, workspace.id, "email", contact.email, OptOutCause.MANUAL, now)
@@ -46,9 +46,15 @@ def apply_contact_update(
     if not changes:
         return True
     edited_at = min(body.updated_at, now)
-    if contact.updated_at - edited_at >= DEVICE_CLOCK_RESOLUTION:
+    changed_at = contact.updated_at
+    if "stage" in changes:
+        # A payment, an automation or a bulk change moves the stage without advancing updated_at.
+        changed_at = max(changed_at, contact.stage_changed_at)
+    if changed_at - edited_at >= DEVICE_CLOCK_RESOLUTION:
         return False
     _write_changes(session, contact, changes, now)
+    if "stage" in changes:
+        contact.stage_changed_at = edited_at
     contact.updated_at = max(edited_at, contact.updated_at)
     return True
 

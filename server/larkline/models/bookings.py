@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -104,12 +104,18 @@ class Appointment(WorkspaceRecord):
     name: Mapped[str]
     buffer_min: Mapped[int] = mapped_column(default=0)
     price_minor: Mapped[int] = mapped_column(BigInteger, default=0)
+    cancellation_cutoff_min: Mapped[int] = mapped_column(default=0)
+    refund_percent: Mapped[int] = mapped_column(default=100)
 
     workspace: Mapped[Workspace] = relationship()
     booking_type: Mapped[BookingType] = relationship()
     contact: Mapped[Contact] = relationship()
     payment: Mapped[Payment | None] = relationship(foreign_keys=payment_id)
     form_entry: Mapped[FormEntry | None] = relationship()
+
+    @property
+    def duration(self) -> timedelta:
+        return self.end_at - self.start_at
 
 
 class SentReminder(WorkspaceRecord):

@@ -2113,6 +2113,8 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("buffer_min", sa.Integer(), nullable=False),
         sa.Column("price_minor", sa.BigInteger(), nullable=False),
+        sa.Column("cancellation_cutoff_min", sa.Integer(), nullable=False),
+        sa.Column("refund_percent", sa.Integer(), nullable=False),
         postgresql.ExcludeConstraint(
             (sa.column("workspace_id"), "="),
             (sa.literal_column("tstzrange(start_at, end_at)"), "&&"),

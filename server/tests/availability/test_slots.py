@@ -133,7 +133,7 @@ def test_appointment_does_not_conflict_with_itself(list_times, create_type, book
     booking_type = create_type(end="17:00", start_interval_min=15)
     appointment = book_time(booking_type, "11:30")
 
-    assert "11:45" in list_times(booking_type, ignored_appointment_id=appointment.id)
+    assert "11:45" in list_times(booking_type, moved_appointment=appointment)
 
 
 def test_time_off_blocks_the_slots_that_it_overlaps(session, workspace, list_times, create_type):

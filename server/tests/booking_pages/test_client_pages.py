@@ -128,3 +128,18 @@ def test_calendar_file_has_the_start_time(anonymous_client, create_link):
     assert (
         "DTSTART:20270112T150000Z" in anonymous_client.get(f"{create_link()}/appointment.ics").text
     )
+
+
+def test_reschedule_slots_fit_the_booked_duration_after_the_type_is_shortened(
+    anonymous_client, session, workspace, create_link
+):
+    create_link(LATER_START_AT)
+    booking_type = create_booking_type(session, workspace)
+    link = post_public_booking(anonymous_client, booking_type).json()["manageUrl"]
+    booking_type.duration_min = 30
+    session.commit()
+    params = {"from": START_AT.isoformat(), "to": LATER_START_AT.isoformat()}
+
+    slots = anonymous_client.get(f"{link}/slots", params=params).json()["items"]
+
+    assert [slot["startAt"] for slot in slots] == ["2027-01-12T15:30:00Z", "2027-01-12T16:00:00Z"]

@@ -6,7 +6,7 @@ from larkline.core.errors import ConflictError
 from larkline.models.payments import Refund
 from larkline.payments.refunds import request_refund
 from tests.clock import NOW
-from tests.factories.appointments import create_appointment, post_public_booking
+from tests.factories.appointments import create_appointment, post_public_booking, submit_checkout
 
 
 def post_cancellation(client, appointment, **body):
@@ -44,18 +44,16 @@ def test_owner_can_cancel_without_notifying(client, appointment, deliver_message
 
 
 @pytest.mark.parametrize(("percent", "expected"), [(100, [15_000]), (50, [7_500]), (0, [])])
-def test_client_cancellation_applies_refund_percent(
-    session, paid_type, paid_appointment, percent, expected
-):
-    paid_type.refund_percent = percent
+def test_client_cancellation_applies_refund_percent(session, paid_appointment, percent, expected):
+    paid_appointment.refund_percent = percent
 
     cancel_as_client(session, paid_appointment, NOW)
 
     assert list_refund_amounts(session) == expected
 
 
-def test_earlier_refund_counts_towards_refund_percent(session, paid_type, paid_appointment):
-    paid_type.refund_percent = 50
+def test_earlier_refund_counts_towards_refund_percent(session, paid_appointment):
+    paid_appointment.refund_percent = 50
     request_refund(session, paid_appointment.payment, 5_000, NOW)
 
     cancel_as_client(session, paid_appointment, NOW)
@@ -63,8 +61,8 @@ def test_earlier_refund_counts_towards_refund_percent(session, paid_type, paid_a
     assert list_refund_amounts(session) == [2_500, 5_000]
 
 
-def test_client_cannot_cancel_after_the_cutoff(session, free_type, appointment):
-    free_type.cancellation_cutoff_min = 48 * 60
+def test_client_cannot_cancel_after_the_cutoff(session, appointment):
+    appointment.cancellation_cutoff_min = 48 * 60
 
     with pytest.raises(ConflictError, match="could be changed until"):
         cancel_as_client(session, appointment, NOW)
@@ -76,3 +74,16 @@ def test_timely_cancellation_returns_the_package_credit(session, paid_type, cont
     cancel_as_client(session, appointment, NOW)
 
     assert purchase.remaining_count == 2
+
+
+def test_client_cancels_under_the_policy_that_she_booked_with(anonymous_client, session, paid_type):
+    paid_type.refund_percent = 50
+    session.commit()
+    hold = post_public_booking(anonymous_client, paid_type).json()
+    submit_checkout(anonymous_client, hold)
+    paid_type.refund_percent, paid_type.cancellation_cutoff_min = 0, 48 * 60
+    session.commit()
+
+    anonymous_client.post(f"{hold['manageUrl']}/cancel")
+
+    assert list_refund_amounts(session) == [7_500]

@@ -5,7 +5,13 @@ from fastapi.testclient import TestClient
 from sqlalchemy import select
 
 from larkline.bookings.tasks import release_expired_holds
-from larkline.bookings.visitor_limits import MAX_HOLD_COUNT_PER_ADDRESS, MAX_HOLD_COUNT_PER_EMAIL
+from larkline.bookings.visitor_limits import (
+    MAX_HOLD_COUNT_PER_ADDRESS,
+    MAX_HOLD_COUNT_PER_EMAIL,
+    enforce_attempt_rate,
+    enforce_booking_rate,
+)
+from larkline.core.cryptography import hash_secret
 from larkline.models.bookings import Appointment
 from larkline.models.contacts import Contact
 from larkline.models.messaging import Message
@@ -113,6 +119,23 @@ def test_hold_count_is_limited_per_address(anonymous_client, paid_type):
         post_public_booking(anonymous_client, paid_type, start_at, email=f"{day_index}@example.com")
 
     assert post_public_booking(anonymous_client, paid_type).status_code == 429
+
+
+@pytest.mark.parametrize(
+    ("count_request", "hourly_limit"), [(enforce_booking_rate, 40), (enforce_attempt_rate, 1200)]
+)
+def test_request_above_the_hourly_limit_books_nothing(
+    anonymous_client, runtime, session, free_type, count_request, hourly_limit
+):
+    visitor_hash = hash_secret(runtime.settings, "testclient")
+    for _ in range(hourly_limit - 1):
+        count_request(runtime, free_type.workspace_id, visitor_hash)
+    post_public_booking(anonymous_client, free_type)
+
+    response = post_public_booking(anonymous_client, free_type, START_AT + timedelta(days=1))
+
+    assert response.status_code == 429
+    assert session.scalars(select(Appointment.start_at)).all() == [START_AT]
 
 
 @pytest.mark.parametrize("fields", [{"phone": "12"}, {"smsConsent": True}])

@@ -66,8 +66,8 @@ def test_client_cannot_reschedule_outside_the_hours(session, appointment):
         reschedule_as_client(session, appointment, START_AT + timedelta(hours=10), NOW)
 
 
-def test_client_cannot_reschedule_after_the_cutoff(session, free_type, appointment):
-    free_type.cancellation_cutoff_min = 48 * 60
+def test_client_cannot_reschedule_after_the_cutoff(session, appointment):
+    appointment.cancellation_cutoff_min = 48 * 60
 
     with pytest.raises(ConflictError, match="could be changed until"):
         reschedule_as_client(session, appointment, NEXT_DAY, NOW)

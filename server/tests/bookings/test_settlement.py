@@ -75,3 +75,9 @@ def test_payment_for_a_hold_that_the_owner_released_is_refunded(client, session,
     settle_hold(session, hold, clock.time)
 
     assert session.scalars(select(Refund.amount_minor)).all() == [15_000]
+
+
+def test_late_payment_page_explains_the_refund(anonymous_client, session, displaced_hold, clock):
+    settle_hold(session, displaced_hold, clock.time)
+
+    assert "being refunded in full" in anonymous_client.get(displaced_hold["manageUrl"]).text

@@ -2,6 +2,8 @@ from datetime import datetime, timedelta
 
 import pytest
 
+from larkline.contacts.stages import change_stage
+from larkline.models.contacts import Stage
 from larkline.models.events import EventType
 from tests.clock import NOW
 from tests.factories.contacts import create_contact
@@ -83,3 +85,27 @@ def test_email_of_another_contact_is_rejected(client, session, workspace, contac
     other = create_contact(session, workspace)
 
     assert patch_contact(client, contact.id, email=other.email)["code"] == "duplicate_email"
+
+
+def patch_stage(client, contact, stage, edited_at):
+    body = {"stage": stage, "updatedAt": edited_at.isoformat()}
+    return client.patch(f"/contacts/{contact.id}", json=body).json()
+
+
+def test_stage_edit_older_than_an_automatic_move_conflicts(client, session, contact, clock):
+    clock.advance_time(hours=2)
+    change_stage(session, contact.workspace_id, [contact.id], Stage.CUSTOMER, clock.time)
+    session.commit()
+
+    result = patch_stage(client, contact, "contacted", NOW + timedelta(hours=1))
+
+    assert (result["conflict"], result["record"]["stage"]) == (True, "customer")
+
+
+def test_second_queued_stage_edit_applies(client, contact, clock):
+    clock.advance_time(hours=3)
+    patch_stage(client, contact, "contacted", NOW + timedelta(hours=1))
+
+    result = patch_stage(client, contact, "qualified", NOW + timedelta(hours=2))
+
+    assert result["record"]["stage"] == "qualified"
