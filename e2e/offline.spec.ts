@@ -7,6 +7,7 @@ import { expect, test } from './support/fixtures';
 import {
   addNote,
   editContactField,
+  openRejectedCreate,
   restartInAirplaneMode,
   waitForOfflineCopy,
 } from './support/offline';
@@ -120,4 +121,17 @@ test('the older side of a conflict can be applied from its notice', async ({ pag
   await expect
     .poll(async () => (await account.api.get(`/contacts/${id}`)).data.firstName)
     .toBe('Anna');
+});
+
+test('the note of a duplicate made offline can be added to the existing contact', async ({
+  page,
+  account,
+}) => {
+  const existingId = await openRejectedCreate(page, account);
+
+  await getButton(page, 'Add to existing contact').click();
+
+  await expect(getVisibleText(page, 'Everything is synced')).toBeVisible();
+  const timeline = (await account.api.get(`/contacts/${existingId}/timeline`)).data;
+  expect(JSON.stringify(timeline)).toContain('Met on the plane');
 });

@@ -8,6 +8,7 @@ import { RowGroup } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { Section } from '@/components/common/Section';
+import { ShowMoreButton } from '@/components/common/ShowMoreButton';
 import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { AppointmentSummary } from '@/services/api/generated';
@@ -16,7 +17,6 @@ import { flattenPages } from '@/services/api/paging';
 import type { PagedQuery } from '@/services/api/queryState';
 
 import { AppointmentRow } from './AppointmentRow';
-import { ShowMoreButton } from './ShowMoreButton';
 
 /** The content of a contact's Bookings tab. The parent scrolls. */
 export function ContactAppointments({ contactId }: { contactId: string }): ReactNode {

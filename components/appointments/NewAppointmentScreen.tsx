@@ -33,7 +33,8 @@ export function NewAppointmentScreen(): ReactNode {
   const bookingTypes = flattenPages(query.data);
   const bookingType = bookingTypes.find(({ id }) => id === bookingTypeId) ?? bookingTypes[0];
   const hasStart = isValid(parseISO(startAt));
-  const initialDay = parseDayParameter(day) ?? getLocalDay(hasStart ? startAt : now, timeZone);
+  const today = getLocalDay(now, timeZone);
+  const requestedDay = parseDayParameter(day) ?? getLocalDay(hasStart ? startAt : now, timeZone);
 
   return (
     <QueryScreen query={query} title={t('title')} subject={t('subject')}>
@@ -42,7 +43,7 @@ export function NewAppointmentScreen(): ReactNode {
           <NewAppointmentForm
             bookingTypeQuery={query}
             preset={{ contactId, bookingTypeId: bookingType.id, startAt: hasStart ? startAt : '' }}
-            initialDay={initialDay}
+            initialDay={requestedDay < today ? today : requestedDay}
           />
         ) : (
           <Screen>

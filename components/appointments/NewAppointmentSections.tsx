@@ -9,6 +9,7 @@ import { ChoiceRow } from '@/components/common/ChoiceRow';
 import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
+import { ShowMoreButton } from '@/components/common/ShowMoreButton';
 import { ContactPickerSheet } from '@/components/contacts/ContactPickerSheet';
 import { Field } from '@/components/form/Field';
 import { useWorkspace } from '@/context/WorkspaceContext';
@@ -23,7 +24,6 @@ import { flattenPages } from '@/services/api/paging';
 import type { PagedQuery } from '@/services/api/queryState';
 import { formatMinorAmount } from '@/utils/money';
 
-import { ShowMoreButton } from './ShowMoreButton';
 
 interface ClientSectionProps extends FieldBinding<string> {
   contact: ContactResponse | undefined;

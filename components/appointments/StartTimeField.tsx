@@ -14,6 +14,7 @@ import { Field } from '@/components/form/Field';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { FieldBinding } from '@/hooks/useForm';
+import { useNow } from '@/hooks/useNow';
 import type { Slot, SlotList } from '@/services/api/generated';
 import type { QueryState } from '@/services/api/queryState';
 import { formatDay, formatTime, formatTimeZone, getLocalDay, getZonedInstant } from '@/utils/dates';
@@ -37,6 +38,7 @@ export function StartTimeField({
 }: StartTimeFieldProps): ReactNode {
   const { t } = useTranslation('appointments', { keyPrefix: 'start' });
   const { timeZone } = useWorkspace();
+  const today = getLocalDay(useNow(), timeZone);
   const timePrompt = useDisclosure();
   const slots = listSlotsOn(day);
   const isOtherTime = value !== '' && !slots.some((slot) => isEqual(slot.startAt, value));
@@ -53,7 +55,10 @@ export function StartTimeField({
   }
 
   function changeDay(nextDay: string): void {
-    onDayChange(nextDay);
+    // Paging and the date picker can name a past day.
+    const bookableDay = nextDay < today ? today : nextDay;
+    if (bookableDay === day) return;
+    onDayChange(bookableDay);
     onChange('');
   }
 

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/common/Avatar';
-import { Button } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
+import { ShowMoreButton } from '@/components/common/ShowMoreButton';
 import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -56,14 +56,7 @@ export function OverlappingAppointments({ range }: { range: TimeOffRange }): Rea
           />
         ))}
       </RowGroup>
-      {query.hasNextPage && (
-        <Button
-          label={t('timeOff.showMore')}
-          variant="link"
-          isLoading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <ShowMoreButton query={query} />
     </Section>
   );
 }

@@ -8,7 +8,7 @@ import { ChoiceRow } from '@/components/common/ChoiceRow';
 import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
-import { SheetRows } from '@/components/conversation/SheetRows';
+import { SheetRows } from '@/components/common/SheetRows';
 import { useSegmentChoices } from '@/components/filter/useSegmentChoices';
 import { Field } from '@/components/form/Field';
 import { useDisclosure } from '@/hooks/useDisclosure';

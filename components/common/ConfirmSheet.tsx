@@ -4,10 +4,9 @@ import { View } from 'react-native';
 
 import type { Tone } from '@/utils/theme';
 
-import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconName } from './Icon';
-import { IconTile } from './IconTile';
+import { IconHeading } from './IconHeading';
 import { Sheet, type SheetControl } from './Sheet';
 
 interface ConfirmSheetProps extends SheetControl, PropsWithChildren {
@@ -41,15 +40,7 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title} isTitleHidden>
-      <View className="items-center gap-2 py-1">
-        <IconTile icon={icon} tone={tone} size={54} />
-        <AppText variant="heading" role="heading" className="mt-1 text-center">
-          {title}
-        </AppText>
-        <AppText color="secondary" className="text-center">
-          {message}
-        </AppText>
-      </View>
+      <IconHeading icon={icon} tone={tone} title={title} message={message} />
       {children}
       <View className="flex-row gap-2">
         <Button

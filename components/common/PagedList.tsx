@@ -13,8 +13,6 @@ import { ScreenScroll } from './Screen';
 import { Skeleton, SkeletonRows } from './Skeleton';
 import { useContentBottomPadding } from './tabBarLayout';
 
-export type { PagedQuery };
-
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
   /** Completes "We couldn't load …". */

@@ -8,8 +8,6 @@ import { StackHeader } from './Header';
 import { Screen, ScreenScroll } from './Screen';
 import { ScreenSkeleton } from './Skeleton';
 
-export type { QueryState };
-
 interface QueryContentProps<Data> {
   query: QueryState<Data>;
   /** Completes "We couldn't load …". */

@@ -1,18 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/common/Button';
-import { RowGroup } from '@/components/common/Card';
-import { ErrorState } from '@/components/common/ErrorState';
-import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
 import { flattenPages } from '@/services/api/paging';
 import type { PagedQuery } from '@/services/api/queryState';
+
+import { RowGroup } from './Card';
+import { ErrorState } from './ErrorState';
+import { ShowMoreButton } from './ShowMoreButton';
+import { Skeleton, SkeletonRows } from './Skeleton';
+
 
 interface SheetRowsProps<Item> {
   query: PagedQuery<Item>;
   /** Completes "We couldn't load …". */
   subject: string;
   renderRow: (item: Item) => ReactElement;
+  isItemListed?: (item: Item) => boolean;
   empty?: ReactNode;
 }
 
@@ -21,10 +23,10 @@ export function SheetRows<Item>({
   query,
   subject,
   renderRow,
+  isItemListed = () => true,
   empty,
 }: SheetRowsProps<Item>): ReactNode {
-  const { t } = useTranslation('inbox');
-  const items = flattenPages(query.data);
+  const items = flattenPages(query.data).filter(isItemListed);
   if (!query.data && query.error)
     return <ErrorState error={query.error} subject={subject} onRetry={query.refetch} />;
   if (!query.data)
@@ -37,14 +39,7 @@ export function SheetRows<Item>({
   return (
     <RowGroup>
       {items.map(renderRow)}
-      {query.hasNextPage && (
-        <Button
-          label={t('showMore')}
-          variant="link"
-          isLoading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <ShowMoreButton query={query} />
     </RowGroup>
   );
 }

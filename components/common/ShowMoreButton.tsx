@@ -5,11 +5,11 @@ import { Button } from '@/components/common/Button';
 import type { PagedQuery } from '@/services/api/queryState';
 
 export function ShowMoreButton({ query }: { query: PagedQuery<unknown> }): ReactNode {
-  const { t } = useTranslation('appointments');
+  const { t } = useTranslation();
   if (!query.hasNextPage) return null;
   return (
     <Button
-      label={t('list.showMore')}
+      label={t(query.isFetchNextPageError ? 'states.loadMoreFailed' : 'actions.showMore')}
       variant="link"
       isLoading={query.isFetchingNextPage}
       onPress={query.fetchNextPage}

@@ -3,27 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import type { IconName } from '@/components/common/Icon';
-import { IconTile } from '@/components/common/IconTile';
+import { IconHeading, type IconHeadingProps } from '@/components/common/IconHeading';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import type { ContactImportResponse } from '@/services/api/generated';
-import type { Tone } from '@/utils/theme';
 
 import { CountTiles } from './CountTiles';
-
-interface StatusContent {
-  icon: IconName;
-  tone: Tone;
-  title: string;
-  message: string;
-}
 
 function describeStatus(
   contactImport: ContactImportResponse,
   t: TFunction<'imports', 'result'>,
-): StatusContent {
+): IconHeadingProps {
   const { importedCount: imported, mergedCount: merged, rejectedCount: rejected } = contactImport;
   switch (contactImport.status) {
     case 'completed': {
@@ -68,18 +58,11 @@ export function ImportSummary({
 }): ReactNode {
   const { t } = useTranslation('imports', { keyPrefix: 'result' });
   const { status, processedRowCount, rowCount } = contactImport;
-  const { icon, tone, title, message } = describeStatus(contactImport, t);
   return (
     <>
-      <Card className="gap-4 px-4 py-6">
-        <View aria-live="polite" className="items-center gap-1">
-          <IconTile icon={icon} tone={tone} size={64} />
-          <AppText variant="heading" role="heading" className="mt-2 text-center">
-            {title}
-          </AppText>
-          <AppText color="secondary" className="text-center">
-            {message}
-          </AppText>
+      <Card className="gap-4 px-4 py-5">
+        <View aria-live="polite">
+          <IconHeading {...describeStatus(contactImport, t)} />
         </View>
         {status === 'running' && (
           <ProgressBar label={t('progressLabel')} fraction={processedRowCount / rowCount} />

@@ -15,7 +15,6 @@ interface ContactPickerSheetProps extends SheetControl {
   title: string;
   /** Called after `onClose`. */
   onSelect: (contact: ContactResponse) => void;
-  excludedId?: string;
 }
 
 export function ContactPickerSheet(props: ContactPickerSheetProps): ReactNode {
@@ -26,7 +25,7 @@ export function ContactPickerSheet(props: ContactPickerSheetProps): ReactNode {
   );
 }
 
-function ContactSearch({ onClose, onSelect, excludedId }: ContactPickerSheetProps): ReactNode {
+function ContactSearch({ onClose, onSelect }: ContactPickerSheetProps): ReactNode {
   const { t } = useTranslation('segments');
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedSearch(searchText);
@@ -55,7 +54,7 @@ function ContactSearch({ onClose, onSelect, excludedId }: ContactPickerSheetProp
   return (
     <>
       <SearchBar value={searchText} onChange={setSearchText} placeholder={t('list.search')} />
-      <ContactRows query={query} empty={empty} excludedId={excludedId} onSelect={selectContact} />
+      <ContactRows query={query} empty={empty} onSelect={selectContact} />
     </>
   );
 }

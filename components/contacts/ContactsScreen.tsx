@@ -67,6 +67,7 @@ export function ContactsScreen(): ReactNode {
       <FilterSheet
         {...filterSheet}
         filter={view.filter}
+        search={view.criteria.search}
         onFilterChange={view.setFilter}
         sort={view.sort}
         onSortChange={view.setSort}

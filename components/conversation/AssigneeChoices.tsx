@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
 import { ChoiceRow } from '@/components/common/ChoiceRow';
+import { SheetRows } from '@/components/common/SheetRows';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { ConversationDetail } from '@/services/api/generated';
 import {
@@ -12,7 +13,6 @@ import {
   updateConversationMutation,
 } from '@/services/api/generated/@tanstack/react-query.gen';
 
-import { SheetRows } from './SheetRows';
 
 interface AssigneeChoicesProps {
   conversation: ConversationDetail;

@@ -8,12 +8,12 @@ import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
+import { SheetRows } from '@/components/common/SheetRows';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { listBookingTypesOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { formatDuration } from '@/utils/dates';
 
-import { SheetRows } from './SheetRows';
 
 export function BookingLinkPicker({ onSelect }: { onSelect: (url: string) => void }): ReactNode {
   const { t } = useTranslation('inbox', { keyPrefix: 'bookingLinks' });

@@ -6,13 +6,13 @@ import { AddButton } from '@/components/common/AddButton';
 import { IconButton } from '@/components/common/IconButton';
 import { Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
+import { SheetRows } from '@/components/common/SheetRows';
 import { NoSavedReplies } from '@/components/inbox/NoSavedReplies';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { listSavedRepliesOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { flattenPages } from '@/services/api/paging';
 
-import { SheetRows } from './SheetRows';
 
 export function SavedReplyPicker({ onSelect }: { onSelect: (text: string) => void }): ReactNode {
   const { t } = useTranslation('inbox', { keyPrefix: 'savedReplies' });

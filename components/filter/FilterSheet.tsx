@@ -27,6 +27,7 @@ import { useSegmentChoices } from './useSegmentChoices';
 
 interface FilterSheetProps extends SheetControl {
   filter: ListFilter;
+  search: string;
   onFilterChange: (filter: ListFilter) => void;
   sort: ContactSort;
   onSortChange: (sort: ContactSort) => void;
@@ -38,6 +39,7 @@ export function FilterSheet({
   isOpen,
   onClose,
   filter,
+  search,
   onFilterChange,
   sort,
   onSortChange,
@@ -153,6 +155,7 @@ export function FilterSheet({
       <SaveSegmentSheet
         {...saveSheet}
         ruleSet={ruleSet ?? { rules: [] }}
+        search={search}
         onSaved={showSavedSegment}
       />
     </>

@@ -7,6 +7,7 @@ import { RowGroup } from '@/components/common/Card';
 import { ChoiceRow } from '@/components/common/ChoiceRow';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Sheet } from '@/components/common/Sheet';
+import { ShowMoreButton } from '@/components/common/ShowMoreButton';
 import type { FieldProps } from '@/components/form/Field';
 import { PressableField } from '@/components/form/PressableField';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -112,14 +113,7 @@ function FormChoices({ value, onChange }: FieldBinding<string | null>): ReactNod
               onPress={() => onChange(id)}
             />
           ))}
-          {query.hasNextPage && (
-            <Button
-              label={t('picker.showMore')}
-              variant="link"
-              isLoading={query.isFetchingNextPage}
-              onPress={query.fetchNextPage}
-            />
-          )}
+          <ShowMoreButton query={query} />
         </RowGroup>
       )}
     </QueryContent>

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import type { PagedQuery } from '@/components/common/PagedList';
 import { Sheet, type SheetControl } from '@/components/common/Sheet';
 import { ContactRows } from '@/components/contacts/ContactRows';
 import type { ContactResponse } from '@/services/api/generated';
+import type { PagedQuery } from '@/services/api/queryState';
 
 export function MatchingContactsSheet({
   isOpen,

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useAllPages } from '@/hooks/useAllPages';
 import type { CustomFieldResponse, SegmentRule } from '@/services/api/generated';
 import {
   listBookingTypesOptions,
@@ -9,7 +10,6 @@ import {
   listFormsOptions,
   listCoursesOptions,
 } from '@/services/api/generated/@tanstack/react-query.gen';
-import type { Page } from '@/services/api/paging';
 import type { Option } from '@/utils/options';
 import { STAGES } from '@/utils/stages';
 
@@ -58,13 +58,13 @@ export function useRuleFields(): RuleFields {
 
 function useBuiltInOptions(): Partial<Record<BuiltInRuleField, Option<string>[]>> {
   const { t } = useTranslation('contacts');
-  const courses = useQuery(listCoursesOptions()).data?.items ?? [];
+  const courses = useAllPages(listCoursesOptions()).data ?? [];
   const courseOptions = courses.map(({ id, title }) => ({ value: id, label: title }));
   return {
     stage: STAGES.map((stage) => ({ value: stage, label: t(`stages.${stage}`) })),
     source: listTextOptions(useQuery(listContactSourcesOptions()).data?.items),
-    hasBooked: listRecordOptions(useQuery(listBookingTypesOptions()).data),
-    submittedForm: listRecordOptions(useQuery(listFormsOptions()).data),
+    hasBooked: listRecordOptions(useAllPages(listBookingTypesOptions()).data),
+    submittedForm: listRecordOptions(useAllPages(listFormsOptions()).data),
     enrolledInCourse: courseOptions,
     completedLesson: courseOptions,
     completedCourse: courseOptions,
@@ -87,6 +87,6 @@ function listTextOptions(texts: string[] = []): Option<string>[] {
   return texts.map((text) => ({ value: text, label: text }));
 }
 
-function listRecordOptions(page: Page<{ id: string; name: string }> | undefined): Option<string>[] {
-  return page?.items.map(({ id, name }) => ({ value: id, label: name })) ?? [];
+function listRecordOptions(records: { id: string; name: string }[] = []): Option<string>[] {
+  return records.map(({ id, name }) => ({ value: id, label: name }));
 }

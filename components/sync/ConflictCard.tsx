@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Row';
 import type { ContactResponse, ContactUpdate } from '@/services/api/generated';
+import { getContactOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { buildUpdateEdit } from '@/services/offline/contactEdits';
 import type { LoggedEdit } from '@/services/offline/editLog';
 
@@ -23,14 +25,17 @@ interface ConflictCardProps {
 export function ConflictCard({ entry, changes, serverContact }: ConflictCardProps): ReactNode {
   const { t } = useTranslation('sync');
   const { describeFields } = useEditDescriptions();
-  const { resubmitEdit, isResubmitting, discardEntry } = useResubmission(entry);
-  const savedFields = describeFields(serverContact);
+  const { resubmitEdits, isResubmitting, discardEntries } = useResubmission([entry]);
+  // The contact may have changed again since the conflict.
+  const savedContact =
+    useQuery(getContactOptions({ path: { contact_id: serverContact.id } })).data ?? serverContact;
+  const savedFields = describeFields(savedContact);
   return (
     <Card>
       <Row
-        title={serverContact.displayName}
+        title={savedContact.displayName}
         subtitle={t('conflict.message')}
-        leading={<Avatar name={serverContact.displayName} />}
+        leading={<Avatar name={savedContact.displayName} />}
       />
       <View className="gap-3 px-3.5 pb-3.5">
         {describeFields(changes).map(({ key, label, text }) => (
@@ -58,13 +63,13 @@ export function ConflictCard({ entry, changes, serverContact }: ConflictCardProp
           <Button
             label={t('conflict.keep')}
             variant="secondary"
-            onPress={discardEntry}
+            onPress={discardEntries}
             className="flex-1"
           />
           <Button
             label={t('conflict.apply')}
             isLoading={isResubmitting}
-            onPress={() => resubmitEdit(buildUpdateEdit(serverContact, changes))}
+            onPress={() => resubmitEdits([buildUpdateEdit(savedContact, changes)])}
             className="flex-1"
           />
         </View>

@@ -9,9 +9,9 @@ import { Touchable } from '@/components/common/Touchable';
 import { OfflineContext } from '@/context/OfflineContext';
 import { useColors } from '@/context/ThemeContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useLoggedEdits } from '@/hooks/usePendingEdits';
-import { needsAttention } from '@/services/offline/editLog';
 import type { Tone } from '@/utils/theme';
+
+import { useSyncState } from './useSyncState';
 
 /** Says that the device is offline and, in a workspace, what is waiting to sync. */
 export function OfflineBanner(): ReactNode {
@@ -30,9 +30,11 @@ function ConnectionBanner(): ReactNode {
 function SyncBanner(): ReactNode {
   const { t } = useTranslation('sync');
   const isOnline = useIsOnline();
-  const entries = useLoggedEdits();
-  const attentionCount = entries.filter(needsAttention).length;
-  const count = entries.filter(({ status }) => status === 'waiting').length;
+  const { reviewEntries, waitingEntries, reviewDrafts, waitingDrafts } = useSyncState();
+  const attentionCount = reviewEntries.length + reviewDrafts.length;
+  // Online, a draft waits briefly after every keystroke, which must not show a banner.
+  const delayedDrafts = waitingDrafts.filter(({ status }) => !isOnline || status === 'failed');
+  const count = waitingEntries.length + delayedDrafts.length;
 
   if (!isOnline && count > 0)
     return (

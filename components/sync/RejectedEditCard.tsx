@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -10,53 +11,71 @@ import { Notice } from '@/components/common/Notice';
 import { Row } from '@/components/common/Row';
 import { findErrorText } from '@/services/api/errors';
 import { copyText } from '@/services/clipboard';
+import type { ContactEdit } from '@/services/offline/contactEdits';
 import type { LoggedEdit } from '@/services/offline/editLog';
 
 import { useEditDescriptions } from './useEditDescriptions';
 import { useResubmission } from './useResubmission';
 
-export function RejectedEditCard({
-  entry,
-  errorCode,
-}: {
-  entry: LoggedEdit;
+interface RejectedEditCardProps extends PropsWithChildren {
+  /** The entries that a successful retry or a discard removes. */
+  entries: LoggedEdit[];
+  edit: ContactEdit;
+  /** Retried after `edit`. */
+  laterEdits?: ContactEdit[];
   errorCode: string;
-}): ReactNode {
+}
+
+export function RejectedEditCard({
+  entries,
+  edit,
+  laterEdits = [],
+  errorCode,
+  children,
+}: RejectedEditCardProps): ReactNode {
   const { t } = useTranslation(['sync', 'common']);
-  const description = useEditDescriptions().describeEdit(entry.edit);
-  const { resubmitEdit, isResubmitting, discardEntry } = useResubmission(entry);
-  const name = entry.edit.contact.displayName;
+  const { describeEdit } = useEditDescriptions();
+  const { resubmitEdits, isResubmitting, discardEntries } = useResubmission(entries);
+  const edits = [edit, ...laterEdits];
+  const name = edit.contact.displayName;
   return (
     <Card>
       <Row
         title={name}
-        subtitle={description}
+        subtitle={describeEdit(edit)}
         leading={<Avatar name={name} />}
         action={
           <IconButton
             icon="copy-outline"
             label={t('rejected.copy')}
-            onPress={() => void copyText(description)}
+            onPress={() => void copyText(edits.map(describeEdit).join('\n'))}
           />
         }
       />
       <View className="gap-3 px-3.5 pb-3.5">
+        {laterEdits.map((laterEdit, index) => (
+          <AppText key={index} variant="secondary" numberOfLines={3}>
+            {describeEdit(laterEdit)}
+          </AppText>
+        ))}
         <Notice
           tone="red"
           icon="alert-circle"
           message={findErrorText(errorCode) ?? t('common:errors.unknown')}
         />
+        {children}
         <View className="flex-row gap-2">
           <Button
             label={t('rejected.discard')}
             variant="secondary"
-            onPress={discardEntry}
+            onPress={discardEntries}
             className="flex-1"
           />
           <Button
             label={t('rejected.retry')}
+            variant="tinted"
             isLoading={isResubmitting}
-            onPress={() => resubmitEdit(entry.edit)}
+            onPress={() => resubmitEdits(edits)}
             className="flex-1"
           />
         </View>

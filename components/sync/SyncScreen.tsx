@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
-import { RowGroup } from '@/components/common/Card';
+import { Card, RowGroup } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { StackHeader } from '@/components/common/Header';
 import { Icon } from '@/components/common/Icon';
@@ -13,35 +13,42 @@ import { Screen, ScreenScroll } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { useCopiedContacts } from '@/hooks/useContactCopy';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useLoggedEdits } from '@/hooks/usePendingEdits';
-import { type LoggedEdit, needsAttention } from '@/services/offline/editLog';
+import type { LoggedEdit } from '@/services/offline/editLog';
 import { formatCount } from '@/utils/numbers';
 
 import { ConflictCard } from './ConflictCard';
+import { PageDraftRow } from './PageDraftRow';
+import { RejectedCreateCard } from './RejectedCreateCard';
 import { RejectedEditCard } from './RejectedEditCard';
 import { useEditDescriptions } from './useEditDescriptions';
+import { useSyncState } from './useSyncState';
 
 export function SyncScreen(): ReactNode {
   const { t } = useTranslation('sync');
   const isOnline = useIsOnline();
-  const entries = useLoggedEdits();
+  const { reviewEntries, waitingEntries, reviewDrafts, waitingDrafts } = useSyncState();
   const copiedCount = useCopiedContacts()?.length ?? 0;
   const { describeEdit } = useEditDescriptions();
-  const failedEntries = entries.filter(needsAttention);
-  const waitingEntries = entries.filter(({ status }) => status === 'waiting');
+  const reviewCount = reviewEntries.length + reviewDrafts.length;
+  const waitingCount = waitingEntries.length + waitingDrafts.length;
 
   return (
     <Screen>
       <StackHeader title={t('title')} subtitle={t(isOnline ? 'online' : 'offline')} />
       <ScreenScroll>
-        {failedEntries.length > 0 && (
+        {reviewCount > 0 && (
           <Section title={t('needsReview')}>
-            {failedEntries.map((entry) => (
+            {reviewEntries.map((entry) => (
               <FailedEntry key={entry.sequenceNumber} entry={entry} />
+            ))}
+            {reviewDrafts.map((draft) => (
+              <Card key={draft.pageId}>
+                <PageDraftRow draft={draft} />
+              </Card>
             ))}
           </Section>
         )}
-        {waitingEntries.length > 0 && (
+        {waitingCount > 0 && (
           <Section title={t('waiting')}>
             <RowGroup>
               {waitingEntries.map(({ sequenceNumber, edit }) => (
@@ -54,10 +61,13 @@ export function SyncScreen(): ReactNode {
                   onPress={() => router.push(`/contact/${edit.contact.id}`)}
                 />
               ))}
+              {waitingDrafts.map((draft) => (
+                <PageDraftRow key={draft.pageId} draft={draft} />
+              ))}
             </RowGroup>
           </Section>
         )}
-        {failedEntries.length + waitingEntries.length === 0 && (
+        {reviewCount + waitingCount === 0 && (
           <EmptyState
             icon="cloud-done-outline"
             tone="green"
@@ -74,8 +84,10 @@ export function SyncScreen(): ReactNode {
 }
 
 function FailedEntry({ entry }: { entry: LoggedEdit }): ReactNode {
+  if (entry.status === 'rejected' && entry.edit.type === 'create')
+    return <RejectedCreateCard entry={entry} errorCode={entry.errorCode} />;
   if (entry.status === 'rejected')
-    return <RejectedEditCard entry={entry} errorCode={entry.errorCode} />;
+    return <RejectedEditCard entries={[entry]} edit={entry.edit} errorCode={entry.errorCode} />;
   return (
     entry.status === 'conflict' &&
     entry.edit.type === 'update' && (

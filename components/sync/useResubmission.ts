@@ -5,21 +5,28 @@ import type { ContactEdit } from '@/services/offline/contactEdits';
 import type { LoggedEdit } from '@/services/offline/editLog';
 
 interface Resubmission {
-  /** Queues `edit` in place of the entry. The entry stays if the server refuses again. */
-  resubmitEdit: (edit: ContactEdit) => void;
+  /** Queues `edits` in place of the entries. The entries stay if the server refuses again. */
+  resubmitEdits: (edits: ContactEdit[]) => void;
   isResubmitting: boolean;
-  discardEntry: () => void;
+  discardEntries: () => void;
 }
 
-export function useResubmission(entry: LoggedEdit): Resubmission {
+export function useResubmission(entries: LoggedEdit[]): Resubmission {
   const { editLog, editQueue } = useOfflineServices();
+
+  async function removeEntries(): Promise<void> {
+    await Promise.all(entries.map((entry) => editLog.removeEntry(entry)));
+  }
+
   const mutation = useMutation({
-    mutationFn: (edit: ContactEdit) => editQueue.submitEdit(edit),
-    onSuccess: () => editLog.removeEntry(entry),
+    mutationFn: async (edits: ContactEdit[]) => {
+      for (const edit of edits) await editQueue.submitEdit(edit);
+      await removeEntries();
+    },
   });
   return {
-    resubmitEdit: mutation.mutate,
+    resubmitEdits: mutation.mutate,
     isResubmitting: mutation.isPending,
-    discardEntry: () => void editLog.removeEntry(entry),
+    discardEntries: () => void removeEntries(),
   };
 }

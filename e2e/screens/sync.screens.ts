@@ -1,6 +1,6 @@
 import { getButton, getVisibleText, openApp } from '../support/app';
 import { test } from '../support/fixtures';
-import { addNote, editContactField } from '../support/offline';
+import { addNote, editContactField, openRejectedCreate } from '../support/offline';
 import { captureScreen } from '../support/screenshots';
 
 test('pending, conflicting and rejected changes', async ({ page, account: { api }, account }) => {
@@ -28,4 +28,9 @@ test('pending, conflicting and rejected changes', async ({ page, account: { api 
   await getButton(page, 'Keep saved').click();
   await getButton(page, 'Discard').click();
   await captureScreen(page, 'sync/empty');
+});
+
+test('a duplicate contact made offline', async ({ page, account }) => {
+  await openRejectedCreate(page, account);
+  await captureScreen(page, 'sync/duplicate');
 });

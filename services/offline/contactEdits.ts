@@ -40,7 +40,11 @@ export function buildUpdateEdit(
   contact: ContactResponse,
   changes: Omit<ContactUpdate, 'updatedAt'>,
 ): ContactEdit {
-  const updatedAt = getLatestDate([Date.now(), contact.updatedAt]).toISOString();
+  const updatedAt = getLatestDate([
+    Date.now(),
+    contact.updatedAt,
+    contact.stageChangedAt,
+  ]).toISOString();
   return { type: 'update', contact, body: { ...changes, updatedAt } };
 }
 
