@@ -16,7 +16,7 @@ import { createId } from '@/utils/ids';
 
 import { type Form, useForm } from './useForm';
 
-export interface AppointmentValues {
+interface AppointmentValues {
   contactId: string;
   bookingTypeId: string;
   startAt: string;

@@ -12,7 +12,7 @@ const REPLACEMENTS: Record<string, string> = {
 };
 
 /** Returns `text` in lower case and without accents. */
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')

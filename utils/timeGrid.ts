@@ -11,7 +11,7 @@ interface TimeSpan {
 }
 
 /** A position in one day's column. Overlapping blocks share the width in lanes. */
-export interface GridPosition {
+interface GridPosition {
   startMinute: number;
   endMinute: number;
   laneIndex: number;

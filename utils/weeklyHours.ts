@@ -7,7 +7,7 @@ export interface HoursRange {
   end: string;
 }
 
-export interface DayGroup {
+interface DayGroup {
   firstDay: number;
   lastDay: number;
   rangeLabels: string[];

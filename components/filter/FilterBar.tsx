@@ -19,7 +19,7 @@ interface FilterBarProps {
 export function FilterBar({ filter, onChange, onOpenSheet }: FilterBarProps): ReactNode {
   const { t } = useTranslation(['segments', 'contacts']);
   const { segmentId, stages, tags, followUpDue } = filter;
-  const segments = useSegmentChoices(segmentId);
+  const segments = useSegmentChoices();
 
   function updateFilter(changes: Partial<ListFilter>): void {
     onChange({ ...filter, ...changes });

@@ -48,7 +48,7 @@ export function FilterSheet({
   const { t } = useTranslation(['segments', 'contacts', 'common']);
   const tagSheet = useDisclosure();
   const saveSheet = useDisclosure();
-  const segments = useSegmentChoices(filter.segmentId);
+  const segments = useSegmentChoices();
   const ruleSet = convertFilterToRuleSet(
     filter,
     segments.find(({ id }) => id === filter.segmentId),

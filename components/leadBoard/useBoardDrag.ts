@@ -23,7 +23,7 @@ import { getColumnIndex, getMaxScrollOffset, getScrollVelocity } from './boardGe
 
 const LONG_PRESS_MS = 250;
 
-export interface DragPosition {
+interface DragPosition {
   /** The card's top left corner within the board when it was lifted. */
   originX: number;
   originY: number;

@@ -11,7 +11,7 @@ export const PAYMENT_STATE_TONES = {
   refundFailed: 'red',
 } satisfies Record<string, Tone>;
 
-export type PaymentState = keyof typeof PAYMENT_STATE_TONES;
+type PaymentState = keyof typeof PAYMENT_STATE_TONES;
 
 /** A failed refund can be retried until other refunds have returned the money. */
 export function canRetryRefund(payment: PaymentResponse, refund: RefundResponse): boolean {

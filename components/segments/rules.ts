@@ -7,7 +7,7 @@ import { OPERATORS_BY_FIELD_TYPE, type RuleFieldDefinition } from './ruleFields'
 const NUMBER_PATTERN = /^-?\d+(\.\d+)?$/;
 const DAY_COUNT_PATTERN = /^[1-9]\d{0,3}$/;
 
-export type RuleInputType = 'tags' | 'options' | 'text' | 'number' | 'dayCount' | 'date';
+type RuleInputType = 'tags' | 'options' | 'text' | 'number' | 'dayCount' | 'date';
 
 export function createRule({ field, customFieldId, type }: RuleFieldDefinition): SegmentRule {
   return { field, op: OPERATORS_BY_FIELD_TYPE[type][0], value: null, customFieldId };

@@ -14,7 +14,7 @@ import { createId } from '@/utils/ids';
 import { findRuleError } from './rules';
 import { useRuleFields } from './useRuleFields';
 
-export interface SegmentFormValues {
+interface SegmentFormValues {
   name: string;
   ruleSet: RuleSet;
 }

@@ -20,7 +20,7 @@ const FIELD_NAMES = [
   'followUpOn',
 ] as const;
 
-export interface FieldDescription {
+interface FieldDescription {
   key: string;
   label: string;
   text: string;

@@ -6,7 +6,7 @@ import { ObservableValue } from '@/utils/ObservableValue';
 
 import { readEntries } from './storage';
 
-export const MAX_COPIED_CONTACT_COUNT = 5000;
+const MAX_COPIED_CONTACT_COUNT = 5000;
 // Android cannot read an AsyncStorage row over about 2 MB.
 const CONTACTS_PER_ROW = 250;
 const FORMAT_VERSION = 1;

@@ -8,7 +8,7 @@ import { readEntries } from './storage';
 
 const FORMAT_VERSION = 1;
 
-export type EditState =
+type EditState =
   /** Its first request is in flight, and the user is waiting for the result. */
   | { status: 'sending' }
   /** Saved on the device until the server can be reached. */
