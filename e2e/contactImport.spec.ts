@@ -70,3 +70,15 @@ test('undo removes the imported contacts', async ({ page, account }) => {
   await expect(getVisibleText(page, '2 contacts removed')).toBeVisible();
   expect(await listContacts(account)).toEqual([]);
 });
+
+test('exporting everyone shares a CSV file', async ({ page, account }) => {
+  await account.api.post('/contacts', { firstName: 'Zoë', email: 'zoe@example.com' });
+  await openApp(page, account, '/contacts');
+  await getVisibleText(page, 'Zoë').waitFor();
+  await getButton(page, 'More actions').click();
+
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Export everyone').click();
+
+  expect(await readFile(await (await download).path(), 'utf8')).toContain('Zoë,,zoe@example.com');
+});

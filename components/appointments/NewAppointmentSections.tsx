@@ -24,7 +24,6 @@ import { flattenPages } from '@/services/api/paging';
 import type { PagedQuery } from '@/services/api/queryState';
 import { formatMinorAmount } from '@/utils/money';
 
-
 interface ClientSectionProps extends FieldBinding<string> {
   contact: ContactResponse | undefined;
 }

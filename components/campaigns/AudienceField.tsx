@@ -33,7 +33,7 @@ export function AudienceField({
   const { segmentId, isForAllContacts } = value;
   const sheet = useDisclosure();
   const segments = usePagedQuery(listSegmentsOptions(), { enabled: sheet.isOpen });
-  const segment = useSegmentChoices(segmentId ?? undefined).find(({ id }) => id === segmentId);
+  const segment = useSegmentChoices().find(({ id }) => id === segmentId);
   const { description } = useAudience({ channel, segmentId, isForAllContacts });
 
   function selectSegment(selectedId: string | null): void {

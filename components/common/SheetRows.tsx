@@ -8,7 +8,6 @@ import { ErrorState } from './ErrorState';
 import { ShowMoreButton } from './ShowMoreButton';
 import { Skeleton, SkeletonRows } from './Skeleton';
 
-
 interface SheetRowsProps<Item> {
   query: PagedQuery<Item>;
   /** Completes "We couldn't load …". */

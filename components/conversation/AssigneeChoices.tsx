@@ -13,7 +13,6 @@ import {
   updateConversationMutation,
 } from '@/services/api/generated/@tanstack/react-query.gen';
 
-
 interface AssigneeChoicesProps {
   conversation: ConversationDetail;
   onAssigned: () => void;

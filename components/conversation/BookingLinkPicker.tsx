@@ -14,7 +14,6 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { listBookingTypesOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { formatDuration } from '@/utils/dates';
 
-
 export function BookingLinkPicker({ onSelect }: { onSelect: (url: string) => void }): ReactNode {
   const { t } = useTranslation('inbox', { keyPrefix: 'bookingLinks' });
   const sheet = useDisclosure();

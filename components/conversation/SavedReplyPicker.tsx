@@ -13,7 +13,6 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { listSavedRepliesOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { flattenPages } from '@/services/api/paging';
 
-
 export function SavedReplyPicker({ onSelect }: { onSelect: (text: string) => void }): ReactNode {
   const { t } = useTranslation('inbox', { keyPrefix: 'savedReplies' });
   const sheet = useDisclosure();

@@ -14,21 +14,29 @@ export function summarizeMessage(
 ): EventSummary {
   if (!message)
     return { icon: 'chatbubble', tone: 'slate', title: t('contacts:timeline.messageRemoved') };
-  const { channel, direction, conversationId, hasAttachment } = message;
-  const isVoicemail = channel === 'call' && hasAttachment;
+  const { channel, conversationId } = message;
   return {
     ...CHANNEL_STYLES[channel],
-    title: t(
-      isVoicemail
-        ? 'calls:voicemail.received'
-        : `contacts:timeline.message.${direction}.${channel}`,
-    ),
+    title: buildTitle(message),
     detail: describeContent(message),
     ...describeDelivery(message),
     href: conversationId
       ? `/conversation/${conversationId}`
       : `/conversation/new?contactId=${contactId}&channel=${channel}`,
   };
+}
+
+function buildTitle({
+  channel,
+  direction,
+  conversationId,
+  hasAttachment,
+}: TimelineMessage): string {
+  if (channel === 'call' && hasAttachment) return t('calls:voicemail.received');
+  // An automated message belongs to no conversation.
+  if (conversationId === null && (channel === 'email' || channel === 'sms'))
+    return t(`inbox:automatedTitles.${channel}`);
+  return t(`contacts:timeline.message.${direction}.${channel}`);
 }
 
 function describeContent({ channel, subject, body, durationSec }: TimelineMessage): string {

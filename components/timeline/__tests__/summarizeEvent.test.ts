@@ -46,3 +46,9 @@ it('links a message without a conversation by contact and channel', () => {
 
   expect(summary.href).toBe('/conversation/new?contactId=contact-1&channel=sms');
 });
+
+it('does not attribute an automated message to the user', () => {
+  const summary = buildSummary({ type: 'message', message: TEXT_MESSAGE });
+
+  expect(summary.title).toBe('Automatic text');
+});
