@@ -17,8 +17,6 @@ import type { CourseAccess } from '@/services/api/generated';
 
 import type { CourseValues } from './useCourseForm';
 
-const ACCESS_OPTIONS: CourseAccess[] = ['paid', 'free', 'tag'];
-
 interface AccessSectionProps {
   form: Form<CourseValues>;
   savedTagName: string | null;
@@ -30,22 +28,28 @@ export function AccessSection({ form, savedTagName }: AccessSectionProps): React
   const { access, accessTag } = form.values;
   const revokesTagAccess =
     savedTagName !== null && (access !== 'tag' || accessTag !== savedTagName);
-  return (
-    <Section title={t('title')}>
-      <RowGroup>
-        {ACCESS_OPTIONS.map((option) => (
+
+  function renderOption(option: CourseAccess): ReactNode {
+    return (
           <ChoiceRow
-            key={option}
+            
             title={t(`${option}.title`)}
             subtitle={t(`${option}.hint`)}
             isSelected={option === access}
             onPress={() => void form.setFieldValue('access', option)}
-          />
-        ))}
+          />);
+  }
+
+  return (
+    <Section title={t('title')}>
+      <RowGroup>
+        {renderOption('paid')}
         {access === 'paid' && (
           <MoneyField {...form.bindField('price')} label={t('price')} className="p-3.5" />
         )}
-        {access === 'tag' && <AccessTagField {...form.bindField('accessTag')} />}
+        {renderOption('free')}
+{renderOption('tag')}
+{access === 'tag' && <AccessTagField {...form.bindField('accessTag')} />}
       </RowGroup>
       {access === 'paid' && paymentAccountId === null && (
         <Notice

@@ -15,14 +15,13 @@ export function EditLessonScreen(): ReactNode {
   const { t } = useTranslation('courses');
   const { lessonId } = useLocalSearchParams<{ lessonId: string }>();
   const path = { lesson_id: lessonId };
-  const query = useQuery({ ...getLessonOptions({ path }), refetchOnMount: 'always' });
+  // The form reads its values once, so it must not start from an outdated cached lesson.
+  const query = useQuery({ ...getLessonOptions({ path }), gcTime: 0, persister: undefined });
   const update = useMutation(updateLessonMutation());
   const title = t('lesson.editTitle');
-  // The form reads its values once, so it must not start from an outdated cached lesson.
-  const data = query.isFetchedAfterMount ? query.data : undefined;
   return (
     <QueryScreen
-      query={{ data, error: query.error, refetch: query.refetch }}
+      query={query}
       title={title}
       subject={t('portal.lesson.subject')}
     >

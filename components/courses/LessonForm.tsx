@@ -129,7 +129,7 @@ function VideoSection({
           {...form.bindField('videoUrl')}
           {...URL_INPUT}
           label={t('url')}
-          hint={t('urlHint')}
+          hint={t('urlHint')} placeholder={t('urlPlaceholder')}
           maxLength={2000}
         />
       )}

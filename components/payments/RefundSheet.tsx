@@ -78,7 +78,7 @@ function RefundForm({ payment, onClose }: Omit<RefundSheetProps, 'isOpen'>): Rea
       <AppText variant="secondary">
         {t(payment.isPaidElsewhere ? 'elsewhereConsequence' : 'consequence')}
       </AppText>
-      {payment.purpose === 'booking' || payment.purpose === 'package' ? (
+      {payment.purpose !== 'checkout' ? (
         <AppText variant="secondary">{t(`purposeConsequences.${payment.purpose}`)}</AppText>
       ) : null}
       <Button

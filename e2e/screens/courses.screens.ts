@@ -35,6 +35,7 @@ test('course members', async ({ page, demoAccount }) => {
   await getButton(page, 'Revoke access').click();
   await captureScreen(page, 'courses/member-revoke');
   await getButton(page, 'Cancel').click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await getButton(page, 'More actions').click();
   await captureScreen(page, 'courses/menu');
   await getButton(page, 'Details and access').click();

@@ -5,7 +5,7 @@ import { createRetryingInstance } from './createRetryingInstance';
 import { getErrorCode } from './errors';
 import type { PortalSession } from './generated';
 import { endMemberSession } from './generated';
-import { createClient } from './generated/client';
+import { type Client, createClient } from './generated/client';
 import { createQueryClient } from './queryClient';
 
 export interface MemberSessionState {
@@ -24,14 +24,19 @@ export class MemberSessionStore {
   });
 
   /** Pass it as the `client` option of a generated portal call. */
-  readonly client = createClient({ axios: createRetryingInstance(), throwOnError: true });
+  readonly client: Client;
   readonly queryClient = createQueryClient();
 
   constructor(
     apiUrl: string,
     private readonly tokenStore: TokenStore<PortalSession>,
   ) {
-    this.client.setConfig({ baseURL: apiUrl, auth: () => this.getState().session?.token });
+    this.client = createClient({
+      axios: createRetryingInstance(),
+      baseURL: apiUrl,
+      auth: () => this.getState().session?.token,
+      throwOnError: true,
+    });
     this.client.instance.interceptors.response.use(undefined, async (error: unknown) => {
       if (getErrorCode(error) === 'session_expired' && this.getState().session)
         await this.clearSession({ hasExpired: true });
