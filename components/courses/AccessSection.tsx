@@ -31,13 +31,13 @@ export function AccessSection({ form, savedTagName }: AccessSectionProps): React
 
   function renderOption(option: CourseAccess): ReactNode {
     return (
-          <ChoiceRow
-            
-            title={t(`${option}.title`)}
-            subtitle={t(`${option}.hint`)}
-            isSelected={option === access}
-            onPress={() => void form.setFieldValue('access', option)}
-          />);
+      <ChoiceRow
+        title={t(`${option}.title`)}
+        subtitle={t(`${option}.hint`)}
+        isSelected={option === access}
+        onPress={() => void form.setFieldValue('access', option)}
+      />
+    );
   }
 
   return (
@@ -48,8 +48,8 @@ export function AccessSection({ form, savedTagName }: AccessSectionProps): React
           <MoneyField {...form.bindField('price')} label={t('price')} className="p-3.5" />
         )}
         {renderOption('free')}
-{renderOption('tag')}
-{access === 'tag' && <AccessTagField {...form.bindField('accessTag')} />}
+        {renderOption('tag')}
+        {access === 'tag' && <AccessTagField {...form.bindField('accessTag')} />}
       </RowGroup>
       {access === 'paid' && paymentAccountId === null && (
         <Notice

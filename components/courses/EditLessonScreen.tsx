@@ -20,11 +20,7 @@ export function EditLessonScreen(): ReactNode {
   const update = useMutation(updateLessonMutation());
   const title = t('lesson.editTitle');
   return (
-    <QueryScreen
-      query={query}
-      title={title}
-      subject={t('portal.lesson.subject')}
-    >
+    <QueryScreen query={query} title={title} subject={t('portal.lesson.subject')}>
       {(lesson) => (
         <LessonForm
           title={title}

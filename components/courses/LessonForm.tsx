@@ -129,7 +129,8 @@ function VideoSection({
           {...form.bindField('videoUrl')}
           {...URL_INPUT}
           label={t('url')}
-          hint={t('urlHint')} placeholder={t('urlPlaceholder')}
+          hint={t('urlHint')}
+          placeholder={t('urlPlaceholder')}
           maxLength={2000}
         />
       )}

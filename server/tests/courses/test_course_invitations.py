@@ -1,6 +1,7 @@
 import pytest
 
 from larkline.contacts.opt_outs import add_opt_out
+from larkline.messaging.tasks import send_due_messages
 from larkline.models.contacts import OptOutCause
 from larkline.models.courses import EnrollmentSource
 from tests.clock import NOW
@@ -28,6 +29,15 @@ def test_enrollment_is_invited_once(runtime, session, enrollment):
     collect_invitations(runtime, session)
 
     assert len(collect_invitations(runtime, session)) == 1
+
+
+def test_tag_invitation_is_delivered(runtime, session, outbox, course, contact):
+    create_enrollment(session, course, contact, EnrollmentSource.TAG)
+    collect_invitations(runtime, session)
+
+    send_due_messages(runtime)
+
+    assert outbox.list_items(contact.email)[0].subject == "Your course is ready: Confident Pricing"
 
 
 def test_invitation_waits_for_publication(client, runtime, session, workspace, contact):
