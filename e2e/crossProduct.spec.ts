@@ -1,4 +1,4 @@
-import { type Account, waitForOutboxItem } from './support/api';
+import { waitForOutboxItem } from './support/api';
 import { getButton, getVisibleText, openApp } from './support/app';
 import {
   createAutomation,
@@ -8,25 +8,11 @@ import {
   waitForRun,
 } from './support/automations';
 import { bookInBrowser, createBookingType, payAtCheckout } from './support/booking';
+import { createCourse, waitForInvitationUrl } from './support/courses';
 import { expect, test } from './support/fixtures';
 import { connectPayments } from './support/payments';
 
 const DAY_SECONDS = 86_400;
-
-async function createPaidCourse({ api }: Account): Promise<string> {
-  const { data: course } = await api.post('/courses', {
-    title: 'Confident Pricing',
-    access: 'paid',
-    priceMinor: 24_900,
-  });
-  const { data: module } = await api.post('/course-modules', {
-    courseId: course.id,
-    title: 'Basics',
-  });
-  await api.post('/lessons', { moduleId: module.id, title: 'Welcome', body: '<p>Start here.</p>' });
-  await api.put(`/courses/${course.id}/published`, { isPublished: true });
-  return course.id;
-}
 
 test('automations take a funnel lead through a paid booking to a completed lesson @clock', async ({
   page,
@@ -35,7 +21,7 @@ test('automations take a funnel lead through a paid booking to a completed lesso
 }) => {
   await connectPayments(account);
   const { bookingUrl } = await createBookingType(account, { priceMinor: 15_000 });
-  const courseId = await createPaidCourse(account);
+  const { id: courseId } = await createCourse(account, { access: 'paid', priceMinor: 24_900 });
   const invitation = { subject: 'Book a session', body: `<p>${bookingUrl}</p>` };
   await createAutomation(account, [{ type: 'add_tag', config: { tag: 'lead' } }]);
   const followUp = await createAutomation(
@@ -61,8 +47,7 @@ test('automations take a funnel lead through a paid booking to a completed lesso
   });
 
   await test.step('the new customer gets the course and completes a lesson', async () => {
-    const { body } = await waitForOutboxItem(email, /^Your course/);
-    await page.goto(body.match(/http\S+\/invitations\/\S+/)![0]);
+    await page.goto((await waitForInvitationUrl(email)).href);
     await getButton(page, 'Start in the browser').click();
     await page.getByRole('link', { name: 'Start the course' }).click();
     await getButton(page, 'Mark complete').click();

@@ -11,9 +11,15 @@ import type { AutomationProblem } from '@/services/api/generated';
 
 import type { StepSummary } from './useStepSummary';
 
+export const DRAG_DELAY_MS = 250;
+
+// A long press that has a handler is not also a press, so releasing a drag opens nothing.
+const DRAGGABLE_PROPS = { delayLongPress: DRAG_DELAY_MS, onLongPress: () => {} };
+
 interface FlowCardProps extends StepSummary {
   badge?: ReactNode;
   problem?: AutomationProblem;
+  isDraggable?: boolean;
   onPress: () => void;
 }
 
@@ -24,12 +30,17 @@ export function FlowCard({
   detail,
   badge,
   problem,
+  isDraggable = false,
   onPress,
 }: FlowCardProps): ReactNode {
   const { t } = useTranslation('automations');
   return (
     <Card>
-      <Touchable onPress={() => onPress()} className="flex-row items-center gap-3 px-3.5 py-3">
+      <Touchable
+        {...(isDraggable && DRAGGABLE_PROPS)}
+        onPress={() => onPress()}
+        className="flex-row items-center gap-3 px-3.5 py-3"
+      >
         <IconTile icon={icon} tone={tone} />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <View className="shrink grow basis-32 gap-0.5">

@@ -27,6 +27,7 @@ export function StepCard({ automation, step }: AutomationProps & { step: Step })
       detail={summary.detail ?? t(`steps.${step.type}.caption`)}
       badge={renderBadge()}
       problem={automation.problems.find(({ stepId }) => stepId === step.id)}
+      isDraggable
       onPress={() => router.push(`/automations/${automation.id}/step?stepId=${step.id}`)}
     />
   );

@@ -14,13 +14,12 @@ import { Touchable } from '@/components/common/Touchable';
 import type { BranchStepOutput } from '@/services/api/generated';
 import { playImpactHaptic, playSelectionHaptic } from '@/services/haptics';
 
+import { DRAG_DELAY_MS } from './FlowCard';
 import type { AutomationProps } from './RouteAutomation';
 import { StepCard } from './StepCard';
 import { BRANCH_PATHS, type Step, type StepListKey } from './stepTree';
 import type { Insertion } from './StepTypeSheet';
 import { useStepSummary } from './useStepSummary';
-
-const DRAG_DELAY_MS = 250;
 
 interface StepSequenceProps extends AutomationProps {
   steps: Step[];

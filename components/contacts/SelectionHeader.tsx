@@ -78,7 +78,7 @@ function BulkActionButton({
       aria-busy={isLoading}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`min-h-[46px] flex-1 items-center justify-center gap-1 ${isDisabled && !isLoading ? 'opacity-40' : ''}`}
+      className={`min-h-[46px] min-w-11 flex-auto items-center justify-center gap-1 ${isDisabled && !isLoading ? 'opacity-40' : ''}`}
     >
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />

@@ -58,6 +58,13 @@ test('test run and run log', async ({ page, demoAccount }) => {
   await pressAndCapture(page, 'Add to automation', 'add-contact');
 });
 
+test('selection', async ({ page, demoAccount }) => {
+  await openApp(page, demoAccount, '/contacts');
+  await page.getByRole('searchbox').fill('Sofia');
+  await getButton(page, /^Sofia Marchetti/).click({ delay: 800 });
+  await captureScreen(page, 'automations/selection');
+});
+
 test('empty and incomplete states', async ({ page, account }) => {
   await openApp(page, account, '/automations');
   await getButton(page, 'Create an automation').waitFor();

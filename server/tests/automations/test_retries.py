@@ -1,14 +1,18 @@
 from datetime import datetime, timedelta
+from uuid import UUID
 
 import pytest
+from sqlalchemy.orm.attributes import flag_modified
 
 from larkline.messaging.leases import claim_messages
 from larkline.messaging.tasks import fail_interrupted_messages
+from larkline.models.automations import Automation
 from larkline.models.messaging import MessagePriority
 from larkline.providers.errors import DeliveryError
 from tests.clock import NOW
 from tests.factories.automations import (
     ADD_TAG,
+    IS_CUSTOMER,
     SEND_EMAIL,
     SEND_TEXT,
     advance_runs,
@@ -93,6 +97,22 @@ def test_send_step_makes_four_attempts_in_all(
     run = get_only_run(client, automation)
     assert gateway.call_count == 4
     assert (run["status"], list_attempt_minutes(run)) == ("failed", [0, 1, 6, 36])
+
+
+def test_unexpected_exception_fails_only_its_own_runs(client, session, contact):
+    corrupt = create_automation(client, build_step("branch", condition=IS_CUSTOMER))
+    valid = create_automation(client, ADD_TAG)
+    record = session.get(Automation, UUID(corrupt["id"]))
+    record.definition["steps"][0]["config"]["condition"]["rules"][0]["value"] = "unknown_stage"
+    flag_modified(record, "definition")
+    session.commit()
+    for automation in (corrupt, valid):
+        post_runs(client, automation, contact)
+
+    run_worker(client)
+
+    assert list_outcomes(client, corrupt) == [("failed", "internal_error")]
+    assert list_outcomes(client, valid) == [("completed", None)]
 
 
 def test_run_stays_on_a_send_step_until_its_message_is_sent(client, contact):
