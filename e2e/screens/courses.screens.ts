@@ -1,6 +1,8 @@
 import { getButton, getTextbox, openApp } from '../support/app';
 import { createCourse, createMember } from '../support/courses';
 import { test } from '../support/fixtures';
+import { createFunnel, openEditor, saveBlocks } from '../support/funnels';
+import { connectPayments } from '../support/payments';
 import { captureScreen, failRequests, stallRequests } from '../support/screenshots';
 
 test('course builder', async ({ page, demoAccount }) => {
@@ -96,4 +98,24 @@ test('course list states', async ({ page, account }) => {
   await page.reload();
   await getButton(page, 'Try again').waitFor();
   await captureScreen(page, 'courses/error');
+});
+
+test('course in a checkout block', async ({ page, account }) => {
+  await connectPayments(account);
+  await createCourse(account, { access: 'paid', priceMinor: 24_900 });
+  const { pageId } = await createFunnel(account, null);
+  const props = { offer: { kind: 'course' }, buttonLabel: 'Join' };
+  await saveBlocks(account, pageId, [{ id: 'checkout', type: 'checkout', props }]);
+  await openEditor(page, account, pageId);
+  await getButton(page, /^Checkout block/).click();
+  await page.getByRole('radio', { name: 'Confident Pricing' }).click();
+  await captureScreen(page, 'courses/checkout-block');
+});
+
+test('course events on the timeline', async ({ page, demoAccount }) => {
+  const { data } = await demoAccount.api.get('/contacts', { params: { search: 'amara' } });
+  await openApp(page, demoAccount, `/contact/${data.items[0].id}`);
+  await getButton(page, /All activity/).click();
+  await getButton(page, 'Courses').click();
+  await captureScreen(page, 'courses/timeline');
 });
