@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, or_, select
+from sqlalchemy import ColumnElement, Select, and_, or_, select, union_all
 from sqlalchemy.orm import Session, contains_eager, defer, joinedload, selectinload
 
 from larkline.contacts.records import get_live_contact
@@ -49,7 +49,7 @@ def select_inbox(
     if channel is not None:
         statement = statement.where(Conversation.channel == channel)
     if search:
-        statement = statement.where(or_(match_search(search), _build_text_condition(search)))
+        statement = statement.where(_build_search_condition(viewer.workspace_id, search))
     return statement
 
 
@@ -87,11 +87,20 @@ def fetch_last_messages(
     return {message.conversation_id: message for message in messages}
 
 
-def _build_text_condition(search: str) -> ColumnElement[bool]:
-    return exists().where(
-        Message.conversation_id == Conversation.id,
+def _build_search_condition(workspace_id: UUID, search: str) -> ColumnElement[bool]:
+    """A union lets each side use its trigram index. An OR reads every conversation."""
+    ids_by_contact = (
+        select(Conversation.id)
+        .join(Conversation.contact)
+        .where(Conversation.workspace_id == workspace_id, match_search(search))
+        .correlate(None)
+    )
+    ids_by_text = select(Message.conversation_id).where(
+        Message.workspace_id == workspace_id,
+        Message.conversation_id.is_not(None),
         or_(
             Message.body.icontains(search, autoescape=True),
             Message.subject.icontains(search, autoescape=True),
         ),
     )
+    return Conversation.id.in_(union_all(ids_by_contact, ids_by_text))

@@ -91,6 +91,14 @@ class Message(WorkspaceRecord):
         Index(
             None, "conversation_id", "sent_at", postgresql_where=text("conversation_id IS NOT NULL")
         ),
+        Index(
+            None,
+            "body",
+            "subject",
+            postgresql_using="gin",
+            postgresql_ops={"body": "gin_trgm_ops", "subject": "gin_trgm_ops"},
+            postgresql_where=text("conversation_id IS NOT NULL"),
+        ),
         Index(None, "author_id", postgresql_where=text("author_id IS NOT NULL")),
         Index(
             None,

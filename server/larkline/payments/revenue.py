@@ -4,10 +4,10 @@ from collections import Counter
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, DateTime, func, literal, select
 from sqlalchemy.orm import Session
 
-from larkline.core.time_zones import get_day_start, get_local_date
+from larkline.core.time_zones import get_day_start
 from larkline.models.payments import Payment, Refund
 from larkline.models.workspaces import Workspace
 
@@ -40,14 +40,19 @@ def sum_by_day(
     last_day: date,
 ) -> Counter[date]:
     """Return the succeeded amounts of model by local day in [first_day, last_day]."""
+    days = [first_day + timedelta(days=index) for index in range((last_day - first_day).days + 2)]
+    day_starts = [get_day_start(day, workspace.time_zone) for day in days]
+    # PostgreSQL may not know every zone name that Python accepts, so it gets instants.
+    day_number = func.width_bucket(
+        model.succeeded_at, literal(day_starts, ARRAY(DateTime(timezone=True)))
+    ).label("day_number")
     rows = session.execute(
-        select(model.succeeded_at, model.amount_minor).where(
+        select(day_number, func.sum(model.amount_minor))
+        .where(
             model.workspace_id == workspace.id,
-            model.succeeded_at >= get_day_start(first_day, workspace.time_zone),
-            model.succeeded_at < get_day_start(last_day + timedelta(days=1), workspace.time_zone),
+            model.succeeded_at >= day_starts[0],
+            model.succeeded_at < day_starts[-1],
         )
+        .group_by(day_number)
     )
-    totals: Counter[date] = Counter()
-    for row in rows:
-        totals[get_local_date(row.succeeded_at, workspace.time_zone)] += row.amount_minor
-    return totals
+    return Counter({days[number - 1]: int(total_minor) for number, total_minor in rows})

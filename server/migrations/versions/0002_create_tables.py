@@ -1584,6 +1584,15 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("author_id IS NOT NULL"),
     )
+    op.create_index(
+        op.f("ix_messages_body_subject"),
+        "messages",
+        ["body", "subject"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"body": "gin_trgm_ops", "subject": "gin_trgm_ops"},
+        postgresql_where=sa.text("conversation_id IS NOT NULL"),
+    )
     op.create_index(op.f("ix_messages_contact_id"), "messages", ["contact_id"], unique=False)
     op.create_index(
         op.f("ix_messages_conversation_id_sent_at"),
