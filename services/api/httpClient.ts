@@ -1,12 +1,10 @@
-import { type AxiosError, type AxiosInstance, create, HttpStatusCode } from 'axios';
-import axiosRetry, { exponentialDelay, isIdempotentRequestError } from 'axios-retry';
+import { type AxiosError, type AxiosInstance, HttpStatusCode } from 'axios';
 
+import { createRetryingInstance } from './createRetryingInstance';
 import { client } from './generated/client.gen';
 import type { SessionStore } from './sessionStore';
 
 export const WORKSPACE_HEADER = 'X-Workspace-Id';
-const TIMEOUT_MS = 20_000;
-const RETRY_COUNT = 2;
 
 declare module 'axios' {
   interface AxiosRequestConfig {
@@ -16,7 +14,7 @@ declare module 'axios' {
 
 /** Points the generated client at `apiUrl` and authenticates its requests from `sessionStore`. */
 export function configureHttpClient(apiUrl: string, sessionStore: SessionStore): AxiosInstance {
-  const instance = create({ timeout: TIMEOUT_MS });
+  const instance = createRetryingInstance();
 
   instance.interceptors.request.use((config) => {
     const { tokens, workspaceId } = sessionStore.getState();
@@ -36,12 +34,6 @@ export function configureHttpClient(apiUrl: string, sessionStore: SessionStore):
     if (config.headers.Authorization === `Bearer ${tokens.sessionToken}`)
       await sessionStore.refreshTokens();
     return instance.request({ ...config, hasRefreshedTokens: true });
-  });
-
-  axiosRetry(instance, {
-    retries: RETRY_COUNT,
-    retryDelay: exponentialDelay,
-    retryCondition: isIdempotentRequestError,
   });
 
   client.setConfig({ baseURL: apiUrl, axios: instance });

@@ -11,18 +11,22 @@ import type { EditLog, LoggedEdit } from './editLog';
 
 // After this long without an answer, the user carries on and the edit waits on the device.
 const FOREGROUND_TIMEOUT_MS = 4000;
+// An edit that keeps failing with status 500 must not block the edits behind it.
+const MAX_INTERNAL_ERROR_RETRY_COUNT = 2;
 const TRANSIENT_STATUSES = [
   HttpStatusCode.Unauthorized,
   HttpStatusCode.RequestTimeout,
   HttpStatusCode.TooManyRequests,
 ];
 
-function isTransientError(error: unknown): boolean {
+function shouldRetry(failureCount: number, error: unknown): boolean {
   const status = getErrorStatus(error);
+  if (status === HttpStatusCode.InternalServerError)
+    return failureCount < MAX_INTERNAL_ERROR_RETRY_COUNT;
   return (
     isAxiosError(error) &&
     (status === undefined ||
-      status >= HttpStatusCode.InternalServerError ||
+      status > HttpStatusCode.InternalServerError ||
       TRANSIENT_STATUSES.includes(status))
   );
 }
@@ -77,7 +81,7 @@ export class EditQueue {
       // Mutations of one scope run in series.
       scope: { id: entry.edit.contact.workspaceId },
       networkMode: 'online',
-      retry: (_failureCount, error) => isTransientError(error),
+      retry: shouldRetry,
       meta: { showsErrorInline: true, skipsRefetch: true },
       mutationFn: () =>
         this.isStopped

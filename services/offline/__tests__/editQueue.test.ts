@@ -100,6 +100,16 @@ it('keeps only the rejected edit and sends the ones after it', async () => {
   );
 });
 
+it('sends the edits behind one that keeps failing with status 500', async () => {
+  const { server, queue, listRequestPaths } = await launchApp();
+  server.onPatch('/contacts/ann').reply(500);
+  await submitOffline(queue, [RENAME, TAG]);
+
+  onlineManager.setOnline(true);
+
+  await waitFor(() => expect(listRequestPaths()).toContain('/contacts/ann/tags'));
+});
+
 it('keeps both versions of a conflict', async () => {
   const { server, queue, listEntries } = await launchApp();
   server
