@@ -9,9 +9,9 @@ from larkline.core.errors import UnauthorizedError
 from larkline.models.auth import User
 from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession, Now
 
-BearerCredentials = Annotated[
-    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-]
+bearer_scheme = HTTPBearer(auto_error=False)
+
+BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
 async def authenticate_user(

@@ -2,6 +2,7 @@ from urllib.parse import unquote
 from uuid import UUID
 
 from fastapi import APIRouter, UploadFile
+from fastapi.responses import FileResponse
 from sqlalchemy import select
 
 from larkline.contact_imports import drafts
@@ -16,17 +17,20 @@ from larkline.contact_imports.schemas import (
     ImportOptions,
 )
 from larkline.contact_imports.undo import request_undo
-from larkline.core.csv_files import CsvResponse, build_csv_response
+from larkline.core.csv_files import CSV_RESPONSES, build_csv_response
 from larkline.core.invalidation import Topic
 from larkline.core.pagination import Page, fetch_page
 from larkline.models.contact_imports import ContactImport, ContactImportIssue
 from larkline.runtime.dependencies import DatabaseSession, Now
 from larkline.workspaces.dependencies import CurrentWorkspace
 from larkline.workspaces.scoping import get_workspace_record
+from larkline.workspaces.upload_route import UploadRoute
 
 MULTIPART_OVERHEAD_BYTE_COUNT = 64 * 1024
 
+upload_router = APIRouter(route_class=UploadRoute)
 router = APIRouter(prefix="/contact-imports", tags=[Topic.IMPORTS])
+router.include_router(upload_router)
 
 
 @router.get("")
@@ -41,7 +45,9 @@ def list_contact_imports(
     return Page(items=items, next_cursor=next_cursor)
 
 
-@router.post("", status_code=201, max_body_size=MAX_FILE_BYTE_COUNT + MULTIPART_OVERHEAD_BYTE_COUNT)
+@upload_router.post(
+    "", status_code=201, max_body_size=MAX_FILE_BYTE_COUNT + MULTIPART_OVERHEAD_BYTE_COUNT
+)
 def create_contact_import(
     file: UploadFile, workspace: CurrentWorkspace, session: DatabaseSession, now: Now
 ) -> ContactImportResponse:
@@ -130,9 +136,9 @@ def list_contact_import_issues(
     return Page(items=[serialize_issue(issue) for issue in issues], next_cursor=next_cursor)
 
 
-@router.get("/{import_id}/rejected-rows.csv", response_class=CsvResponse)
+@router.get("/{import_id}/rejected-rows.csv", response_class=FileResponse, responses=CSV_RESPONSES)
 def export_rejected_rows(
     import_id: UUID, workspace: CurrentWorkspace, session: DatabaseSession
-) -> CsvResponse:
+) -> FileResponse:
     contact_import = get_workspace_record(session, ContactImport, workspace.id, import_id)
     return build_csv_response("rejected-rows.csv", generate_rejected_rows(session, contact_import))

@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable, Sequence
 from pathlib import Path
 from tempfile import NamedTemporaryFile
+from typing import Any
 
 from defusedcsv import csv
 from fastapi.responses import FileResponse
@@ -12,12 +13,13 @@ from starlette.background import BackgroundTask
 FORMULA_ESCAPE = re.compile(r"'[-+=@|%]")
 LIST_ITEM = re.compile(r'"(?P<quoted>(?:[^"]|"")*)"(?=\s*(?:[,;|]|$))|(?P<bare>[^\s,;|][^,;|\n]*)')
 
+# A response class with this media type would make OpenAPI describe the route's errors as CSV too.
+CSV_RESPONSES: dict[int | str, dict[str, Any]] = {
+    200: {"content": {"text/csv": {"schema": {"type": "string"}}}}
+}
 
-class CsvResponse(FileResponse):
-    media_type = "text/csv"
 
-
-def build_csv_response(file_name: str, rows: Iterable[Sequence[object]]) -> CsvResponse:
+def build_csv_response(file_name: str, rows: Iterable[Sequence[object]]) -> FileResponse:
     """Write rows to a temporary file, so that the transaction ends before the download starts."""
     # Excel needs the byte order mark to read UTF-8.
     with NamedTemporaryFile("w", encoding="utf-8-sig", newline="", delete=False) as file:
@@ -27,7 +29,9 @@ def build_csv_response(file_name: str, rows: Iterable[Sequence[object]]) -> CsvR
         except Exception:
             path.unlink()
             raise
-    return CsvResponse(path, filename=file_name, background=BackgroundTask(path.unlink))
+    return FileResponse(
+        path, media_type="text/csv", filename=file_name, background=BackgroundTask(path.unlink)
+    )
 
 
 def unescape_cell(cell: str) -> str:

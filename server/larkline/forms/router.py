@@ -1,10 +1,11 @@
 from uuid import UUID
 
 from fastapi import APIRouter
+from fastapi.responses import FileResponse
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
-from larkline.core.csv_files import CsvResponse, build_csv_response
+from larkline.core.csv_files import CSV_RESPONSES, build_csv_response
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.core.pagination import Page, fetch_page
 from larkline.forms.entries import generate_entry_rows, select_live_entries
@@ -80,10 +81,10 @@ def list_form_entries(
     return Page(items=[serialize_entry(entry) for entry in entries], next_cursor=next_cursor)
 
 
-@router.get("/forms/{form_id}/entries.csv", response_class=CsvResponse)
+@router.get("/forms/{form_id}/entries.csv", response_class=FileResponse, responses=CSV_RESPONSES)
 def export_form_entries(
     form_id: UUID, workspace: CurrentWorkspace, session: DatabaseSession
-) -> CsvResponse:
+) -> FileResponse:
     form = get_live_form(session, workspace.id, form_id)
     return build_csv_response(
         "entries.csv", generate_entry_rows(session, form, workspace.time_zone)

@@ -1,9 +1,12 @@
 from typing import Annotated
+from urllib.parse import unquote
 from uuid import UUID
 
-from fastapi import APIRouter, Query, UploadFile
+from fastapi import APIRouter, Query, Request, UploadFile
 from fastapi.responses import FileResponse
+from sqlalchemy.orm import Session
 
+from larkline.auth.dependencies import CurrentUserId
 from larkline.core.errors import NotFoundError
 from larkline.core.schemas import ApiModel
 from larkline.core.settings import Settings
@@ -14,14 +17,18 @@ from larkline.media.storage import (
     get_media_path,
     get_signing_purpose,
 )
-from larkline.media.uploads import MAX_FILE_BYTE_COUNT, store_media
+from larkline.media.uploads import MAX_FILE_BYTE_COUNT, build_media, write_upload
 from larkline.models.media import Media
-from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession, Now
-from larkline.workspaces.dependencies import CurrentWorkspace
+from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession, Now, run_in_transaction
+from larkline.workspaces.dependencies import WorkspaceIdHeader
+from larkline.workspaces.memberships import get_membership
+from larkline.workspaces.upload_route import UploadRoute
 
 INLINE_TYPE_PREFIXES = ("image/", "video/", "audio/")
 
+upload_router = APIRouter(route_class=UploadRoute)
 router = APIRouter(tags=["media"])
+router.include_router(upload_router)
 
 
 class MediaResponse(ApiModel):
@@ -34,24 +41,28 @@ class MediaResponse(ApiModel):
     height: int | None
 
 
-@router.post("/media", status_code=201, max_body_size=MAX_FILE_BYTE_COUNT)
-def upload_media(
+@upload_router.post("/media", status_code=201, max_body_size=MAX_FILE_BYTE_COUNT)
+async def upload_media(
     file: UploadFile,
-    workspace: CurrentWorkspace,
-    session: DatabaseSession,
+    request: Request,
+    user_id: CurrentUserId,
+    workspace_id: WorkspaceIdHeader,
     runtime: CurrentRuntime,
     now: Now,
     is_private: Annotated[bool, Query(alias="isPrivate")] = False,
 ) -> MediaResponse:
-    media = store_media(
-        session,
-        workspace.id,
-        file.file,
-        now,
-        file_name=file.filename or "file",
-        is_private=is_private,
-    )
     settings = runtime.settings
+    # React Native percent-encodes the name of an uploaded file.
+    file_name = unquote(file.filename or "file")
+    media = build_media(workspace_id, file.file, now, file_name=file_name, is_private=is_private)
+
+    def insert_media(session: Session) -> None:
+        # The user can be removed from the workspace during a long upload.
+        get_membership(session, workspace_id, user_id)
+        session.add(media)
+
+    async with write_upload(settings, media, file):
+        await run_in_transaction(request, insert_media)
     return MediaResponse(
         id=media.id,
         url=build_signed_media_url(settings, media.id, now)

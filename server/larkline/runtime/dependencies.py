@@ -1,10 +1,11 @@
 """FastAPI dependencies that give a route the runtime, the time and its transaction."""
 
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator, Callable, Iterator
 from datetime import datetime
 from typing import Annotated
 
 from fastapi import Depends
+from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
 from sqlalchemy.orm import Session
 
@@ -46,3 +47,17 @@ def open_transaction(
 
 # scope="function" commits before the response is sent. The default scope commits after it.
 DatabaseSession = Annotated[Session, Depends(open_transaction, scope="function")]
+
+
+async def run_in_transaction(
+    connection: HTTPConnection, function: Callable[[Session], object]
+) -> None:
+    """Commit function(session), for a route too slow to hold a DatabaseSession throughout."""
+    runtime = await get_runtime(connection)
+
+    def run_function() -> None:
+        with runtime.session_factory.begin() as session:
+            function(session)
+
+    async with connection.app.state.database_semaphore:
+        await run_in_threadpool(run_function)

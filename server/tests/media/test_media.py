@@ -70,3 +70,14 @@ def test_signed_url_expires_after_2_hours(client, clock):
     clock.advance_time(hours=2)
 
     assert client.get(url).status_code == 404
+
+
+def test_percent_encoded_file_name_is_decoded(client):
+    assert upload_file(client, PDF_CONTENT, "My%20workbook.pdf")["fileName"] == "My workbook.pdf"
+
+
+def test_small_file_with_too_many_pixels_is_refused(client):
+    buffer = io.BytesIO()
+    Image.new("1", (8001, 8000)).save(buffer, "PNG")
+
+    assert upload_file(client, buffer.getvalue())["code"] == "image_too_large"
