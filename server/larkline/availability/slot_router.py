@@ -3,7 +3,6 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
-from pydantic import AwareDatetime
 
 from larkline.availability.booking_types import get_public_booking_type
 from larkline.availability.intervals import Interval
@@ -11,6 +10,7 @@ from larkline.availability.schemas import SlotList, SlotPreviewRequest
 from larkline.availability.slots import list_available_slots
 from larkline.core.errors import InvalidInputError
 from larkline.core.invalidation import Topic
+from larkline.core.schemas import BoundedInstant
 from larkline.core.time_zones import get_day_start, get_local_date
 from larkline.models.availability import BookingType
 from larkline.runtime.dependencies import DatabaseSession, Now
@@ -24,8 +24,8 @@ router = APIRouter(tags=[Topic.BOOKINGS])
 
 
 async def parse_slot_range(
-    range_start: Annotated[AwareDatetime, Query(alias="from")],
-    range_end: Annotated[AwareDatetime, Query(alias="to")],
+    range_start: Annotated[BoundedInstant, Query(alias="from")],
+    range_end: Annotated[BoundedInstant, Query(alias="to")],
 ) -> Interval:
     if not timedelta(0) < range_end - range_start <= MAX_SLOT_RANGE:
         raise InvalidInputError(

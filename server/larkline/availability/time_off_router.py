@@ -7,7 +7,6 @@ from sqlalchemy.orm import joinedload
 
 from larkline.availability.slots import build_blocking_filter
 from larkline.availability.time_off_schemas import (
-    BoundedInstant,
     OverlappingAppointment,
     TimeOffCreate,
     TimeOffFields,
@@ -15,6 +14,7 @@ from larkline.availability.time_off_schemas import (
 )
 from larkline.core.invalidation import Topic
 from larkline.core.pagination import Page, fetch_page
+from larkline.core.schemas import BoundedInstant
 from larkline.models.availability import TimeOff
 from larkline.models.bookings import Appointment
 from larkline.runtime.dependencies import DatabaseSession, Now

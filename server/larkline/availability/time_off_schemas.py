@@ -1,16 +1,11 @@
-from datetime import UTC, datetime
-from typing import Annotated
+from datetime import datetime
 from uuid import UUID, uuid4
 
-from pydantic import AwareDatetime, Field, ValidationInfo, field_validator
+from pydantic import Field, ValidationInfo, field_validator
 from pydantic_core import PydanticCustomError
 
 from larkline.contacts.summary import ContactSummary
-from larkline.core.schemas import ApiModel, Name
-
-BoundedInstant = Annotated[
-    AwareDatetime, Field(ge=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(2100, 1, 1, tzinfo=UTC))
-]
+from larkline.core.schemas import ApiModel, BoundedInstant, Name
 
 
 class TimeOffFields(ApiModel):

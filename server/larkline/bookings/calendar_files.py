@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from datetime import UTC, datetime
 
-from icalendar import Calendar, Event
+from icalendar import Calendar, Event, vText
 
 from larkline.availability.feed_parsing import APPOINTMENT_UID_SUFFIX
 from larkline.bookings.formatting import describe_location
@@ -68,7 +68,8 @@ def _serialize_calendar(method: str, events: list[Event], calendar_name: str | N
     calendar.add("version", "2.0")
     calendar.add("method", method)
     if calendar_name is not None:
-        calendar.add("x-wr-calname", calendar_name)
+        # icalendar does not escape the value of an X- property unless it is typed.
+        calendar.add("x-wr-calname", vText(calendar_name))
     for event in events:
         calendar.add_component(event)
     content: bytes = calendar.to_ical()

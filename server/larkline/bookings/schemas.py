@@ -3,12 +3,12 @@ from enum import StrEnum
 from typing import Literal
 from uuid import UUID, uuid4
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
 from larkline.availability.busy_time import BusyTime
 from larkline.contacts.summary import ContactSummary
 from larkline.core.addresses import EmailAddress
-from larkline.core.schemas import ApiModel, LongText, Name, ShortText
+from larkline.core.schemas import ApiModel, BoundedInstant, LongText, Name, ShortText
 from larkline.core.time_zones import TimeZoneName
 from larkline.forms.answers import LabeledAnswer
 from larkline.forms.schemas import MAX_FIELD_COUNT
@@ -20,7 +20,7 @@ ReminderChannel = Literal["email", "sms"]
 
 
 class PublicBookingRequest(ApiModel):
-    start_at: AwareDatetime
+    start_at: BoundedInstant
     first_name: Name
     last_name: ShortText | None = None
     email: EmailAddress
@@ -120,13 +120,13 @@ class AppointmentCreate(ApiModel):
     id: UUID = Field(default_factory=uuid4)
     booking_type_id: UUID
     contact_id: UUID
-    start_at: AwareDatetime
+    start_at: BoundedInstant
     payment_method: BookingPaymentMethod = BookingPaymentMethod.FREE
     sms_consent: bool = False
 
 
 class AppointmentReschedule(ApiModel):
-    start_at: AwareDatetime
+    start_at: BoundedInstant
 
 
 class AppointmentCancellation(ApiModel):

@@ -1,15 +1,13 @@
-from datetime import UTC, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, StringConstraints
+from pydantic import Field, StringConstraints
 
-from larkline.core.schemas import ApiModel
+from larkline.core.schemas import ApiModel, BoundedInstant
 from larkline.models.messaging import MessageDirection
 from larkline.providers.telephony import IceServer
 
 MAX_DURATION_SECONDS = 24 * 60 * 60
-EARLIEST_START = datetime(2020, 1, 1, tzinfo=UTC)
 
 E164Number = Annotated[str, StringConstraints(pattern=r"^\+[1-9][0-9]{6,14}$")]
 
@@ -34,5 +32,5 @@ class CallReport(ApiModel):
     phone: E164Number
     # The contact that the user called, who may share phone with another or have a different one.
     contact_id: UUID | None = None
-    started_at: AwareDatetime = Field(ge=EARLIEST_START)
+    started_at: BoundedInstant
     duration_sec: int = Field(ge=0, le=MAX_DURATION_SECONDS)

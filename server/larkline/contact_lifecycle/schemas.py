@@ -2,12 +2,12 @@ from datetime import datetime
 from typing import Self
 from uuid import UUID
 
-from pydantic import AwareDatetime, computed_field, model_validator
+from pydantic import computed_field, model_validator
 
 from larkline.contact_lifecycle.restoration import RETENTION_PERIOD
 from larkline.contacts.filters import ContactSelection
 from larkline.contacts.summary import ContactSummary
-from larkline.core.schemas import ApiModel
+from larkline.core.schemas import ApiModel, BoundedInstant
 
 
 class ContactDeletionCreate(ApiModel):
@@ -30,7 +30,7 @@ class ContactDeletionResponse(ApiModel):
 class ContactRestorationCreate(ApiModel):
     """deletedAt names one deletion to undo. Null restores every deleted contact."""
 
-    deleted_at: AwareDatetime | None
+    deleted_at: BoundedInstant | None
 
 
 class DeletedContactResponse(ContactSummary):

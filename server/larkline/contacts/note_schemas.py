@@ -3,8 +3,7 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
-from larkline.contacts.schemas import DeviceTime
-from larkline.core.schemas import ApiModel, LongText
+from larkline.core.schemas import ApiModel, BoundedInstant, LongText
 
 
 class NoteUpdate(ApiModel):
@@ -13,7 +12,7 @@ class NoteUpdate(ApiModel):
 
 class NoteCreate(NoteUpdate):
     id: UUID = Field(default_factory=uuid4)
-    created_at: DeviceTime | None = None
+    created_at: BoundedInstant | None = None
 
 
 class NoteResponse(ApiModel):

@@ -1,13 +1,13 @@
 from collections.abc import Sequence
-from datetime import UTC, date, datetime
+from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from pydantic import AwareDatetime, BeforeValidator, Field
+from pydantic import BeforeValidator, Field
 from sqlalchemy.orm import Session
 
 from larkline.core.addresses import EmailAddress
-from larkline.core.schemas import ApiModel, ShortText
+from larkline.core.schemas import ApiModel, BoundedDate, BoundedInstant, ShortText
 from larkline.custom_fields.values import CustomValue
 from larkline.models.contacts import Contact, Stage
 from larkline.tags.assignments import load_tag_names
@@ -20,9 +20,6 @@ def _convert_blank_to_none(value: object) -> object:
 
 OptionalText = Annotated[ShortText | None, BeforeValidator(_convert_blank_to_none)]
 OptionalEmail = Annotated[EmailAddress | None, BeforeValidator(_convert_blank_to_none)]
-FollowUpDate = Annotated[date, Field(ge=date(1970, 1, 1), lt=date(2200, 1, 1))]
-# A time from a device's clock. The server caps it at its own time.
-DeviceTime = Annotated[AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC))]
 
 
 class ContactInput(ApiModel):
@@ -34,7 +31,7 @@ class ContactInput(ApiModel):
     fb_id: OptionalText = None
     stage: Stage = Stage.NEW
     source: ShortText = ""
-    follow_up_on: FollowUpDate | None = None
+    follow_up_on: BoundedDate | None = None
     custom_values: dict[UUID, CustomValue | None] = Field(default_factory=dict, max_length=500)
 
 
@@ -43,13 +40,13 @@ class ContactCreate(ContactInput):
     tags: TagNames = Field(default_factory=list)
     email_opt_out: bool = False
     sms_opt_out: bool = False
-    updated_at: DeviceTime | None = None
+    updated_at: BoundedInstant | None = None
 
 
 class ContactUpdate(ContactInput):
     """An omitted field keeps its value. customValues is merged by key, and null clears a key."""
 
-    updated_at: DeviceTime
+    updated_at: BoundedInstant
 
 
 class ContactTagsUpdate(ApiModel):

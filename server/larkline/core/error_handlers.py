@@ -1,14 +1,17 @@
 from collections.abc import Callable
 from http import HTTPStatus
 
+import structlog
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import DataError
+from sqlalchemy.exc import DataError, OperationalError
 from starlette.exceptions import HTTPException
 
-from larkline.core.errors import AppError, InvalidInputError
+from larkline.core.errors import AppError, InvalidInputError, ServiceUnavailableError
 from larkline.core.schemas import ErrorResponse
+
+logger = structlog.get_logger()
 
 
 def build_error_response(error: AppError) -> JSONResponse:
@@ -39,6 +42,14 @@ def register_error_handlers(app: FastAPI, render_error_page: Callable[[int], Res
     async def handle_data_error(request: Request, error: DataError) -> Response:
         message = "A value contains a NUL character or is out of range for its column"
         return await handle_app_error(request, InvalidInputError("validation_failed", message))
+
+    @app.exception_handler(OperationalError)
+    async def handle_operational_error(request: Request, error: OperationalError) -> Response:
+        logger.error("transaction_interrupted", exc_info=error)
+        message = "PostgreSQL is unreachable or interrupted the transaction"
+        return await handle_app_error(
+            request, ServiceUnavailableError("database_unreachable", message)
+        )
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> Response:

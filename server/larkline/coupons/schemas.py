@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 from pydantic import Field, StringConstraints, model_validator
 
 from larkline.core.money import MinorAmount
-from larkline.core.schemas import ApiModel
+from larkline.core.schemas import ApiModel, BoundedDate
 
 CouponCode = Annotated[
     str, StringConstraints(strip_whitespace=True, to_upper=True, pattern=r"^[A-Za-z0-9_-]{2,40}$")
@@ -23,7 +23,7 @@ class CouponWrite(ApiModel):
     code: CouponCode
     percent_off: int | None = Field(None, ge=1, le=100)
     amount_off_minor: Annotated[MinorAmount, Field(gt=0)] | None = None
-    expires_on: date | None = None
+    expires_on: BoundedDate | None = None
     use_limit: int | None = Field(None, ge=1, le=1_000_000)
 
     @model_validator(mode="after")

@@ -7,10 +7,10 @@ the values at publishing.
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, ConfigDict, Field, StringConstraints
+from pydantic import ConfigDict, Field, StringConstraints
 
 from larkline.core.money import MinorAmount
-from larkline.core.schemas import ApiModel
+from larkline.core.schemas import ApiModel, BoundedInstant
 
 Line = Annotated[str, StringConstraints(max_length=200)]
 Paragraphs = Annotated[str, StringConstraints(max_length=5000)]
@@ -77,7 +77,7 @@ class FormProps(ContentModel):
 
 
 class CountdownProps(ContentModel):
-    ends_at: AwareDatetime | None = None
+    ends_at: BoundedInstant | None = None
     label: Line = ""
     expired_text: Line = ""
     layout: Literal["tiles", "plain"] = "tiles"

@@ -1,9 +1,9 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
-from larkline.core.schemas import ApiModel, Name, ShortText
+from larkline.core.schemas import ApiModel, BoundedInstant, Name, ShortText
 from larkline.domains.schemas import DomainSummary
 from larkline.funnels.blocks import Block
 from larkline.funnels.page_content import PageContent
@@ -76,7 +76,7 @@ class FunnelPageResponse(FunnelStep):
 
 class PageDraftUpdate(ApiModel):
     content: PageContent
-    updated_at: AwareDatetime
+    updated_at: BoundedInstant
 
 
 class PageDraftResult(ApiModel):

@@ -8,7 +8,7 @@ from typing import Any
 
 import httpx
 import structlog
-from pydantic import AliasPath, BaseModel, Field, SecretStr, ValidationError
+from pydantic import AliasPath, BaseModel, Field, PositiveInt, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from larkline.core.money import CURRENCY_EXPONENTS
@@ -24,7 +24,6 @@ from larkline.providers.payments import (
 
 logger = structlog.get_logger()
 
-TIMEOUT_SECONDS = 15
 MIN_SESSION_LIFETIME = timedelta(seconds=60)
 MAX_SESSION_LIFETIME = timedelta(days=90)
 # Only these statuses say that Hyperswitch evaluated a request and refused it.
@@ -48,6 +47,7 @@ class HyperswitchSettings(HyperswitchAddress):
     merchant_id: str
     api_key: SecretStr
     webhook_secret: SecretStr = Field(min_length=16)
+    timeout_seconds: PositiveInt = 15
 
 
 class HyperswitchRefusalError(GatewayError):
@@ -72,7 +72,7 @@ class HyperswitchGateway:
         self._client = httpx.Client(
             base_url=settings.url,
             headers={"api-key": settings.api_key.get_secret_value()},
-            timeout=TIMEOUT_SECONDS,
+            timeout=settings.timeout_seconds,
             transport=transport,
         )
 

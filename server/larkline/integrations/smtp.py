@@ -11,6 +11,7 @@ from pydantic import PositiveInt, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from larkline.integrations.address_guard import AddressGuard
+from larkline.integrations.mail_hosts import TIMEOUT_SECONDS
 from larkline.integrations.mime import serialize_email
 from larkline.integrations.smtp_connection import close_connection, open_connection, submit_email
 from larkline.providers.email import MailAccount, MailSecurity, MailServer, OutgoingEmail
@@ -32,6 +33,7 @@ class SmtpSettings(BaseSettings):
     password: SecretStr | None = None
     sender_address: str
     max_connection_count: PositiveInt = 16
+    timeout_seconds: PositiveInt = TIMEOUT_SECONDS
 
 
 class SmtpEmailSender:
@@ -65,7 +67,9 @@ class SmtpEmailSender:
 
     async def _connect_to_workspace_server(self, server: MailServer) -> aiosmtplib.SMTP:
         resolve_host = self._address_guard.resolve_allowed_address
-        return await open_connection(server, resolve_host, self._tls_context)
+        return await open_connection(
+            server, resolve_host, self._tls_context, self._settings.timeout_seconds
+        )
 
     async def _connect_to_operator_server(self) -> aiosmtplib.SMTP:
         settings = self._settings
@@ -76,7 +80,9 @@ class SmtpEmailSender:
             username=settings.username,
             password=settings.password.get_secret_value() if settings.password else None,
         )
-        return await open_connection(server, lambda host: host, self._tls_context)
+        return await open_connection(
+            server, lambda host: host, self._tls_context, settings.timeout_seconds
+        )
 
 
 class SmtpBatch:

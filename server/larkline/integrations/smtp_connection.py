@@ -7,7 +7,7 @@ from contextlib import suppress
 import aiosmtplib
 
 from larkline.integrations.address_guard import ForbiddenAddressError
-from larkline.integrations.mail_hosts import TIMEOUT_SECONDS, convert_connection_error
+from larkline.integrations.mail_hosts import convert_connection_error
 from larkline.providers.email import MailServer, is_invalid_recipient_status
 from larkline.providers.errors import ChannelError, DeliveryError
 
@@ -15,12 +15,15 @@ SMTP_ERRORS = (aiosmtplib.SMTPException, OSError)
 
 
 async def open_connection(
-    server: MailServer, resolve_host: Callable[[str], str], tls_context: ssl.SSLContext
+    server: MailServer,
+    resolve_host: Callable[[str], str],
+    tls_context: ssl.SSLContext,
+    timeout_seconds: int,
 ) -> aiosmtplib.SMTP:
     """Connect to the address from resolve_host, verify the certificate for server.host, log in."""
 
     def create_socket() -> socket.socket:
-        return socket.create_connection((resolve_host(server.host), server.port), TIMEOUT_SECONDS)
+        return socket.create_connection((resolve_host(server.host), server.port), timeout_seconds)
 
     try:
         client = aiosmtplib.SMTP(
@@ -31,7 +34,7 @@ async def open_connection(
             use_tls=server.security == "tls",
             start_tls=server.security == "starttls",
             tls_context=tls_context,
-            timeout=TIMEOUT_SECONDS,
+            timeout=timeout_seconds,
         )
         await client.connect()
     except aiosmtplib.SMTPAuthenticationError as error:

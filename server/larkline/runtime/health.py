@@ -3,7 +3,6 @@ from typing import Literal
 from fastapi import APIRouter
 from redis import RedisError
 from sqlalchemy import select
-from sqlalchemy.exc import OperationalError
 
 from larkline.core.errors import ServiceUnavailableError
 from larkline.core.schemas import ApiModel
@@ -18,13 +17,9 @@ class HealthResponse(ApiModel):
 
 @router.get("/health")
 def check_health(session: DatabaseSession, runtime: CurrentRuntime) -> HealthResponse:
+    session.execute(select(1))
     try:
-        session.execute(select(1))
         runtime.redis.ping()
-    except OperationalError as error:
-        raise ServiceUnavailableError(
-            "database_unreachable", "DATABASE_URL is unreachable"
-        ) from error
     except RedisError as error:
         raise ServiceUnavailableError("redis_unreachable", "REDIS_URL is unreachable") from error
     return HealthResponse(status="ok")

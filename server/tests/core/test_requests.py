@@ -11,3 +11,15 @@ def test_nul_character_is_invalid_input(client):
 
 def test_oversized_body_is_refused(client):
     assert client.patch("/me", json={"displayName": "a" * MAX_BODY_BYTE_COUNT}).status_code == 413
+
+
+def test_text_that_spells_a_nul_escape_is_accepted(client):
+    assert client.patch("/me", json={"displayName": r"A\u0000"}).status_code == 200
+
+
+def test_deeply_nested_json_is_refused(client):
+    response = client.patch(
+        "/me", content="[" * 100_000, headers={"Content-Type": "application/json"}
+    )
+
+    assert response.status_code == 400
