@@ -1,4 +1,5 @@
 import dataclasses
+import gc
 
 import pytest
 from fastapi.testclient import TestClient
@@ -19,6 +20,12 @@ hypothesis_settings.register_profile(
     "seeded", derandomize=True, deadline=None, max_examples=60, database=None
 )
 hypothesis_settings.load_profile("seeded")
+
+
+def pytest_collection_finish():
+    # Otherwise each full garbage collection traverses every imported module and collected test.
+    gc.freeze()
+    gc.set_threshold(50_000)
 
 
 @pytest.fixture(scope="session")

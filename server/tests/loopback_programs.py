@@ -9,11 +9,11 @@ TIMEOUT_SECONDS = 30
 POLL_INTERVAL_SECONDS = 0.05
 
 
-def wait_until(get_result):
+def wait_until(get_result, timeout_seconds=TIMEOUT_SECONDS):
     """Return the first truthy result of get_result."""
-    deadline = time.monotonic() + TIMEOUT_SECONDS
+    deadline = time.monotonic() + timeout_seconds
     while not (result := get_result()):
-        assert time.monotonic() < deadline, f"no result after {TIMEOUT_SECONDS} seconds"
+        assert time.monotonic() < deadline, f"no result after {timeout_seconds} seconds"
         time.sleep(POLL_INTERVAL_SECONDS)
     return result
 

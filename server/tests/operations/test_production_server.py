@@ -16,6 +16,8 @@ from tests.smtp_server import find_free_port, run_smtp_server
 SERVER_DIRECTORY = Path(__file__).parents[2]
 TRAINING_URL = "https://example.com/academy"
 
+pytestmark = pytest.mark.xdist_group("production_server")
+
 
 def build_command(port):
     return [sys.executable, "-m", "uvicorn", "larkline.main:app", "--port", str(port)]
