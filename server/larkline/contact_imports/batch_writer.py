@@ -1,5 +1,6 @@
 from collections.abc import Mapping, Sequence
 from copy import copy
+from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import column, update
@@ -18,18 +19,26 @@ from larkline.models.contact_imports import ContactImport
 from larkline.models.contacts import Contact
 
 
+@dataclass(frozen=True)
+class MatchedBatch:
+    rows: Sequence[ParsedRow]
+    matched_rows: list[MatchedRow]
+    new_contacts: list[ContactValues]
+    changed_contacts: list[ContactValues]
+
+
 def lock_workspace_imports(session: Session, workspace_id: UUID) -> None:
     """Serialize batches and undos, so that two imports cannot create the same person twice."""
     acquire_advisory_lock(session, f"contact_imports:{workspace_id}")
 
 
-def write_batch(
+def match_batch(
     session: Session,
     contact_import: ContactImport,
     rows: Sequence[ParsedRow],
     address_by_hash: Mapping[str, str],
-) -> None:
-    """Write rows and advance the counts of contact_import, in the caller's transaction."""
+) -> MatchedBatch:
+    """Lock the contacts that rows merge into, and store the rows' opt-outs."""
     workspace_id = contact_import.workspace_id
     lock_workspace_imports(session, workspace_id)
     accepted_rows = [row for row in rows if row.identifiers]
@@ -43,16 +52,21 @@ def write_batch(
         for _, contact in matched_rows
         if contact.id in stored_contacts and contact != stored_contacts[contact.id]
     }
-    _insert_contacts(session, contact_import, new_contacts)
-    _update_contacts(session, list(changed_contacts.values()))
-    write_tags(session, contact_import, matched_rows)
-    write_notes(session, contact_import, matched_rows)
-    write_issues(session, contact_import, rows)
+    return MatchedBatch(rows, matched_rows, new_contacts, list(changed_contacts.values()))
 
-    contact_import.imported_count += len(new_contacts)
-    contact_import.merged_count += len(accepted_rows) - len(new_contacts)
-    contact_import.rejected_count += len(rows) - len(accepted_rows)
-    contact_import.warning_count += sum(len(row.issues) for row in accepted_rows)
+
+def write_batch(session: Session, contact_import: ContactImport, batch: MatchedBatch) -> None:
+    """Write batch and advance the counts of contact_import, in the transaction that matched it."""
+    _insert_contacts(session, contact_import, batch.new_contacts)
+    _update_contacts(session, batch.changed_contacts)
+    write_tags(session, contact_import, batch.matched_rows)
+    write_notes(session, contact_import, batch.matched_rows)
+    write_issues(session, contact_import, batch.rows)
+
+    contact_import.imported_count += len(batch.new_contacts)
+    contact_import.merged_count += len(batch.matched_rows) - len(batch.new_contacts)
+    contact_import.rejected_count += len(batch.rows) - len(batch.matched_rows)
+    contact_import.warning_count += sum(len(row.issues) for row, _ in batch.matched_rows)
 
 
 def _merge_rows(

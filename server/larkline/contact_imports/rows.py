@@ -1,9 +1,10 @@
 """Converting the rows of a file to contact values."""
 
+import itertools
 from dataclasses import dataclass
 from datetime import date, datetime
 from functools import partial
-from uuid import uuid4
+from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
 from sqlalchemy.orm import Session
@@ -64,6 +65,8 @@ class RowParser:
             if columns[index].date_order
         }
         self._custom_fields = load_custom_fields(session, workspace.id)
+        # Consecutive ids from a random start fill adjacent index pages, which inserts faster.
+        self._contact_ids = itertools.count(uuid4().int)
 
     def parse_row(self, source: SourceRow) -> ParsedRow:
         row = RowReader(source.cells, self._destination_by_index)
@@ -93,7 +96,7 @@ class RowParser:
         stage = self._options.stage_by_value.get(stage_value) or statuses.find_stage(stage_value)
         created_at = self._read_instant(row, ImportTarget.CREATED_AT) or self._import_time
         return ContactValues(
-            id=uuid4(),
+            id=UUID(int=next(self._contact_ids)),
             first_name=first_name,
             last_name=last_name or None,
             email=row.read_value(

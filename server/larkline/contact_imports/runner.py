@@ -1,17 +1,19 @@
 """Running a claimed import. Each batch commits with its counts, from which a rerun resumes."""
 
 import gc
-from collections.abc import Iterator, Mapping, Sequence
-from concurrent.futures import Future, ThreadPoolExecutor
+from collections.abc import Iterator
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from uuid import UUID
 
-from larkline.contact_imports.batch_writer import write_batch
+from sqlalchemy.orm import Session
+
+from larkline.contact_imports.batch_writer import match_batch, write_batch
 from larkline.contact_imports.batches import parse_batches
 from larkline.contact_imports.files import get_import_path
 from larkline.contact_imports.leases import LEASE_DURATION
 from larkline.contact_imports.opt_outs import hash_addresses
-from larkline.contact_imports.rows import ParsedRow, RowParser
+from larkline.contact_imports.rows import RowParser
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.models.contact_imports import ContactImport, ImportStatus
 from larkline.runtime.context import Runtime
@@ -42,40 +44,38 @@ def _freeze_existing_objects() -> Iterator[None]:
 
 
 def _write_remaining_rows(runtime: Runtime, claimed: ContactImport) -> None:
-    """Parse each batch while a second thread waits for PostgreSQL to write the previous one."""
     with runtime.session_factory() as session:
         parser = RowParser(session, claimed)
     path = get_import_path(runtime.settings, claimed)
     start_index = claimed.processed_row_count
-    pending_write: Future[None] | None = None
+    batches = (
+        (rows, hash_addresses(runtime.settings, rows))
+        for rows in parse_batches(path, parser, start_index=start_index)
+    )
+    batch = next(batches, None)
     with ThreadPoolExecutor(max_workers=1) as executor:
-        for rows in parse_batches(path, parser, start_index=start_index):
-            address_by_hash = hash_addresses(runtime.settings, rows)
-            if pending_write:
-                pending_write.result()
-            pending_write = executor.submit(
-                _commit_batch, runtime, claimed.id, start_index, rows, address_by_hash
-            )
+        while batch is not None:
+            rows, address_by_hash = batch
+            with runtime.session_factory.begin() as session:
+                contact_import = _lock_running_import(session, claimed.id, start_index)
+                matched_batch = match_batch(session, contact_import, rows, address_by_hash)
+                # Parse while this thread waits for PostgreSQL. Earlier, both would need the GIL.
+                next_batch = executor.submit(lambda: next(batches, None))
+                write_batch(session, contact_import, matched_batch)
+                contact_import.attempt_count = 0
+                contact_import.lease_expires_at = (
+                    runtime.providers.clock.get_time() + LEASE_DURATION
+                )
             start_index += len(rows)
-    if pending_write:
-        pending_write.result()
+            batch = next_batch.result()
 
 
-def _commit_batch(
-    runtime: Runtime,
-    import_id: UUID,
-    start_index: int,
-    rows: Sequence[ParsedRow],
-    address_by_hash: Mapping[str, str],
-) -> None:
-    with runtime.session_factory.begin() as session:
-        contact_import = session.get_one(ContactImport, import_id, with_for_update=True)
-        is_running = contact_import.status == ImportStatus.RUNNING
-        if not is_running or contact_import.processed_row_count != start_index:
-            raise LeaseLostError(f"import_id={import_id} is no longer at start_index={start_index}")
-        write_batch(session, contact_import, rows, address_by_hash)
-        contact_import.attempt_count = 0
-        contact_import.lease_expires_at = runtime.providers.clock.get_time() + LEASE_DURATION
+def _lock_running_import(session: Session, import_id: UUID, start_index: int) -> ContactImport:
+    contact_import = session.get_one(ContactImport, import_id, with_for_update=True)
+    is_running = contact_import.status == ImportStatus.RUNNING
+    if not is_running or contact_import.processed_row_count != start_index:
+        raise LeaseLostError(f"import_id={import_id} is no longer at start_index={start_index}")
+    return contact_import
 
 
 def _finish_import(runtime: Runtime, import_id: UUID) -> None:

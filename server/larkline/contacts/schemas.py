@@ -94,7 +94,7 @@ def serialize_contacts(session: Session, contacts: Sequence[Contact]) -> list[Co
     """Return contacts with their tag names, in one query."""
     tag_names = load_tag_names(session, [contact.id for contact in contacts])
     return [
-        ContactResponse(**dict(ContactFields.model_validate(contact)), tags=tag_names[contact.id])
+        ContactResponse(**vars(ContactFields.model_validate(contact)), tags=tag_names[contact.id])
         for contact in contacts
     ]
 

@@ -1,6 +1,7 @@
 import base64
 import hmac
 import secrets
+from functools import lru_cache
 
 from cryptography.fernet import Fernet
 
@@ -14,7 +15,12 @@ def generate_token() -> str:
 
 def derive_key(settings: Settings, purpose: str) -> bytes:
     """Return a 32-byte key that is independent of the key of every other purpose."""
-    return hmac.digest(settings.secret_key.get_secret_value().encode(), purpose.encode(), "sha256")
+    return _derive_cached_key(settings.secret_key.get_secret_value(), purpose)
+
+
+@lru_cache(maxsize=64)
+def _derive_cached_key(secret_key: str, purpose: str) -> bytes:
+    return hmac.digest(secret_key.encode(), purpose.encode(), "sha256")
 
 
 def hash_secret(settings: Settings, value: str) -> str:

@@ -1,5 +1,6 @@
 import base64
 from collections.abc import Sequence
+from functools import cache
 from typing import Any, Generic, TypeVar
 
 import pydantic_core
@@ -49,11 +50,16 @@ def _encode_cursor(values: Sequence[object]) -> str:
     return base64.urlsafe_b64encode(pydantic_core.to_json(values)).decode()
 
 
+@cache
+def _get_type_adapter(value_type: type) -> TypeAdapter[object]:
+    return TypeAdapter(value_type)
+
+
 def _decode_cursor(cursor: str, sort_keys: Sequence[SortKey]) -> tuple[object, ...]:
     try:
         values = pydantic_core.from_json(base64.urlsafe_b64decode(cursor))
         return tuple(
-            TypeAdapter(key.type.python_type).validate_python(value)
+            _get_type_adapter(key.type.python_type).validate_python(value)
             for key, value in zip(sort_keys, values, strict=True)
         )
     except (ValueError, TypeError) as error:
