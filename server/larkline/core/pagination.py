@@ -1,5 +1,5 @@
 import base64
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from functools import cache
 from typing import Any, Generic, TypeVar
 
@@ -15,6 +15,8 @@ PAGE_SIZE = 50
 
 ItemT = TypeVar("ItemT")
 SortKey = InstrumentedAttribute[Any] | ColumnElement[Any]
+
+_get_type_adapter: Callable[[type], TypeAdapter[object]] = cache(TypeAdapter)
 
 
 class Page(ApiModel, Generic[ItemT]):
@@ -48,11 +50,6 @@ def fetch_page(
 
 def _encode_cursor(values: Sequence[object]) -> str:
     return base64.urlsafe_b64encode(pydantic_core.to_json(values)).decode()
-
-
-@cache
-def _get_type_adapter(value_type: type) -> TypeAdapter[object]:
-    return TypeAdapter(value_type)
 
 
 def _decode_cursor(cursor: str, sort_keys: Sequence[SortKey]) -> tuple[object, ...]:
