@@ -55,9 +55,8 @@ def match_batch(
     return MatchedBatch(rows, matched_rows, new_contacts, list(changed_contacts.values()))
 
 
-def write_batch(session: Session, contact_import: ContactImport, batch: MatchedBatch) -> None:
-    """Write batch and advance the counts of contact_import, in the transaction that matched it."""
-    _insert_contacts(session, contact_import, batch.new_contacts)
+def complete_batch(session: Session, contact_import: ContactImport, batch: MatchedBatch) -> None:
+    """Write the rest of batch after insert_contacts, and advance the counts of contact_import."""
     _update_contacts(session, batch.changed_contacts)
     write_tags(session, contact_import, batch.matched_rows)
     write_notes(session, contact_import, batch.matched_rows)
@@ -87,7 +86,7 @@ def _merge_rows(
     return matched_rows
 
 
-def _insert_contacts(
+def insert_contacts(
     session: Session, contact_import: ContactImport, contacts: list[ContactValues]
 ) -> None:
     session.execute(

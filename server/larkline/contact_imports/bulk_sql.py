@@ -4,8 +4,10 @@ Rows are sent as JSON, which pydantic_core encodes without a Python call per val
 """
 
 from collections.abc import Iterable, Sequence
+from contextlib import AbstractContextManager
 from typing import Any
 
+import psycopg
 from pydantic_core import to_json
 from sqlalchemy import (
     JSON,
@@ -20,8 +22,16 @@ from sqlalchemy import (
     select,
 )
 from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy.orm import Session
 
 from larkline.models.base import Base
+
+
+def open_pipeline(session: Session) -> AbstractContextManager[psycopg.Pipeline]:
+    """Inside the context, a statement is sent without waiting. Leaving it waits for the results."""
+    connection = session.connection().connection.driver_connection
+    assert isinstance(connection, psycopg.Connection)
+    return connection.pipeline()
 
 
 def match_any_text(column: ColumnElement[Any], values: Iterable[str]) -> ColumnElement[bool]:

@@ -2,14 +2,14 @@
 
 import gc
 from collections.abc import Iterator
-from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from larkline.contact_imports.batch_writer import match_batch, write_batch
+from larkline.contact_imports.batch_writer import complete_batch, insert_contacts, match_batch
 from larkline.contact_imports.batches import parse_batches
+from larkline.contact_imports.bulk_sql import open_pipeline
 from larkline.contact_imports.files import get_import_path
 from larkline.contact_imports.leases import LEASE_DURATION
 from larkline.contact_imports.opt_outs import hash_addresses
@@ -53,21 +53,19 @@ def _write_remaining_rows(runtime: Runtime, claimed: ContactImport) -> None:
         for rows in parse_batches(path, parser, start_index=start_index)
     )
     batch = next(batches, None)
-    with ThreadPoolExecutor(max_workers=1) as executor:
-        while batch is not None:
-            rows, address_by_hash = batch
-            with runtime.session_factory.begin() as session:
-                contact_import = _lock_running_import(session, claimed.id, start_index)
-                matched_batch = match_batch(session, contact_import, rows, address_by_hash)
-                # Parse while this thread waits for PostgreSQL. Earlier, both would need the GIL.
-                next_batch = executor.submit(lambda: next(batches, None))
-                write_batch(session, contact_import, matched_batch)
-                contact_import.attempt_count = 0
-                contact_import.lease_expires_at = (
-                    runtime.providers.clock.get_time() + LEASE_DURATION
-                )
-            start_index += len(rows)
-            batch = next_batch.result()
+    while batch is not None:
+        rows, address_by_hash = batch
+        with runtime.session_factory.begin() as session:
+            contact_import = _lock_running_import(session, claimed.id, start_index)
+            matched_batch = match_batch(session, contact_import, rows, address_by_hash)
+            # The next batch is parsed while PostgreSQL inserts this one.
+            with open_pipeline(session):
+                insert_contacts(session, contact_import, matched_batch.new_contacts)
+                batch = next(batches, None)
+            complete_batch(session, contact_import, matched_batch)
+            contact_import.attempt_count = 0
+            contact_import.lease_expires_at = runtime.providers.clock.get_time() + LEASE_DURATION
+        start_index += len(rows)
 
 
 def _lock_running_import(session: Session, import_id: UUID, start_index: int) -> ContactImport:

@@ -21,6 +21,8 @@ from tests.factories.contact_imports import (
 )
 
 TAGGED_ROW = "Email,Tags\nann@example.com,vip\n"
+# The third batch is parsed, and fails, in the transaction of the second.
+INTERRUPTED_ROW_COUNT = 2 * BATCH_SIZE + 10
 
 
 def build_file(row_count):
@@ -81,14 +83,14 @@ def test_worker_counts_preview_of_long_file(client, runtime):
 
 
 def test_interrupted_import_resumes_after_last_batch(client, runtime, clock):
-    started = start_import(client, create_draft(client, build_file(BATCH_SIZE + 10))).json()
+    started = start_import(client, create_draft(client, build_file(INTERRUPTED_ROW_COUNT))).json()
     interrupt_after_first_batch(runtime)
     assert get_import(client, started)["processedRowCount"] == BATCH_SIZE
     clock.advance_time(seconds=LEASE_DURATION.seconds)
 
     run_started_imports(runtime)
 
-    assert get_counts(get_import(client, started)) == (BATCH_SIZE + 10, 0, 0)
+    assert get_counts(get_import(client, started)) == (INTERRUPTED_ROW_COUNT, 0, 0)
 
 
 def test_leased_import_is_not_claimed_again(client, runtime):
@@ -99,7 +101,7 @@ def test_leased_import_is_not_claimed_again(client, runtime):
 
 
 def test_worker_that_lost_its_lease_stops(client, runtime, clock):
-    start_import(client, create_draft(client, build_file(BATCH_SIZE + 10)))
+    start_import(client, create_draft(client, build_file(INTERRUPTED_ROW_COUNT)))
     stale_claim = claim_import(runtime)
     clock.advance_time(seconds=LEASE_DURATION.seconds)
     interrupt_after_first_batch(runtime)
