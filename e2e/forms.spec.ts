@@ -62,3 +62,12 @@ test('a form created in the picker is selected without leaving the screen', asyn
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(getButton(page, 'Intake form: Session intake')).toBeVisible();
 });
+
+test('an entry opens its contact', async ({ page, demoAccount }) => {
+  await openApp(page, demoAccount, '/forms');
+  await getButton(page, /Mastermind application/).click();
+
+  await getButton(page, /Daniel Reyes/).click();
+
+  await expect(page.getByRole('heading', { name: 'Daniel Reyes' })).toBeVisible();
+});

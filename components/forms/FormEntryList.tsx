@@ -76,7 +76,7 @@ function EntryCard({ entry }: { entry: FormEntryResponse }): ReactNode {
         title={contact.displayName}
         subtitle={source ? `${submittedAt} · ${source}` : submittedAt}
         leading={<Avatar name={contact.displayName} />}
-        onPress={() => router.push(`/contacts/${contact.id}`)}
+        onPress={() => router.push(`/contact/${contact.id}`)}
       />
       {answers.map((answer, index) => (
         <LabeledValue key={index} {...answer} />
