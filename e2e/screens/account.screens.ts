@@ -18,7 +18,7 @@ test('create workspace', async ({ page }) => {
   await signInWithCode(page, createUniqueEmail());
   await getButton(page, 'Create workspace').click();
   await captureScreen(page, 'account/create-workspace-invalid');
-  await page.getByLabel('Time zone', { exact: true }).click();
+  await page.getByRole('button', { name: 'Time zone:' }).click();
   await captureScreen(page, 'account/time-zones');
 });
 

@@ -7,3 +7,10 @@ export async function expectNoAxeViolations(page: Page) {
     [],
   );
 }
+
+export async function listSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
+}

@@ -34,6 +34,9 @@ export function getTextbox(page: Page, name: string | RegExp) {
 
 /** Chooses `optionLabel` in the SelectField called `fieldLabel`, the last one if there are several. */
 export async function selectOption(page: Page, fieldLabel: string, optionLabel: string) {
-  await page.getByLabel(fieldLabel, { exact: true }).filter({ visible: true }).last().click();
+  await page
+    .getByRole('button', { name: `${fieldLabel}:` })
+    .last()
+    .click();
   await page.getByRole('dialog').last().getByText(optionLabel, { exact: true }).click();
 }

@@ -49,5 +49,5 @@ it('refuses a video link that is not a URL', async () => {
 it('shows an unset daily limit as "No limit"', async () => {
   await renderForm();
 
-  expect(screen.getByText('No limit')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /: No limit$/ })).toBeOnTheScreen();
 });
