@@ -19,6 +19,15 @@ export function formatPhoneNumber(e164: string, country: string): string {
     : phoneNumber.formatInternational();
 }
 
+export function formatInternationalNumber(e164: string): string {
+  return parsePhoneNumberFromString(e164)?.formatInternational() ?? e164;
+}
+
+/** Returns whether `text` is the number `e164` in any international format. */
+export function isSamePhoneNumber(text: string, e164: string): boolean {
+  return text.replace(/[\s-]/g, '') === e164;
+}
+
 /** Returns the input mask for a partly typed number. It ends in a digit, so backspace always deletes one. */
 export function buildPhoneMask(text: string, country: string): (string | RegExp)[] {
   const formatted = formatIncompletePhoneNumber(text, country as CountryCode).replace(

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { CallSession } from '@/services/callStore';
 import type { CallEndReason } from '@/services/device/callProgress';
 import type { VoiceCall } from '@/services/device/voice';
-import { formatPhoneNumber } from '@/utils/phoneNumbers';
+import { formatPhoneNumber, isSamePhoneNumber } from '@/utils/phoneNumbers';
 
 const FAILURES_BY_DIRECTION = {
   in: ['dropped', 'failed'],
@@ -29,6 +29,7 @@ export function getCallFailure(
 export function describeParty({ call, contact }: CallSession, country: string): CallParty {
   if (!call.phone) return { name: t('calls:withheldNumber'), number: null };
   const number = formatPhoneNumber(call.phone, country);
-  if (!contact || contact.displayName === call.phone) return { name: number, number: null };
+  if (!contact || isSamePhoneNumber(contact.displayName, call.phone))
+    return { name: number, number: null };
   return { name: contact.displayName, number };
 }

@@ -1,5 +1,5 @@
 import type { ContactResponse } from '@/services/api/generated';
-import { formatPhoneNumber } from '@/utils/phoneNumbers';
+import { formatPhoneNumber, isSamePhoneNumber } from '@/utils/phoneNumbers';
 
 /** Returns the first of email, phone and handle that the display name does not already show. */
 export function formatContactAddress(
@@ -7,7 +7,7 @@ export function formatContactAddress(
   country: string,
 ): string {
   if (email && email !== displayName) return email;
-  if (phone && phone !== displayName) return formatPhoneNumber(phone, country);
+  if (phone && !isSamePhoneNumber(displayName, phone)) return formatPhoneNumber(phone, country);
   if (igHandle && igHandle !== displayName) return `@${igHandle}`;
   return source;
 }

@@ -5,6 +5,7 @@ import type {
   ContactTagsUpdate,
   ContactUpdate,
 } from '@/services/api/generated';
+import { formatInternationalNumber } from '@/utils/phoneNumbers';
 import { hasTagName } from '@/utils/tags';
 
 import type { ContactEdit } from './contactEdits';
@@ -62,10 +63,10 @@ function applyChanges(contact: ContactResponse, changes: ContactUpdate): Contact
   );
   const changed = { ...contact, ...changes, customValues };
   const fullName = `${changed.firstName} ${changed.lastName ?? ''}`.trim();
+  const phone = changed.phone && formatInternationalNumber(changed.phone);
   return {
     ...changed,
-    displayName:
-      fullName || changed.email || changed.phone || changed.igHandle || contact.displayName,
+    displayName: fullName || changed.email || phone || changed.igHandle || contact.displayName,
     stageChangedAt: changed.stage === contact.stage ? contact.stageChangedAt : changes.updatedAt,
   };
 }
