@@ -8,6 +8,7 @@ import {
   waitForInvitationUrl,
 } from './support/courses';
 import { expect, test } from './support/fixtures';
+import { holdAndMove } from './support/funnels';
 import { buyPackage, connectPayments } from './support/payments';
 import { signInWithCode } from './support/signIn';
 
@@ -111,6 +112,16 @@ test('the owner builds a lesson and previews it as a member', async ({ page, acc
 
   await expect(page.frameLocator('iframe').getByText('Count back.')).toBeVisible();
   await expect(getButton(page, /Planner.pdf/)).toBeVisible();
+});
+
+test('dragging a lesson to the edge scrolls the outline', async ({ page, account }) => {
+  const lessonTitles = Array.from({ length: 12 }, (_, index) => `Day ${index + 1}`);
+  const course = await createCourse(account, {}, lessonTitles);
+  await openApp(page, account, `/courses/${course.id}`);
+
+  await holdAndMove(page, page.getByRole('img', { name: 'Drag to reorder Day 2' }), 760);
+
+  await expect(getVisibleText(page, 'Day 12')).toBeInViewport();
 });
 
 test('dragging a lesson saves the new order', async ({ page, account }) => {

@@ -13,7 +13,7 @@ export function formatMergeField(name: string, fallback = ''): string {
   return fallbackText ? `{${name}|${fallbackText}}` : `{${name}}`;
 }
 
-export interface TextToken {
+interface TextToken {
   text: string;
   /** Set when `text` is a merge field. */
   fieldName?: string;

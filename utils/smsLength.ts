@@ -1,6 +1,6 @@
 import { SegmentedMessage } from 'sms-segments-calculator';
 
-export interface SmsLength {
+interface SmsLength {
   /** An emoji counts as one. */
   characterCount: number;
   segmentCount: number;

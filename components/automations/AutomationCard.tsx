@@ -10,7 +10,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { Touchable } from '@/components/common/Touchable';
 
-import type { AutomationProps } from './RouteAutomation';
+import type { AutomationProps } from './AutomationLoader';
 import { StepStrip } from './StepStrip';
 import { TRIGGER_STYLES, summarizeFilter } from './triggerTypes';
 

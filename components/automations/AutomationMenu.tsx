@@ -7,6 +7,7 @@ import { ActionSheet } from '@/components/common/ActionSheet';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { IconButton } from '@/components/common/IconButton';
 import { Sheet } from '@/components/common/Sheet';
+import { NameForm } from '@/components/form/NameForm';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import {
   createAutomationMutation,
@@ -14,9 +15,10 @@ import {
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
-import { AutomationNameForm, MAX_NAME_LENGTH } from './AutomationNameForm';
-import type { AutomationProps } from './RouteAutomation';
+import type { AutomationProps } from './AutomationLoader';
+import { useAutomationUpdate } from './useAutomationUpdate';
 
 export function AutomationMenu({ automation }: AutomationProps): ReactNode {
   const { t } = useTranslation(['automations', 'common']);
@@ -24,6 +26,7 @@ export function AutomationMenu({ automation }: AutomationProps): ReactNode {
   const menu = useDisclosure();
   const renameSheet = useDisclosure();
   const deleteSheet = useDisclosure();
+  const renaming = useAutomationUpdate(id);
   const duplication = useMutation({
     ...createAutomationMutation(),
     onSuccess: (copy) => {
@@ -41,7 +44,7 @@ export function AutomationMenu({ automation }: AutomationProps): ReactNode {
   });
 
   function duplicateAutomation(): void {
-    const copyName = t('menu.copyName', { name }).slice(0, MAX_NAME_LENGTH);
+    const copyName = t('menu.copyName', { name }).slice(0, MAX_SHORT_TEXT_LENGTH);
     duplication.mutate({ body: { name: copyName, trigger, steps, exitCondition } });
   }
 
@@ -77,7 +80,13 @@ export function AutomationMenu({ automation }: AutomationProps): ReactNode {
         ]}
       />
       <Sheet {...renameSheet} title={t('menu.rename')}>
-        <AutomationNameForm automation={automation} onSaved={renameSheet.onClose} />
+        <NameForm
+          label={t('menu.name')}
+          hint={t('menu.nameHint')}
+          initialName={name}
+          requiredMessage={t('menu.nameRequired')}
+          onSubmit={(newName) => renaming.mutateAsync({ name: newName }).then(renameSheet.onClose)}
+        />
       </Sheet>
       <ConfirmSheet
         {...deleteSheet}

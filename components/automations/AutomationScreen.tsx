@@ -6,10 +6,10 @@ import { StackHeader } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { UnderlineTabs } from '@/components/common/UnderlineTabs';
 
+import { AutomationLoader } from './AutomationLoader';
 import { AutomationMenu } from './AutomationMenu';
 import { EnabledSwitch } from './EnabledSwitch';
 import { FlowEditor } from './FlowEditor';
-import { RouteAutomation } from './RouteAutomation';
 import { RunLog } from './RunLog';
 
 const TABS = ['steps', 'runs'] as const;
@@ -18,7 +18,7 @@ export function AutomationScreen(): ReactNode {
   const { t } = useTranslation('automations');
   const [tab, setTab] = useState<(typeof TABS)[number]>('steps');
   return (
-    <RouteAutomation>
+    <AutomationLoader>
       {(automation) => (
         <Screen>
           <StackHeader
@@ -47,6 +47,6 @@ export function AutomationScreen(): ReactNode {
           )}
         </Screen>
       )}
-    </RouteAutomation>
+    </AutomationLoader>
   );
 }

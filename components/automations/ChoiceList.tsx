@@ -1,13 +1,10 @@
-import { t } from 'i18next';
 import type { ReactNode } from 'react';
 
 import { RowGroup } from '@/components/common/Card';
 import { ChoiceRow } from '@/components/common/ChoiceRow';
 import { Field, type FieldProps } from '@/components/form/Field';
 import type { FieldBinding } from '@/hooks/useForm';
-import type { Stage } from '@/services/api/generated';
 import type { Option } from '@/utils/options';
-import { STAGES } from '@/utils/stages';
 
 interface ChoiceListProps<Value> extends FieldProps, FieldBinding<Value> {
   options: Option<Value>[];
@@ -35,8 +32,4 @@ export function ChoiceList<Value extends string | null>({
       )}
     </Field>
   );
-}
-
-export function listStageOptions(): Option<Stage>[] {
-  return STAGES.map((stage) => ({ value: stage, label: t(`contacts:stages.${stage}`) }));
 }

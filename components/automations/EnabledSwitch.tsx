@@ -8,7 +8,7 @@ import { AppSwitch } from '@/components/form/SwitchRow';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { showToast } from '@/services/toast';
 
-import type { AutomationProps } from './RouteAutomation';
+import type { AutomationProps } from './AutomationLoader';
 import { useAutomationUpdate } from './useAutomationUpdate';
 
 /** Turning off an automation that has active runs asks whether to stop them too. */

@@ -9,16 +9,16 @@ import { useForm } from '@/hooks/useForm';
 import type { RuleSet } from '@/services/api/generated';
 import { closeScreen } from '@/services/navigation';
 
+import { type AutomationProps, AutomationLoader } from './AutomationLoader';
 import { ConditionField } from './ConditionField';
-import { type AutomationProps, RouteAutomation } from './RouteAutomation';
 import { validateCondition } from './stepValidation';
 import { useAutomationUpdate } from './useAutomationUpdate';
 
 export function ExitConditionScreen(): ReactNode {
   return (
-    <RouteAutomation>
+    <AutomationLoader>
       {(automation) => <ExitConditionForm automation={automation} />}
-    </RouteAutomation>
+    </AutomationLoader>
   );
 }
 

@@ -14,8 +14,8 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { showToast } from '@/services/toast';
 
+import type { AutomationProps } from './AutomationLoader';
 import { FlowCard } from './FlowCard';
-import type { AutomationProps } from './RouteAutomation';
 import { SetupNotices } from './SetupNotices';
 import { StepSequence } from './StepSequence';
 import { moveStep } from './stepTree';

@@ -9,7 +9,7 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { RunStatus } from '@/services/api/generated';
 import { listAutomationRunsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 
-import type { AutomationProps } from './RouteAutomation';
+import type { AutomationProps } from './AutomationLoader';
 import { RunCard } from './RunCard';
 
 const STATUSES_BY_FILTER = {

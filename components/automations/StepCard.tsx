@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/common/Badge';
 
+import type { AutomationProps } from './AutomationLoader';
 import { FlowCard } from './FlowCard';
-import type { AutomationProps } from './RouteAutomation';
 import type { Step } from './stepTree';
 import { useStepSummary } from './useStepSummary';
 

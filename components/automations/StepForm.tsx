@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
+import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { Notice } from '@/components/common/Notice';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useRuleFields } from '@/components/segments/useRuleFields';
 import { type Form, useForm } from '@/hooks/useForm';
 import { closeScreen } from '@/services/navigation';
 
-import type { AutomationProps } from './RouteAutomation';
-import { SaveError } from './SaveError';
+import type { AutomationProps } from './AutomationLoader';
 import { StepMenu } from './StepMenu';
 import { type Step, type StepListKey, findStepLocation, removeStep, upsertStep } from './stepTree';
 import { validateStep } from './stepValidation';
@@ -72,7 +72,7 @@ export function StepForm<EditedStep extends Step>({
       }
       submitLabel={t('step.save')}
     >
-      <SaveError error={update.error} />
+      <ErrorNotice error={update.error} />
       <AppText variant="secondary" className="px-0.5 py-1">
         {t(`steps.${step.type}.hint`)}
       </AppText>

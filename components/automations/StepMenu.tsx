@@ -7,7 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { showToast } from '@/services/toast';
 
-import type { AutomationProps } from './RouteAutomation';
+import type { AutomationProps } from './AutomationLoader';
 import { type StepLocation, moveStep } from './stepTree';
 import { useAutomationUpdate } from './useAutomationUpdate';
 

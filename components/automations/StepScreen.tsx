@@ -6,12 +6,13 @@ import { Card } from '@/components/common/Card';
 import { EmailEditor } from '@/components/messageEditor/EmailEditor';
 import { TextMessageEditor } from '@/components/messageEditor/TextMessageEditor';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { listStageOptions } from '@/utils/stages';
 
-import { ChoiceList, listStageOptions } from './ChoiceList';
+import { type AutomationProps, AutomationLoader } from './AutomationLoader';
+import { ChoiceList } from './ChoiceList';
 import { ConditionField } from './ConditionField';
 import { DurationField } from './DurationField';
 import { CourseChoices } from './RecordChoices';
-import { type AutomationProps, RouteAutomation } from './RouteAutomation';
 import { StepForm } from './StepForm';
 import { type Step, findStepLocation } from './stepTree';
 import { STEP_TYPES, createStep } from './stepTypes';
@@ -22,7 +23,7 @@ export function StepScreen(): ReactNode {
   const { stepId, type } = useLocalSearchParams<{ stepId: string; type?: string }>();
   const newType = STEP_TYPES.find((stepType) => stepType === type);
   return (
-    <RouteAutomation>
+    <AutomationLoader>
       {(automation) => (
         <StepEditor
           automation={automation}
@@ -32,7 +33,7 @@ export function StepScreen(): ReactNode {
           }
         />
       )}
-    </RouteAutomation>
+    </AutomationLoader>
   );
 }
 

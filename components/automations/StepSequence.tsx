@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { AnimatedRef } from 'react-native-reanimated';
-import type Animated from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import { AddButton } from '@/components/common/AddButton';
@@ -10,12 +8,13 @@ import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
+import type { ScrollViewRef } from '@/components/common/Screen';
+import { SortableList } from '@/components/common/SortableList';
 import { Touchable } from '@/components/common/Touchable';
 import type { BranchStepOutput } from '@/services/api/generated';
-import { playImpactHaptic, playSelectionHaptic } from '@/services/haptics';
 
+import type { AutomationProps } from './AutomationLoader';
 import { DRAG_DELAY_MS } from './FlowCard';
-import type { AutomationProps } from './RouteAutomation';
 import { StepCard } from './StepCard';
 import { BRANCH_PATHS, type Step, type StepListKey } from './stepTree';
 import type { Insertion } from './StepTypeSheet';
@@ -25,7 +24,7 @@ interface StepSequenceProps extends AutomationProps {
   steps: Step[];
   listKey: StepListKey;
   depth: number;
-  scrollView: AnimatedRef<Animated.ScrollView>;
+  scrollView: ScrollViewRef;
   onInsert: (insertion: Insertion) => void;
   onMove: (stepId: string, toIndex: number) => void;
 }
@@ -51,20 +50,17 @@ export function StepSequence(props: StepSequenceProps): ReactNode {
     );
 
   return (
-    <Sortable.Grid
-      data={steps}
-      customHandle
+    <SortableList
+      items={steps}
+      getKey={({ id }) => id}
+      rowGap={0}
       dragActivationDelay={DRAG_DELAY_MS}
       scrollableRef={scrollView}
-      overDrag="vertical"
       reorderTriggerOrigin="touch"
       enableActiveItemSnap={false}
-      activeItemScale={1.02}
       itemsLayoutTransitionMode="reorder"
-      onDragStart={playImpactHaptic}
-      onOrderChange={playSelectionHaptic}
-      onDragEnd={({ key, fromIndex, toIndex }) => fromIndex !== toIndex && onMove(key, toIndex)}
-      renderItem={({ item: step, index }) => (
+      onReorder={(_steps, { key, toIndex }) => onMove(key, toIndex)}
+      renderItem={(step, index) => (
         <View>
           {(isTopLevel || index > 0) && (
             <Connector

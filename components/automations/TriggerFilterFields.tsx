@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceList, listStageOptions } from './ChoiceList';
+import { listStageOptions } from '@/utils/stages';
+
+import { ChoiceList } from './ChoiceList';
 import { BookingTypeChoices, CourseChoices, FormChoices, LessonChoices } from './RecordChoices';
 import { TagField } from './TagField';
 import type { Trigger } from './triggerTypes';

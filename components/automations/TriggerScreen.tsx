@@ -4,21 +4,21 @@ import { View } from 'react-native';
 
 import { ActionSheet } from '@/components/common/ActionSheet';
 import { AppText } from '@/components/common/AppText';
+import { ErrorNotice } from '@/components/common/ErrorNotice';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useForm } from '@/hooks/useForm';
 import { closeScreen } from '@/services/navigation';
 
+import { type AutomationProps, AutomationLoader } from './AutomationLoader';
 import { FlowCard } from './FlowCard';
-import { type AutomationProps, RouteAutomation } from './RouteAutomation';
-import { SaveError } from './SaveError';
 import { TriggerFilterFields } from './TriggerFilterFields';
 import { TRIGGER_STYLES, TRIGGER_TYPES, createTrigger } from './triggerTypes';
 import { useAutomationUpdate } from './useAutomationUpdate';
 
 export function TriggerScreen(): ReactNode {
   return (
-    <RouteAutomation>{(automation) => <TriggerForm automation={automation} />}</RouteAutomation>
+    <AutomationLoader>{(automation) => <TriggerForm automation={automation} />}</AutomationLoader>
   );
 }
 
@@ -39,7 +39,7 @@ function TriggerForm({ automation }: AutomationProps): ReactNode {
       subtitle={automation.name}
       submitLabel={t('common:actions.save')}
     >
-      <SaveError error={update.error} />
+      <ErrorNotice error={update.error} />
       <AppText variant="secondary" className="px-0.5 py-1">
         {t('trigger.hint')}
       </AppText>

@@ -33,7 +33,7 @@ export function findStepLocation(steps: Step[], stepId: string): StepLocation | 
 }
 
 /** Returns a copy of `steps` in which `update` has replaced the list that `listKey` names. */
-export function updateStepList(
+function updateStepList(
   steps: Step[],
   listKey: StepListKey,
   update: (list: Step[]) => Step[],

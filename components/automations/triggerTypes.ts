@@ -5,7 +5,7 @@ import type { AutomationResponse } from '@/services/api/generated';
 import type { TileStyle } from './stepTypes';
 
 export type Trigger = AutomationResponse['trigger'];
-export type TriggerType = Trigger['type'];
+type TriggerType = Trigger['type'];
 
 export const TRIGGER_STYLES: Record<TriggerType, TileStyle> = {
   form_submitted: { icon: 'clipboard', tone: 'sky' },

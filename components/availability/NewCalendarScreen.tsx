@@ -14,6 +14,7 @@ import { createExternalCalendarMutation } from '@/services/api/generated/@tansta
 import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 import { createId } from '@/utils/ids';
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
 const PROVIDERS = ['google', 'apple', 'outlook'] as const;
 
@@ -39,7 +40,11 @@ export function NewCalendarScreen(): ReactNode {
   return (
     <FormScreen form={form} title={t('add')} submitLabel={t('submit')}>
       <FormSection title={t('formTitle')}>
-        <TextField {...form.bindField('name')} label={t('name')} maxLength={200} />
+        <TextField
+          {...form.bindField('name')}
+          label={t('name')}
+          maxLength={MAX_SHORT_TEXT_LENGTH}
+        />
         <TextField
           {...form.bindField('url')}
           {...URL_INPUT}

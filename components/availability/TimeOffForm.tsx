@@ -14,6 +14,7 @@ import type { TimeOffFields } from '@/services/api/generated';
 import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 import { formatTimeZone } from '@/utils/dates';
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
 import { OverlappingAppointments } from './OverlappingAppointments';
 import { buildTimeOffRange, type TimeOffValues } from './timeOffValues';
@@ -90,7 +91,7 @@ export function TimeOffForm({
           label={t('timeOff.label')}
           placeholder={t('timeOff.labelPlaceholder')}
           hint={t('timeOff.labelHint')}
-          maxLength={200}
+          maxLength={MAX_SHORT_TEXT_LENGTH}
         />
       </FormSection>
       {range.startAt < range.endAt && <OverlappingAppointments range={range} />}

@@ -9,6 +9,7 @@ import { TextField, URL_INPUT } from '@/components/form/TextField';
 import { FormPickerField } from '@/components/forms/FormPickerField';
 import type { LocationType } from '@/services/api/generated';
 import { formatDuration } from '@/utils/dates';
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
 import { BookingColorField } from './BookingColorField';
 import { PaymentAccountNotice } from './PaymentAccountNotice';
@@ -36,7 +37,7 @@ export function SessionSections({ form }: { form: BookingTypeForm }): ReactNode 
         <TextField
           {...bindField('name')}
           label={t('fields.name')}
-          maxLength={200}
+          maxLength={MAX_SHORT_TEXT_LENGTH}
           selectTextOnFocus
         />
         <TextField

@@ -8,7 +8,9 @@ import { StackHeader } from '@/components/common/Header';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
+import { Sheet } from '@/components/common/Sheet';
 import { FormScroll } from '@/components/form/FormScroll';
+import { NameForm } from '@/components/form/NameForm';
 import { EmailEditor } from '@/components/messageEditor/EmailEditor';
 import { TextMessageEditor } from '@/components/messageEditor/TextMessageEditor';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -23,7 +25,6 @@ import { CampaignMenu } from './CampaignMenu';
 import { joinDetails } from './campaignText';
 import { type CampaignProps, type DraftValues, findDraftErrors } from './campaignValues';
 import { OptOutHint } from './OptOutHint';
-import { RenameSheet } from './RenameSheet';
 import { SendTimeSection } from './SendTimeSection';
 import { TestMessageSheet } from './TestMessageSheet';
 import { useCampaignDraft } from './useCampaignDraft';
@@ -129,7 +130,16 @@ export function CampaignEditor({ campaign }: CampaignProps): ReactNode {
         <SendTimeSection {...bindField('scheduledAt')} />
       </FormScroll>
       <TestMessageSheet {...testSheet} campaign={campaign} />
-      <RenameSheet {...renameSheet} {...bindField('name')} />
+      <Sheet {...renameSheet} title={t('name.rename')}>
+        <NameForm
+          label={t('name.label')}
+          initialName={values.name}
+          onSubmit={(name) => {
+            updateValues({ name });
+            renameSheet.onClose();
+          }}
+        />
+      </Sheet>
     </Screen>
   );
 }

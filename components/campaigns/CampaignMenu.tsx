@@ -14,8 +14,9 @@ import {
 import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 import { createId } from '@/utils/ids';
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
-import { type CampaignProps, getDraftValues, MAX_NAME_LENGTH } from './campaignValues';
+import { type CampaignProps, getDraftValues } from './campaignValues';
 
 export function CampaignMenu({
   campaign,
@@ -36,7 +37,7 @@ export function CampaignMenu({
 
   function duplicateCampaign(): void {
     const id = createId();
-    const name = t('menu.copyName', { name: campaign.name }).slice(0, MAX_NAME_LENGTH);
+    const name = t('menu.copyName', { name: campaign.name }).slice(0, MAX_SHORT_TEXT_LENGTH);
     const body = {
       ...getDraftValues(campaign),
       id,

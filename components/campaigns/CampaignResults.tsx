@@ -11,7 +11,7 @@ import { Section } from '@/components/common/Section';
 import { StatTile } from '@/components/common/StatTile';
 import { Touchable } from '@/components/common/Touchable';
 import type { RecipientOutcome } from '@/services/api/generated';
-import { formatCount } from '@/utils/numbers';
+import { formatCount, formatShortCount } from '@/utils/numbers';
 
 import type { CampaignProps } from './campaignValues';
 
@@ -38,7 +38,7 @@ export function OutcomeTiles({ campaign }: CampaignProps): ReactNode {
       {DELIVERY_OUTCOMES.map((outcome) => (
         <StatTile
           key={outcome}
-          value={formatCount(campaign[`${outcome}Count`])}
+          value={formatShortCount(campaign[`${outcome}Count`])}
           label={t(`outcomes.${outcome}`)}
           color={outcome === 'failed' && campaign.failedCount > 0 ? 'red' : undefined}
           onPress={() => openRecipients(campaign.id, outcome)}

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { CampaignDetail } from './CampaignDetail';
 import { CampaignEditor } from './CampaignEditor';
-import { RouteCampaign } from './RouteCampaign';
+import { CampaignLoader } from './CampaignLoader';
 
 export function CampaignScreen(): ReactNode {
   return (
-    <RouteCampaign>
+    <CampaignLoader>
       {(campaign) =>
         campaign.status === 'draft' ? (
           <CampaignEditor key={campaign.id} campaign={campaign} />
@@ -14,6 +14,6 @@ export function CampaignScreen(): ReactNode {
           <CampaignDetail campaign={campaign} />
         )
       }
-    </RouteCampaign>
+    </CampaignLoader>
   );
 }

@@ -15,8 +15,9 @@ import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/hooks/useForm';
 import { createCampaignMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { createId } from '@/utils/ids';
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
-import { type CampaignChannel, MAX_NAME_LENGTH } from './campaignValues';
+import { type CampaignChannel } from './campaignValues';
 
 const CAMPAIGN_CHANNELS: CampaignChannel[] = ['email', 'sms'];
 
@@ -55,7 +56,7 @@ export function NewCampaignScreen(): ReactNode {
           label={t('name.label')}
           hint={t('name.hint')}
           placeholder={t('name.placeholder')}
-          maxLength={MAX_NAME_LENGTH}
+          maxLength={MAX_SHORT_TEXT_LENGTH}
           onSubmitEditing={form.submitForm}
         />
       </FormSection>

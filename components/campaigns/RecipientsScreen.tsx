@@ -18,12 +18,12 @@ import { listCampaignRecipientsOptions } from '@/services/api/generated/@tanstac
 import { formatCount } from '@/utils/numbers';
 import { formatPhoneNumber } from '@/utils/phoneNumbers';
 
+import { CampaignLoader } from './CampaignLoader';
 import { DELIVERY_OUTCOMES, RESPONSE_OUTCOMES } from './CampaignResults';
 import type { CampaignChannel, CampaignProps } from './campaignValues';
-import { RouteCampaign } from './RouteCampaign';
 
 export function RecipientsScreen(): ReactNode {
-  return <RouteCampaign>{(campaign) => <RecipientList campaign={campaign} />}</RouteCampaign>;
+  return <CampaignLoader>{(campaign) => <RecipientList campaign={campaign} />}</CampaignLoader>;
 }
 
 function RecipientList({ campaign }: CampaignProps): ReactNode {

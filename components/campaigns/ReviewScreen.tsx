@@ -16,15 +16,15 @@ import {
 import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 
+import { CampaignLoader } from './CampaignLoader';
 import { CampaignSummary } from './CampaignSummary';
 import type { CampaignProps } from './campaignValues';
 import { MessageSection } from './MessageSection';
 import { ProblemNotice } from './ProblemNotice';
-import { RouteCampaign } from './RouteCampaign';
 import { useAudience } from './useAudience';
 
 export function ReviewScreen(): ReactNode {
-  return <RouteCampaign>{(campaign) => <CampaignReview campaign={campaign} />}</RouteCampaign>;
+  return <CampaignLoader>{(campaign) => <CampaignReview campaign={campaign} />}</CampaignLoader>;
 }
 
 function CampaignReview({ campaign }: CampaignProps): ReactNode {

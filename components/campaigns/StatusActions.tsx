@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { Notice } from '@/components/common/Notice';
+import { useWorkspace } from '@/context/WorkspaceContext';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import {
   cancelCampaignMutation,
@@ -64,6 +65,7 @@ export function UnscheduleButton({ campaign }: CampaignProps): ReactNode {
 export function OverdueNotice({ campaign }: CampaignProps): ReactNode {
   const { t } = useTranslation('campaigns', { keyPrefix: 'overdue' });
   const sheet = useDisclosure();
+  const isOwner = useWorkspace().role === 'owner';
   const audience = useAudience(campaign);
   const sendCampaign = useMutation({ ...sendCampaignMutation(), onSettled: sheet.onClose });
   return (
@@ -72,8 +74,8 @@ export function OverdueNotice({ campaign }: CampaignProps): ReactNode {
         tone="red"
         icon="alarm-outline"
         title={t('title')}
-        message={t('message')}
-        action={{ label: t('send'), onPress: sheet.onOpen }}
+        message={t(isOwner ? 'message' : 'teamMessage')}
+        action={isOwner ? { label: t('send'), onPress: sheet.onOpen } : undefined}
       />
       <ConfirmSheet
         {...sheet}

@@ -3,10 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
-import { Notice } from '@/components/common/Notice';
+import { ErrorNotice } from '@/components/common/ErrorNotice';
 import type { SheetControl } from '@/components/common/Sheet';
 import { PhoneField } from '@/components/form/PhoneField';
-import { getErrorMessage, getFieldErrors } from '@/services/api/errors';
+import { getFieldErrors } from '@/services/api/errors';
 import {
   getCurrentUserOptions,
   sendCampaignTestMutation,
@@ -56,9 +56,7 @@ export function TestMessageSheet({
           error={phoneError}
         />
       )}
-      {sendTest.error && !phoneError && (
-        <Notice tone="red" icon="alert-circle-outline" message={getErrorMessage(sendTest.error)} />
-      )}
+      {!phoneError && <ErrorNotice error={sendTest.error} />}
     </ConfirmSheet>
   );
 }

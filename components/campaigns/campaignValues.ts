@@ -2,11 +2,9 @@ import { t } from 'i18next';
 
 import type { CampaignResponse, CampaignUpdate } from '@/services/api/generated';
 
-export const MAX_NAME_LENGTH = 200;
-
 export type CampaignChannel = CampaignResponse['channel'];
 export type DraftValues = Required<CampaignUpdate>;
-export type DraftErrors = Partial<Record<keyof DraftValues, string>>;
+type DraftErrors = Partial<Record<keyof DraftValues, string>>;
 
 export interface CampaignProps {
   campaign: CampaignResponse;

@@ -17,7 +17,7 @@ import { type DraftValues, getDraftValues } from './campaignValues';
 const AUTOSAVE_DELAY_MS = 800;
 const RESTORED_VERSION = 'restored';
 
-export interface CampaignDraft {
+interface CampaignDraft {
   values: DraftValues;
   /** Changes when `values` is replaced by the server's or the device's copy. */
   baseVersion: string;

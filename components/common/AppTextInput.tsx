@@ -7,7 +7,7 @@ import { TEXT_STYLES } from '@/utils/theme';
 
 import { MAX_FONT_SCALE } from './AppText';
 
-export interface AppTextInputProps extends TextInputProps {
+interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 

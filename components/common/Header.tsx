@@ -95,7 +95,7 @@ function TitleRow({ title, titleVariant, subtitle, leading, actions }: TitleRowP
           </AppText>
         ) : null}
         {subtitle ? (
-          <AppText variant="secondary" numberOfLines={1}>
+          <AppText variant="secondary" numberOfLines={2}>
             {subtitle}
           </AppText>
         ) : null}

@@ -1,9 +1,17 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, View } from 'react-native';
+import Animated, { type AnimatedRef } from 'react-native-reanimated';
 
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { useBottomInset, useContentBottomPadding } from './tabBarLayout';
+
+export type ScrollViewRef = AnimatedRef<Animated.ScrollView>;
+
+interface ScreenScrollProps extends PropsWithChildren {
+  /** Pass it to a SortableList as `scrollableRef`, so that a drag scrolls the screen. */
+  ref?: ScrollViewRef;
+}
 
 /** The root of a screen: a header, then content, then an optional ScreenFooter. */
 export function Screen({ children }: PropsWithChildren): ReactNode {
@@ -11,11 +19,12 @@ export function Screen({ children }: PropsWithChildren): ReactNode {
 }
 
 /** Scrolling content with the gutter, 8 points between children, and pull to refresh. */
-export function ScreenScroll({ children }: PropsWithChildren): ReactNode {
+export function ScreenScroll({ ref, children }: ScreenScrollProps): ReactNode {
   const pullToRefresh = usePullToRefresh();
   const paddingBottom = useContentBottomPadding();
   return (
-    <ScrollView
+    <Animated.ScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       refreshControl={<RefreshControl {...pullToRefresh} />}
       contentContainerStyle={{
@@ -27,7 +36,7 @@ export function ScreenScroll({ children }: PropsWithChildren): ReactNode {
       }}
     >
       {children}
-    </ScrollView>
+    </Animated.ScrollView>
   );
 }
 

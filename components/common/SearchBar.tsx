@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
+
 import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -35,7 +37,7 @@ export function SearchBar({
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
-        maxLength={200}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
         returnKeyType="search"
         style={{ minHeight: 44, paddingHorizontal: 8 }}
       />

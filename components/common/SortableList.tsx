@@ -1,17 +1,27 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Sortable from 'react-native-sortables';
+import Sortable, { type SortableGridProps } from 'react-native-sortables';
 
 import { playImpactHaptic, playSelectionHaptic } from '@/services/haptics';
 
 import { Icon } from './Icon';
 
-interface SortableListProps<Item> {
+type GridOptions<Item> = Pick<
+  SortableGridProps<Item>,
+  | 'dragActivationDelay'
+  | 'enableActiveItemSnap'
+  | 'itemsLayoutTransitionMode'
+  | 'reorderTriggerOrigin'
+  | 'rowGap'
+  | 'scrollableRef'
+>;
+
+interface SortableListProps<Item> extends GridOptions<Item> {
   items: Item[];
   getKey: (item: Item) => string;
-  /** An item is dragged by the DragHandle that this renders for it. */
-  renderItem: (item: Item) => ReactNode;
-  onReorder: (items: Item[]) => void;
+  /** An item is dragged by the DragHandle or Sortable.Handle that this renders for it. */
+  renderItem: (item: Item, index: number) => ReactNode;
+  onReorder: (items: Item[], move: { key: string; toIndex: number }) => void;
 }
 
 export function SortableList<Item>({
@@ -19,6 +29,7 @@ export function SortableList<Item>({
   getKey,
   renderItem,
   onReorder,
+  ...gridOptions
 }: SortableListProps<Item>): ReactNode {
   return (
     <Sortable.Grid
@@ -29,12 +40,13 @@ export function SortableList<Item>({
       overDrag="vertical"
       activeItemScale={1.02}
       dragActivationDelay={0}
+      {...gridOptions}
       onDragStart={playImpactHaptic}
       onOrderChange={playSelectionHaptic}
-      onDragEnd={({ data, fromIndex, toIndex }) => {
-        if (fromIndex !== toIndex) onReorder(data);
+      onDragEnd={({ data, key, fromIndex, toIndex }) => {
+        if (fromIndex !== toIndex) onReorder(data, { key, toIndex });
       }}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={({ item, index }) => renderItem(item, index)}
     />
   );
 }

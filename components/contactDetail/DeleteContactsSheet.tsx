@@ -3,12 +3,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
-import { Notice } from '@/components/common/Notice';
+import { ErrorNotice } from '@/components/common/ErrorNotice';
 import type { SheetControl } from '@/components/common/Sheet';
 import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
 import { useDeletionPreview } from '@/hooks/useContactPreviews';
 import { useRestoreContacts } from '@/hooks/useRestoreContacts';
-import { getErrorMessage } from '@/services/api/errors';
 import type { ContactSelection } from '@/services/api/generated';
 import { deleteContactsMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { showToast } from '@/services/toast';
@@ -74,9 +73,7 @@ export function DeleteContactsSheet({
           <SkeletonRows rowCount={2} />
         </Skeleton>
       )}
-      {preview.isError && (
-        <Notice tone="red" icon="alert-circle" message={getErrorMessage(preview.error)} />
-      )}
+      <ErrorNotice error={preview.error} />
       {preview.isSuccess && (
         <DeletionEffects preview={preview.data} refund={refund} onChangeRefund={setRefund} />
       )}

@@ -9,6 +9,7 @@ import { PhoneField } from '@/components/form/PhoneField';
 import { EMAIL_INPUT, TextField } from '@/components/form/TextField';
 import { useDuplicateMatches } from '@/hooks/useContactPreviews';
 import { useStableValue } from '@/hooks/useStableValue';
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
 import { DuplicateNotice } from './DuplicateNotice';
 import { LeadFields } from './LeadFields';
@@ -55,7 +56,7 @@ export function ContactFields({
           {...EMAIL_INPUT}
           label={t('fields.email')}
           hint={t('form.reachHint')}
-          maxLength={200}
+          maxLength={MAX_SHORT_TEXT_LENGTH}
         />
         <DuplicateNotice matches={matches} field="email" />
         <PhoneField
@@ -70,7 +71,7 @@ export function ContactFields({
           placeholder={t('form.handlePlaceholder')}
           autoCapitalize="none"
           autoCorrect={false}
-          maxLength={200}
+          maxLength={MAX_SHORT_TEXT_LENGTH}
         />
       </FormSection>
       <LeadFields form={form} />

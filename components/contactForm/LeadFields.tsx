@@ -9,7 +9,8 @@ import { TextField } from '@/components/form/TextField';
 import { TagChips } from '@/components/tags/TagChips';
 import { TagPickerSheet } from '@/components/tags/TagPickerSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { STAGES } from '@/utils/stages';
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
+import { listStageOptions } from '@/utils/stages';
 
 import type { ContactForm } from './useContactForm';
 
@@ -23,7 +24,7 @@ export function LeadFields({ form }: { form: ContactForm }): ReactNode {
       <SelectField
         {...form.bindField('stage')}
         label={t('fields.stage')}
-        options={STAGES.map((value) => ({ value, label: t(`stages.${value}`) }))}
+        options={listStageOptions()}
       />
       <Field label={t('fields.tags')}>
         <TagChips names={tags.value} onEdit={tagPicker.onOpen} />
@@ -32,7 +33,7 @@ export function LeadFields({ form }: { form: ContactForm }): ReactNode {
         {...form.bindField('source')}
         label={t('fields.source')}
         placeholder={t('form.sourcePlaceholder')}
-        maxLength={200}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
       />
       <DateTimeField
         {...followUpOn}

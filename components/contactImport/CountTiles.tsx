@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { StatTile } from '@/components/common/StatTile';
-import { formatCount } from '@/utils/numbers';
+import { formatShortCount } from '@/utils/numbers';
 
 const TILE_COLORS = ['green', 'blue', 'red'] as const;
 
@@ -14,7 +14,7 @@ export function CountTiles({ tiles }: { tiles: { label: string; count: number }[
         <StatTile
           key={label}
           label={label}
-          value={formatCount(count)}
+          value={formatShortCount(count)}
           color={count > 0 ? TILE_COLORS[index] : 'muted'}
         />
       ))}

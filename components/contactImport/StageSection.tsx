@@ -6,7 +6,7 @@ import { Section } from '@/components/common/Section';
 import { SelectField } from '@/components/form/SelectField';
 import type { FieldBinding } from '@/hooks/useForm';
 import type { ImportStageValue, Stage } from '@/services/api/generated';
-import { STAGES } from '@/utils/stages';
+import { listStageOptions } from '@/utils/stages';
 
 import { MappingRow } from './MappingRow';
 
@@ -21,7 +21,7 @@ export function StageSection({
 }: StageSectionProps): ReactNode {
   const { t } = useTranslation(['imports', 'contacts']);
   if (stageValues.length === 0) return null;
-  const options = STAGES.map((stage) => ({ value: stage, label: t(`contacts:stages.${stage}`) }));
+  const options = listStageOptions();
   return (
     <Section title={t('stages.title')}>
       <RowGroup>

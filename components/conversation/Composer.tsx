@@ -12,6 +12,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMessageDraft } from '@/hooks/useMessageDraft';
 import type { ConversationDetail } from '@/services/api/generated';
 import { sendMessageMutation } from '@/services/api/generated/@tanstack/react-query.gen';
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
 import { BookingLinkPicker } from './BookingLinkPicker';
 import { SavedReplyPicker } from './SavedReplyPicker';
@@ -63,7 +64,7 @@ export function Composer({ conversation, channel }: ComposerProps): ReactNode {
               placeholder={conversation.replySubject ?? undefined}
               value={draft.subject}
               onChangeText={(subject) => updateDraft({ subject })}
-              maxLength={200}
+              maxLength={MAX_SHORT_TEXT_LENGTH}
               style={{ minHeight: 44 }}
             />
           </View>

@@ -6,6 +6,7 @@ import { FormSection } from '@/components/form/FormSection';
 import { ImageField } from '@/components/form/ImageField';
 import { TextField } from '@/components/form/TextField';
 import type { CourseResponse, MediaResponse } from '@/services/api/generated';
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
 import { AccessSection } from './AccessSection';
 import { useCourseForm } from './useCourseForm';
@@ -30,7 +31,7 @@ export function CourseForm({ course }: { course?: CourseResponse }): ReactNode {
           {...form.bindField('title')}
           label={t('title')}
           placeholder={t('titlePlaceholder')}
-          maxLength={200}
+          maxLength={MAX_SHORT_TEXT_LENGTH}
         />
         <TextField
           {...form.bindField('description')}

@@ -16,6 +16,7 @@ import type { LessonFields, LessonResponse } from '@/services/api/generated';
 import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 import { isCountUpTo } from '@/utils/counts';
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
 import { LessonMediaField } from './LessonMediaField';
 import {
@@ -73,7 +74,7 @@ export function LessonForm({ title, lesson, onSave }: LessonFormProps): ReactNod
             {...form.bindField('title')}
             label={t('title')}
             placeholder={t('titlePlaceholder')}
-            maxLength={200}
+            maxLength={MAX_SHORT_TEXT_LENGTH}
           />
         </Card>
         <RichTextField

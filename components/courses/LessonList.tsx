@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import type { ScrollViewRef } from '@/components/common/Screen';
 import { SortableList } from '@/components/common/SortableList';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ModuleOutline } from '@/services/api/generated';
@@ -12,11 +13,17 @@ import { LessonCard, ModuleHeading } from './OutlineRows';
 interface LessonListProps {
   courseId: string;
   modules: ModuleOutline[];
+  scrollView: ScrollViewRef;
   onReorder: (modules: ModuleOutline[]) => void;
 }
 
 /** One sortable list of headings and lessons, so that a lesson can be dragged to any module. */
-export function LessonList({ courseId, modules, onReorder }: LessonListProps): ReactNode {
+export function LessonList({
+  courseId,
+  modules,
+  scrollView,
+  onReorder,
+}: LessonListProps): ReactNode {
   const menu = useDisclosure();
   const [menuRow, setMenuRow] = useState<OutlineRow>();
   // The first heading is outside the list, so that no lesson can be dropped above it.
@@ -50,6 +57,7 @@ export function LessonList({ courseId, modules, onReorder }: LessonListProps): R
       {renderRow(firstRow)}
       <SortableList
         items={sortableRows}
+        scrollableRef={scrollView}
         getKey={({ id }) => id}
         onReorder={(rows) => onReorder(groupOutline([firstRow, ...rows]))}
         renderItem={renderRow}

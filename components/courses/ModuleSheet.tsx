@@ -1,12 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { object, string } from 'yup';
 
-import { Button } from '@/components/common/Button';
 import { Sheet, type SheetControl } from '@/components/common/Sheet';
-import { TextField } from '@/components/form/TextField';
-import { useForm } from '@/hooks/useForm';
+import { NameForm } from '@/components/form/NameForm';
 import type { ModuleOutline } from '@/services/api/generated';
 import {
   createCourseModuleMutation,
@@ -42,26 +39,22 @@ function ModuleForm({
   const [id] = useState(createId);
   const creation = useMutation(createCourseModuleMutation());
   const renaming = useMutation(renameCourseModuleMutation());
-  const form = useForm({
-    initialValues: { title: courseModule?.title ?? '' },
-    validationSchema: object({ title: string().trim().required(t('titleRequired')) }),
-    onSubmit: async (body) => {
-      if (courseModule) await renaming.mutateAsync({ path: { module_id: courseModule.id }, body });
-      else await creation.mutateAsync({ body: { ...body, id, courseId } });
-      onClose();
-    },
-  });
+
+  async function saveModule(title: string): Promise<void> {
+    if (courseModule)
+      await renaming.mutateAsync({ path: { module_id: courseModule.id }, body: { title } });
+    else await creation.mutateAsync({ body: { id, courseId, title } });
+    onClose();
+  }
+
   return (
-    <>
-      <TextField
-        {...form.bindField('title')}
-        label={t('title')}
-        placeholder={t('placeholder')}
-        autoFocus
-        maxLength={200}
-        onSubmitEditing={form.submitForm}
-      />
-      <Button label={t('save')} isLoading={form.isSubmitting} onPress={form.submitForm} />
-    </>
+    <NameForm
+      label={t('title')}
+      placeholder={t('placeholder')}
+      initialName={courseModule?.title}
+      requiredMessage={t('titleRequired')}
+      submitLabel={t('save')}
+      onSubmit={saveModule}
+    />
   );
 }

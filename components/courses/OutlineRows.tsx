@@ -70,7 +70,7 @@ interface LessonCardProps {
 
 export function LessonCard({ lesson, onPress, onOpenMenu }: LessonCardProps): ReactNode {
   const { t } = useTranslation('courses');
-  const isNarrowScreen = useIsNarrowScreen();
+  const isNarrow = useIsNarrowScreen();
   const { title, format, isPublished } = lesson;
   const tile = isPublished ? FORMAT_STYLES[format] : ({ icon: 'eye-off', tone: 'slate' } as const);
   return (
@@ -80,7 +80,7 @@ export function LessonCard({ lesson, onPress, onOpenMenu }: LessonCardProps): Re
         subtitle={
           isPublished ? describeLesson(lesson) : `${t('draft')} · ${describeLesson(lesson)}`
         }
-        leading={!isNarrowScreen && <IconTile {...tile} size={36} />}
+        leading={!isNarrow && <IconTile {...tile} size={36} />}
         onPress={onPress}
         action={
           <View className="-mr-2 flex-row">

@@ -1,5 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type Animated from 'react-native-reanimated';
+import { useAnimatedRef } from 'react-native-reanimated';
 
 import { AddButton } from '@/components/common/AddButton';
 import { Button } from '@/components/common/Button';
@@ -8,7 +10,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { IconTile } from '@/components/common/IconTile';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Row } from '@/components/common/Row';
-import { ScreenFooter, ScreenScroll } from '@/components/common/Screen';
+import { ScreenFooter, ScreenScroll, type ScrollViewRef } from '@/components/common/Screen';
 import { DragHandle, SortableList } from '@/components/common/SortableList';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { CourseResponse, ModuleOutline } from '@/services/api/generated';
@@ -21,6 +23,7 @@ import { useOutline } from './useOutline';
 export function OutlineTab({ course }: { course: CourseResponse }): ReactNode {
   const { t } = useTranslation(['courses', 'common']);
   const { query, saveOrder } = useOutline(course.id);
+  const scrollView = useAnimatedRef<Animated.ScrollView>();
   const newModuleSheet = useDisclosure();
   const [isSortingModules, setIsSortingModules] = useState(false);
   const addModule = { label: t('outline.addModule'), onPress: newModuleSheet.onOpen };
@@ -35,10 +38,16 @@ export function OutlineTab({ course }: { course: CourseResponse }): ReactNode {
           action={{ ...addModule, icon: 'add' }}
         />
       );
-    if (isSortingModules) return <ModuleList modules={modules} onReorder={saveOrder} />;
+    if (isSortingModules)
+      return <ModuleList modules={modules} scrollView={scrollView} onReorder={saveOrder} />;
     return (
       <>
-        <LessonList courseId={course.id} modules={modules} onReorder={saveOrder} />
+        <LessonList
+          courseId={course.id}
+          modules={modules}
+          scrollView={scrollView}
+          onReorder={saveOrder}
+        />
         <AddButton {...addModule} />
         {modules.length > 1 && (
           <Button
@@ -55,7 +64,7 @@ export function OutlineTab({ course }: { course: CourseResponse }): ReactNode {
   return (
     <>
       <QueryContent query={query} subject={t('outline.subject')}>
-        {({ modules }) => <ScreenScroll>{renderModules(modules)}</ScreenScroll>}
+        {({ modules }) => <ScreenScroll ref={scrollView}>{renderModules(modules)}</ScreenScroll>}
       </QueryContent>
       {isSortingModules ? (
         <ScreenFooter>
@@ -75,15 +84,17 @@ export function OutlineTab({ course }: { course: CourseResponse }): ReactNode {
 
 interface ModuleListProps {
   modules: ModuleOutline[];
+  scrollView: ScrollViewRef;
   onReorder: (modules: ModuleOutline[]) => void;
 }
 
-function ModuleList({ modules, onReorder }: ModuleListProps): ReactNode {
+function ModuleList({ modules, scrollView, onReorder }: ModuleListProps): ReactNode {
   const { t } = useTranslation('courses');
   return (
     <SortableList
       items={modules}
       getKey={({ id }) => id}
+      scrollableRef={scrollView}
       onReorder={onReorder}
       renderItem={({ title, lessons }) => (
         <Card>

@@ -15,6 +15,7 @@ import {
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import { showToast } from '@/services/toast';
 import { createId } from '@/utils/ids';
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
 const FIELD_TYPES: CustomFieldType[] = ['text', 'number', 'date', 'choice'];
 
@@ -59,7 +60,7 @@ export function CustomFieldForm({ field, onSaved, onDelete }: CustomFieldFormPro
         {...form.bindField('name')}
         label={t('customFields.name')}
         placeholder={t('customFields.namePlaceholder')}
-        maxLength={200}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
       />
       {!field && (
         <ChipField

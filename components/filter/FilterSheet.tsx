@@ -13,7 +13,7 @@ import { TagPickerSheet } from '@/components/tags/TagPickerSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ContactSort, SegmentResponse } from '@/services/api/generated';
 import { toggleItem } from '@/utils/arrays';
-import { STAGES } from '@/utils/stages';
+import { listStageOptions } from '@/utils/stages';
 
 import {
   convertFilterToRuleSet,
@@ -94,7 +94,7 @@ export function FilterSheet({
         />
         <MultiChipField
           label={t('rules.fields.stage')}
-          options={STAGES.map((value) => ({ value, label: t(`contacts:stages.${value}`) }))}
+          options={listStageOptions()}
           value={filter.stages}
           onChange={(stages) => updateFilter({ stages })}
         />

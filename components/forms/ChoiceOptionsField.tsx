@@ -7,6 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { Field } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
 import type { FieldBinding } from '@/hooks/useForm';
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
 import { MAX_OPTION_COUNT } from './formFields';
 
@@ -29,7 +30,7 @@ export function ChoiceOptionsField({
               onChange={(text) =>
                 onChange(options.map((other, otherIndex) => (otherIndex === index ? text : other)))
               }
-              maxLength={200}
+              maxLength={MAX_SHORT_TEXT_LENGTH}
               className="flex-1"
             />
             <IconButton

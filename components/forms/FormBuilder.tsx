@@ -11,6 +11,7 @@ import { TextField } from '@/components/form/TextField';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { Form } from '@/hooks/useForm';
 import type { FormField, FormFieldType, FormUpdate } from '@/services/api/generated';
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
 import { createField, FIELD_TYPES, MAX_FIELD_COUNT } from './formFields';
 import { FormPreview } from './FormPreview';
@@ -43,7 +44,7 @@ export function FormBuilder({ editor }: { editor: Form<FormUpdate> }): ReactNode
           {...editor.bindField('name')}
           label={t('editor.name')}
           hint={t('editor.nameHint')}
-          maxLength={200}
+          maxLength={MAX_SHORT_TEXT_LENGTH}
         />
       </FormSection>
       <Section

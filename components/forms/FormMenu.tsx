@@ -15,8 +15,7 @@ import {
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
-
-const MAX_NAME_LENGTH = 200;
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
 export function FormMenu({ form }: { form: FormResponse }): ReactNode {
   const { t } = useTranslation(['forms', 'common']);
@@ -39,7 +38,7 @@ export function FormMenu({ form }: { form: FormResponse }): ReactNode {
   });
 
   function duplicateForm(): void {
-    const name = t('detail.copyName', { name: form.name }).slice(0, MAX_NAME_LENGTH);
+    const name = t('detail.copyName', { name: form.name }).slice(0, MAX_SHORT_TEXT_LENGTH);
     createCopy.mutate({ body: { name, fields: form.fields } });
   }
 

@@ -2,6 +2,8 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type Animated from 'react-native-reanimated';
+import { useAnimatedRef } from 'react-native-reanimated';
 
 import { AddButton } from '@/components/common/AddButton';
 import { StackHeader } from '@/components/common/Header';
@@ -40,6 +42,7 @@ export function FunnelScreen(): ReactNode {
 
 function FunnelDetails({ funnel }: { funnel: FunnelResponse }): ReactNode {
   const { t } = useTranslation('funnels');
+  const scrollView = useAnimatedRef<Animated.ScrollView>();
   const [periodName, setPeriodName] = useState<(typeof PERIODS)[number]['name']>('month');
   const dayCount = PERIODS.find(({ name }) => name === periodName)?.dayCount;
   const statistics = useQuery({
@@ -54,7 +57,7 @@ function FunnelDetails({ funnel }: { funnel: FunnelResponse }): ReactNode {
         subtitle={`${t(`status.${funnel.status}`)} · ${t('stepCount', { count: funnel.stepCount })}`}
         actions={<FunnelMenu funnel={funnel} />}
       />
-      <ScreenScroll>
+      <ScreenScroll ref={scrollView}>
         <FunnelAddressCard funnel={funnel} />
         {wasPublished && (
           <Section title={t('detail.results')}>
@@ -68,7 +71,11 @@ function FunnelDetails({ funnel }: { funnel: FunnelResponse }): ReactNode {
           </Section>
         )}
         <Section title={t('detail.steps')}>
-          <StepList funnel={funnel} figuresByPageId={statistics.data?.figuresByPageId} />
+          <StepList
+            scrollView={scrollView}
+            funnel={funnel}
+            figuresByPageId={statistics.data?.figuresByPageId}
+          />
           <AddButton
             label={t('detail.addStep')}
             onPress={() => router.push(`/funnels/new?funnelId=${funnel.id}`)}

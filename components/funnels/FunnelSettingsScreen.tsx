@@ -25,6 +25,7 @@ import {
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
 import { SLUG_PATTERN } from './funnelText';
 
@@ -76,7 +77,7 @@ function FunnelSettingsForm({ funnel }: { funnel: FunnelResponse }): ReactNode {
           {...form.bindField('name')}
           label={t('settings.name')}
           hint={t('settings.nameHint')}
-          maxLength={200}
+          maxLength={MAX_SHORT_TEXT_LENGTH}
         />
       </FormSection>
       <FormSection title={t('settings.address')}>
@@ -127,7 +128,7 @@ function FunnelSettingsForm({ funnel }: { funnel: FunnelResponse }): ReactNode {
               {...form.bindField('footerText')}
               label={t('settings.footerText')}
               hint={t('settings.footerHint')}
-              maxLength={200}
+              maxLength={MAX_SHORT_TEXT_LENGTH}
               className="p-3.5"
             />
           )}

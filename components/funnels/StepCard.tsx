@@ -2,12 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Sortable from 'react-native-sortables';
 
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
-import { Icon } from '@/components/common/Icon';
+import { DragHandle } from '@/components/common/SortableList';
 import { Touchable } from '@/components/common/Touchable';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { usePageDraft } from '@/hooks/usePageDrafts';
@@ -46,17 +45,7 @@ export function StepCard({
         </Touchable>
         <View>
           <StepMenu {...menuProps} />
-          {stepCount > 1 && (
-            <Sortable.Handle>
-              <View
-                role="img"
-                aria-label={t('steps.drag', { title })}
-                className="h-11 w-11 items-center justify-center"
-              >
-                <Icon name="reorder-three" size={24} color="muted" />
-              </View>
-            </Sortable.Handle>
-          )}
+          {stepCount > 1 && <DragHandle label={t('steps.drag', { title })} />}
         </View>
       </View>
       {figures && step.publishedAt ? <StepFigures figures={figures} /> : null}

@@ -1,13 +1,13 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import Sortable from 'react-native-sortables';
 
+import type { ScrollViewRef } from '@/components/common/Screen';
+import { SortableList } from '@/components/common/SortableList';
 import type { FunnelResponse, FunnelStatistics } from '@/services/api/generated';
 import {
   getFunnelOptions,
   reorderPagesMutation,
 } from '@/services/api/generated/@tanstack/react-query.gen';
-import { playImpactHaptic } from '@/services/haptics';
 import { moveItem } from '@/utils/moveItem';
 
 import { StepCard } from './StepCard';
@@ -15,9 +15,10 @@ import { StepCard } from './StepCard';
 interface StepListProps {
   funnel: FunnelResponse;
   figuresByPageId: FunnelStatistics['figuresByPageId'] | undefined;
+  scrollView: ScrollViewRef;
 }
 
-export function StepList({ funnel, figuresByPageId }: StepListProps): ReactNode {
+export function StepList({ funnel, figuresByPageId, scrollView }: StepListProps): ReactNode {
   const queryClient = useQueryClient();
   const path = { funnel_id: funnel.id };
   const [failureCount, setFailureCount] = useState(0);
@@ -28,29 +29,24 @@ export function StepList({ funnel, figuresByPageId }: StepListProps): ReactNode 
     onError: () => setFailureCount((count) => count + 1),
   });
 
-  function moveStep(fromIndex: number, toIndex: number): void {
-    const pageIds = moveItem(funnel.steps, fromIndex, toIndex).map(({ id }) => id);
-    if (fromIndex !== toIndex) reordering.mutate({ path, body: { pageIds } });
+  function saveOrder(steps: FunnelResponse['steps']): void {
+    reordering.mutate({ path, body: { pageIds: steps.map(({ id }) => id) } });
   }
 
   return (
-    <Sortable.Grid
-      // The grid keeps a dragged order until it is mounted again.
+    <SortableList
+      // The list keeps a dragged order until it is mounted again.
       key={failureCount}
-      data={funnel.steps}
-      rowGap={8}
-      customHandle
-      dragActivationDelay={0}
-      activeItemScale={1.02}
-      overDrag="vertical"
-      onDragStart={playImpactHaptic}
-      onDragEnd={({ fromIndex, toIndex }) => moveStep(fromIndex, toIndex)}
-      renderItem={({ item: step }) => (
+      items={funnel.steps}
+      getKey={({ id }) => id}
+      scrollableRef={scrollView}
+      onReorder={saveOrder}
+      renderItem={(step) => (
         <StepCard
           step={step}
           stepCount={funnel.stepCount}
           figures={figuresByPageId?.[step.id]}
-          onMove={(toIndex) => moveStep(step.order, toIndex)}
+          onMove={(toIndex) => saveOrder(moveItem(funnel.steps, step.order, toIndex))}
         />
       )}
     />

@@ -17,6 +17,7 @@ import {
 import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 import { createId } from '@/utils/ids';
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
 export function SavedReplyForm({ reply }: { reply?: SavedReplyResponse }): ReactNode {
   const { t } = useTranslation('inbox', { keyPrefix: 'savedReplies' });
@@ -76,7 +77,7 @@ export function SavedReplyForm({ reply }: { reply?: SavedReplyResponse }): React
           {...form.bindField('title')}
           label={t('name')}
           hint={t('nameHint')}
-          maxLength={200}
+          maxLength={MAX_SHORT_TEXT_LENGTH}
         />
         <TextField {...form.bindField('body')} label={t('body')} multiline />
       </FormSection>

@@ -22,6 +22,7 @@ import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 import { isCountUpTo } from '@/utils/counts';
 import { createId } from '@/utils/ids';
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 import { formatAmountInput, formatMinorAmount, parseMinorAmount } from '@/utils/money';
 
 const MAX_SESSION_COUNT = 500;
@@ -77,7 +78,7 @@ export function PackageForm({ title, offer, bookingTypes }: PackageFormProps): R
           {...form.bindField('name')}
           label={t('name')}
           placeholder={t('namePlaceholder')}
-          maxLength={200}
+          maxLength={MAX_SHORT_TEXT_LENGTH}
         />
         <SelectField
           {...form.bindField('bookingTypeId')}

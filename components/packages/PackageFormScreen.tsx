@@ -11,14 +11,14 @@ import type { PackageResponse } from '@/services/api/generated';
 import { listBookingTypesOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 
 import { PackageForm } from './PackageForm';
-import { RoutePackage } from './RoutePackage';
+import { PackageLoader } from './PackageLoader';
 
 export function NewPackageScreen(): ReactNode {
   return <PackageFormScreen />;
 }
 
 export function EditPackageScreen(): ReactNode {
-  return <RoutePackage>{(offer) => <PackageFormScreen offer={offer} />}</RoutePackage>;
+  return <PackageLoader>{(offer) => <PackageFormScreen offer={offer} />}</PackageLoader>;
 }
 
 function PackageFormScreen({ offer }: { offer?: PackageResponse }): ReactNode {

@@ -23,11 +23,11 @@ import { showToast } from '@/services/toast';
 import { formatMinorAmount } from '@/utils/money';
 
 import { PackageFooter } from './PackageFooter';
+import { PackageLoader } from './PackageLoader';
 import { PurchaseCard } from './PurchaseCard';
-import { RoutePackage } from './RoutePackage';
 
 export function PackageScreen(): ReactNode {
-  return <RoutePackage>{(offer) => <PackageDetail offer={offer} />}</RoutePackage>;
+  return <PackageLoader>{(offer) => <PackageDetail offer={offer} />}</PackageLoader>;
 }
 
 function PackageDetail({ offer }: { offer: PackageResponse }): ReactNode {

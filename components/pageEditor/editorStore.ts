@@ -17,7 +17,7 @@ export interface ProblemTarget {
   blockId?: string;
 }
 
-export interface EditorState {
+interface EditorState {
   selectedBlockId: string | null;
   openTool: 'palette' | 'theme' | 'settings' | null;
   /** The publishing problem that the user jumped to. The next edit clears it. */

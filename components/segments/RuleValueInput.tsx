@@ -9,6 +9,7 @@ import { TagPickerSheet } from '@/components/tags/TagPickerSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { FieldBinding } from '@/hooks/useForm';
 import type { SegmentRule } from '@/services/api/generated';
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
 import type { RuleFieldDefinition } from './ruleFields';
 import { RuleOptionsSheet } from './RuleOptionsSheet';
@@ -64,7 +65,7 @@ function TypedValue({
       inputMode={INPUT_MODES[inputType]}
       autoCapitalize="none"
       autoCorrect={false}
-      maxLength={200}
+      maxLength={MAX_SHORT_TEXT_LENGTH}
     />
   );
 }

@@ -11,7 +11,7 @@ import {
   listCoursesOptions,
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { Option } from '@/utils/options';
-import { STAGES } from '@/utils/stages';
+import { listStageOptions } from '@/utils/stages';
 
 import {
   BUILT_IN_FIELD_TRAITS,
@@ -57,11 +57,10 @@ export function useRuleFields(): RuleFields {
 }
 
 function useBuiltInOptions(): Partial<Record<BuiltInRuleField, Option<string>[]>> {
-  const { t } = useTranslation('contacts');
   const courses = useAllPages(listCoursesOptions()).data ?? [];
   const courseOptions = courses.map(({ id, title }) => ({ value: id, label: title }));
   return {
-    stage: STAGES.map((stage) => ({ value: stage, label: t(`stages.${stage}`) })),
+    stage: listStageOptions(),
     source: listTextOptions(useQuery(listContactSourcesOptions()).data?.items),
     hasBooked: listRecordOptions(useAllPages(listBookingTypesOptions()).data),
     submittedForm: listRecordOptions(useAllPages(listFormsOptions()).data),

@@ -1,12 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { object, string } from 'yup';
 
-import { Button } from '@/components/common/Button';
 import { Sheet, type SheetControl } from '@/components/common/Sheet';
-import { TextField } from '@/components/form/TextField';
-import { useForm } from '@/hooks/useForm';
+import { NameForm } from '@/components/form/NameForm';
 import type { TagResponse } from '@/services/api/generated';
 import {
   createTagMutation,
@@ -29,35 +26,25 @@ export function TagNameSheet({ isOpen, onClose, tag }: TagNameSheetProps): React
 }
 
 function TagNameForm({ tag, onClose }: Omit<TagNameSheetProps, 'isOpen'>): ReactNode {
-  const { t } = useTranslation(['contacts', 'common']);
+  const { t } = useTranslation('contacts');
   const creation = useMutation(createTagMutation());
   const renaming = useMutation(renameTagMutation());
-  const form = useForm({
-    initialValues: { name: tag?.name ?? '' },
-    validationSchema: object({ name: string().trim().required(t('tags.nameRequired')) }),
-    onSubmit: async (body) => {
-      if (tag) await renaming.mutateAsync({ path: { tag_id: tag.id }, body });
-      else await creation.mutateAsync({ body });
-      onClose();
-      showToast({ message: t('tags.saved') });
-    },
-  });
+
+  async function saveTag(name: string): Promise<void> {
+    if (tag) await renaming.mutateAsync({ path: { tag_id: tag.id }, body: { name } });
+    else await creation.mutateAsync({ body: { name } });
+    onClose();
+    showToast({ message: t('tags.saved') });
+  }
+
   return (
-    <>
-      <TextField
-        {...form.bindField('name')}
-        label={t('tags.name')}
-        hint={tag && t('tags.renameHint')}
-        autoFocus
-        autoCapitalize="none"
-        maxLength={200}
-        onSubmitEditing={form.submitForm}
-      />
-      <Button
-        label={t('common:actions.save')}
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
-    </>
+    <NameForm
+      label={t('tags.name')}
+      hint={tag && t('tags.renameHint')}
+      autoCapitalize="none"
+      initialName={tag?.name}
+      requiredMessage={t('tags.nameRequired')}
+      onSubmit={saveTag}
+    />
   );
 }

@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
-import { Notice } from '@/components/common/Notice';
+import { ErrorNotice } from '@/components/common/ErrorNotice';
 import type { SheetControl } from '@/components/common/Sheet';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useWorkspaceExit } from '@/hooks/useWorkspaceExit';
-import { getErrorMessage } from '@/services/api/errors';
 import { leaveWorkspaceMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { showToast } from '@/services/toast';
 
@@ -33,9 +32,7 @@ export function LeaveWorkspaceSheet(sheet: SheetControl): ReactNode {
       isLoading={leaving.isPending}
       onConfirm={() => leaving.mutate({})}
     >
-      {leaving.error && (
-        <Notice tone="red" icon="alert-circle-outline" message={getErrorMessage(leaving.error)} />
-      )}
+      <ErrorNotice error={leaving.error} />
     </ConfirmSheet>
   );
 }

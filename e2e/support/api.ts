@@ -57,7 +57,7 @@ interface OutboxItem {
   htmlBody: string | null;
 }
 
-export async function listOutboxItems(to: string): Promise<OutboxItem[]> {
+async function listOutboxItems(to: string): Promise<OutboxItem[]> {
   return (await publicApi.get('/dev/outbox', { params: { to } })).data.items;
 }
 

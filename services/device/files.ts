@@ -5,7 +5,7 @@ export interface PickedFile {
   formPart: Blob;
 }
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mimeType: string;
   content: ArrayBuffer;

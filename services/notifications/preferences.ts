@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-export const NOTIFICATION_KINDS = ['appointments', 'followUps', 'bookings', 'messages'] as const;
-export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+export type NotificationKind = 'appointments' | 'followUps' | 'bookings' | 'messages';
 
 const STORAGE_NAME = 'disabledNotificationKinds';
 

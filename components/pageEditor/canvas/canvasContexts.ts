@@ -8,7 +8,7 @@ import type {
 } from '@/services/api/generated';
 
 /** Typing changes none of these values, so it renders only the edited block. */
-export interface CanvasSettings {
+interface CanvasSettings {
   editor: EditorStore;
   theme: PageTheme;
   fontPair: FontPair;
@@ -16,10 +16,7 @@ export interface CanvasSettings {
   blockHeights: Map<string, number>;
 }
 
-export interface BlockAppearance extends Pick<
-  PageTheme,
-  'cardRadius' | 'buttonRadius' | 'fontPair'
-> {
+interface BlockAppearance extends Pick<PageTheme, 'cardRadius' | 'buttonRadius' | 'fontPair'> {
   colors: SurfaceColors;
   alignment: BlockStyleOutput['alignment'];
 }

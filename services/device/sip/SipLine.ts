@@ -20,7 +20,7 @@ export class SipLine implements VoiceLine {
   private isClosed = false;
 
   constructor(private readonly options: VoiceLineOptions) {
-    this.register();
+    this.registerAgent();
   }
 
   get isRegistered(): boolean {
@@ -45,7 +45,7 @@ export class SipLine implements VoiceLine {
     this.agent?.stop();
   }
 
-  private register(): void {
+  private registerAgent(): void {
     this.prepareAgent().then(
       ({ agent }) => agent.register(),
       () => this.scheduleRegistration(),
@@ -55,7 +55,7 @@ export class SipLine implements VoiceLine {
   private scheduleRegistration(): void {
     clearTimeout(this.retryTimer);
     if (!this.isClosed)
-      this.retryTimer = setTimeout(() => this.register(), REGISTRATION_RETRY_DELAY_MS);
+      this.retryTimer = setTimeout(() => this.registerAgent(), REGISTRATION_RETRY_DELAY_MS);
   }
 
   /** Returns the agent, connected and holding new credentials. */
@@ -80,7 +80,7 @@ export class SipLine implements VoiceLine {
       register: false,
       connection_recovery_max_interval: MAX_RECONNECTION_DELAY_SECONDS,
     });
-    agent.on('registrationExpiring', () => this.register());
+    agent.on('registrationExpiring', () => this.registerAgent());
     agent.on('registrationFailed', () => this.scheduleRegistration());
     agent.on('newRTCSession', (event: RTCSessionEvent) => this.handleSession(event));
     agent.start();

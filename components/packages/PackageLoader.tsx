@@ -8,7 +8,7 @@ import type { PackageResponse } from '@/services/api/generated';
 import { getPackageOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 
 /** Loads the package that the route's `id` names. */
-export function RoutePackage({
+export function PackageLoader({
   children,
 }: {
   children: (offer: PackageResponse) => ReactNode;

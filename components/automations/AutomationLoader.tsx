@@ -12,7 +12,7 @@ export interface AutomationProps {
 }
 
 /** Loads the automation that the route's `id` names. */
-export function RouteAutomation({
+export function AutomationLoader({
   children,
 }: {
   children: (automation: AutomationResponse) => ReactNode;

@@ -8,7 +8,7 @@ import type { CampaignResponse } from '@/services/api/generated';
 import { getCampaignOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 
 /** Loads the campaign that the route's `id` names. */
-export function RouteCampaign({
+export function CampaignLoader({
   children,
 }: {
   children: (campaign: CampaignResponse) => ReactNode;
