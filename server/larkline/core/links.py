@@ -37,5 +37,4 @@ def normalize_asset_url(text: str) -> str | None:
 
 
 def is_video_file(url: str) -> bool:
-    """Any other video URL is another site's page, which is linked and not embedded."""
     return url.startswith("/media/") or urlsplit(url).path.lower().endswith(VIDEO_FILE_SUFFIXES)

@@ -4,6 +4,7 @@ from sqlalchemy.orm import Session
 from larkline.branding.brand import build_brand
 from larkline.branding.pages import render_page
 from larkline.core.links import is_video_file
+from larkline.core.video_players import add_frame_sources, find_player_url
 from larkline.models.courses import Lesson
 from larkline.models.workspaces import Workspace
 from larkline.portal.lesson_links import LessonLink
@@ -16,6 +17,7 @@ def render_lesson_page(
     """Render a template that includes portal/lesson_content.html."""
     settings = get_settings(session)
     is_uploaded = lesson.video_media_id is not None
+    player_url = find_player_url(lesson.video_url or "")
     response = render_page(
         template_name,
         build_brand(settings, session.get_one(Workspace, lesson.workspace_id)),
@@ -23,7 +25,10 @@ def render_lesson_page(
         lesson=lesson,
         video_url=link.build_url(settings, lesson, "video") if is_uploaded else lesson.video_url,
         is_video_playable=is_uploaded or is_video_file(lesson.video_url or ""),
+        player_url=player_url,
         **context,
     )
-    response.headers["Content-Security-Policy"] += "; media-src 'self' https:"
+    policy = response.headers["Content-Security-Policy"] + "; media-src 'self' https:"
+    player_urls = [player_url] if player_url else []
+    response.headers["Content-Security-Policy"] = add_frame_sources(policy, player_urls)
     return response

@@ -12,6 +12,7 @@ class RenderedPage:
     page_id: UUID
     time_zone: str
     html: str
+    player_urls: list[str]
 
 
 class PageCache:

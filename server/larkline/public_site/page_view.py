@@ -7,8 +7,9 @@ from urllib.parse import urljoin
 from uuid import UUID
 
 from larkline.core.links import normalize_asset_url, normalize_link_url
+from larkline.core.video_players import find_player_url
 from larkline.funnels.block_props import ButtonProps
-from larkline.funnels.blocks import Block, ConversionBlock
+from larkline.funnels.blocks import Block, ConversionBlock, VideoBlock
 from larkline.funnels.page_content import PageContent
 from larkline.funnels.resources import BlockResources
 from larkline.funnels.themes import PageTheme
@@ -66,6 +67,10 @@ class PageView:
 
     def find_first_block(self, block_type: str) -> Block | None:
         return next((block for block in self.content.blocks if block.type == block_type), None)
+
+    def list_player_urls(self) -> list[str]:
+        videos = (block for block in self.content.blocks if isinstance(block, VideoBlock))
+        return [url for video in videos if (url := find_player_url(video.props.url))]
 
     def get_submission(self, block: Block) -> Submission:
         if self.submission and self.submission.block_id == block.id:

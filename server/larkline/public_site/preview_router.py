@@ -33,4 +33,4 @@ def get_page_preview(
 @router.get("/templates/{template_id}/preview", include_in_schema=False)
 def show_template_preview(template_id: str, request: Request, now: Now) -> HTMLResponse:
     view = build_template_view(load_template(template_id), str(request.url), now)
-    return build_site_response(render_page_html(view))
+    return build_site_response(render_page_html(view), view.list_player_urls())

@@ -8,6 +8,7 @@ from larkline.availability.booking_types import build_booking_url
 from larkline.branding.fonts import HEADING_AND_BODY_FONTS
 from larkline.core.links import is_video_file, normalize_asset_url
 from larkline.core.templates import render_template
+from larkline.core.video_players import find_player_url
 from larkline.funnels.addresses import build_page_url
 from larkline.funnels.resources import BlockResources, load_block_resources
 from larkline.funnels.templates import PageTemplate, build_template_content
@@ -33,6 +34,7 @@ def render_page_html(view: PageView) -> str:
         sections=group_sections(view.content.blocks),
         fonts=HEADING_AND_BODY_FONTS[view.content.font_pair or view.theme.font_pair],
         sample_calendar=build_sample_calendar(view.now),
+        find_player_url=find_player_url,
         is_video_file=is_video_file,
         normalize_asset_url=normalize_asset_url,
         render_emphasis=render_emphasis,

@@ -45,14 +45,19 @@ def show_published_page(request: Request, session: DatabaseSession, now: Now) ->
     def render_page() -> RenderedPage:
         visit = build_visit(funnel, slug, utm, now)
         submission = Submission(sent_block_id, is_accepted=True) if sent_block_id else None
-        html = render_page_html(build_step_view(session, visit, submission))
-        return RenderedPage(visit.step.page_id, funnel.workspace.time_zone, html)
+        view = build_step_view(session, visit, submission)
+        return RenderedPage(
+            page_id=visit.step.page_id,
+            time_zone=funnel.workspace.time_zone,
+            html=render_page_html(view),
+            player_urls=view.list_player_urls(),
+        )
 
     cache_key = (funnel.id, funnel.revision, slug, sent_block_id, *utm.items())
     page = page_cache.get_or_render(cache_key, now, render_page)
     if is_human_visit(request) and not sent_block_id:
         increment_visit_count(session, page.page_id, get_local_date(now, page.time_zone))
-    return build_site_response(page.html)
+    return build_site_response(page.html, page.player_urls)
 
 
 @router.post("/{path:path}")
@@ -78,8 +83,9 @@ def submit_published_block(
         else:
             url = submit_checkout_block(session, runtime, visit, block, form_data)
     except SubmissionRefusedError as error:
-        html = render_page_html(build_step_view(session, visit, error.submission))
-        return build_site_response(html, HTTPStatus.UNPROCESSABLE_ENTITY)
+        view = build_step_view(session, visit, error.submission)
+        html = render_page_html(view)
+        return build_site_response(html, view.list_player_urls(), HTTPStatus.UNPROCESSABLE_ENTITY)
     return RedirectResponse(url, HTTPStatus.SEE_OTHER)
 
 

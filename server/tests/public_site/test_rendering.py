@@ -107,5 +107,21 @@ def test_ended_countdown_shows_its_expired_text(fetch_page):
 @pytest.mark.parametrize(
     ("url", "is_inline"), [("/media/intro", True), ("https://example.com/watch?v=1", False)]
 )
-def test_only_a_video_file_plays_inline(fetch_page, url, is_inline):
+def test_only_a_video_file_gets_a_video_element(fetch_page, url, is_inline):
     assert ("<video" in fetch_page(build_content(build_block("video", url=url))).text) == is_inline
+
+
+def test_vimeo_link_plays_on_the_page(fetch_page):
+    html = fetch_page(build_content(build_block("video", url="vimeo.com/123456"))).text
+
+    assert '<iframe class="video" src="https://player.vimeo.com/video/123456?dnt=1"' in html
+
+
+def test_page_allows_frames_from_its_player(fetch_page):
+    headers = fetch_page(build_content(build_block("video", url="vimeo.com/123456"))).headers
+
+    assert headers["Content-Security-Policy"].endswith("; frame-src https://player.vimeo.com")
+
+
+def test_page_without_a_player_allows_no_external_frame(fetch_page):
+    assert "frame-src" not in fetch_page().headers["Content-Security-Policy"]

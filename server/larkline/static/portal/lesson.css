@@ -11,6 +11,7 @@
   place-content: center;
   justify-items: center;
   gap: 10px;
+  border: 0;
   border-radius: 16px;
   background: #000;
 }

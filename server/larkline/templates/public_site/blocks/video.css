@@ -5,6 +5,7 @@
   aspect-ratio: 16 / 9;
   place-items: center;
   overflow: hidden;
+  border: 0;
   border-radius: var(--card-radius);
   background: var(--soft);
 }
