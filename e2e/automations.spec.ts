@@ -11,6 +11,7 @@ import {
   WAIT_ONE_DAY,
   waitForRun,
 } from './support/automations';
+import { setPostalAddress } from './support/campaigns';
 import { expect, test } from './support/fixtures';
 import { holdAndMove } from './support/funnels';
 
@@ -129,6 +130,7 @@ test('a contact is added by hand, and the run is stopped', async ({ page, accoun
 });
 
 test('a selection of contacts is added to an automation', async ({ page, account }) => {
+  await setPostalAddress(account);
   await createAutomation(account, [SEND_EMAIL]);
   const leads = [await createLead(account), await createLead(account, 'Ben')];
   await openApp(page, account, '/contacts');

@@ -1,6 +1,6 @@
 import { createUniqueEmail, publicApi, waitForOutboxItem } from './support/api';
 import { getButton, getTextbox, getVisibleText, openApp } from './support/app';
-import { createCampaign, getRichTextEditor } from './support/campaigns';
+import { createCampaign, getRichTextEditor, setPostalAddress } from './support/campaigns';
 import { expect, test } from './support/fixtures';
 import { connectSendingNumber, receiveMessage } from './support/inbox';
 
@@ -52,8 +52,7 @@ test('an email written in the editor arrives personalized, and its click is repo
 }) => {
   const email = createUniqueEmail('ann');
   await account.api.post('/contacts', { firstName: 'Ann', email });
-  const { data: workspace } = await account.api.get('/workspace');
-  await account.api.put('/workspace', { ...workspace, postalAddress: '214 Harbor Street' });
+  await setPostalAddress(account);
   await openApp(page, account, await createCampaign(account, { channel: 'email' }));
 
   await getTextbox(page, 'Subject').fill('Spring group');

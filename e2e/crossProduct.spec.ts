@@ -8,6 +8,7 @@ import {
   waitForRun,
 } from './support/automations';
 import { bookInBrowser, createBookingType, payAtCheckout } from './support/booking';
+import { setPostalAddress } from './support/campaigns';
 import { createCourse, waitForInvitationUrl } from './support/courses';
 import { expect, test } from './support/fixtures';
 import { connectPayments } from './support/payments';
@@ -20,6 +21,7 @@ test('automations take a funnel lead through a paid booking to a completed lesso
   advanceClock,
 }) => {
   await connectPayments(account);
+  await setPostalAddress(account);
   const { bookingUrl } = await createBookingType(account, { priceMinor: 15_000 });
   const { id: courseId } = await createCourse(account, { access: 'paid', priceMinor: 24_900 });
   const invitation = { subject: 'Book a session', body: `<p>${bookingUrl}</p>` };

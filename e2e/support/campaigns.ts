@@ -12,3 +12,8 @@ export async function createCampaign({ api }: Account, overrides: object = {}) {
 export function getRichTextEditor(page: Page) {
   return page.locator('[contenteditable="true"]');
 }
+
+export async function setPostalAddress({ api }: Account): Promise<void> {
+  const { data: workspace } = await api.get('/workspace');
+  await api.put('/workspace', { ...workspace, postalAddress: '214 Harbor Street' });
+}

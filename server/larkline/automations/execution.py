@@ -12,7 +12,7 @@ from larkline.automations.message_steps import collect_message_results
 from larkline.automations.run_batches import RunState, claim_due_runs
 from larkline.automations.run_log import StepResult, build_failure, match_ids
 from larkline.automations.step_effects import StepError, find_matching_ids, perform_step
-from larkline.automations.steps import Step, WaitStep
+from larkline.automations.steps import EmailStep, Step, WaitStep
 from larkline.automations.stopping import CancellationReason
 from larkline.automations.storage import load_definition, load_flows
 from larkline.automations.transitions import apply_results
@@ -86,10 +86,18 @@ def _execute_step(session: Session, group: RunGroup, now: datetime) -> dict[UUID
         return dict.fromkeys(run_ids, StepResult(RunOutcome.COMPLETED))
     results = _find_early_endings(session, group, now)
     if contact_ids := [key for key in group.run_id_by_contact_id if key not in results]:
+        _require_postal_address(group.workspace, group.step)
         results |= perform_step(session, group.workspace, group.step, contact_ids, now)
     return {
         run_id: results[contact_id] for contact_id, run_id in group.run_id_by_contact_id.items()
     }
+
+
+def _require_postal_address(workspace: Workspace, step: Step) -> None:
+    """Marketing email must show the address. A test run sends nothing, so it has no such check."""
+    if isinstance(step, EmailStep) and not workspace.postal_address:
+        message = f"Workspace id={workspace.id} has no postal_address"
+        raise StepError("postal_address_missing", message)
 
 
 def _find_early_endings(session: Session, group: RunGroup, now: datetime) -> dict[UUID, StepResult]:
