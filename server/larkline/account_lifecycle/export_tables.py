@@ -10,8 +10,8 @@ from larkline.models.base import Base
 from larkline.models.workspaces import Membership, Workspace
 
 SECRET_COLUMN_NAME = re.compile(r"hash|encrypted|credential|password|secret|token")
-# A checkout URL can hold the gateway's client secret.
-OMITTED_COLUMN_NAMES = {"workspace_id", "search_text", "checkout_url"}
+# A checkout URL can hold the gateway's client secret, and a return URL holds a signed token.
+OMITTED_COLUMN_NAMES = {"workspace_id", "search_text", "checkout_url", "return_url"}
 OMITTED_TABLE_NAMES = {"workspace_exports", "pending_social_messages"}
 
 

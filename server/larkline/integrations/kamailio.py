@@ -9,7 +9,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from larkline.integrations.sip_login import check_sip_login
 from larkline.providers.telephony import IceServer, SipCredentials, TelephonyGateway
 
-SIP_CREDENTIAL_LIFETIME = timedelta(minutes=10)
+# Issued credentials cannot be revoked, so this bounds the access of a removed user.
+SIP_CREDENTIAL_LIFETIME = timedelta(minutes=2)
 # A TURN allocation is refreshed with the same credential until the call ends.
 TURN_CREDENTIAL_LIFETIME = timedelta(hours=6)
 

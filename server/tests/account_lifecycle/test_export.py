@@ -60,6 +60,8 @@ def test_formula_is_escaped(client, runtime, session, workspace):
         ("channel_connections", "encrypted_credentials"),
         ("external_calendars", "encrypted_url"),
         ("appointments", "visitor_hash"),
+        ("payments", "checkout_url"),
+        ("payments", "return_url"),
     ],
 )
 def test_secret_column_is_omitted(client, runtime, table_name, column_name):

@@ -6,7 +6,7 @@ from tests.factories.messaging import CONTACT_NUMBER, SENDING_NUMBER, connect_nu
 from tests.factories.workspaces import build_auth_headers, create_member, create_workspace
 
 
-def test_team_member_gets_credentials_that_expire_in_10_minutes(
+def test_team_member_gets_credentials_that_expire_in_2_minutes(
     client, session, workspace, replace_providers
 ):
     connect_calling_number(session, workspace)
@@ -15,7 +15,7 @@ def test_team_member_gets_credentials_that_expire_in_10_minutes(
 
     credentials = client.post("/calls/credentials", headers=headers).json()
 
-    assert credentials["username"] == f"{int(NOW.timestamp()) + 600}:{BUSINESS_NUMBER}@sip.invalid"
+    assert credentials["username"] == f"{int(NOW.timestamp()) + 120}:{BUSINESS_NUMBER}@sip.invalid"
 
 
 def test_credentials_list_the_configured_ice_servers():

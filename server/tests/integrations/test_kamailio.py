@@ -73,7 +73,7 @@ def test_call_from_the_pbx_gets_480_without_a_registered_agent(kamailio):
 
 
 def test_expired_credentials_fail_the_call(gateway):
-    [caller] = run_call(create_credentials(gateway, BUSINESS_NUMBER, age=timedelta(minutes=11)))
+    [caller] = run_call(create_credentials(gateway, BUSINESS_NUMBER, age=timedelta(minutes=3)))
 
     assert caller["endReason"] == "failed"
 
