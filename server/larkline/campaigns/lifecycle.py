@@ -12,7 +12,7 @@ from larkline.core.errors import ConflictError, InvalidInputError
 from larkline.models.campaigns import Campaign, CampaignStatus
 from larkline.models.messaging import Channel
 
-# After a longer outage the wording may be out of date, so a user must confirm the start.
+# After a longer outage the wording may be out of date, so an owner must confirm the start.
 MAX_START_DELAY = timedelta(hours=1)
 
 

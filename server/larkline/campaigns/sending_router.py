@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from larkline.campaigns.lifecycle import schedule_draft, start_campaign
+from larkline.campaigns.lifecycle import is_overdue, schedule_draft, start_campaign
 from larkline.campaigns.outcomes import retry_failed_messages
 from larkline.campaigns.queueing import skip_unsent_recipients
 from larkline.campaigns.records import LockedCampaign, require_status
@@ -9,14 +9,19 @@ from larkline.campaigns.serialization import serialize_campaign
 from larkline.core.invalidation import Topic
 from larkline.models.campaigns import CampaignStatus
 from larkline.runtime.dependencies import DatabaseSession, Now
+from larkline.workspaces.dependencies import CurrentMembership, require_owner
 
 router = APIRouter(prefix="/campaigns/{campaign_id}", tags=[Topic.CAMPAIGNS])
 
 
 @router.post("/send")
-def send_campaign(campaign: LockedCampaign, session: DatabaseSession, now: Now) -> CampaignResponse:
-    """Start now. This also confirms a campaign that is overdue."""
+def send_campaign(
+    campaign: LockedCampaign, membership: CurrentMembership, session: DatabaseSession, now: Now
+) -> CampaignResponse:
+    """Start now. Only an owner can confirm a campaign that is overdue."""
     require_status(campaign, CampaignStatus.DRAFT, CampaignStatus.SCHEDULED)
+    if is_overdue(campaign, now):
+        require_owner(membership)
     campaign.scheduled_at = None
     start_campaign(session, campaign, now)
     return serialize_campaign(session, campaign, now)

@@ -29,9 +29,13 @@ async def get_current_workspace(membership: CurrentMembership) -> Workspace:
 CurrentWorkspace = Annotated[Workspace, Depends(get_current_workspace)]
 
 
-async def get_owned_workspace(membership: CurrentMembership) -> Workspace:
+def require_owner(membership: Membership) -> None:
     if membership.role != Role.OWNER:
-        raise ForbiddenError("owner_only", f"role={membership.role} cannot call this route")
+        raise ForbiddenError("owner_only", f"role={membership.role} cannot make this request")
+
+
+async def get_owned_workspace(membership: CurrentMembership) -> Workspace:
+    require_owner(membership)
     return membership.workspace
 
 

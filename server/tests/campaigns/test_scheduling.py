@@ -12,6 +12,7 @@ from tests.factories.campaigns import (
 )
 from tests.factories.contacts import create_contact
 from tests.factories.segments import build_rule, post_segment
+from tests.factories.team import create_membership, create_user_client
 
 SEND_TIME = NOW + timedelta(days=1)
 
@@ -20,6 +21,11 @@ def create_scheduled_campaign(session, workspace, scheduled_at=SEND_TIME, **over
     return create_campaign(
         session, workspace, status=CampaignStatus.SCHEDULED, scheduled_at=scheduled_at, **overrides
     )
+
+
+@pytest.fixture
+def team_client(app, session, workspace):
+    return create_user_client(app, session, create_membership(session, workspace))
 
 
 def test_schedule_accepts_empty_audience(client, session, workspace):
@@ -63,6 +69,18 @@ def test_overdue_campaign_is_sent_after_confirmation(client, session, workspace,
     run_campaign_jobs(runtime)
 
     assert fetch_outcome_counts(client, campaign) == {"sent": 1}
+
+
+def test_team_member_cannot_confirm_overdue_campaign(team_client, session, workspace, contact):
+    campaign = create_scheduled_campaign(session, workspace, NOW - timedelta(hours=2))
+
+    assert team_client.post(f"/campaigns/{campaign.id}/send").json()["code"] == "owner_only"
+
+
+def test_team_member_can_send_campaign_early(team_client, session, workspace, contact):
+    campaign = create_scheduled_campaign(session, workspace)
+
+    assert team_client.post(f"/campaigns/{campaign.id}/send").json()["status"] == "sending"
 
 
 def test_audience_is_resolved_at_start(session, workspace, runtime, clock, outbox):
