@@ -2,7 +2,6 @@ from datetime import datetime
 from typing import Annotated
 
 from fastapi import APIRouter, Form, Response
-from pydantic import AwareDatetime
 from sqlalchemy.orm import Session
 
 from larkline.availability.schemas import SlotList
@@ -18,6 +17,7 @@ from larkline.booking_pages.texts import TEXT_BY_ERROR_CODE
 from larkline.bookings.checks import SlotUnavailableError
 from larkline.bookings.locking import lock_appointment
 from larkline.bookings.self_service import can_client_change, reschedule_as_client
+from larkline.core.schemas import BoundedInstant
 from larkline.core.time_zones import TimeZoneName
 from larkline.models.bookings import Appointment
 from larkline.runtime.context import get_settings
@@ -49,7 +49,7 @@ def show_reschedule_page(
 @router.post("/reschedule")
 def submit_reschedule_page(
     appointment: LinkedAppointment,
-    start_at: Annotated[AwareDatetime, Form(alias="startAt")],
+    start_at: Annotated[BoundedInstant, Form(alias="startAt")],
     time_zone: Annotated[TimeZoneName, Form(alias="timeZone")],
     session: DatabaseSession,
     now: Now,

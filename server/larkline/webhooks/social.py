@@ -5,9 +5,10 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Header, Query, Request
 from fastapi.responses import PlainTextResponse
-from pydantic import AwareDatetime, BaseModel
+from pydantic import BaseModel
 
 from larkline.core.errors import UnauthorizedError
+from larkline.core.schemas import BoundedInstant
 from larkline.inbox.inbound_social import SocialMessage
 from larkline.inbox.pending_social import queue_social_message
 from larkline.models.messaging import Channel
@@ -44,7 +45,7 @@ class MessageContent(BaseModel):
 class MessagingEvent(BaseModel):
     sender: Participant
     recipient: Participant
-    timestamp: AwareDatetime
+    timestamp: BoundedInstant
     # Absent from read receipts and reactions.
     message: MessageContent | None = None
 

@@ -101,6 +101,13 @@ def test_reschedule_shows_the_new_time_in_the_chosen_zone(anonymous_client, crea
     )
 
 
+@pytest.mark.parametrize("start_at", ["0001-01-01T00:00:00+14:00", "9999-12-31T23:59:00Z"])
+def test_reschedule_to_an_out_of_range_time_is_refused(anonymous_client, create_link, start_at):
+    data = MOVE | {"startAt": start_at}
+
+    assert anonymous_client.post(f"{create_link()}/reschedule", data=data).status_code == 422
+
+
 def test_reschedule_to_a_taken_slot_asks_for_another(anonymous_client, create_link):
     create_link(LATER_START_AT)
 
