@@ -28,6 +28,16 @@ def normalize_phone_number(text: str, country: str) -> str | None:
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 
 
+def format_phone_number(e164_number: str) -> str:
+    """Return e164_number in international form, such as "+1 202-555-0143"."""
+    try:
+        number = phonenumbers.parse(e164_number)
+    except phonenumbers.NumberParseException:
+        # A caller ID can have a country code that does not exist.
+        return e164_number
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
+
+
 def _require_email(text: str) -> str:
     email = normalize_email(text)
     if email is None:

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from larkline.core.addresses import format_phone_number
 from larkline.core.invalidation import Topic
 from larkline.models.base import Base, WorkspaceRecord
 
@@ -101,7 +102,11 @@ class Contact(WorkspaceRecord):
     @property
     def display_name(self) -> str:
         full_name = f"{self.first_name} {self.last_name or ''}".strip()
-        return full_name or self.email or self.phone or self.ig_handle or "Unnamed contact"
+        if name := full_name or self.email:
+            return name
+        if self.phone:
+            return format_phone_number(self.phone)
+        return self.ig_handle or "Unnamed contact"
 
 
 class OptOut(Base):
