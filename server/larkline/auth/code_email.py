@@ -3,6 +3,16 @@ from larkline.core.errors import ServiceUnavailableError
 from larkline.core.templates import render_email
 from larkline.providers.email import EmailSender, OutgoingEmail
 from larkline.providers.errors import DeliveryError
+from larkline.runtime.context import Runtime
+from larkline.runtime.rate_limits import enforce_rate_limit
+
+CODE_RATE_PER_EMAIL = "10 per hour"
+CODE_RATE_PER_CLIENT = "120 per 10 minutes"
+
+
+def enforce_code_rate_limits(runtime: Runtime, recipient: str, client_address: str) -> None:
+    enforce_rate_limit(runtime, CODE_RATE_PER_CLIENT, "sign_in_client", client_address)
+    enforce_rate_limit(runtime, CODE_RATE_PER_EMAIL, "sign_in_email", recipient)
 
 
 def send_code_email(

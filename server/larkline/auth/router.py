@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Response
 
-from larkline.auth.code_email import send_code_email
+from larkline.auth.code_email import enforce_code_rate_limits, send_code_email
 from larkline.auth.codes import consume_code, issue_code
 from larkline.auth.dependencies import CurrentUser
 from larkline.auth.schemas import (
@@ -15,10 +15,7 @@ from larkline.auth.tokens import issue_tokens, revoke_refresh_token, rotate_toke
 from larkline.auth.users import get_or_create_user
 from larkline.core.error_handlers import build_error_response
 from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession, Now
-from larkline.runtime.rate_limits import ClientAddress, enforce_rate_limit
-
-CODE_RATE_PER_EMAIL = "10 per hour"
-CODE_RATE_PER_CLIENT = "120 per 10 minutes"
+from larkline.runtime.rate_limits import ClientAddress
 
 router = APIRouter(tags=["account"])
 
@@ -32,8 +29,7 @@ def start_sign_in(
     now: Now,
 ) -> None:
     """Email a sign-in code. The response is the same for known and unknown addresses."""
-    enforce_rate_limit(runtime, CODE_RATE_PER_CLIENT, "sign_in_client", client_address)
-    enforce_rate_limit(runtime, CODE_RATE_PER_EMAIL, "sign_in_email", body.email)
+    enforce_code_rate_limits(runtime, body.email, client_address)
     code = issue_code(session, body.email, now)
     send_code_email(runtime.providers.email_sender, body.email, code)
 

@@ -87,7 +87,7 @@ def _lock_for_settlement(session: Session, payment: Payment, now: datetime) -> N
 def _fulfill_payment(session: Session, payment: Payment, now: datetime) -> None:
     if payment.purpose == PaymentPurpose.BOOKING:
         confirm_paid_appointment(session, payment, now)
-    # The order is gone if its contact was purged.
+    # Purging a contact deletes its orders.
     elif order := session.scalar(select(Order).where(Order.payment_id == payment.id)):
         fulfill_order(session, order, now)
         if payment.purpose == PaymentPurpose.COURSE and order.course_id is None:

@@ -50,7 +50,7 @@ def merge_into_contact(session: Session, source: Contact, target: Contact, now: 
     cancel_duplicate_runs(session, source, target, now)
     _move_history(session, source, target)
     session.delete(source)
-    # The unique email index needs source gone before target takes its address.
+    # The unique email index requires the deletion of source before target takes its email.
     session.flush()
     for name, value in merged_values.items():
         setattr(target, name, value)

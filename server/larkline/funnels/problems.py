@@ -14,6 +14,7 @@ from larkline.funnels.page_content import PageContent, parse_draft
 from larkline.funnels.resources import load_block_resources
 from larkline.models.domains import DomainStatus
 from larkline.models.funnels import Funnel, FunnelPage
+from larkline.payments.checkouts import can_take_payments
 from larkline.providers import Providers
 
 
@@ -64,9 +65,7 @@ def list_problems(
             resources=load_block_resources(session, funnel.workspace_id, content.blocks),
             live_page_ids={live_page.id for live_page in live_pages},
             has_next_step=page is not live_pages[-1],
-            accepts_payments=bool(
-                providers.payment_gateway and funnel.workspace.payment_account_id
-            ),
+            accepts_payments=can_take_payments(providers.payment_gateway, funnel.workspace),
         )
         problems += _list_block_problems(page, context)
     return problems

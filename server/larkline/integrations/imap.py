@@ -32,13 +32,13 @@ class ImapMailboxReader:
         self._address_guard = address_guard
 
     def fetch_end_position(self, server: MailServer) -> MailboxPosition:
-        with self._connect(server) as client:
+        with self._open_connection(server) as client:
             return _select_inbox(client)
 
     def fetch_emails(
         self, server: MailServer, position: MailboxPosition
     ) -> tuple[list[bytes], MailboxPosition]:
-        with self._connect(server) as client:
+        with self._open_connection(server) as client:
             end_position = _select_inbox(client)
             if end_position.uid_validity != position.uid_validity:
                 # The server renumbered the mailbox. Reading from the start would import old mail.
@@ -53,7 +53,7 @@ class ImapMailboxReader:
         return contents, MailboxPosition(uid_validity=position.uid_validity, last_uid=uids[-1])
 
     @contextmanager
-    def _connect(self, server: MailServer) -> Iterator[IMAPClient]:
+    def _open_connection(self, server: MailServer) -> Iterator[IMAPClient]:
         tls_context = FixedHostnameContext(ssl.PROTOCOL_TLS_CLIENT)
         tls_context.hostname = server.host
         tls_context.load_default_certs()

@@ -4,12 +4,10 @@ from datetime import datetime
 
 from sqlalchemy.orm import Session
 
-from larkline.auth.code_email import send_code_email
+from larkline.auth.code_email import enforce_code_rate_limits, send_code_email
 from larkline.auth.codes import consume_code, issue_code
-from larkline.auth.router import CODE_RATE_PER_CLIENT, CODE_RATE_PER_EMAIL
 from larkline.core.errors import UnauthorizedError
 from larkline.runtime.context import Runtime
-from larkline.runtime.rate_limits import enforce_rate_limit
 
 
 def send_member_code(
@@ -21,8 +19,7 @@ def send_member_code(
     sender_name: str = "Larkline",
 ) -> None:
     """Any email gets a code, so that the response does not reveal who is a member."""
-    enforce_rate_limit(runtime, CODE_RATE_PER_CLIENT, "sign_in_client", client_address)
-    enforce_rate_limit(runtime, CODE_RATE_PER_EMAIL, "sign_in_email", email)
+    enforce_code_rate_limits(runtime, email, client_address)
     code = issue_code(session, _build_code_key(email), now)
     send_code_email(runtime.providers.email_sender, email, code, sender_name)
 

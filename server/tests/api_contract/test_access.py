@@ -15,7 +15,7 @@ def get_error(response):
 
 @parametrize_operations(OPERATIONS)
 def test_example_from_a_permitted_caller_is_accepted(api, operation):
-    """The control for every other test, which changes one thing about this request."""
+    """The control for every other test, which changes one input of this request."""
     response = api.fetch_example_response(operation)
 
     assert is_accepted(operation, response), (
