@@ -9,6 +9,7 @@ import { getDraftValues } from '../campaignValues';
 
 const DRAFT: CampaignResponse = {
   id: 'campaign-1',
+  workspaceId: 'workspace-1',
   name: 'Doors open Friday',
   channel: 'sms',
   status: 'draft',

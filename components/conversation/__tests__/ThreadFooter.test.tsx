@@ -9,6 +9,8 @@ import { ThreadFooter } from '../ThreadFooter';
 
 const CONVERSATION: ConversationDetail = {
   id: 'conversation-1',
+  workspaceId: 'workspace-1',
+  contactId: 'contact-1',
   contact: {
     id: 'contact-1',
     displayName: 'Ann Lee',

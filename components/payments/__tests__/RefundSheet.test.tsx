@@ -9,6 +9,7 @@ import { RefundSheet } from '../RefundSheet';
 const CREATED_AT = '2027-01-11T14:00:00Z';
 const PAYMENT: PaymentResponse = {
   id: 'payment-1',
+  workspaceId: 'workspace-1',
   contactId: null,
   purpose: 'checkout',
   description: 'Pricing workshop',

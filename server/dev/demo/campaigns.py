@@ -29,7 +29,7 @@ RETREAT_EMAIL = (
 )
 DOORS_OPEN_TEXT = (
     "Hi {first_name|there}, doors to the spring group open Friday at 9. There are 12 seats, and "
-    "past clients pick first. Reply with any questions. Text STOP to unsubscribe at any time."
+    "my readers pick first. Reply with any questions. Text STOP to unsubscribe at any time."
 )
 
 
@@ -51,7 +51,7 @@ def seed_campaigns(session: Session, workspace: Workspace, now: datetime) -> Non
         name="Doors open Friday",
         channel=Channel.SMS,
         status=CampaignStatus.SCHEDULED,
-        segment_id=segment_ids["Warm leads"],
+        segment_id=segment_ids["Newsletter readers"],
         body=DOORS_OPEN_TEXT,
         scheduled_at=next_friday,
         created_at=now - timedelta(days=1),

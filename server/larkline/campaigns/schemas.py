@@ -1,19 +1,16 @@
-from datetime import UTC, datetime
+from datetime import datetime
 from enum import StrEnum
-from typing import Annotated, Literal
+from typing import Literal
 from uuid import UUID, uuid4
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
 from larkline.contacts.summary import ContactSummary
 from larkline.core.rich_text import UnsanitizedHtml
-from larkline.core.schemas import ApiModel, Name, ShortText
+from larkline.core.schemas import ApiModel, BoundedInstant, Name, ShortText
 from larkline.models.campaigns import CampaignStatus
 
 CampaignChannel = Literal["email", "sms"]
-SendTime = Annotated[
-    AwareDatetime, Field(gt=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(2100, 1, 1, tzinfo=UTC))
-]
 
 
 class CampaignProblem(StrEnum):
@@ -45,11 +42,12 @@ class CampaignUpdate(ApiModel):
     subject: ShortText = ""
     # Rich text for an email, and plain text for a text message.
     body: UnsanitizedHtml = ""
-    scheduled_at: SendTime | None = None
+    scheduled_at: BoundedInstant | None = None
 
 
 class CampaignCreate(CampaignUpdate):
     id: UUID = Field(default_factory=uuid4)
+    name: Name = "Untitled campaign"
     channel: CampaignChannel
 
 
@@ -71,6 +69,7 @@ class CampaignCounts(ApiModel):
 
 class CampaignFields(ApiModel):
     id: UUID
+    workspace_id: UUID
     name: str
     channel: CampaignChannel
     status: CampaignStatus

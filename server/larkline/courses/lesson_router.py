@@ -8,9 +8,10 @@ from larkline.core.invalidation import Topic
 from larkline.core.links import normalize_web_url
 from larkline.courses.lesson_schemas import LessonCreate, LessonFields, LessonResponse
 from larkline.courses.outline import get_next_position
+from larkline.courses.serialization import serialize_lesson
 from larkline.models.courses import CourseModule, Lesson
 from larkline.models.media import Media
-from larkline.runtime.dependencies import DatabaseSession
+from larkline.runtime.dependencies import DatabaseSession, Now
 from larkline.workspaces.dependencies import CurrentWorkspace
 from larkline.workspaces.scoping import find_repeated_create, get_workspace_record
 
@@ -19,7 +20,7 @@ router = APIRouter(prefix="/lessons", tags=[Topic.COURSES])
 
 @router.post("", status_code=201)
 def create_lesson(
-    body: LessonCreate, workspace: CurrentWorkspace, session: DatabaseSession
+    body: LessonCreate, workspace: CurrentWorkspace, session: DatabaseSession, now: Now
 ) -> LessonResponse:
     lesson = find_repeated_create(session, Lesson, workspace.id, body.id)
     if lesson is None:
@@ -33,24 +34,29 @@ def create_lesson(
         )
         _assign_fields(session, lesson, body)
         session.add(lesson)
-    return LessonResponse.model_validate(lesson)
+        session.flush()
+    return serialize_lesson(session, lesson, now)
 
 
 @router.get("/{lesson_id}")
 def get_lesson(
-    lesson_id: UUID, workspace: CurrentWorkspace, session: DatabaseSession
+    lesson_id: UUID, workspace: CurrentWorkspace, session: DatabaseSession, now: Now
 ) -> LessonResponse:
     lesson = get_workspace_record(session, Lesson, workspace.id, lesson_id)
-    return LessonResponse.model_validate(lesson)
+    return serialize_lesson(session, lesson, now)
 
 
 @router.put("/{lesson_id}")
 def update_lesson(
-    lesson_id: UUID, body: LessonFields, workspace: CurrentWorkspace, session: DatabaseSession
+    lesson_id: UUID,
+    body: LessonFields,
+    workspace: CurrentWorkspace,
+    session: DatabaseSession,
+    now: Now,
 ) -> LessonResponse:
     lesson = get_workspace_record(session, Lesson, workspace.id, lesson_id)
     _assign_fields(session, lesson, body)
-    return LessonResponse.model_validate(lesson)
+    return serialize_lesson(session, lesson, now)
 
 
 @router.delete("/{lesson_id}", status_code=204)

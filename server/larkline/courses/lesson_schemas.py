@@ -76,7 +76,7 @@ class LessonMedia(ApiModel):
     byte_count: int
 
 
-class LessonResponse(ApiModel):
+class LessonRecord(ApiModel):
     id: UUID
     course_id: UUID
     module_id: UUID
@@ -87,3 +87,9 @@ class LessonResponse(ApiModel):
     file: LessonMedia | None
     duration_min: int | None
     is_published: bool
+
+
+class LessonResponse(LessonRecord):
+    module: str = Field(description="The title of the module.")
+    order: int = Field(description="The position within the module.")
+    file_url: str | None = Field(description="A signed URL that expires.")

@@ -28,6 +28,7 @@ class CoursePublicationUpdate(ApiModel):
 
 class CourseResponse(ApiModel):
     id: UUID
+    workspace_id: UUID
     title: str
     description: str
     cover_media_id: UUID | None

@@ -1,9 +1,11 @@
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from larkline.courses.lesson_schemas import LessonRecord, LessonResponse
 from larkline.courses.links import build_course_url, build_cover_url, build_portal_url
 from larkline.courses.schemas import CourseResponse, EnrollmentFields, EnrollmentResponse
 from larkline.enrollments.progress import (
@@ -11,8 +13,9 @@ from larkline.enrollments.progress import (
     count_published_lessons,
     load_completed_lesson_ids,
 )
+from larkline.media.storage import build_signed_media_url
 from larkline.models.contacts import Contact
-from larkline.models.courses import Course, Enrollment
+from larkline.models.courses import Course, Enrollment, Lesson
 from larkline.runtime.context import get_settings
 
 
@@ -24,6 +27,7 @@ def serialize_courses(session: Session, courses: Sequence[Course]) -> list[Cours
     return [
         CourseResponse(
             id=course.id,
+            workspace_id=course.workspace_id,
             title=course.title,
             description=course.description,
             cover_media_id=course.cover_media_id,
@@ -40,6 +44,16 @@ def serialize_courses(session: Session, courses: Sequence[Course]) -> list[Cours
         )
         for course in courses
     ]
+
+
+def serialize_lesson(session: Session, lesson: Lesson, now: datetime) -> LessonResponse:
+    settings = get_settings(session)
+    return LessonResponse(
+        **dict(LessonRecord.model_validate(lesson)),
+        module=lesson.module.title,
+        order=lesson.position,
+        file_url=build_signed_media_url(settings, lesson.file.id, now) if lesson.file else None,
+    )
 
 
 def serialize_enrollments(

@@ -15,6 +15,7 @@ class DomainCreate(ApiModel):
 
 class DomainSummary(ApiModel):
     id: UUID
+    workspace_id: UUID
     hostname: str
     status: DomainStatus
     failure_reason: DomainFailureReason | None

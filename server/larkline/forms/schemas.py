@@ -30,6 +30,7 @@ class FormCreate(FormUpdate):
 
 class FormResponse(ApiModel):
     id: UUID
+    workspace_id: UUID
     name: str
     fields: list[FormField]
     entry_count: int
@@ -41,6 +42,7 @@ class FormResponse(ApiModel):
 class FormEntryResponse(ApiModel):
     id: UUID
     form_id: UUID
+    contact_id: UUID
     contact: ContactSummary
     answers: list[LabeledAnswer]
     source: str

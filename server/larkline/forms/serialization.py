@@ -30,6 +30,7 @@ def serialize_forms(session: Session, forms: Sequence[Form]) -> list[FormRespons
     return [
         FormResponse(
             id=form.id,
+            workspace_id=form.workspace_id,
             name=form.name,
             fields=parse_fields(form),
             entry_count=entry_counts.get(form.id, 0),
@@ -45,6 +46,7 @@ def serialize_entry(entry: FormEntry) -> FormEntryResponse:
     return FormEntryResponse(
         id=entry.id,
         form_id=entry.form_id,
+        contact_id=entry.contact_id,
         contact=ContactSummary.model_validate(entry.contact),
         answers=list_labeled_answers(entry),
         source=entry.source,

@@ -40,6 +40,7 @@ class FunnelUpdate(ApiModel):
 
 class FunnelFields(FunnelUpdate):
     id: UUID
+    workspace_id: UUID
     status: FunnelStatus
     domain: DomainSummary | None
 
@@ -71,6 +72,7 @@ class FunnelResponse(FunnelSummary):
 
 class FunnelPageResponse(FunnelStep):
     content: PageContent
+    blocks: list[Block] = Field(description="The same as content.blocks.")
     published_blocks: list[Block] | None
 
 

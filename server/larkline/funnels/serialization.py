@@ -74,8 +74,10 @@ def serialize_step(settings: Settings, funnel: Funnel, page: FunnelPage) -> Funn
 
 def serialize_page(session: Session, page: FunnelPage) -> FunnelPageResponse:
     funnel = session.get_one(Funnel, page.funnel_id)
+    content = parse_draft(page)
     return FunnelPageResponse(
         **dict(serialize_step(get_settings(session), funnel, page)),
-        content=parse_draft(page),
+        content=content,
+        blocks=content.blocks,
         published_blocks=page.published_content["blocks"] if page.published_content else None,
     )

@@ -29,6 +29,17 @@ def build_assignee(membership: Membership) -> Assignee:
 def build_message_response(settings: Settings, message: Message, now: datetime) -> MessageResponse:
     # URLs that stay the same for an hour let the app cache images between refetches.
     signed_at = now.replace(minute=0, second=0, microsecond=0)
+    attachments = [
+        MessageAttachment(
+            id=media.id,
+            url=build_signed_media_url(settings, media.id, signed_at),
+            file_name=media.file_name,
+            content_type=media.content_type,
+            width=media.width,
+            height=media.height,
+        )
+        for media in message.attachments
+    ]
     return MessageResponse(
         id=message.id,
         conversation_id=message.conversation_id,
@@ -40,17 +51,9 @@ def build_message_response(settings: Settings, message: Message, now: datetime) 
         body=message.body,
         author_name=_get_user_name(message.author) if message.author else None,
         duration_sec=message.duration_sec,
-        attachments=[
-            MessageAttachment(
-                id=media.id,
-                url=build_signed_media_url(settings, media.id, signed_at),
-                file_name=media.file_name,
-                content_type=media.content_type,
-                width=media.width,
-                height=media.height,
-            )
-            for media in message.attachments
-        ],
+        attachments=attachments,
+        media_url=attachments[0].url if attachments else None,
+        provider_id=message.provider_id,
         sent_at=message.sent_at,
     )
 
@@ -83,6 +86,8 @@ def build_conversation_detail(
 def _build_conversation_response(conversation: Conversation) -> ConversationResponse:
     return ConversationResponse(
         id=conversation.id,
+        workspace_id=conversation.workspace_id,
+        contact_id=conversation.contact_id,
         contact=ContactSummary.model_validate(conversation.contact),
         channel=conversation.channel,
         last_at=conversation.last_at,

@@ -75,11 +75,15 @@ class MessageResponse(ApiModel):
     author_name: str | None
     duration_sec: int | None
     attachments: list[MessageAttachment]
+    media_url: str | None = Field(description="The URL of the first attachment.")
+    provider_id: str | None
     sent_at: datetime
 
 
 class ConversationResponse(ApiModel):
     id: UUID
+    workspace_id: UUID
+    contact_id: UUID
     contact: ContactSummary
     channel: Channel
     last_at: datetime | None

@@ -21,6 +21,7 @@ class RefundResponse(ApiModel):
 
 class PaymentResponse(ApiModel):
     id: UUID
+    workspace_id: UUID
     contact_id: UUID | None
     purpose: PaymentPurpose
     description: str

@@ -13,6 +13,7 @@ class SegmentUpdate(RuleSet):
 
 class SegmentCreate(SegmentUpdate):
     id: UUID = Field(default_factory=uuid4)
+    name: Name = "Untitled segment"
 
 
 class SegmentResponse(ApiModel):

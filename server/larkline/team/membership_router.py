@@ -32,8 +32,10 @@ def serialize_membership(
 ) -> MembershipResponse:
     return MembershipResponse(
         id=membership.id,
+        workspace_id=membership.workspace_id,
         email=membership.user.email,
         # Inviting an address must not reveal whether it has an account, or whose it is.
+        user_id=membership.user_id if membership.accepted_at else None,
         display_name=membership.user.display_name if membership.accepted_at else "",
         role=membership.role,
         status=get_membership_status(membership, now),

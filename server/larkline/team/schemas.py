@@ -27,6 +27,8 @@ class MembershipUpdate(ApiModel):
 
 class MembershipResponse(ApiModel):
     id: UUID
+    workspace_id: UUID
+    user_id: UUID | None = Field(description="Null until the invitation is accepted.")
     email: str
     display_name: str
     role: Role

@@ -111,6 +111,12 @@ def test_app_report_adds_the_author_to_the_pbx_record(client):
     assert get_conversation(client)["lastMessage"]["authorName"] == "Maya Ellison"
 
 
+def test_media_url_serves_the_first_attachment(client):
+    post_webhook(client, "voicemails", **VOICEMAIL)
+
+    assert client.get(get_conversation(client)["lastMessage"]["mediaUrl"]).content == AUDIO
+
+
 def test_voicemail_url_serves_the_audio(client):
     post_webhook(client, "voicemails", **VOICEMAIL)
 

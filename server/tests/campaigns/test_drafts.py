@@ -20,6 +20,12 @@ def post_campaign(client, **overrides):
     return client.post("/campaigns", json={"name": "Spring", "channel": "email"} | overrides)
 
 
+def test_name_is_optional_on_create(client):
+    response = client.post("/campaigns", json={"channel": "sms", "body": "Doors open"})
+
+    assert response.json()["name"] == "Untitled campaign"
+
+
 def test_repeated_create_returns_same_campaign(client):
     campaign_id = str(uuid4())
     post_campaign(client, id=campaign_id)

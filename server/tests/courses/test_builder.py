@@ -104,6 +104,22 @@ def test_lesson_body_is_sanitized(client, lesson):
     assert response.json()["body"] == "<p>Hi</p>"
 
 
+def test_file_url_serves_the_lesson_file(client, session, workspace, lesson):
+    media = create_media(session, workspace, PDF_CONTENT)
+
+    file_url = save_lesson(client, lesson, fileMediaId=str(media.id)).json()["fileUrl"]
+
+    assert client.get(file_url).content == PDF_CONTENT
+
+
+def test_new_lesson_reports_its_module_and_order(client, lesson):
+    body = {"title": "Pricing", "moduleId": str(lesson.module_id)}
+
+    created = client.post("/lessons", json=body).json()
+
+    assert (created["module"], created["order"]) == (lesson.module.title, lesson.position + 1)
+
+
 def test_video_url_must_be_a_web_address(client, lesson):
     response = save_lesson(client, lesson, videoUrl="javascript:alert(1)")
 

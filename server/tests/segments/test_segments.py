@@ -22,6 +22,12 @@ def tag_url(session, workspace, segment_id):
     return f"/tags/{find_tags(session, workspace.id, ['coach'])[0].id}"
 
 
+def test_name_is_optional_on_create(client):
+    response = client.post("/segments", json={"match": "all", "rules": [COACH_RULE]})
+
+    assert response.json()["name"] == "Untitled segment"
+
+
 def test_count_is_number_of_tagged_contacts(client, session, workspace):
     for tags in [["coach"], ["coach"], ["coach"], [], []]:
         create_contact(session, workspace, tags=tags)
