@@ -57,7 +57,7 @@ def test_parallel_creates_with_one_email_insert_one_contact(client):
     [
         ({"firstName": "Ann", "lastName": "Lee", "email": "ann@example.com"}, "Ann Lee"),
         ({"email": "ann@example.com", "phone": "+12025550143"}, "ann@example.com"),
-        ({"phone": "(202) 555-0143"}, "+12025550143"),
+        ({"phone": "(202) 555-0143"}, "+1 202-555-0143"),
         ({"igHandle": "@ann.lee"}, "ann.lee"),
     ],
 )
