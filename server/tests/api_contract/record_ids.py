@@ -52,16 +52,16 @@ QUERIES = {
         Appointment.status == "booked", Appointment.start_at > NOW
     ),
     "assignee": select(Membership.id).where(Membership.role == "owner"),
-    "automation": select(Automation.id).where(Automation.name == "Seeded"),
-    "course": select(Course.id).where(Course.title == "Seeded"),
-    "course_module": select(CourseModule.id).where(CourseModule.title == "Seeded"),
+    "automation": select(Automation.id).where(Automation.name.startswith("Seeded")),
+    "course": select(Course.id).where(Course.title.startswith("Seeded")),
+    "course_module": select(CourseModule.id).where(CourseModule.title.startswith("Seeded")),
     "custom_field": select(CustomField.id).where(CustomField.type == "text"),
-    "formless_booking_type": select(BookingType.id).where(BookingType.name == "Seeded"),
-    "funnel": select(Funnel.id).where(Funnel.name == "Seeded"),
+    "formless_booking_type": select(BookingType.id).where(BookingType.name.startswith("Seeded")),
+    "funnel": select(Funnel.id).where(Funnel.name.startswith("Seeded")),
     "funnel_page": select(FunnelPage.id).where(
-        FunnelPage.funnel_id.in_(select(Funnel.id).where(Funnel.name == "Seeded"))
+        FunnelPage.funnel_id.in_(select(Funnel.id).where(Funnel.name.startswith("Seeded")))
     ),
-    "lesson": select(Lesson.id).where(Lesson.title == "Seeded"),
+    "lesson": select(Lesson.id).where(Lesson.title.startswith("Seeded")),
     "most_submitted_form": select(Form.id).order_by(
         select(func.count()).where(FormEntry.form_id == Form.id).scalar_subquery().desc()
     ),
