@@ -12,8 +12,8 @@ import {
   waitForRun,
 } from './support/automations';
 import { setPostalAddress } from './support/campaigns';
+import { holdAndMove } from './support/dragging';
 import { expect, test } from './support/fixtures';
-import { holdAndMove } from './support/funnels';
 
 const DAY_MS = 86_400_000;
 

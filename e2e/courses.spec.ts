@@ -7,8 +7,8 @@ import {
   openInvitationInApp,
   waitForInvitationUrl,
 } from './support/courses';
+import { holdAndMove } from './support/dragging';
 import { expect, test } from './support/fixtures';
-import { holdAndMove } from './support/funnels';
 import { buyPackage, connectPayments } from './support/payments';
 import { signInWithCode } from './support/signIn';
 
@@ -129,10 +129,7 @@ test('dragging a lesson saves the new order', async ({ page, account }) => {
   await openApp(page, account, `/courses/${course.id}`);
   const handle = page.getByRole('img', { name: 'Drag to reorder Welcome' });
 
-  await handle.hover();
-  const { x, y } = (await handle.boundingBox())!;
-  await page.mouse.down();
-  await page.mouse.move(x + 20, y + 130, { steps: 25 });
+  await holdAndMove(page, handle, (await handle.boundingBox())!.y + 130);
   await page.mouse.up();
 
   await expect

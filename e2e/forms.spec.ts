@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { getButton, getTextbox, getVisibleText, openApp } from './support/app';
+import { holdAndMove } from './support/dragging';
 import { expect, test } from './support/fixtures';
 
 async function saveForm(page: Page) {
@@ -31,15 +32,8 @@ test('a form is built with a required choice question', async ({ page, account }
 test('dragging a question changes its position', async ({ page, account }) => {
   await openApp(page, account, '/forms/new?template=signup');
   const handle = page.getByRole('img', { name: 'Drag to reorder First name' });
-  await handle.hover();
-  const { x, y } = (await handle.boundingBox())!;
 
-  await page.mouse.down();
-  await expect(async () => {
-    await page.mouse.move(x + 20, y + 24);
-    await page.mouse.move(x + 20, y + 110, { steps: 25 });
-    expect((await getButton(page, /^Email/).boundingBox())!.y).toBeLessThan(y);
-  }).toPass({ timeout: 10_000 });
+  await holdAndMove(page, handle, (await handle.boundingBox())!.y + 110);
   await page.mouse.up();
   await saveForm(page);
 

@@ -1,8 +1,9 @@
 import { expectNoAxeViolations } from './support/accessibility';
 import { publicApi } from './support/api';
 import { getButton, getTextbox, getVisibleText, openApp } from './support/app';
+import { holdAndMove } from './support/dragging';
 import { expect, test } from './support/fixtures';
-import { createFunnel, getBlocks, holdAndMove, openEditor, saveBlocks } from './support/funnels';
+import { createFunnel, getBlocks, openEditor, saveBlocks } from './support/funnels';
 import { connectPayments } from './support/payments';
 
 const HEADLINE_BLOCK = 'Heading block Price your work with confidence';

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { Account } from './api';
 import { getButton, openApp } from './app';
@@ -20,13 +20,4 @@ export async function openEditor(page: Page, account: Account, pageId: string) {
 
 export function getBlocks(page: Page) {
   return page.getByRole('button', { name: /^(Image|Heading|Text|Form) block/ });
-}
-
-/** Presses `source`, waits until the drag starts, and moves to `targetY` without releasing. */
-export async function holdAndMove(page: Page, source: Locator, targetY: number) {
-  await source.hover();
-  const box = (await source.boundingBox())!;
-  await page.mouse.down();
-  await page.waitForTimeout(600);
-  await page.mouse.move(box.x + box.width / 2, targetY, { steps: 25 });
 }
