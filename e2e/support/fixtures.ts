@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { test as base, type ConsoleMessage, expect } from '@playwright/test';
 
 import { type Account, createAccount, getDemoAccount, publicApi } from './api';
 
@@ -11,12 +11,20 @@ interface Fixtures {
   advanceClock: (seconds: number) => Promise<void>;
 }
 
+/** The browser's own log entries, such as a response with status 404, have no arguments. */
+function isScriptWarning(message: ConsoleMessage) {
+  return ['error', 'warning'].includes(message.type()) && message.args().length > 0;
+}
+
 export const test = base.extend<Fixtures>({
   page: async ({ page }, provide) => {
-    const errors: Error[] = [];
-    page.on('pageerror', (error) => errors.push(error));
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(String(error.stack)));
+    page.on('console', (message) => {
+      if (isScriptWarning(message)) errors.push(message.text());
+    });
     await provide(page);
-    expect(errors, 'uncaught exceptions in the page').toEqual([]);
+    expect(errors, 'uncaught exceptions and console warnings in the page').toEqual([]);
   },
   account: async ({}, provide) => provide(await createAccount()),
   demoAccount: async ({}, provide) => provide(await getDemoAccount()),
