@@ -11,8 +11,10 @@ interface Fixtures {
   advanceClock: (seconds: number) => Promise<void>;
 }
 
-/** The browser's own log entries, such as a response with status 404, have no arguments. */
 function isScriptWarning(message: ConsoleMessage) {
+  // expo-notifications warns when a browser imports it, although the preview never calls it.
+  if (message.text().startsWith('[expo-notifications]')) return false;
+  // The browser's own log entries, such as a response with status 404, have no arguments.
   return ['error', 'warning'].includes(message.type()) && message.args().length > 0;
 }
 
