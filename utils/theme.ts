@@ -94,6 +94,7 @@ export const FONTS = {
 export const TEXT_STYLES = {
   figure: { fontFamily: FONTS.extrabold, fontSize: 30, lineHeight: 36, letterSpacing: -0.8 },
   title: { fontFamily: FONTS.extrabold, fontSize: 24, lineHeight: 30, letterSpacing: -0.6 },
+  compactTitle: { fontFamily: FONTS.extrabold, fontSize: 20, lineHeight: 26, letterSpacing: -0.4 },
   heading: { fontFamily: FONTS.bold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
   section: { fontFamily: FONTS.bold, fontSize: 15, lineHeight: 20 },
   row: { fontFamily: FONTS.semibold, fontSize: 15, lineHeight: 20 },

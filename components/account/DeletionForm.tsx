@@ -40,7 +40,6 @@ export function DeletionForm({
           variant="danger"
           isLoading={form.isSubmitting}
           onPress={form.submitForm}
-          className="flex-1"
         />
       }
     >

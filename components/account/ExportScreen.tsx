@@ -75,7 +75,6 @@ export function ExportScreen(): ReactNode {
                   variant={latestExport?.status === 'ready' ? 'secondary' : 'primary'}
                   isLoading={start.isPending}
                   onPress={() => start.mutate({})}
-                  className="flex-1"
                 />
               </ScreenFooter>
             )}

@@ -63,7 +63,7 @@ export function AppointmentFooter({ appointment }: AppointmentProps): ReactNode 
           </View>
         )}
         {buttonsByStatus[status].map((button) => (
-          <Button key={button.label} variant="secondary" {...button} className="grow" />
+          <Button key={button.label} variant="secondary" {...button} />
         ))}
       </ScreenFooter>
       <CancelAppointmentSheet {...cancelSheet} appointment={appointment} />

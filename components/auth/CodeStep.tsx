@@ -58,7 +58,6 @@ export function CodeStep({ email, sendCode, verifyCode, onChangeEmail }: CodeSte
           label={t('code.submit')}
           isLoading={verification.isPending}
           onPress={() => submitCode(code)}
-          className="flex-1"
         />
       }
     >

@@ -47,12 +47,7 @@ export function EmailStep({
   return (
     <FormScroll
       footer={
-        <Button
-          label={t('email.submit')}
-          isLoading={form.isSubmitting}
-          onPress={form.submitForm}
-          className="flex-1"
-        />
+        <Button label={t('email.submit')} isLoading={form.isSubmitting} onPress={form.submitForm} />
       }
     >
       <StepCard title={title} message={message}>

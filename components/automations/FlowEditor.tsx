@@ -72,7 +72,6 @@ export function FlowEditor({ automation }: AutomationProps): ReactNode {
           label={t('builder.addStep')}
           icon="add"
           onPress={() => setInsertion({ listKey: {}, index: steps.length, depth: 0 })}
-          className="flex-1"
         />
       </ScreenFooter>
       <StepTypeSheet automationId={id} insertion={insertion} onClose={() => setInsertion(null)} />
@@ -112,7 +111,6 @@ function TestRunButton({ automation: { id, problems } }: AutomationProps): React
         icon="play-outline"
         variant="secondary"
         onPress={chooseContact}
-        className="flex-1"
       />
       <ContactPickerSheet
         {...picker}

@@ -36,7 +36,6 @@ export function RunFooter({ run }: { run: AutomationRunDetail }): ReactNode {
             icon="refresh"
             isLoading={retry.isPending}
             onPress={() => retry.mutate(request)}
-            className="flex-1"
           />
         </ScreenFooter>
       )}
@@ -47,7 +46,6 @@ export function RunFooter({ run }: { run: AutomationRunDetail }): ReactNode {
             icon="stop-circle-outline"
             variant="danger"
             onPress={confirmation.onOpen}
-            className="flex-1"
           />
         </ScreenFooter>
       )}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
+import { Button, ButtonRow } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { IconTile } from '@/components/common/IconTile';
@@ -60,7 +60,7 @@ export function ExternalCalendarCard({
             message={t('calendars.failure', { reason: findErrorText(errorCode) })}
           />
         ) : null}
-        <View className="flex-row gap-2">
+        <ButtonRow>
           <Button
             label={t('calendars.sync')}
             icon="sync-outline"
@@ -68,16 +68,14 @@ export function ExternalCalendarCard({
             size="small"
             isLoading={syncCalendar.isPending}
             onPress={() => syncCalendar.mutate({ path })}
-            className="flex-1"
           />
           <Button
             label={t('common:actions.remove')}
             variant="secondary"
             size="small"
             onPress={deleteSheet.onOpen}
-            className="flex-1"
           />
-        </View>
+        </ButtonRow>
       </View>
       <ConfirmSheet
         {...deleteSheet}

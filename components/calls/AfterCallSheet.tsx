@@ -86,18 +86,12 @@ export function AfterCallSheet({ call, onDone }: AfterCallSheetProps): ReactNode
       title={t('afterCall.title')}
       footer={
         <>
-          <Button
-            label={t('afterCall.skip')}
-            variant="secondary"
-            onPress={dismissSheet}
-            className="flex-1"
-          />
+          <Button label={t('afterCall.skip')} variant="secondary" onPress={dismissSheet} />
           <Button
             label={t('common:actions.save')}
             isDisabled={!contact}
             isLoading={form.isSubmitting}
             onPress={form.submitForm}
-            className="flex-1"
           />
         </>
       }

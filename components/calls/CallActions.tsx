@@ -18,9 +18,8 @@ export function CallActions({ contact }: { contact: ContactSummary }): ReactNode
         icon="chatbubble"
         variant="secondary"
         onPress={() => router.push(`/conversation/new?contactId=${contact.id}&channel=sms`)}
-        className="flex-1"
       />
-      <CallButton label={t('start')} contact={contact} phone={contact.phone} className="flex-1" />
+      <CallButton label={t('start')} contact={contact} phone={contact.phone} />
     </ScreenFooter>
   );
 }

@@ -92,7 +92,6 @@ export function CampaignEditor({ campaign }: CampaignProps): ReactNode {
           <Button
             label={t(values.scheduledAt ? 'editor.reviewAndSchedule' : 'editor.reviewAndSend')}
             onPress={openReview}
-            className="flex-1"
           />
         }
       >

@@ -66,7 +66,6 @@ function CampaignReview({ campaign }: CampaignProps): ReactNode {
           isDisabled={problems.length > 0 || !isOnline}
           isLoading={confirmCampaign.isPending}
           onPress={confirmCampaign.mutate}
-          className="flex-1"
         />
       </ScreenFooter>
     </Screen>

@@ -25,12 +25,7 @@ export function CancelButton({ campaign }: CampaignProps): ReactNode {
   const cancelCampaign = useMutation({ ...cancelCampaignMutation(), onSettled: sheet.onClose });
   return (
     <>
-      <Button
-        label={t(`${phase}.button`)}
-        variant="danger"
-        onPress={sheet.onOpen}
-        className="flex-1"
-      />
+      <Button label={t(`${phase}.button`)} variant="danger" onPress={sheet.onOpen} />
       <ConfirmSheet
         {...sheet}
         icon="stop-circle-outline"
@@ -57,7 +52,6 @@ export function UnscheduleButton({ campaign }: CampaignProps): ReactNode {
       icon="create-outline"
       isLoading={unscheduleCampaign.isPending}
       onPress={() => unscheduleCampaign.mutate({ path: { campaign_id: campaign.id } })}
-      className="flex-1"
     />
   );
 }

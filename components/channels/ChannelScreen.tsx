@@ -89,7 +89,6 @@ function ChannelDetails({ channel, connection }: ChannelDetailsProps): ReactNode
             label={t(`action.${status}`)}
             variant={status === 'connected' ? 'secondary' : 'primary'}
             onPress={() => router.push(`/settings/channels/${channel}/connect`)}
-            className="flex-1"
           />
         </ScreenFooter>
       )}

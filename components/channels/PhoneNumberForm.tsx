@@ -92,7 +92,6 @@ export function PhoneNumberForm({
             label={t('submit')}
             isLoading={connect.isPending}
             onPress={() => connect.mutate({ body: { number } })}
-            className="flex-1"
           />
         </ScreenFooter>
       )}

@@ -1,10 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Tone } from '@/utils/theme';
 
-import { Button } from './Button';
+import { Button, ButtonRow } from './Button';
 import type { IconName } from './Icon';
 import { IconHeading } from './IconHeading';
 import { Sheet, type SheetControl } from './Sheet';
@@ -42,21 +41,15 @@ export function ConfirmSheet({
     <Sheet isOpen={isOpen} onClose={onClose} title={title} isTitleHidden>
       <IconHeading icon={icon} tone={tone} title={title} message={message} />
       {children}
-      <View className="flex-row gap-2">
-        <Button
-          label={cancelLabel ?? t('actions.cancel')}
-          variant="secondary"
-          onPress={onCancel}
-          className="flex-1"
-        />
+      <ButtonRow>
+        <Button label={cancelLabel ?? t('actions.cancel')} variant="secondary" onPress={onCancel} />
         <Button
           label={confirmLabel}
           variant={tone === 'red' ? 'danger' : 'primary'}
           isLoading={isLoading}
           onPress={onConfirm}
-          className="flex-1"
         />
-      </View>
+      </ButtonRow>
     </Sheet>
   );
 }

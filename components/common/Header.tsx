@@ -5,11 +5,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { ColorScope } from '@/context/ThemeContext';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { closeScreen } from '@/services/navigation';
-import { HEADER_COLORS } from '@/utils/theme';
+import { preventBreaksInParts } from '@/utils/lineBreaks';
+import { HEADER_COLORS, type TextVariant } from '@/utils/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+
+// The header does not scroll, so its title grows less than the content's text.
+const MAX_TITLE_FONT_SCALE = 1.2;
 
 interface HeaderProps extends PropsWithChildren {
   title?: string;
@@ -41,7 +46,7 @@ export function HeaderSurface({ children }: PropsWithChildren): ReactNode {
 export function TabHeader({ children, ...props }: HeaderProps): ReactNode {
   return (
     <HeaderSurface>
-      <TitleRow {...props} titleVariant="title" />
+      <TitleRow {...props} titleVariant={useIsNarrowScreen() ? 'compactTitle' : 'title'} />
       {children}
     </HeaderSurface>
   );
@@ -54,11 +59,12 @@ export function StackHeader({
   ...props
 }: HeaderProps & { onBack?: () => void }): ReactNode {
   const { t } = useTranslation();
+  const isCrowded = useIsNarrowScreen() && Boolean(props.actions);
   return (
     <HeaderSurface>
       <TitleRow
         {...props}
-        titleVariant="heading"
+        titleVariant={isCrowded ? 'section' : 'heading'}
         leading={
           <IconButton
             icon="arrow-back"
@@ -74,7 +80,7 @@ export function StackHeader({
 }
 
 interface TitleRowProps extends Omit<HeaderProps, 'children'> {
-  titleVariant: 'title' | 'heading';
+  titleVariant: TextVariant;
   leading?: ReactNode;
 }
 
@@ -87,16 +93,15 @@ function TitleRow({ title, titleVariant, subtitle, leading, actions }: TitleRowP
           <AppText
             variant={titleVariant}
             role="heading"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.8}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           >
             {title}
           </AppText>
         ) : null}
         {subtitle ? (
           <AppText variant="secondary" numberOfLines={2}>
-            {subtitle}
+            {preventBreaksInParts(subtitle)}
           </AppText>
         ) : null}
       </View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useColors } from '@/context/ThemeContext';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { Tone } from '@/utils/theme';
 
 import { AppText } from './AppText';
@@ -17,6 +18,17 @@ interface NoticeProps {
 }
 
 export function Notice({ tone, icon, title, message, action }: NoticeProps): ReactNode {
+  const isNarrow = useIsNarrowScreen();
+  const actionLink = action && (
+    <Touchable
+      onPress={() => action.onPress()}
+      className={`min-h-11 min-w-11 justify-center ${isNarrow ? '-mb-3 -mt-1.5 self-start' : 'items-end'}`}
+    >
+      <AppText variant="label" color={tone} className="underline">
+        {action.label}
+      </AppText>
+    </Touchable>
+  );
   return (
     <View
       role={tone === 'red' ? 'alert' : undefined}
@@ -33,17 +45,9 @@ export function Notice({ tone, icon, title, message, action }: NoticeProps): Rea
         <AppText variant="secondary" color={tone}>
           {message}
         </AppText>
+        {isNarrow && actionLink}
       </View>
-      {action && (
-        <Touchable
-          onPress={() => action.onPress()}
-          className="min-h-11 min-w-11 items-end justify-center"
-        >
-          <AppText variant="label" color={tone} className="underline">
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      {!isNarrow && actionLink}
     </View>
   );
 }

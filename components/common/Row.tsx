@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
+import { preventBreaksInParts } from '@/utils/lineBreaks';
 import type { ColorName } from '@/utils/theme';
 
 import { AppText } from './AppText';
@@ -14,6 +16,8 @@ interface RowProps {
   titleColor?: ColorName;
   subtitle?: string;
   leading?: ReactNode;
+  /** A status. It is at the end, or below the text on a narrow screen. */
+  badge?: ReactNode;
   /** Static content at the end. A pressable row shows a chevron by default. */
   trailing?: ReactNode;
   /** A second control. It is outside the row's own press target, so screen readers reach both. */
@@ -26,11 +30,14 @@ export function Row({
   titleColor,
   subtitle,
   leading,
+  badge,
   trailing,
   action,
   onPress,
 }: RowProps): ReactNode {
-  const hasChevron = onPress !== undefined && trailing === undefined && !action;
+  const isNarrow = useIsNarrowScreen();
+  const hasBadgeAtEnd = Boolean(badge) && !isNarrow;
+  const hasChevron = onPress !== undefined && trailing === undefined && !action && !hasBadgeAtEnd;
   const content = (
     <>
       {leading}
@@ -39,11 +46,13 @@ export function Row({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" numberOfLines={3}>
-            {subtitle}
+          <AppText variant="secondary" numberOfLines={isNarrow ? 5 : 3}>
+            {preventBreaksInParts(subtitle)}
           </AppText>
         ) : null}
+        {badge && isNarrow ? <View className="items-start pt-1">{badge}</View> : null}
       </View>
+      {hasBadgeAtEnd && badge}
       {hasChevron ? <Icon name="chevron-forward" size={18} color="muted" /> : trailing}
     </>
   );

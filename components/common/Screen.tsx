@@ -4,6 +4,7 @@ import Animated, { type AnimatedRef } from 'react-native-reanimated';
 
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
+import { ButtonRow } from './Button';
 import { useBottomInset, useContentBottomPadding } from './tabBarLayout';
 
 export type ScrollViewRef = AnimatedRef<Animated.ScrollView>;
@@ -25,6 +26,7 @@ export function ScreenScroll({ ref, children }: ScreenScrollProps): ReactNode {
   return (
     <Animated.ScrollView
       ref={ref}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={<RefreshControl {...pullToRefresh} />}
       contentContainerStyle={{
@@ -40,14 +42,14 @@ export function ScreenScroll({ ref, children }: ScreenScrollProps): ReactNode {
   );
 }
 
-/** A fixed row of buttons. Give each `className="flex-1"`. */
+/** A fixed ButtonRow. */
 export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
   return (
     <View
-      className="flex-row gap-2 border-t border-border bg-card px-4 pt-3"
+      className="border-t border-border bg-card px-4 pt-3"
       style={{ paddingBottom: useBottomInset() }}
     >
-      {children}
+      <ButtonRow>{children}</ButtonRow>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { Option } from '@/utils/options';
 
 import { AppText } from './AppText';
@@ -19,6 +20,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  const isNarrow = useIsNarrowScreen();
   return (
     <View
       role="radiogroup"
@@ -33,13 +35,13 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="flex-1 p-[3px]"
+            className={`p-[3px] ${isNarrow ? 'flex-auto' : 'flex-1'}`}
           >
             <View
-              className={`min-h-[38px] grow items-center justify-center rounded-[11px] px-2 ${isSelected ? 'bg-card' : 'bg-input'}`}
+              className={`min-h-[38px] grow items-center justify-center rounded-[11px] px-1 ${isSelected ? 'bg-card' : 'bg-input'}`}
             >
               <AppText
-                variant="row"
+                variant={isNarrow ? 'label' : 'row'}
                 color={isSelected ? 'primary' : 'muted'}
                 className="text-center"
               >

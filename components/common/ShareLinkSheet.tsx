@@ -7,7 +7,7 @@ import { useAdapters } from '@/context/AdaptersContext';
 import { copyText } from '@/services/clipboard';
 
 import { AppText } from './AppText';
-import { Button } from './Button';
+import { Button, ButtonRow } from './Button';
 import { IconButton } from './IconButton';
 import { QrCode } from './QrCode';
 import { Sheet, type SheetControl } from './Sheet';
@@ -42,21 +42,19 @@ export function ShareLinkSheet({
           onPress={() => void openBrowserAsync(url)}
         />
       </View>
-      <View className="flex-row gap-2">
+      <ButtonRow>
         <Button
           label={t('link.copy')}
           icon="copy-outline"
           variant="secondary"
           onPress={() => void copyText(url)}
-          className="flex-1"
         />
         <Button
           label={t('actions.share')}
           icon="share-outline"
           onPress={() => void files.shareUrl(url)}
-          className="flex-1"
         />
-      </View>
+      </ButtonRow>
     </Sheet>
   );
 }

@@ -16,6 +16,7 @@ import { RADII } from '@/utils/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ScreenFooter } from './Screen';
 import { useBottomInset } from './tabBarLayout';
 import { useSynchronousContent } from './useSynchronousContent';
 
@@ -110,10 +111,9 @@ function SheetModal({
       {footer ? (
         <View
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          className="absolute inset-x-0 bottom-0 flex-row gap-2 border-t border-border bg-card px-4 pt-3"
-          style={{ paddingBottom: bottomInset }}
+          className="absolute inset-x-0 bottom-0"
         >
-          {footer}
+          <ScreenFooter>{footer}</ScreenFooter>
         </View>
       ) : null}
     </View>,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { ColorName } from '@/utils/theme';
 
 import { AppText } from './AppText';
@@ -9,6 +10,10 @@ import { Touchable } from './Touchable';
 const TILE_CLASS_NAME =
   'flex-auto basis-0 rounded-card border border-border bg-card py-2.5 pl-3 pr-1';
 const MAX_LARGE_VALUE_LENGTH = 5;
+const VALUE_VARIANTS = ['title', 'heading'] as const;
+const NARROW_VALUE_VARIANTS = ['compactTitle', 'section'] as const;
+// A third of the screen cannot hold a longer word, which would then break in the middle.
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 interface StatTileProps {
   value: string;
@@ -19,10 +24,11 @@ interface StatTileProps {
 
 /** A figure with its label. Put two or three in a `flex-row gap-2` view. */
 export function StatTile({ value, label, color, onPress }: StatTileProps): ReactNode {
+  const [largeVariant, smallVariant] = useIsNarrowScreen() ? NARROW_VALUE_VARIANTS : VALUE_VARIANTS;
   const content = (
     <>
       <AppText
-        variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'heading' : 'title'}
+        variant={value.length > MAX_LARGE_VALUE_LENGTH ? smallVariant : largeVariant}
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
@@ -30,7 +36,9 @@ export function StatTile({ value, label, color, onPress }: StatTileProps): React
       >
         {value}
       </AppText>
-      <AppText variant="caption">{label}</AppText>
+      <AppText variant="caption" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+        {label}
+      </AppText>
     </>
   );
   if (!onPress)

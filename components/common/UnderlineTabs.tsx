@@ -1,14 +1,18 @@
 import { type ReactNode, useState } from 'react';
-import { type LayoutRectangle, ScrollView, View } from 'react-native';
+import { type LayoutRectangle, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { useColors } from '@/context/ThemeContext';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { Option } from '@/utils/options';
 
 import { AppText } from './AppText';
+import { OverflowScroll } from './OverflowScroll';
 import { Touchable } from './Touchable';
 
-const TAB_PADDING = 12;
+const GUTTER = 16;
+const REGULAR_TAB = { padding: 12, textVariant: 'row' } as const;
+const NARROW_TAB = { padding: 8, textVariant: 'label' } as const;
 
 interface UnderlineTabsProps<Value> {
   tabs: readonly Option<Value>[];
@@ -21,17 +25,13 @@ export function UnderlineTabs<Value extends string>({
   value,
   onChange,
 }: UnderlineTabsProps<Value>): ReactNode {
+  const { padding, textVariant } = useIsNarrowScreen() ? NARROW_TAB : REGULAR_TAB;
   const [layouts, setLayouts] = useState<Partial<Record<Value, LayoutRectangle>>>({});
   const selectedLayout = layouts[value];
   return (
     <View className="border-b border-border bg-card">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="px-1"
-      >
-        <View role="tablist" className="flex-row">
+      <OverflowScroll centeredX={selectedLayout && selectedLayout.x + selectedLayout.width / 2}>
+        <View role="tablist" className="flex-row" style={{ marginHorizontal: GUTTER - padding }}>
           {tabs.map((tab) => (
             <Touchable
               key={tab.value}
@@ -42,26 +42,28 @@ export function UnderlineTabs<Value extends string>({
                 setLayouts((previous) => ({ ...previous, [tab.value]: layout }))
               }
               className="min-h-11 min-w-11 items-center justify-center"
-              style={{ paddingHorizontal: TAB_PADDING }}
+              style={{ paddingHorizontal: padding }}
             >
-              <AppText variant="row" color={tab.value === value ? 'blue' : 'muted'}>
+              <AppText variant={textVariant} color={tab.value === value ? 'blue' : 'muted'}>
                 {tab.label}
               </AppText>
             </Touchable>
           ))}
-          {selectedLayout && <TabIndicator layout={selectedLayout} />}
+          {selectedLayout && (
+            <TabIndicator
+              left={selectedLayout.x + padding}
+              width={selectedLayout.width - 2 * padding}
+            />
+          )}
         </View>
-      </ScrollView>
+      </OverflowScroll>
     </View>
   );
 }
 
-function TabIndicator({ layout: { x, width } }: { layout: LayoutRectangle }): ReactNode {
+function TabIndicator({ left, width }: { left: number; width: number }): ReactNode {
   const colors = useColors();
-  const position = useAnimatedStyle(() => ({
-    left: withSpring(x + TAB_PADDING),
-    width: withSpring(width - 2 * TAB_PADDING),
-  }));
+  const position = useAnimatedStyle(() => ({ left: withSpring(left), width: withSpring(width) }));
   return (
     <Animated.View
       style={[

@@ -43,7 +43,6 @@ export function DeletedContactsScreen(): ReactNode {
             variant="secondary"
             isLoading={isRestoring}
             onPress={confirmation.onOpen}
-            className="flex-1"
           />
         </ScreenFooter>
       )}

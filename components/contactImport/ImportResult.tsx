@@ -36,11 +36,7 @@ export function ImportResult({
       {!isImportInProgress(contactImport) && (
         <ScreenFooter>
           {isFinished && importedCount + mergedCount > 0 && <UndoImportButton importId={id} />}
-          <Button
-            label={t('result.seeContacts')}
-            onPress={() => router.dismissTo('/contacts')}
-            className="flex-1"
-          />
+          <Button label={t('result.seeContacts')} onPress={() => router.dismissTo('/contacts')} />
         </ScreenFooter>
       )}
     </Screen>
@@ -57,12 +53,7 @@ function UndoImportButton({ importId }: { importId: string }): ReactNode {
   });
   return (
     <>
-      <Button
-        label={t('action')}
-        variant="secondary"
-        onPress={confirmation.onOpen}
-        className="flex-1"
-      />
+      <Button label={t('action')} variant="secondary" onPress={confirmation.onOpen} />
       <ConfirmSheet
         {...confirmation}
         icon="arrow-undo-outline"

@@ -71,12 +71,7 @@ export function ImportReview({ draft }: { draft: ContactImportResponse }): React
       />
       <FormScroll
         footer={
-          <Button
-            label={startLabel}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-            className="flex-1"
-          />
+          <Button label={startLabel} isLoading={form.isSubmitting} onPress={form.submitForm} />
         }
       >
         <PreviewCounts draft={draft} />

@@ -66,8 +66,8 @@ export function MergeReview({ contact, duplicate, onBack }: MergeReviewProps): R
         </Section>
       </ScreenScroll>
       <ScreenFooter>
-        <Button label={t('merge.change')} variant="secondary" onPress={onBack} className="flex-1" />
-        <Button label={t('merge.submit')} onPress={confirmation.onOpen} className="flex-1" />
+        <Button label={t('merge.change')} variant="secondary" onPress={onBack} />
+        <Button label={t('merge.submit')} onPress={confirmation.onOpen} />
       </ScreenFooter>
       <ConfirmSheet
         {...confirmation}

@@ -21,17 +21,15 @@ export function CourseFooter({ course }: { course: CourseResponse }): ReactNode 
         icon="eye-outline"
         variant="secondary"
         onPress={() => router.push(`/courses/${course.id}/preview`)}
-        className="flex-1"
       />
       {course.isPublished ? (
         <Button
           label={t('common:actions.share')}
           icon="share-outline"
           onPress={shareSheet.onOpen}
-          className="flex-1"
         />
       ) : (
-        <Button label={t('publish.action')} onPress={publicationSheet.onOpen} className="flex-1" />
+        <Button label={t('publish.action')} onPress={publicationSheet.onOpen} />
       )}
       <ShareLinkSheet
         {...shareSheet}

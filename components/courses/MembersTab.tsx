@@ -78,7 +78,6 @@ export function MembersTab({ course }: { course: CourseResponse }): ReactNode {
           icon="person-add-outline"
           isLoading={grant.isPending}
           onPress={contactPicker.onOpen}
-          className="flex-1"
         />
       </ScreenFooter>
       <ContactPickerSheet

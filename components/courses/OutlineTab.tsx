@@ -68,11 +68,7 @@ export function OutlineTab({ course }: { course: CourseResponse }): ReactNode {
       </QueryContent>
       {isSortingModules ? (
         <ScreenFooter>
-          <Button
-            label={t('common:actions.done')}
-            onPress={() => setIsSortingModules(false)}
-            className="flex-1"
-          />
+          <Button label={t('common:actions.done')} onPress={() => setIsSortingModules(false)} />
         </ScreenFooter>
       ) : (
         <CourseFooter course={course} />

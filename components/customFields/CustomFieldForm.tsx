@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { object, string } from 'yup';
 
-import { Button } from '@/components/common/Button';
+import { Button, ButtonRow } from '@/components/common/Button';
 import { ChipField } from '@/components/form/ChipField';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/hooks/useForm';
@@ -78,22 +77,14 @@ export function CustomFieldForm({ field, onSaved, onDelete }: CustomFieldFormPro
           multiline
         />
       )}
-      <View className="flex-row gap-2">
-        {field && (
-          <Button
-            label={t('common:actions.delete')}
-            variant="danger"
-            onPress={onDelete}
-            className="flex-1"
-          />
-        )}
+      <ButtonRow>
+        {field && <Button label={t('common:actions.delete')} variant="danger" onPress={onDelete} />}
         <Button
           label={t('common:actions.save')}
           isLoading={form.isSubmitting}
           onPress={form.submitForm}
-          className="flex-1"
         />
-      </View>
+      </ButtonRow>
     </>
   );
 }

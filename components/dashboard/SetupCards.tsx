@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
+import { Button, ButtonRow } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
@@ -36,20 +36,17 @@ export function SetupCards({ setup }: SetupProps): ReactNode {
         <AppText variant="heading" role="heading" className="mt-1">
           {t('import.title')}
         </AppText>
-        <AppText color="secondary">{t('import.message')}</AppText>
-        <View className="mt-1 flex-row flex-wrap gap-2">
-          <Button
-            label={t('import.chooseFile')}
-            onPress={() => router.push('/import')}
-            className="grow"
-          />
+        <AppText color="secondary" className="mb-1">
+          {t('import.message')}
+        </AppText>
+        <ButtonRow>
+          <Button label={t('import.chooseFile')} onPress={() => router.push('/import')} />
           <Button
             label={t('import.addByHand')}
             variant="secondary"
             onPress={() => router.push('/contact/new')}
-            className="grow"
           />
-        </View>
+        </ButtonRow>
       </Card>
       <OpenSteps setup={setup} />
       {doneLabels.map((label) => (

@@ -71,7 +71,6 @@ export function DomainSheet({
               icon="refresh"
               isLoading={check.isPending}
               onPress={() => check.mutate({ path })}
-              className="flex-1"
             />
           </>
         }

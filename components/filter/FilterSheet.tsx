@@ -79,7 +79,6 @@ export function FilterSheet({
             : t('filter.applyCount', { count: matchCount })
         }
         onPress={onClose}
-        className="flex-1"
       />
     </>
   );

@@ -30,12 +30,7 @@ export function FormScreen({
       <StackHeader title={title} subtitle={subtitle} actions={headerActions} />
       <FormScroll
         footer={
-          <Button
-            label={submitLabel}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-            className="flex-1"
-          />
+          <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submitForm} />
         }
       >
         {children}

@@ -56,7 +56,6 @@ export function FormEntryList({ form }: { form: FormResponse }): ReactNode {
             variant="secondary"
             isLoading={share.isPending}
             onPress={share.mutate}
-            className="flex-1"
           />
         </ScreenFooter>
       )}

@@ -70,15 +70,7 @@ export function FormPickerField({
         {...pickerSheet}
         title={field.label}
         isTall
-        footer={
-          <Button
-            label={t('newForm')}
-            icon="add"
-            variant="tinted"
-            onPress={startNewForm}
-            className="flex-1"
-          />
-        }
+        footer={<Button label={t('newForm')} icon="add" variant="tinted" onPress={startNewForm} />}
       >
         <FormChoices value={value} onChange={selectForm} />
       </Sheet>

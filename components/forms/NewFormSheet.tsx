@@ -32,7 +32,6 @@ export function NewFormSheet({
           label={t('editor.save')}
           isLoading={editor.isSubmitting}
           onPress={editor.submitForm}
-          className="flex-1"
         />
       }
     >

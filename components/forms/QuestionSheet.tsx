@@ -44,13 +44,8 @@ export function QuestionSheet({
       isTall
       footer={
         <>
-          <Button
-            label={t('common:actions.remove')}
-            variant="danger"
-            onPress={removeField}
-            className="flex-1"
-          />
-          <Button label={t('common:actions.done')} onPress={onClose} className="flex-1" />
+          <Button label={t('common:actions.remove')} variant="danger" onPress={removeField} />
+          <Button label={t('common:actions.done')} onPress={onClose} />
         </>
       }
     >

@@ -26,7 +26,6 @@ export function FunnelFooter({ funnel }: { funnel: FunnelResponse }): ReactNode 
           icon="share-outline"
           variant={canPublish ? 'secondary' : 'primary'}
           onPress={shareSheet.onOpen}
-          className="grow"
         />
       )}
       {canPublish && (
@@ -34,7 +33,6 @@ export function FunnelFooter({ funnel }: { funnel: FunnelResponse }): ReactNode 
           label={t(isLive ? 'publish.changes' : 'publish.action')}
           isLoading={publishing.isPublishing}
           onPress={publishing.startPublishing}
-          className="grow"
         />
       )}
       {publishing.sheets}

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
+import { Button, ButtonRow } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
@@ -40,21 +40,11 @@ export function NotificationPrompt({ kind, className }: NotificationPromptProps)
         subtitle={t(`${kind}.message`, { minutes: NOTIFICATION_OFFSET_MINUTES })}
         leading={<IconTile icon="notifications-outline" tone="amber" />}
       />
-      <View className="flex-row gap-2 px-3.5 pb-3.5">
-        <Button
-          label={t('notNow')}
-          variant="secondary"
-          size="small"
-          onPress={dismissPrompt}
-          className="flex-1"
-        />
-        <Button
-          label={t('turnOn')}
-          variant="tinted"
-          size="small"
-          onPress={requestPermission}
-          className="flex-1"
-        />
+      <View className="px-3.5 pb-3.5">
+        <ButtonRow>
+          <Button label={t('notNow')} variant="secondary" size="small" onPress={dismissPrompt} />
+          <Button label={t('turnOn')} variant="tinted" size="small" onPress={requestPermission} />
+        </ButtonRow>
       </View>
     </Card>
   );

@@ -20,18 +20,8 @@ export function PackageFooter({ offer }: { offer: PackageResponse }): ReactNode 
   return (
     <>
       <ScreenFooter>
-        <Button
-          label={t('addClient')}
-          variant="secondary"
-          onPress={contactPicker.onOpen}
-          className="flex-1"
-        />
-        <Button
-          label={t('share')}
-          icon="link-outline"
-          onPress={shareSheet.onOpen}
-          className="flex-1"
-        />
+        <Button label={t('addClient')} variant="secondary" onPress={contactPicker.onOpen} />
+        <Button label={t('share')} icon="link-outline" onPress={shareSheet.onOpen} />
       </ScreenFooter>
       <ShareLinkSheet
         {...shareSheet}

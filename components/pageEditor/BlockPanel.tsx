@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
+import { Button, ButtonRow } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
 import type { FunnelPageResponse, PageTheme } from '@/services/api/generated';
@@ -43,7 +42,7 @@ export function BlockPanel({ editor, page, blocks, block, theme }: BlockPanelPro
           onChange={(changes) => editor.updateBlock(block.id, 'style', changes)}
           theme={theme}
         />
-        <View className="flex-row gap-2">
+        <ButtonRow>
           <Button
             label={t('moveUp')}
             icon="arrow-up"
@@ -51,7 +50,6 @@ export function BlockPanel({ editor, page, blocks, block, theme }: BlockPanelPro
             size="small"
             isDisabled={index === 0}
             onPress={() => editor.moveBlock(index, index - 1)}
-            className="flex-1"
           />
           <Button
             label={t('moveDown')}
@@ -60,9 +58,8 @@ export function BlockPanel({ editor, page, blocks, block, theme }: BlockPanelPro
             size="small"
             isDisabled={index === blocks.length - 1}
             onPress={() => editor.moveBlock(index, index + 1)}
-            className="flex-1"
           />
-        </View>
+        </ButtonRow>
       </Section>
     </EditorPanel>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
+import { Button, ButtonRow } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePageDraft, usePageDraftStore } from '@/hooks/usePageDrafts';
@@ -34,21 +34,19 @@ export function DraftNotice({ pageId }: { pageId: string }): ReactNode {
         title={t('drafts.conflictTitle')}
         message={t('drafts.conflictMessage')}
       />
-      <View className="flex-row gap-2">
+      <ButtonRow>
         <Button
           label={t('drafts.useMine')}
           variant="secondary"
           size="small"
           onPress={() => void store.saveDraft(pageId, draft.content)}
-          className="flex-1"
         />
         <Button
           label={t('drafts.keepNewer')}
           size="small"
           onPress={() => void store.discardDraft(pageId)}
-          className="flex-1"
         />
-      </View>
+      </ButtonRow>
     </View>
   );
 }

@@ -32,7 +32,6 @@ export function EditorToolbar({ editor }: { editor: EditorStore }): ReactNode {
         label={t('common:actions.add')}
         icon="add"
         onPress={() => editor.setOpenTool('palette')}
-        className="flex-1"
       />
     </ScreenFooter>
   );

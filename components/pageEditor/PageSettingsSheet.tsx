@@ -34,7 +34,7 @@ export function PageSettingsSheet({ editor, content }: PageSettingsSheetProps): 
       isOpen={openTool === 'settings'}
       onClose={closeSheet}
       title={t('pageSettings.title')}
-      footer={<Button label={t('common:actions.done')} onPress={closeSheet} className="flex-1" />}
+      footer={<Button label={t('common:actions.done')} onPress={closeSheet} />}
     >
       <LineField
         {...bindField('title')}

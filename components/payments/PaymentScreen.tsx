@@ -89,7 +89,6 @@ function PaymentDetail({ payment }: { payment: PaymentWithContact }): ReactNode 
             icon="arrow-undo-outline"
             variant="danger"
             onPress={refundSheet.onOpen}
-            className="flex-1"
           />
         </ScreenFooter>
       )}

@@ -28,7 +28,7 @@ export function CompletionScreen(): ReactNode {
             <MemberCourseCard course={course} onPress={closeScreen} />
           </ScreenScroll>
           <ScreenFooter>
-            <Button label={t('myCourses.title')} onPress={openMyCourses} className="flex-1" />
+            <Button label={t('myCourses.title')} onPress={openMyCourses} />
           </ScreenFooter>
         </Screen>
       )}

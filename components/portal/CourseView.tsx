@@ -86,7 +86,6 @@ export function CourseView({ course, notice, onOpenLesson }: CourseViewProps): R
             label={t(completedLessonIds.length > 0 ? 'continue' : 'start')}
             icon="play"
             onPress={() => onOpenLesson(nextLessonId)}
-            className="flex-1"
           />
         </ScreenFooter>
       )}

@@ -57,9 +57,7 @@ function CompletionButtons({ lesson }: { lesson: PortalLesson }): ReactNode {
 
   const toggle = { isLoading: completion.isPending, onPress: toggleCompletion };
   if (!lesson.isCompleted)
-    return (
-      <Button {...toggle} label={t('portal.lesson.complete')} icon="checkmark" className="flex-1" />
-    );
+    return <Button {...toggle} label={t('portal.lesson.complete')} icon="checkmark" />;
   return (
     <>
       <Button

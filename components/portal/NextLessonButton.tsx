@@ -15,14 +15,8 @@ export function NextLessonButton({
   onOpenLesson,
 }: NextLessonButtonProps): ReactNode {
   const { t } = useTranslation('courses', { keyPrefix: 'portal.lesson' });
-  if (nextLessonId === null)
-    return <Button label={t('close')} onPress={closeScreen} className="flex-1" />;
+  if (nextLessonId === null) return <Button label={t('close')} onPress={closeScreen} />;
   return (
-    <Button
-      label={t('next')}
-      icon="arrow-forward"
-      onPress={() => onOpenLesson(nextLessonId)}
-      className="flex-1"
-    />
+    <Button label={t('next')} icon="arrow-forward" onPress={() => onOpenLesson(nextLessonId)} />
   );
 }

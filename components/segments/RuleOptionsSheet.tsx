@@ -33,7 +33,7 @@ export function RuleOptionsSheet({
       isOpen={isOpen}
       onClose={onClose}
       title={definition.label}
-      footer={<Button label={t('common:actions.done')} onPress={onClose} className="flex-1" />}
+      footer={<Button label={t('common:actions.done')} onPress={onClose} />}
     >
       {listedValues.length === 0 ? (
         <Notice tone="slate" icon="information-circle-outline" message={t('rules.noOptions')} />

@@ -68,13 +68,11 @@ export function SegmentBuilder({ segment }: { segment: SegmentDraft }): ReactNod
               label={t('segment.seeContacts')}
               variant="secondary"
               onPress={contactsSheet.onOpen}
-              className="flex-1"
             />
             <Button
               label={t('segment.save')}
               isLoading={form.isSubmitting}
               onPress={form.submitForm}
-              className="flex-1"
             />
           </>
         }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
-import { Button } from '@/components/common/Button';
+import { Button, ButtonRow } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Row';
 import type { ContactResponse, ContactUpdate } from '@/services/api/generated';
@@ -59,20 +59,14 @@ export function ConflictCard({ entry, changes, serverContact }: ConflictCardProp
             </View>
           </View>
         ))}
-        <View className="flex-row gap-2">
-          <Button
-            label={t('conflict.keep')}
-            variant="secondary"
-            onPress={discardEntries}
-            className="flex-1"
-          />
+        <ButtonRow>
+          <Button label={t('conflict.keep')} variant="secondary" onPress={discardEntries} />
           <Button
             label={t('conflict.apply')}
             isLoading={isResubmitting}
             onPress={() => resubmitEdits([buildUpdateEdit(savedContact, changes)])}
-            className="flex-1"
           />
-        </View>
+        </ButtonRow>
       </View>
     </Card>
   );

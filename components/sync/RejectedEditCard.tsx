@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
-import { Button } from '@/components/common/Button';
+import { Button, ButtonRow } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
@@ -64,21 +64,15 @@ export function RejectedEditCard({
           message={findErrorText(errorCode) ?? t('common:errors.unknown')}
         />
         {children}
-        <View className="flex-row gap-2">
-          <Button
-            label={t('rejected.discard')}
-            variant="secondary"
-            onPress={discardEntries}
-            className="flex-1"
-          />
+        <ButtonRow>
+          <Button label={t('rejected.discard')} variant="secondary" onPress={discardEntries} />
           <Button
             label={t('rejected.retry')}
             variant="tinted"
             isLoading={isResubmitting}
             onPress={() => resubmitEdits(edits)}
-            className="flex-1"
           />
-        </View>
+        </ButtonRow>
       </View>
     </Card>
   );

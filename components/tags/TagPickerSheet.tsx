@@ -43,7 +43,7 @@ export function TagPickerSheet({
       onClose={closeSheet}
       title={title}
       isTall
-      footer={<Button label={t('actions.done')} onPress={confirmSelection} className="flex-1" />}
+      footer={<Button label={t('actions.done')} onPress={confirmSelection} />}
     >
       <TagChoices selectedNames={names} canCreate={canCreate} onChange={setDraftNames} />
     </Sheet>

@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
+import { Button, ButtonRow } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
 import { useSessionStore } from '@/context/SessionContext';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -59,21 +58,19 @@ export function InvitationButtons({
   if (invitation.status === 'accepted') return <Button label={t('open')} onPress={openWorkspace} />;
   return (
     <>
-      <View className="flex-row gap-2">
+      <ButtonRow>
         <Button
           label={t('decline')}
           variant="secondary"
           isLoading={refusal.isPending}
           onPress={() => refusal.mutate({ path })}
-          className="flex-1"
         />
         <Button
           label={t('accept')}
           isLoading={acceptance.isPending}
           onPress={user.displayName ? acceptInvitation : nameSheet.onOpen}
-          className="flex-1"
         />
-      </View>
+      </ButtonRow>
       <Sheet {...nameSheet} title={t('nameTitle')}>
         <DisplayNameForm onSaved={acceptInvitation} />
       </Sheet>

@@ -59,7 +59,6 @@ export function TeamScreen(): ReactNode {
             label={t('invite.title')}
             icon="person-add"
             onPress={() => router.push('/settings/users/invite')}
-            className="flex-1"
           />
         </ScreenFooter>
       )}

@@ -41,7 +41,6 @@ export function TemplatePreviewScreen(): ReactNode {
               label={t('templates.use')}
               isLoading={pendingTemplateId === id}
               onPress={() => chooseTemplate(id)}
-              className="flex-1"
             />
           </ScreenFooter>
         </Screen>

@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { object, string } from 'yup';
 
-import { Button } from '@/components/common/Button';
+import { Button, ButtonRow } from '@/components/common/Button';
 import { Sheet, type SheetControl } from '@/components/common/Sheet';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/hooks/useForm';
@@ -78,22 +77,12 @@ function NoteForm({ initialBody, onChange, onSave, onDelete }: NoteFormProps): R
         autoFocus
         maxLength={MAX_NOTE_LENGTH}
       />
-      <View className="flex-row gap-2">
+      <ButtonRow>
         {onDelete && (
-          <Button
-            label={t('common:actions.delete')}
-            variant="danger"
-            onPress={onDelete}
-            className="flex-1"
-          />
+          <Button label={t('common:actions.delete')} variant="danger" onPress={onDelete} />
         )}
-        <Button
-          label={t('notes.save')}
-          isLoading={form.isSubmitting}
-          onPress={form.submitForm}
-          className="flex-1"
-        />
-      </View>
+        <Button label={t('notes.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+      </ButtonRow>
     </>
   );
 }

@@ -97,12 +97,7 @@ function WorkspaceForm({
   return (
     <FormScroll
       footer={
-        <Button
-          label={t('submit')}
-          isLoading={form.isSubmitting}
-          onPress={form.submitForm}
-          className="flex-1"
-        />
+        <Button label={t('submit')} isLoading={form.isSubmitting} onPress={form.submitForm} />
       }
     >
       <FormSection title={t('about')}>

@@ -75,7 +75,6 @@ export function WorkspacePickerScreen(): ReactNode {
           icon="add"
           variant="secondary"
           onPress={() => router.push('/workspaces/new')}
-          className="flex-1"
         />
       </ScreenFooter>
     </Screen>

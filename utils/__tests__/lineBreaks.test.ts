@@ -1,0 +1,14 @@
+import { preventBreaksInParts } from '../lineBreaks';
+
+it('leaves a break opportunity only after the separator of two short parts', () => {
+  expect(preventBreaksInParts('Fri, Jan 8 · 9:00 AM').split(' ')).toEqual([
+    'Fri,\u00A0Jan\u00A08\u00A0·',
+    '9:00\u00A0AM',
+  ]);
+});
+
+it('keeps the spaces of a long part', () => {
+  expect(preventBreaksInParts('Northlight Coaching and Retreats')).toBe(
+    'Northlight Coaching and Retreats',
+  );
+});

@@ -1,0 +1,13 @@
+const NO_BREAK_SPACE = '\u00A0';
+// A longer part could be wider than its line, and would then break inside a word.
+const MAX_UNBROKEN_PART_LENGTH = 14;
+
+/** Makes "Northlight · Fri, Jan 8" wrap after a "·" instead of inside a short part. */
+export function preventBreaksInParts(text: string): string {
+  return text
+    .split(' · ')
+    .map((part) =>
+      part.length > MAX_UNBROKEN_PART_LENGTH ? part : part.replaceAll(' ', NO_BREAK_SPACE),
+    )
+    .join(`${NO_BREAK_SPACE}· `);
+}
