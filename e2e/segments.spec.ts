@@ -26,8 +26,9 @@ test('the rule "tag is coach" counts the 3 tagged contacts', async ({ page, acco
   await expect(page.getByRole('status')).toHaveText(/^3\s*of 5 contacts match$/);
 });
 
-test('a filter is saved as a segment', async ({ page, account }) => {
+test('a search and a filter are saved as a segment', async ({ page, account }) => {
   await openApp(page, account, '/contacts');
+  await page.getByRole('searchbox').fill('zoe');
   await getButton(page, 'Filter and sort').click();
   await getButton(page, 'Choose tags').click();
   await confirmChoice(page, 'coach');
@@ -37,7 +38,8 @@ test('a filter is saved as a segment', async ({ page, account }) => {
   await getButton(page, 'Save segment').click();
 
   await expect(getButton(page, 'Remove Coaches')).toBeVisible();
-  await expect(getVisibleText(page, '3 of 5 people')).toBeVisible();
+  await expect(page.getByRole('searchbox')).toBeEmpty();
+  await expect(getVisibleText(page, '1 of 5 people')).toBeVisible();
 });
 
 test('typing "zoe" narrows the list to Zoë', async ({ page, account }) => {

@@ -1,4 +1,4 @@
-// The offline counterpart of the server's contacts/search.py and contacts/search_text.py.
+// The offline counterpart of the server's segments/search.py and core/search_text.py.
 const MIN_INFIX_LENGTH = 3;
 const PHONE_NUMBER = /^[\d\s()+./-]+$/;
 // Unicode gives these characters no decomposition.

@@ -5,7 +5,7 @@ import { Screen } from '@/components/common/Screen';
 import { UnderlineTabs } from '@/components/common/UnderlineTabs';
 import { FilterBar } from '@/components/filter/FilterBar';
 import { FilterSheet } from '@/components/filter/FilterSheet';
-import { EMPTY_FILTER } from '@/components/filter/listFilter';
+import { EMPTY_FILTER, type ListFilter } from '@/components/filter/listFilter';
 import { LeadBoard } from '@/components/leadBoard/LeadBoard';
 import { LeadBoardHeader } from '@/components/leadBoard/LeadBoardHeader';
 import { SegmentList } from '@/components/segments/SegmentList';
@@ -23,6 +23,11 @@ export function ContactsScreen(): ReactNode {
   const view = useContactsView();
   const selection = useContactSelection(view.criteria, view.matchCount);
   const filterSheet = useDisclosure();
+
+  function replaceCriteria(filter: Partial<ListFilter>): void {
+    view.setSearchText('');
+    view.setFilter({ ...EMPTY_FILTER, ...filter });
+  }
 
   function renderHeader(): ReactNode {
     if (view.name === 'board') return <LeadBoardHeader view={view} />;
@@ -57,12 +62,10 @@ export function ContactsScreen(): ReactNode {
       )}
       {view.name === 'board' && <LeadBoard search={view.criteria.search} />}
       {view.name === 'segments' && (
-        <SegmentList
-          onShowContacts={({ id }) => view.setFilter({ ...EMPTY_FILTER, segmentId: id })}
-        />
+        <SegmentList onShowContacts={({ id }) => replaceCriteria({ segmentId: id })} />
       )}
       {view.name === 'tags' && (
-        <TagList onOpenTag={({ name }) => view.setFilter({ ...EMPTY_FILTER, tags: [name] })} />
+        <TagList onOpenTag={({ name }) => replaceCriteria({ tags: [name] })} />
       )}
       <FilterSheet
         {...filterSheet}
@@ -72,6 +75,7 @@ export function ContactsScreen(): ReactNode {
         sort={view.sort}
         onSortChange={view.setSort}
         matchCount={view.matchCount}
+        onSegmentSaved={({ id }) => replaceCriteria({ segmentId: id })}
       />
     </Screen>
   );

@@ -32,6 +32,7 @@ interface FilterSheetProps extends SheetControl {
   sort: ContactSort;
   onSortChange: (sort: ContactSort) => void;
   matchCount: number | undefined;
+  onSegmentSaved: (segment: SegmentResponse) => void;
 }
 
 /** Each choice applies at once, so closing the sheet loses nothing. */
@@ -44,6 +45,7 @@ export function FilterSheet({
   sort,
   onSortChange,
   matchCount,
+  onSegmentSaved,
 }: FilterSheetProps): ReactNode {
   const { t } = useTranslation(['segments', 'contacts', 'common']);
   const tagSheet = useDisclosure();
@@ -51,6 +53,7 @@ export function FilterSheet({
   const segments = useSegmentChoices();
   const ruleSet = convertFilterToRuleSet(
     filter,
+    search,
     segments.find(({ id }) => id === filter.segmentId),
   );
 
@@ -60,7 +63,7 @@ export function FilterSheet({
 
   function showSavedSegment(segment: SegmentResponse): void {
     saveSheet.onClose();
-    onFilterChange({ ...EMPTY_FILTER, segmentId: segment.id });
+    onSegmentSaved(segment);
   }
 
   const footer = (
@@ -154,7 +157,6 @@ export function FilterSheet({
       <SaveSegmentSheet
         {...saveSheet}
         ruleSet={ruleSet ?? { rules: [] }}
-        search={search}
         onSaved={showSavedSegment}
       />
     </>

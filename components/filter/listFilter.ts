@@ -50,11 +50,16 @@ export function isFilterEmpty(filter: ListFilter): boolean {
 }
 
 /**
- * Returns the rules that select what `filter` selects, given the rules of its segment. Returns null
- * if `filter` adds nothing to the segment, or if one flat list of rules cannot express both.
+ * Returns the rules that select what `filter` and `search` select, given the rules of the filter's
+ * `segment`. Returns null if they add nothing to it, or if one flat list cannot express the result.
  */
-export function convertFilterToRuleSet(filter: ListFilter, segment?: RuleSet): RuleSet | null {
+export function convertFilterToRuleSet(
+  filter: ListFilter,
+  search: string,
+  segment?: RuleSet,
+): RuleSet | null {
   const filterRules = listFilterRules(filter);
+  if (search !== '') filterRules.push({ field: 'search', op: 'contains', value: search });
   if (filterRules.length === 0) return null;
   if (!filter.segmentId) return { match: 'all', rules: filterRules };
   if (!segment || (segment.match === 'any' && segment.rules.length > 1)) return null;

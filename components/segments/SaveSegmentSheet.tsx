@@ -13,8 +13,6 @@ import { useSegmentForm } from './useSegmentForm';
 
 interface SaveSegmentFormProps {
   ruleSet: RuleSet;
-  /** The search text of the list, which no rule can express. */
-  search: string;
   onSaved: (segment: SegmentResponse) => void;
 }
 
@@ -32,7 +30,7 @@ export function SaveSegmentSheet({
   );
 }
 
-function SaveSegmentForm({ ruleSet, search, onSaved }: SaveSegmentFormProps): ReactNode {
+function SaveSegmentForm({ ruleSet, onSaved }: SaveSegmentFormProps): ReactNode {
   const { t } = useTranslation('segments');
   const { getDefinition } = useRuleFields();
   const form = useSegmentForm(ruleSet, onSaved);
@@ -43,13 +41,6 @@ function SaveSegmentForm({ ruleSet, search, onSaved }: SaveSegmentFormProps): Re
         icon="pie-chart-outline"
         message={summarizeRuleSet(ruleSet, getDefinition)}
       />
-      {search !== '' && (
-        <Notice
-          tone="amber"
-          icon="search-outline"
-          message={t('filter.searchNotSaved', { search })}
-        />
-      )}
       <SegmentNameField {...form.bindField('name')} onSubmitEditing={form.submitForm} />
       <Button label={t('segment.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />
     </>

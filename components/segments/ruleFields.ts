@@ -11,6 +11,7 @@ export const OPERATORS_BY_FIELD_TYPE = {
   choice: ['is', 'is_not', 'contains', 'not_contains', 'is_set', 'is_not_set'],
   text: ['is', 'is_not', 'contains', 'not_contains', 'is_set', 'is_not_set'],
   address: ['is_set', 'is_not_set', 'contains', 'not_contains'],
+  search: ['contains', 'not_contains'],
   number: [
     'is',
     'is_not',
@@ -69,6 +70,7 @@ export const BUILT_IN_FIELD_TRAITS: Record<BuiltInRuleField, RuleFieldTraits> = 
   phone: { type: 'address', group: 'profile', icon: 'call-outline' },
   firstName: { type: 'text', group: 'profile', icon: 'person-outline' },
   lastName: { type: 'text', group: 'profile', icon: 'person-outline' },
+  search: { type: 'search', group: 'profile', icon: 'search-outline' },
   hasBooked: { type: 'boolean', group: 'activity', icon: 'calendar-outline' },
   hasPaid: { type: 'boolean', group: 'activity', icon: 'card-outline' },
   submittedForm: { type: 'boolean', group: 'activity', icon: 'clipboard-outline' },

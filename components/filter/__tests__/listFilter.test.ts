@@ -29,11 +29,22 @@ it('drops an unknown stage in a link', () => {
 });
 
 it('appends the criteria to the rules of a match-all segment', () => {
-  const ruleSet = convertFilterToRuleSet(SEGMENT_FILTER, { match: 'all', rules: SEGMENT_RULES });
+  const ruleSet = convertFilterToRuleSet(SEGMENT_FILTER, '', {
+    match: 'all',
+    rules: SEGMENT_RULES,
+  });
 
   expect(ruleSet?.rules).toEqual([...SEGMENT_RULES, { field: 'tag', op: 'is', value: ['vip'] }]);
 });
 
+it('converts the search text to a rule', () => {
+  const ruleSet = convertFilterToRuleSet(EMPTY_FILTER, 'ann lee');
+
+  expect(ruleSet?.rules).toEqual([{ field: 'search', op: 'contains', value: 'ann lee' }]);
+});
+
 it('returns null for criteria on top of a match-any segment', () => {
-  expect(convertFilterToRuleSet(SEGMENT_FILTER, { match: 'any', rules: SEGMENT_RULES })).toBeNull();
+  expect(
+    convertFilterToRuleSet(SEGMENT_FILTER, '', { match: 'any', rules: SEGMENT_RULES }),
+  ).toBeNull();
 });

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from larkline.contacts.records import insert_contact
-from larkline.contacts.search_text import normalize_search_text
+from larkline.core.search_text import normalize_search_text
 from larkline.models.contacts import Contact, Stage
 from larkline.models.workspaces import Workspace
 from larkline.tags.assignments import add_tags

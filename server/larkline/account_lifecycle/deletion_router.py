@@ -9,8 +9,8 @@ from larkline.account_lifecycle.schemas import (
     WorkspaceDeletionPreview,
 )
 from larkline.auth.dependencies import CurrentUser, CurrentUserId
-from larkline.contacts.search_text import normalize_search_text
 from larkline.core.errors import InvalidInputError
+from larkline.core.search_text import normalize_search_text
 from larkline.models.base import WorkspaceRecord
 from larkline.models.bookings import Appointment, AppointmentStatus
 from larkline.models.contacts import Contact

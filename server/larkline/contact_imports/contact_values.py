@@ -2,7 +2,7 @@ from dataclasses import dataclass, fields
 from datetime import date, datetime
 from uuid import UUID
 
-from larkline.contacts.search_text import build_search_text
+from larkline.core.search_text import build_search_text
 from larkline.custom_fields.values import CustomValue
 from larkline.models.contacts import Stage
 

@@ -4,7 +4,7 @@ import re
 from enum import StrEnum
 from functools import lru_cache
 
-from larkline.contacts.search_text import normalize_search_text
+from larkline.core.search_text import normalize_search_text
 
 
 class ImportTarget(StrEnum):

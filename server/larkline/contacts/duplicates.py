@@ -6,10 +6,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
-from larkline.contacts.search_text import build_search_text
 from larkline.contacts.summary import ContactSummary
 from larkline.core.addresses import normalize_email, normalize_phone_number
 from larkline.core.schemas import ApiModel, ShortText
+from larkline.core.search_text import build_search_text
 from larkline.models.contacts import Contact
 from larkline.models.workspaces import Workspace
 

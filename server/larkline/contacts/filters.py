@@ -8,13 +8,13 @@ from pydantic import ConfigDict, Field, model_validator
 from sqlalchemy import and_, select
 from sqlalchemy.orm import Session
 
-from larkline.contacts.search import match_search
 from larkline.core.schemas import ApiModel, Name, ShortText
 from larkline.models.contacts import Contact, Stage
 from larkline.models.workspaces import Workspace
 from larkline.segments.comparisons import Condition
 from larkline.segments.compiler import compile_rules, match_live_contacts
 from larkline.segments.rules import MAX_VALUE_COUNT, RuleField, RuleOperator, RuleSet, SegmentRule
+from larkline.segments.search import match_search
 from larkline.segments.storage import load_segment_rule_set
 
 MAX_SELECTED_ID_COUNT = 10_000

@@ -6,8 +6,8 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from larkline.contacts.opt_outs import find_opt_out
-from larkline.contacts.search_text import build_search_text
 from larkline.core.errors import NotFoundError
+from larkline.core.search_text import build_search_text
 from larkline.events.recording import record_events
 from larkline.models.contacts import Contact
 from larkline.models.events import EventType

@@ -6,7 +6,6 @@ from sqlalchemy import select
 from sqlalchemy.orm import contains_eager
 
 from larkline.contacts.records import get_live_contact
-from larkline.contacts.search import match_search
 from larkline.core.errors import ConflictError
 from larkline.core.invalidation import Topic
 from larkline.core.pagination import Page, fetch_page
@@ -19,6 +18,7 @@ from larkline.models.courses import Course, Enrollment, EnrollmentSource
 from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession, Now
 from larkline.runtime.rate_limits import enforce_rate_limit
 from larkline.segments.compiler import match_live_contacts
+from larkline.segments.search import match_search
 from larkline.workspaces.dependencies import CurrentWorkspace
 from larkline.workspaces.scoping import get_workspace_record
 

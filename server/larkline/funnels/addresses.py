@@ -7,9 +7,9 @@ from collections.abc import Collection
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from larkline.contacts.search_text import normalize_search_text
 from larkline.core.errors import InvalidInputError
 from larkline.core.locks import acquire_advisory_lock
+from larkline.core.search_text import normalize_search_text
 from larkline.core.settings import Settings
 from larkline.models.domains import Domain, DomainStatus
 from larkline.models.funnels import Funnel, FunnelStatus

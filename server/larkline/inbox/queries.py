@@ -5,11 +5,11 @@ from sqlalchemy import ColumnElement, Select, and_, or_, select, union_all
 from sqlalchemy.orm import Session, contains_eager, defer, joinedload, selectinload
 
 from larkline.contacts.records import get_live_contact
-from larkline.contacts.search import match_search
 from larkline.inbox.schemas import InboxFilter
 from larkline.messaging.conversations import select_listed_conversations
 from larkline.models.messaging import Channel, Conversation, Message, MessageStatus
 from larkline.models.workspaces import Membership
+from larkline.segments.search import match_search
 from larkline.workspaces.scoping import get_workspace_record
 
 MESSAGE_LOAD_OPTIONS = (

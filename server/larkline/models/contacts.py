@@ -89,7 +89,7 @@ class Contact(WorkspaceRecord):
     follow_up_on: Mapped[date | None]
     # Maps CustomField.id to a string (text, choice), a number, or an ISO date string.
     custom_values: Mapped[dict[str, Any]] = mapped_column(default=dict)
-    # The output of contacts.search_text.build_search_text.
+    # The output of core.search_text.build_search_text.
     search_text: Mapped[str] = mapped_column(Text(collation="C"))
     # The import that created the contact. Such a contact is not a new lead.
     import_id: Mapped[UUID | None]

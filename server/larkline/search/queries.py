@@ -6,14 +6,14 @@ from sqlalchemy import and_, func, or_, select
 from sqlalchemy.orm import Session
 
 from larkline.bookings.queries import select_visible_appointments
-from larkline.contacts.search import match_search
-from larkline.contacts.search_text import normalize_search_text
+from larkline.core.search_text import normalize_search_text
 from larkline.models.availability import BookingType
 from larkline.models.bookings import Appointment
 from larkline.models.contacts import Contact
 from larkline.models.courses import Course
 from larkline.models.funnels import Funnel
 from larkline.search.schemas import CourseMatch, FunnelMatch
+from larkline.segments.search import match_search
 
 MAX_MATCH_COUNT = 50
 

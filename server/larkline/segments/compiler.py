@@ -38,7 +38,8 @@ from larkline.segments.rules import (
     RuleSet,
     SegmentRule,
 )
-from larkline.segments.values import parse_texts
+from larkline.segments.search import match_search
+from larkline.segments.values import parse_text, parse_texts
 
 TEXT_COLUMNS = {
     RuleField.SOURCE: Contact.source,
@@ -90,6 +91,8 @@ def _compile_rule(
         return compare_date(DATE_COLUMNS[rule.field].expression, rule.op, rule.value, calendar)
     if rule.field == RuleField.CUSTOM_FIELD:
         return _compile_custom_field_rule(session, workspace_id, rule, calendar)
+    if rule.field == RuleField.SEARCH:
+        return _compile_search_rule(rule)
     if rule.op != RuleOperator.IS:
         raise ValueError("op must be is or is_not")
     return _compile_predicate(session, workspace_id, rule, calendar)
@@ -128,6 +131,12 @@ def _compile_predicate(
         case RuleField.SMS_OPT_OUT, None:
             return Contact.sms_opt_out.expression
     raise ValueError("value must be null")
+
+
+def _compile_search_rule(rule: SegmentRule) -> Condition:
+    if rule.op != RuleOperator.CONTAINS:
+        raise ValueError("op must be contains or not_contains")
+    return match_search(parse_text(rule.value))
 
 
 def _compile_custom_field_rule(

@@ -25,6 +25,7 @@ class RuleField(StrEnum):
     LAST_NAME = "lastName"
     EMAIL = "email"
     PHONE = "phone"
+    SEARCH = "search"
     CREATED_AT = "createdAt"
     LAST_ACTIVITY_AT = "lastActivityAt"
     STAGE_CHANGED_AT = "stageChangedAt"
@@ -83,7 +84,8 @@ class SegmentRule(ApiModel):
             "Text, a number, an ISO date, a day count, or a list of which any item may match. "
             "Tags are given by name. hasBooked and submittedForm take booking type ids and "
             "form ids, and enrolledInCourse, completedLesson and completedCourse take course ids. "
-            "Without a value they match any."
+            "Without a value they match any. "
+            "search takes the text of a contact search, with contains or not_contains."
         ),
     )
     custom_field_id: UUID | None = None

@@ -2,7 +2,7 @@ import re
 
 from sqlalchemy import and_, func, true
 
-from larkline.contacts.search_text import normalize_search_text
+from larkline.core.search_text import normalize_search_text
 from larkline.models.contacts import Contact
 from larkline.segments.comparisons import Condition
 
