@@ -1,7 +1,7 @@
-"""Turns the private ICS feed on and off. booking_pages serves its content."""
+"""Turns the caller's private ICS feed on and off. booking_pages serves its content."""
 
 from fastapi import APIRouter
-from sqlalchemy import select
+from sqlalchemy import or_, select
 from sqlalchemy.orm import Session
 
 from larkline.core.invalidation import Topic
@@ -9,10 +9,10 @@ from larkline.core.locks import acquire_advisory_lock
 from larkline.core.schemas import ApiModel
 from larkline.core.signed_ids import sign_id
 from larkline.models.availability import AppointmentFeed
-from larkline.models.workspaces import Workspace
+from larkline.models.workspaces import Membership
 from larkline.runtime.context import get_settings
 from larkline.runtime.dependencies import DatabaseSession
-from larkline.workspaces.dependencies import CurrentWorkspace
+from larkline.workspaces.dependencies import CurrentMembership
 
 FEED_TOKEN_PURPOSE = "appointment_feed"
 
@@ -25,9 +25,9 @@ class AppointmentFeedResponse(ApiModel):
 
 @router.get("")
 def get_appointment_feed(
-    workspace: CurrentWorkspace, session: DatabaseSession
+    membership: CurrentMembership, session: DatabaseSession
 ) -> AppointmentFeedResponse:
-    feed = _find_feed(session, workspace)
+    feed = _find_feed(session, membership)
     if feed is None:
         return AppointmentFeedResponse(url=None)
     settings = get_settings(session)
@@ -37,21 +37,29 @@ def get_appointment_feed(
 
 @router.put("")
 def publish_appointment_feed(
-    workspace: CurrentWorkspace, session: DatabaseSession
+    membership: CurrentMembership, session: DatabaseSession
 ) -> AppointmentFeedResponse:
-    acquire_advisory_lock(session, f"appointment_feed:{workspace.id}")
-    if _find_feed(session, workspace) is None:
-        session.add(AppointmentFeed(workspace_id=workspace.id))
-    return get_appointment_feed(workspace, session)
+    acquire_advisory_lock(session, f"appointment_feed:{membership.id}")
+    if _find_feed(session, membership) is None:
+        session.add(
+            AppointmentFeed(workspace_id=membership.workspace_id, membership_id=membership.id)
+        )
+    return get_appointment_feed(membership, session)
 
 
 @router.delete("", status_code=204)
-def revoke_appointment_feed(workspace: CurrentWorkspace, session: DatabaseSession) -> None:
-    if feed := _find_feed(session, workspace):
+def revoke_appointment_feed(membership: CurrentMembership, session: DatabaseSession) -> None:
+    if feed := _find_feed(session, membership):
         session.delete(feed)
 
 
-def _find_feed(session: Session, workspace: Workspace) -> AppointmentFeed | None:
+def _find_feed(session: Session, membership: Membership) -> AppointmentFeed | None:
     return session.scalar(
-        select(AppointmentFeed).where(AppointmentFeed.workspace_id == workspace.id)
+        select(AppointmentFeed).where(
+            AppointmentFeed.workspace_id == membership.workspace_id,
+            or_(
+                AppointmentFeed.membership_id == membership.id,
+                AppointmentFeed.membership_id.is_(None),
+            ),
+        )
     )

@@ -10,7 +10,6 @@ from sqlalchemy import (
     ForeignKey,
     Index,
     Integer,
-    UniqueConstraint,
 )
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -109,8 +108,13 @@ class ExternalEvent(WorkspaceRecord):
 
 
 class AppointmentFeed(WorkspaceRecord):
-    """The published ICS feed. Its URL holds the signed id, so deleting the row revokes it."""
+    """A user's ICS feed. Its URL holds the signed id, so deleting the row revokes it."""
 
     __tablename__ = "appointment_feeds"
-    __table_args__ = (UniqueConstraint("workspace_id"),)
+    __table_args__ = (Index(None, "workspace_id"),)
     invalidation_topic = Topic.BOOKINGS
+
+    # Null for a feed that the whole team shares, which only version 1.0.0 created.
+    membership_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("memberships.id", ondelete="CASCADE"), unique=True
+    )

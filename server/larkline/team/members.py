@@ -1,11 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from larkline.core.errors import ConflictError
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.core.locks import acquire_advisory_lock
+from larkline.models.availability import AppointmentFeed
 from larkline.models.workspaces import Membership, Role
 from larkline.workspaces.scoping import get_workspace_record
 
@@ -42,8 +43,18 @@ def change_role(session: Session, membership: Membership, role: Role) -> None:
 def remove_membership(session: Session, membership: Membership) -> None:
     _require_other_owner(session, membership)
     session.delete(membership)
+    if membership.accepted_at is not None:
+        _revoke_shared_feed(session, membership.workspace_id)
     # The foreign key unassigns the user's conversations, which the ORM does not track.
     invalidate_topics(session, membership.workspace_id, Topic.INBOX)
+
+
+def _revoke_shared_feed(session: Session, workspace_id: UUID) -> None:
+    """The removed user may have copied its URL. Their own feed is deleted by its foreign key."""
+    session.execute(
+        delete(AppointmentFeed).filter_by(workspace_id=workspace_id, membership_id=None)
+    )
+    invalidate_topics(session, workspace_id, Topic.BOOKINGS)
 
 
 def _require_other_owner(session: Session, membership: Membership) -> None:
