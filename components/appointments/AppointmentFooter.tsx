@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
@@ -51,17 +50,18 @@ export function AppointmentFooter({ appointment }: AppointmentProps): ReactNode 
 
   return (
     <>
-      <ScreenFooter>
-        {status === 'booked' && (
-          <View className="justify-center">
+      <ScreenFooter
+        leading={
+          status === 'booked' && (
             <IconButton
               icon="link-outline"
               label={t('detail.link')}
               variant="outlined"
               onPress={linkSheet.onOpen}
             />
-          </View>
-        )}
+          )
+        }
+      >
         {buttonsByStatus[status].map((button) => (
           <Button key={button.label} variant="secondary" {...button} />
         ))}

@@ -7,12 +7,12 @@ import type { CallContact } from '@/services/callStore';
 
 import { useStartCall } from './useStartCall';
 
-interface CallButtonProps extends Pick<ButtonProps, 'label' | 'className'> {
+interface CallButtonProps extends Pick<ButtonProps, 'label'> {
   contact: CallContact;
   phone: string;
 }
 
-export function CallButton({ contact, phone, label, className }: CallButtonProps): ReactNode {
+export function CallButton({ contact, phone, label }: CallButtonProps): ReactNode {
   const { t } = useTranslation('calls');
   const { startCall, callSheet } = useStartCall();
   const { isDenied } = useMicrophonePermission();
@@ -22,7 +22,6 @@ export function CallButton({ contact, phone, label, className }: CallButtonProps
         label={isDenied ? `${label} · ${t('microphone.note')}` : label}
         icon={isDenied ? 'mic-off' : 'call'}
         onPress={() => void startCall(contact, phone)}
-        className={className}
       />
       {callSheet}
     </>

@@ -43,7 +43,7 @@ export function Button({
   const { background, foreground } = VARIANTS[variant];
   const isSmall = size === 'small';
   const shape = isSmall ? 'min-h-11 rounded-full' : 'min-h-12 rounded-button';
-  const width = use(IsInButtonRowContext) ? 'min-w-[48%] max-w-full grow px-2.5' : 'px-4';
+  const width = use(IsInButtonRowContext) ? 'min-w-[47%] max-w-full grow px-2.5' : 'px-4';
   return (
     <Touchable
       aria-label={label}

@@ -3,6 +3,10 @@ import type { ReactNode } from 'react';
 
 export function Logo({ size }: { size: number }): ReactNode {
   return (
-    <Image source={require('@/assets/mark.svg')} alt="" style={{ width: size, height: size }} />
+    <Image
+      source={require('@/assets/mark.svg')}
+      accessibilityLabel=""
+      style={{ width: size, height: size }}
+    />
   );
 }

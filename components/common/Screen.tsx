@@ -42,14 +42,20 @@ export function ScreenScroll({ ref, children }: ScreenScrollProps): ReactNode {
   );
 }
 
-/** A fixed ButtonRow. */
-export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
+/** A fixed ButtonRow. `leading` holds IconButtons, which stay beside it. */
+export function ScreenFooter({
+  leading,
+  children,
+}: PropsWithChildren<{ leading?: ReactNode }>): ReactNode {
   return (
     <View
-      className="border-t border-border bg-card px-4 pt-3"
+      className="flex-row items-center gap-2 border-t border-border bg-card px-4 pt-3"
       style={{ paddingBottom: useBottomInset() }}
     >
-      <ButtonRow>{children}</ButtonRow>
+      {leading}
+      <View className="flex-1">
+        <ButtonRow>{children}</ButtonRow>
+      </View>
     </View>
   );
 }

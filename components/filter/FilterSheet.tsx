@@ -73,7 +73,6 @@ export function FilterSheet({
         variant="secondary"
         isDisabled={isFilterEmpty(filter)}
         onPress={() => onFilterChange(EMPTY_FILTER)}
-        className="min-w-24"
       />
       <Button
         label={

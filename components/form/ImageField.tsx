@@ -32,7 +32,7 @@ export function ImageField({ imageUrl, onChange, ...field }: ImageFieldProps): R
         {imageUrl ? (
           <Image
             source={imageUrl}
-            alt={field.label}
+            accessibilityLabel={field.label}
             style={{ width: PREVIEW_SIZE, height: PREVIEW_SIZE, borderRadius: RADII.button }}
           />
         ) : (

@@ -12,22 +12,25 @@ import { HistoryButtons } from './HistoryButtons';
 export function EditorToolbar({ editor }: { editor: EditorStore }): ReactNode {
   const { t } = useTranslation(['funnels', 'common']);
   return (
-    <ScreenFooter>
-      <View className="-ml-2 flex-row items-center">
-        <HistoryButtons editor={editor} />
-        <IconButton
-          icon="color-palette-outline"
-          label={t('theme.title')}
-          color="primary"
-          onPress={() => editor.setOpenTool('theme')}
-        />
-        <IconButton
-          icon="settings-outline"
-          label={t('pageSettings.title')}
-          color="primary"
-          onPress={() => editor.setOpenTool('settings')}
-        />
-      </View>
+    <ScreenFooter
+      leading={
+        <View className="-ml-2 flex-row items-center">
+          <HistoryButtons editor={editor} />
+          <IconButton
+            icon="color-palette-outline"
+            label={t('theme.title')}
+            color="primary"
+            onPress={() => editor.setOpenTool('theme')}
+          />
+          <IconButton
+            icon="settings-outline"
+            label={t('pageSettings.title')}
+            color="primary"
+            onPress={() => editor.setOpenTool('settings')}
+          />
+        </View>
+      }
+    >
       <Button
         label={t('common:actions.add')}
         icon="add"

@@ -23,7 +23,12 @@ export function CourseCover({ course, aspectRatio = 3 }: CourseCoverProps): Reac
       style={{ aspectRatio, backgroundColor: colors[`${tone}-tint`] }}
     >
       {course.coverUrl ? (
-        <Image source={course.coverUrl} alt="" recyclingKey={course.coverUrl} style={{ flex: 1 }} />
+        <Image
+          source={course.coverUrl}
+          accessibilityLabel=""
+          recyclingKey={course.coverUrl}
+          style={{ flex: 1 }}
+        />
       ) : (
         <Svg width="100%" height="100%" viewBox="0 0 300 100" preserveAspectRatio="xMidYMid slice">
           <Circle cx={222} cy={30} r={20} fill={colors[tone]} opacity={0.2} />

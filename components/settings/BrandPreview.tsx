@@ -41,7 +41,7 @@ export function BrandPreview({ brand, logoUrl, color, fontPair }: BrandPreviewPr
         {logoUrl ? (
           <Image
             source={logoUrl}
-            alt=""
+            accessibilityLabel=""
             contentFit="contain"
             style={{ width: 36, height: 36, borderRadius: RADII.badge }}
           />

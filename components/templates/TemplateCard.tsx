@@ -38,7 +38,7 @@ export function TemplateCard({
           <Image
             source={useAssetUrl(thumbnailUrl)}
             recyclingKey={id}
-            alt=""
+            accessibilityLabel=""
             contentPosition="top"
             style={{ width: '100%', aspectRatio: THUMBNAIL_ASPECT_RATIO }}
           />

@@ -58,5 +58,5 @@ export function VideoView({ posterUrl, caption }: VideoPropsOutput): ReactNode {
 
 export function CoverImage({ url }: { url: string }): ReactNode {
   const source = useAssetUrl(url);
-  return source && <Image source={source} alt="" style={StyleSheet.absoluteFill} />;
+  return source && <Image source={source} accessibilityLabel="" style={StyleSheet.absoluteFill} />;
 }
