@@ -7,7 +7,7 @@ import { type DayMarker, WeekStrip } from '@/components/calendar/WeekStrip';
 import { WeekSwitcher } from '@/components/calendar/WeekSwitcher';
 import { AppText } from '@/components/common/AppText';
 import { Chip, ChipGroup, ToggleChip } from '@/components/common/Chip';
-import { Notice } from '@/components/common/Notice';
+import { RetryNotice } from '@/components/common/RetryNotice';
 import { Skeleton, SkeletonBlock } from '@/components/common/Skeleton';
 import { DateTimePrompt } from '@/components/form/DateTimePrompt';
 import { Field } from '@/components/form/Field';
@@ -103,17 +103,9 @@ export function StartTimeField({
 }
 
 function SlotPlaceholder({ query }: { query: QueryState<SlotList> }): ReactNode {
-  const { t } = useTranslation(['appointments', 'common']);
+  const { t } = useTranslation('appointments');
   if (query.data) return <AppText variant="secondary">{t('start.none')}</AppText>;
-  if (query.error)
-    return (
-      <Notice
-        tone="red"
-        icon="alert-circle"
-        message={t('start.failed')}
-        action={{ label: t('common:actions.retry'), onPress: query.refetch }}
-      />
-    );
+  if (query.error) return <RetryNotice message={t('start.failed')} onRetry={query.refetch} />;
   return (
     <Skeleton>
       <SkeletonBlock className="h-20 w-full" />

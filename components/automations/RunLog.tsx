@@ -2,8 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/common/Avatar';
-import { ChipBar, ToggleChip } from '@/components/common/Chip';
 import { EmptyState } from '@/components/common/EmptyState';
+import { FilterChips } from '@/components/common/FilterChips';
+import { NoFilterResults } from '@/components/common/NoFilterResults';
 import { PagedList } from '@/components/common/PagedList';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { RunStatus } from '@/services/api/generated';
@@ -42,28 +43,23 @@ export function RunLog({ automation }: AutomationProps): ReactNode {
         message={t(automation.enabled ? 'emptyMessage' : 'emptyMessageOff')}
       />
     ) : (
-      <EmptyState
-        icon="filter-outline"
-        tone="slate"
+      <NoFilterResults
         title={t('noMatchesTitle', { filter: t(`statuses.${filter}`) })}
         message={t('noMatchesMessage')}
-        action={{ label: t('showAll'), variant: 'tinted', onPress: () => setFilter('all') }}
+        clearLabel={t('showAll')}
+        onClear={() => setFilter('all')}
       />
     );
 
   return (
     <>
       {automation.runCounts.started > 0 && (
-        <ChipBar>
-          {FILTERS.map((value) => (
-            <ToggleChip
-              key={value}
-              label={t(`statuses.${value}`)}
-              isSelected={value === filter}
-              onPress={() => setFilter(value)}
-            />
-          ))}
-        </ChipBar>
+        <FilterChips
+          values={FILTERS}
+          value={filter}
+          onChange={setFilter}
+          getLabel={(value) => t(`statuses.${value}`)}
+        />
       )}
       <PagedList
         query={query}

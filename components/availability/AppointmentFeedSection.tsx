@@ -6,7 +6,7 @@ import { RowGroup } from '@/components/common/Card';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
-import { Notice } from '@/components/common/Notice';
+import { RetryNotice } from '@/components/common/RetryNotice';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { SwitchRow } from '@/components/form/SwitchRow';
@@ -31,12 +31,7 @@ export function AppointmentFeedSection(): ReactNode {
   return (
     <Section title={t('feed.title')}>
       {query.isLoadingError && (
-        <Notice
-          tone="red"
-          icon="alert-circle"
-          message={t('feed.loadFailed')}
-          action={{ label: t('common:actions.retry'), onPress: query.refetch }}
-        />
+        <RetryNotice message={t('feed.loadFailed')} onRetry={query.refetch} />
       )}
       <RowGroup>
         <SwitchRow

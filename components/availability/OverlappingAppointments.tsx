@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/common/Avatar';
 import { RowGroup } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
+import { RetryNotice } from '@/components/common/RetryNotice';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { ShowMoreButton } from '@/components/common/ShowMoreButton';
@@ -18,7 +19,7 @@ import { formatDateTime } from '@/utils/dates';
 import type { TimeOffRange } from './timeOffValues';
 
 export function OverlappingAppointments({ range }: { range: TimeOffRange }): ReactNode {
-  const { t } = useTranslation(['availability', 'common']);
+  const { t } = useTranslation('availability');
   const { timeZone } = useWorkspace();
   const query = usePagedQuery(
     listOverlappingAppointmentsOptions({ query: { from: range.startAt, to: range.endAt } }),
@@ -32,14 +33,7 @@ export function OverlappingAppointments({ range }: { range: TimeOffRange }): Rea
       </Skeleton>
     );
   if (query.isError)
-    return (
-      <Notice
-        tone="red"
-        icon="alert-circle"
-        message={t('timeOff.overlapFailed')}
-        action={{ label: t('common:actions.retry'), onPress: query.refetch }}
-      />
-    );
+    return <RetryNotice message={t('timeOff.overlapFailed')} onRetry={query.refetch} />;
   if (appointments.length === 0)
     return <Notice tone="green" icon="checkmark-circle" message={t('timeOff.noOverlap')} />;
   return (

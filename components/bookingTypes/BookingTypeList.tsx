@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipBar, ToggleChip } from '@/components/common/Chip';
 import { EmptyState } from '@/components/common/EmptyState';
+import { FilterChips } from '@/components/common/FilterChips';
 import { PagedList } from '@/components/common/PagedList';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { listBookingTypesOptions } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -12,31 +12,28 @@ import { BookingTypeCard } from './BookingTypeCard';
 import { NoBookingTypes } from './NoBookingTypes';
 import { PaymentAccountNotice } from './PaymentAccountNotice';
 
+const FILTERS = ['active', 'archived'] as const;
+
 export function BookingTypeList(): ReactNode {
   const { t } = useTranslation('availability', { keyPrefix: 'list' });
-  const [showsArchived, setShowsArchived] = useState(false);
-  const query = usePagedQuery(listBookingTypesOptions({ query: { archived: showsArchived } }));
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('active');
+  const isArchived = filter === 'archived';
+  const query = usePagedQuery(listBookingTypesOptions({ query: { archived: isArchived } }));
   const hasPricedType = flattenPages(query.data).some(({ priceMinor }) => priceMinor > 0);
   return (
     <>
-      <ChipBar>
-        <ToggleChip
-          label={t('active')}
-          isSelected={!showsArchived}
-          onPress={() => setShowsArchived(false)}
-        />
-        <ToggleChip
-          label={t('archived')}
-          isSelected={showsArchived}
-          onPress={() => setShowsArchived(true)}
-        />
-      </ChipBar>
+      <FilterChips
+        values={FILTERS}
+        value={filter}
+        onChange={setFilter}
+        getLabel={(name) => t(name)}
+      />
       <PagedList
         query={query}
         subject={t('subject')}
-        header={hasPricedType && !showsArchived ? <PaymentAccountNotice /> : undefined}
+        header={hasPricedType && !isArchived ? <PaymentAccountNotice /> : undefined}
         empty={
-          showsArchived ? (
+          isArchived ? (
             <EmptyState
               icon="archive-outline"
               tone="slate"

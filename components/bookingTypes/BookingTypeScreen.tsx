@@ -4,11 +4,12 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '@/components/common/ActionSheet';
+import type { SheetAction } from '@/components/common/ActionSheet';
 import { Button } from '@/components/common/Button';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { StackHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
+import { MoreMenu } from '@/components/common/MoreMenu';
 import { Notice } from '@/components/common/Notice';
 import { Screen, ScreenScroll } from '@/components/common/Screen';
 import { useWorkspace } from '@/context/WorkspaceContext';
@@ -36,7 +37,6 @@ function LoadedScreen({ bookingType }: { bookingType: BookingTypeResponse }): Re
   const workspace = useWorkspace();
   const { sheet } = useLocalSearchParams<{ sheet?: 'share' }>();
   const [isSharing, setIsSharing] = useState(sheet === 'share');
-  const actionSheet = useDisclosure();
   const archiveSheet = useDisclosure();
   const { id, name, bookingUrl } = bookingType;
   const isActive = bookingType.archivedAt === null;
@@ -52,6 +52,27 @@ function LoadedScreen({ bookingType }: { bookingType: BookingTypeResponse }): Re
     archival.mutate({ path: { booking_type_id: id }, body: { isArchived } });
   }
 
+  const menuActions: SheetAction[] = [
+    {
+      label: t('common:link.open'),
+      icon: 'open-outline',
+      tone: 'blue',
+      onPress: () => void openBrowserAsync(bookingUrl),
+    },
+    {
+      label: t('detail.duplicate'),
+      icon: 'duplicate-outline',
+      tone: 'violet',
+      onPress: () => router.push(`/booking-type/${id}/duplicate`),
+    },
+    {
+      label: t('detail.archive'),
+      icon: 'archive-outline',
+      tone: 'red',
+      onPress: archiveSheet.onOpen,
+    },
+  ];
+
   return (
     <Screen>
       <StackHeader
@@ -65,14 +86,7 @@ function LoadedScreen({ bookingType }: { bookingType: BookingTypeResponse }): Re
               variant="outlined"
               onPress={() => router.push(`/booking-type/${id}/edit`)}
             />
-            {isActive && (
-              <IconButton
-                icon="ellipsis-horizontal"
-                label={t('common:actions.more')}
-                variant="outlined"
-                onPress={actionSheet.onOpen}
-              />
-            )}
+            {isActive && <MoreMenu title={name} actions={menuActions} />}
           </>
         }
       >
@@ -100,30 +114,6 @@ function LoadedScreen({ bookingType }: { bookingType: BookingTypeResponse }): Re
         isOpen={isSharing}
         onClose={() => setIsSharing(false)}
         bookingType={bookingType}
-      />
-      <ActionSheet
-        {...actionSheet}
-        title={name}
-        actions={[
-          {
-            label: t('common:link.open'),
-            icon: 'open-outline',
-            tone: 'blue',
-            onPress: () => void openBrowserAsync(bookingUrl),
-          },
-          {
-            label: t('detail.duplicate'),
-            icon: 'duplicate-outline',
-            tone: 'violet',
-            onPress: () => router.push(`/booking-type/${id}/duplicate`),
-          },
-          {
-            label: t('detail.archive'),
-            icon: 'archive-outline',
-            tone: 'red',
-            onPress: archiveSheet.onOpen,
-          },
-        ]}
       />
       <ConfirmSheet
         {...archiveSheet}

@@ -4,8 +4,9 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { ChipBar, ToggleChip } from '@/components/common/Chip';
+import { FilterChips } from '@/components/common/FilterChips';
 import { Notice } from '@/components/common/Notice';
+import { RetryNotice } from '@/components/common/RetryNotice';
 import { Section } from '@/components/common/Section';
 import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
 import { useWorkspace } from '@/context/WorkspaceContext';
@@ -19,7 +20,7 @@ interface SlotPreviewProps {
 }
 
 export function SlotPreview({ schedule, bookingTypeId }: SlotPreviewProps): ReactNode {
-  const { t } = useTranslation(['availability', 'common']);
+  const { t } = useTranslation('availability');
   const query = useSlotPreview(schedule, bookingTypeId);
   return (
     <Section title={t('preview.title')}>
@@ -29,12 +30,7 @@ export function SlotPreview({ schedule, bookingTypeId }: SlotPreviewProps): Reac
         </Skeleton>
       )}
       {query.isLoadingError && (
-        <Notice
-          tone="red"
-          icon="alert-circle"
-          message={getErrorMessage(query.error)}
-          action={{ label: t('common:actions.retry'), onPress: query.refetch }}
-        />
+        <RetryNotice message={getErrorMessage(query.error)} onRetry={query.refetch} />
       )}
       {query.data && <PreviewDays days={query.data} />}
     </Section>
@@ -49,16 +45,12 @@ function PreviewDays({ days }: { days: PreviewDay[] }): ReactNode {
   if (!shown) return <Notice tone="amber" icon="time-outline" message={t('preview.empty')} />;
   return (
     <Card>
-      <ChipBar>
-        {days.map(({ day }) => (
-          <ToggleChip
-            key={day}
-            label={formatDay(day, 'EEE, MMM d')}
-            isSelected={day === shown.day}
-            onPress={() => setSelectedDay(day)}
-          />
-        ))}
-      </ChipBar>
+      <FilterChips
+        values={days.map(({ day }) => day)}
+        value={shown.day}
+        onChange={setSelectedDay}
+        getLabel={(day) => formatDay(day, 'EEE, MMM d')}
+      />
       <View className="flex-row flex-wrap px-3 pb-2.5 pt-1">
         {shown.startTimes.map((startAt) => (
           <View key={startAt} className="w-1/3 p-1">

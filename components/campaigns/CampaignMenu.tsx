@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, type SheetAction } from '@/components/common/ActionSheet';
+import type { SheetAction } from '@/components/common/ActionSheet';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
-import { IconButton } from '@/components/common/IconButton';
+import { MoreMenu } from '@/components/common/MoreMenu';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import {
   createCampaignMutation,
@@ -23,7 +23,6 @@ export function CampaignMenu({
   extraActions,
 }: CampaignProps & { extraActions: SheetAction[] }): ReactNode {
   const { t } = useTranslation(['campaigns', 'common']);
-  const menu = useDisclosure();
   const deleteSheet = useDisclosure();
   const createCopy = useMutation(createCampaignMutation());
   const deleteCampaign = useMutation({
@@ -62,13 +61,7 @@ export function CampaignMenu({
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common:actions.more')}
-        variant="outlined"
-        onPress={menu.onOpen}
-      />
-      <ActionSheet {...menu} title={campaign.name} actions={actions} />
+      <MoreMenu title={campaign.name} actions={actions} />
       <ConfirmSheet
         {...deleteSheet}
         icon="trash-outline"

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipBar, ToggleChip } from '@/components/common/Chip';
 import { EmptyState } from '@/components/common/EmptyState';
+import { FilterChips } from '@/components/common/FilterChips';
 import { StackHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { PagedList } from '@/components/common/PagedList';
@@ -30,16 +30,12 @@ export function CampaignsScreen(): ReactNode {
           <IconButton icon="add" label={t('add')} variant="primary" onPress={openNewCampaign} />
         }
       />
-      <ChipBar>
-        {FILTERS.map((name) => (
-          <ToggleChip
-            key={name}
-            label={t(`filters.${name}`)}
-            isSelected={name === filter}
-            onPress={() => setFilter(name)}
-          />
-        ))}
-      </ChipBar>
+      <FilterChips
+        values={FILTERS}
+        value={filter}
+        onChange={setFilter}
+        getLabel={(name) => t(`filters.${name}`)}
+      />
       <PagedList
         query={query}
         subject={t('subject')}

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { describeDeliveryError } from '@/components/channels/deliveryErrors';
 import { Avatar } from '@/components/common/Avatar';
 import { Card } from '@/components/common/Card';
-import { ChipBar, ToggleChip } from '@/components/common/Chip';
 import { EmptyState } from '@/components/common/EmptyState';
+import { FilterChips } from '@/components/common/FilterChips';
 import { StackHeader } from '@/components/common/Header';
 import { PagedList } from '@/components/common/PagedList';
 import { Row } from '@/components/common/Row';
@@ -37,16 +37,12 @@ function RecipientList({ campaign }: CampaignProps): ReactNode {
   return (
     <Screen>
       <StackHeader title={t(`outcomes.${outcome}`)} subtitle={campaign.name} />
-      <ChipBar>
-        {outcomes.map((name) => (
-          <ToggleChip
-            key={name}
-            label={`${t(`outcomes.${name}`)} ${formatCount(campaign[`${name}Count`])}`}
-            isSelected={name === outcome}
-            onPress={() => router.setParams({ outcome: name })}
-          />
-        ))}
-      </ChipBar>
+      <FilterChips
+        values={outcomes}
+        value={outcome}
+        onChange={(name) => router.setParams({ outcome: name })}
+        getLabel={(name) => `${t(`outcomes.${name}`)} ${formatCount(campaign[`${name}Count`])}`}
+      />
       <PagedList
         query={query}
         subject={t('recipients.subject')}

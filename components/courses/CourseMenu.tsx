@@ -3,9 +3,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '@/components/common/ActionSheet';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
-import { IconButton } from '@/components/common/IconButton';
+import { MoreMenu } from '@/components/common/MoreMenu';
 import { ShareLinkSheet } from '@/components/common/ShareLinkSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { CourseResponse } from '@/services/api/generated';
@@ -17,7 +16,6 @@ import { PublicationSheet } from './PublicationSheet';
 
 export function CourseMenu({ course }: { course: CourseResponse }): ReactNode {
   const { t } = useTranslation(['courses', 'common']);
-  const menu = useDisclosure();
   const portalSheet = useDisclosure();
   const publicationSheet = useDisclosure();
   const deletionSheet = useDisclosure();
@@ -34,14 +32,7 @@ export function CourseMenu({ course }: { course: CourseResponse }): ReactNode {
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common:actions.more')}
-        variant="outlined"
-        onPress={menu.onOpen}
-      />
-      <ActionSheet
-        {...menu}
+      <MoreMenu
         title={course.title}
         actions={[
           {

@@ -3,9 +3,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '@/components/common/ActionSheet';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
-import { IconButton } from '@/components/common/IconButton';
+import { MoreMenu } from '@/components/common/MoreMenu';
 import { Notice } from '@/components/common/Notice';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { FormResponse } from '@/services/api/generated';
@@ -19,7 +18,6 @@ import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
 export function FormMenu({ form }: { form: FormResponse }): ReactNode {
   const { t } = useTranslation(['forms', 'common']);
-  const menu = useDisclosure();
   const confirmation = useDisclosure();
   const createCopy = useMutation({
     ...createFormMutation(),
@@ -44,14 +42,7 @@ export function FormMenu({ form }: { form: FormResponse }): ReactNode {
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common:actions.more')}
-        variant="outlined"
-        onPress={menu.onOpen}
-      />
-      <ActionSheet
-        {...menu}
+      <MoreMenu
         title={form.name}
         actions={[
           {

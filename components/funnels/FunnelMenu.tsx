@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, type SheetAction } from '@/components/common/ActionSheet';
+import type { SheetAction } from '@/components/common/ActionSheet';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
-import { IconButton } from '@/components/common/IconButton';
+import { MoreMenu } from '@/components/common/MoreMenu';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { FunnelResponse, FunnelStatus } from '@/services/api/generated';
 import {
@@ -31,8 +31,7 @@ const ACTION_NAMES_BY_STATUS: Record<FunnelStatus, ActionName[]> = {
 };
 
 export function FunnelMenu({ funnel }: { funnel: FunnelResponse }): ReactNode {
-  const { t } = useTranslation(['funnels', 'common']);
-  const menu = useDisclosure();
+  const { t } = useTranslation('funnels');
   const confirmation = useDisclosure();
   const [actionName, setActionName] = useState<ActionName>('archive');
   const variables = { path: { funnel_id: funnel.id } };
@@ -79,13 +78,7 @@ export function FunnelMenu({ funnel }: { funnel: FunnelResponse }): ReactNode {
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common:actions.more')}
-        variant="outlined"
-        onPress={menu.onOpen}
-      />
-      <ActionSheet {...menu} title={funnel.name} actions={actions} />
+      <MoreMenu title={funnel.name} actions={actions} />
       <ConfirmSheet
         {...confirmation}
         {...CONFIRMED_ACTIONS[actionName]}

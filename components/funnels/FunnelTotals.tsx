@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Notice } from '@/components/common/Notice';
+import { RetryNotice } from '@/components/common/RetryNotice';
 import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
 import { StatTile } from '@/components/common/StatTile';
 import { useWorkspace } from '@/context/WorkspaceContext';
@@ -14,18 +14,11 @@ import { formatCount } from '@/utils/numbers';
 import { formatConversionRate } from './funnelText';
 
 export function FunnelTotals({ query }: { query: QueryState<FunnelStatistics> }): ReactNode {
-  const { t } = useTranslation(['funnels', 'common']);
+  const { t } = useTranslation('funnels');
   const workspace = useWorkspace();
   const total = query.data?.total;
   if (!total && query.error)
-    return (
-      <Notice
-        tone="red"
-        icon="alert-circle-outline"
-        message={t('detail.resultsFailed')}
-        action={{ label: t('common:actions.retry'), onPress: query.refetch }}
-      />
-    );
+    return <RetryNotice message={t('detail.resultsFailed')} onRetry={query.refetch} />;
   if (!total)
     return (
       <Skeleton>

@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipBar, ToggleChip } from '@/components/common/Chip';
 import { EmptyState } from '@/components/common/EmptyState';
+import { FilterChips } from '@/components/common/FilterChips';
 import { StackHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
+import { NoFilterResults } from '@/components/common/NoFilterResults';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -44,16 +45,12 @@ export function FunnelsScreen(): ReactNode {
           </>
         }
       />
-      <ChipBar>
-        {FILTERS.map((option) => (
-          <ToggleChip
-            key={option}
-            label={t(`list.filters.${option}`)}
-            isSelected={option === filter}
-            onPress={() => setFilter(option)}
-          />
-        ))}
-      </ChipBar>
+      <FilterChips
+        values={FILTERS}
+        value={filter}
+        onChange={setFilter}
+        getLabel={(option) => t(`list.filters.${option}`)}
+      />
       <PagedList
         query={query}
         subject={t('list.subject')}
@@ -67,16 +64,11 @@ export function FunnelsScreen(): ReactNode {
               action={{ label: t('templates.title'), icon: 'add', onPress: openTemplatePicker }}
             />
           ) : (
-            <EmptyState
-              icon="funnel-outline"
-              tone="slate"
+            <NoFilterResults
               title={t(`list.noMatches.${filter}`)}
               message={t('list.noMatchesMessage')}
-              action={{
-                label: t('list.showAll'),
-                variant: 'tinted',
-                onPress: () => setFilter('all'),
-              }}
+              clearLabel={t('list.showAll')}
+              onClear={() => setFilter('all')}
             />
           )
         }

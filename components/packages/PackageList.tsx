@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { ChipBar, ToggleChip } from '@/components/common/Chip';
 import { EmptyState } from '@/components/common/EmptyState';
+import { FilterChips } from '@/components/common/FilterChips';
 import { IconTile } from '@/components/common/IconTile';
 import { PagedList } from '@/components/common/PagedList';
 import { Row } from '@/components/common/Row';
@@ -18,9 +18,12 @@ import { formatMinorAmount } from '@/utils/money';
 
 import { NoPackages } from './NoPackages';
 
+const FILTERS = ['active', 'archived'] as const;
+
 export function PackageList(): ReactNode {
   const { t } = useTranslation('payments', { keyPrefix: 'packages' });
-  const [isArchived, setIsArchived] = useState(false);
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('active');
+  const isArchived = filter === 'archived';
   const query = usePagedQuery(listPackagesOptions({ query: { archived: isArchived } }));
   const empty = isArchived ? (
     <EmptyState
@@ -34,18 +37,12 @@ export function PackageList(): ReactNode {
   );
   return (
     <>
-      <ChipBar>
-        <ToggleChip
-          label={t('active')}
-          isSelected={!isArchived}
-          onPress={() => setIsArchived(false)}
-        />
-        <ToggleChip
-          label={t('archived')}
-          isSelected={isArchived}
-          onPress={() => setIsArchived(true)}
-        />
-      </ChipBar>
+      <FilterChips
+        values={FILTERS}
+        value={filter}
+        onChange={setFilter}
+        getLabel={(name) => t(name)}
+      />
       <PagedList
         query={query}
         subject={t('subject')}

@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipBar, ToggleChip } from '@/components/common/Chip';
 import { EmptyState } from '@/components/common/EmptyState';
+import { FilterChips } from '@/components/common/FilterChips';
+import { NoFilterResults } from '@/components/common/NoFilterResults';
 import { Notice } from '@/components/common/Notice';
 import { PagedList } from '@/components/common/PagedList';
 import { useWorkspace } from '@/context/WorkspaceContext';
@@ -38,26 +39,21 @@ export function PaymentList({ initialFilter }: { initialFilter?: string }): Reac
     />
   );
   const noMatches = (
-    <EmptyState
-      icon="funnel-outline"
-      tone="slate"
+    <NoFilterResults
       title={t('noMatchesTitle', { filter: t(`filters.${filter}`) })}
       message={t('noMatchesMessage')}
-      action={{ label: t('showAll'), variant: 'tinted', onPress: () => setFilter('all') }}
+      clearLabel={t('showAll')}
+      onClear={() => setFilter('all')}
     />
   );
   return (
     <>
-      <ChipBar>
-        {visibleFilters.map((value) => (
-          <ToggleChip
-            key={value}
-            label={t(`filters.${value}`)}
-            isSelected={value === filter}
-            onPress={() => setFilter(value)}
-          />
-        ))}
-      </ChipBar>
+      <FilterChips
+        values={visibleFilters}
+        value={filter}
+        onChange={setFilter}
+        getLabel={(value) => t(`filters.${value}`)}
+      />
       <PagedList
         query={query}
         subject={t('subject')}

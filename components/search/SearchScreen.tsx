@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, ScrollView, Keyboard } from 'react-native';
 
-import { ChipBar, ToggleChip } from '@/components/common/Chip';
+import { FilterChips } from '@/components/common/FilterChips';
 import { HeaderSurface } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
@@ -46,16 +46,12 @@ export function SearchScreen(): ReactNode {
           </View>
         </View>
       </HeaderSurface>
-      <ChipBar>
-        {SCOPES.map((name) => (
-          <ToggleChip
-            key={name}
-            label={t(`search.scopes.${name}`)}
-            isSelected={name === scope}
-            onPress={() => setScope(name)}
-          />
-        ))}
-      </ChipBar>
+      <FilterChips
+        values={SCOPES}
+        value={scope}
+        onChange={setScope}
+        getLabel={(name) => t(`search.scopes.${name}`)}
+      />
       <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
         <View className="gap-2 px-4 pt-1" style={{ paddingBottom: useContentBottomPadding() }}>
           {search === '' ? (

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { ChipBar, ToggleChip } from '@/components/common/Chip';
+import { FilterChips } from '@/components/common/FilterChips';
 import { StackHeader } from '@/components/common/Header';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
@@ -46,16 +46,12 @@ export function TemplatePickerScreen(): ReactNode {
       <QueryContent query={query} subject={t('subject')} skeleton={<TemplateGridSkeleton />}>
         {(templates) => (
           <>
-            <ChipBar>
-              {categories.map((option) => (
-                <ToggleChip
-                  key={option}
-                  label={t(`categories.${option}`)}
-                  isSelected={option === category}
-                  onPress={() => setCategory(option)}
-                />
-              ))}
-            </ChipBar>
+            <FilterChips
+              values={categories}
+              value={category}
+              onChange={setCategory}
+              getLabel={(option) => t(`categories.${option}`)}
+            />
             <FlashList
               key={category}
               data={templates.filter(
