@@ -1,4 +1,5 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { View } from 'react-native';
 import {
   EnrichedTextInput,
   type EnrichedTextInputInstance,
@@ -86,40 +87,42 @@ export function RichTextField({
     <Field {...field}>
       <EditorFrame isFocused={isFocused} isInvalid={Boolean(field.error)} footer={footer}>
         <RichTextToolbar formatState={formatState} onPress={applyFormat} />
-        <EnrichedTextInput
-          ref={editor}
-          accessibilityLabel={field.label}
-          defaultValue={initialDocument}
-          placeholder={placeholder}
-          placeholderTextColor={colors.muted}
-          cursorColor={colors.accent}
-          linkRegex={AUTOLINK_PATTERN}
-          htmlStyle={htmlStyle}
-          // The maximum height keeps the toolbar and the cursor above the keyboard.
-          style={{
-            ...TEXT_STYLES.body,
-            color: colors.primary,
-            minHeight: 160,
-            maxHeight: 280,
-            padding: 14,
-          }}
-          onFocus={() => {
-            isTouched.current = true;
-            setIsFocused(true);
-            onFocus?.();
-          }}
-          onBlur={() => setIsFocused(false)}
-          onChangeHtml={({ nativeEvent }) => {
-            if (isTouched.current) onChange(unwrapHtmlDocument(nativeEvent.value));
-          }}
-          onChangeState={({ nativeEvent }) => setFormatState(nativeEvent)}
-          onChangeSelection={({ nativeEvent: { start, end, text } }) => {
-            selection.current = { start, end, text, url: '' };
-          }}
-          onLinkDetected={(link) => {
-            detectedLink.current = link;
-          }}
-        />
+        <View role="group" aria-label={field.label}>
+          <EnrichedTextInput
+            ref={editor}
+            accessibilityLabel={field.label}
+            defaultValue={initialDocument}
+            placeholder={placeholder}
+            placeholderTextColor={colors.muted}
+            cursorColor={colors.accent}
+            linkRegex={AUTOLINK_PATTERN}
+            htmlStyle={htmlStyle}
+            // The maximum height keeps the toolbar and the cursor above the keyboard.
+            style={{
+              ...TEXT_STYLES.body,
+              color: colors.primary,
+              minHeight: 160,
+              maxHeight: 280,
+              padding: 14,
+            }}
+            onFocus={() => {
+              isTouched.current = true;
+              setIsFocused(true);
+              onFocus?.();
+            }}
+            onBlur={() => setIsFocused(false)}
+            onChangeHtml={({ nativeEvent }) => {
+              if (isTouched.current) onChange(unwrapHtmlDocument(nativeEvent.value));
+            }}
+            onChangeState={({ nativeEvent }) => setFormatState(nativeEvent)}
+            onChangeSelection={({ nativeEvent: { start, end, text } }) => {
+              selection.current = { start, end, text, url: '' };
+            }}
+            onLinkDetected={(link) => {
+              detectedLink.current = link;
+            }}
+          />
+        </View>
       </EditorFrame>
       <LinkSheet
         {...linkSheet}

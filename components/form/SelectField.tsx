@@ -68,6 +68,7 @@ function ThemedDropdown<Value>({
     <Dropdown
       ref={ref}
       accessibilityLabel={field.label}
+      flatListProps={{ role: 'group', accessibilityLabel: field.label }}
       data={items}
       labelField="label"
       valueField="id"

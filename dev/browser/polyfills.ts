@@ -1,5 +1,17 @@
 import { TextInput } from 'react-native';
 
+/**
+ * The dropdown's Modal takes no label, which a phone does not need, and the browser build of the
+ * rich-text input drops its accessibilityLabel. Each gets the name of its labelled group.
+ */
+function labelLibraryElements(): void {
+  const selector = ':is([role="dialog"], [contenteditable]):not([aria-label])';
+  for (const element of document.querySelectorAll(selector)) {
+    const group = element.closest('[role="group"]') ?? element.querySelector('[role="group"]');
+    if (group) element.ariaLabel = group.ariaLabel;
+  }
+}
+
 export function installBrowserPolyfills(): void {
   // BottomSheetTextInput calls this on blur, and react-native-web does not have it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
@@ -15,6 +27,12 @@ export function installBrowserPolyfills(): void {
   HTMLElement.prototype.focus = function focusWithoutScrolling(options) {
     focus.call(this, { preventScroll: true, ...options });
   };
+
+  new MutationObserver(labelLibraryElements).observe(document.body, {
+    subtree: true,
+    childList: true,
+    attributeFilter: ['role'],
+  });
 
   // A phone draws no focus ring: fields show focus with their own border.
   const style = document.createElement('style');
