@@ -121,7 +121,7 @@ test('a contact is added by hand, and the run is stopped', async ({ page, accoun
   await chooseTile(page, 'Add to automation');
   await page.getByRole('radio', { name: 'Welcome' }).click();
   await getButton(page, 'Add contact').click();
-  await page.getByRole('tab', { name: 'Automations' }).click();
+  await page.getByRole('tab', { name: 'Details' }).click();
   await getButton(page, /^Welcome Waiting/).click();
   await getButton(page, 'Stop for this contact').click();
   await getButton(page, 'Stop').click();

@@ -4,7 +4,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ContactAppointments } from '@/components/appointments/ContactAppointments';
-import { ContactRuns } from '@/components/automations/ContactRuns';
 import { QueryScreen } from '@/components/common/QueryContent';
 import { Screen, ScreenScroll } from '@/components/common/Screen';
 import { UnderlineTabs } from '@/components/common/UnderlineTabs';
@@ -25,7 +24,7 @@ import { FollowUpSheet } from './FollowUpSheet';
 import { useContactActions } from './useContactActions';
 import { useQuickEdits } from './useQuickEdits';
 
-const TABS = ['timeline', 'details', 'bookings', 'payments', 'automations'] as const;
+const TABS = ['timeline', 'details', 'bookings', 'payments'] as const;
 
 export function ContactDetailScreen(): ReactNode {
   const { t } = useTranslation('contacts');
@@ -86,7 +85,6 @@ function ContactDetail({
         </ScreenScroll>
       )}
       {tab === 'payments' && <ContactPayments contactId={contact.id} />}
-      {tab === 'automations' && <ContactRuns contactId={contact.id} />}
       <ContactMenu
         {...menu}
         contact={contact}

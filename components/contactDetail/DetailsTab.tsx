@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ContactRuns } from '@/components/automations/ContactRuns';
 import { Card, RowGroup } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
@@ -82,6 +83,7 @@ export function DetailsTab({ contact, overview, onEditFollowUp }: DetailsTabProp
           </RowGroup>
         </Section>
       ) : null}
+      <ContactRuns contactId={contact.id} />
       <Section title={t('detail.about')}>
         <RowGroup>
           {overview && (

@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
-import { Button, ButtonRow } from '@/components/common/Button';
 import { ChipField } from '@/components/form/ChipField';
+import { FormActions } from '@/components/form/FormActions';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/hooks/useForm';
 import type { CustomFieldResponse, CustomFieldType } from '@/services/api/generated';
@@ -26,7 +26,7 @@ interface CustomFieldFormProps {
 }
 
 export function CustomFieldForm({ field, onSaved, onDelete }: CustomFieldFormProps): ReactNode {
-  const { t } = useTranslation(['contacts', 'common']);
+  const { t } = useTranslation('contacts');
   const [id] = useState(createId);
   const creation = useMutation(createCustomFieldMutation());
   const update = useMutation(updateCustomFieldMutation());
@@ -77,14 +77,7 @@ export function CustomFieldForm({ field, onSaved, onDelete }: CustomFieldFormPro
           multiline
         />
       )}
-      <ButtonRow>
-        {field && <Button label={t('common:actions.delete')} variant="danger" onPress={onDelete} />}
-        <Button
-          label={t('common:actions.save')}
-          isLoading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      </ButtonRow>
+      <FormActions form={form} onDelete={field && onDelete} />
     </>
   );
 }

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
-import { Button, ButtonRow } from '@/components/common/Button';
 import { Sheet, type SheetControl } from '@/components/common/Sheet';
+import { FormActions } from '@/components/form/FormActions';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/hooks/useForm';
 import { showToast } from '@/services/toast';
@@ -54,7 +54,7 @@ interface NoteFormProps extends Pick<NoteSheetProps, 'onSave' | 'onDelete'> {
 }
 
 function NoteForm({ initialBody, onChange, onSave, onDelete }: NoteFormProps): ReactNode {
-  const { t } = useTranslation(['contacts', 'common']);
+  const { t } = useTranslation('contacts');
   const form = useForm({
     initialValues: { body: initialBody },
     validationSchema: object({ body: string().trim().required(t('notes.required')) }),
@@ -77,12 +77,7 @@ function NoteForm({ initialBody, onChange, onSave, onDelete }: NoteFormProps): R
         autoFocus
         maxLength={MAX_NOTE_LENGTH}
       />
-      <ButtonRow>
-        {onDelete && (
-          <Button label={t('common:actions.delete')} variant="danger" onPress={onDelete} />
-        )}
-        <Button label={t('notes.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />
-      </ButtonRow>
+      <FormActions form={form} submitLabel={t('notes.save')} onDelete={onDelete} />
     </>
   );
 }

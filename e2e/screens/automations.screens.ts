@@ -53,7 +53,8 @@ test('test run and run log', async ({ page, demoAccount }) => {
   await goBack(page);
   await pressAndCapture(page, /^Sofia/, 'run-waiting');
   await getButton(page, /^Sofia/).click();
-  await page.getByRole('tab', { name: 'Automations' }).click();
+  await page.getByRole('tab', { name: 'Details' }).click();
+  await getButton(page, 'Add to automation').scrollIntoViewIfNeeded();
   await captureScreen(page, 'automations/contact');
   await pressAndCapture(page, 'Add to automation', 'add-contact');
 });
