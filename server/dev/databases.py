@@ -33,8 +33,10 @@ def drop_database(database_url: str) -> None:
         connection.execute(SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
 
 
-def migrate_database(database_url: str) -> None:
-    command.upgrade(Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url}), "head")
+def migrate_database(database_url: str, revision: str = "head") -> None:
+    command.upgrade(
+        Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url}), revision
+    )
 
 
 def recreate_database(database_url: str) -> None:

@@ -1,8 +1,61 @@
+import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
+from sqlalchemy import select
 
+from dev.databases import (
+    add_database_suffix,
+    create_database_if_missing,
+    drop_database,
+    migrate_database,
+)
+from larkline.core.database import create_database_engine
 from larkline.models.base import Base
+from larkline.models.counts import ContactCountDelta, TagCountDelta
+
+# Three tagged contacts, of which one is deleted.
+REVISION_0002_ROWS = """
+INSERT INTO workspaces (
+    id, name, time_zone, currency, country, created_at, postal_address, brand_color, brand_font_pair
+)
+VALUES (gen_random_uuid(), 'Studio', 'UTC', 'USD', 'US', now(), '', '#0F766E', 'warm');
+
+INSERT INTO contacts (
+    id, workspace_id, first_name, email, stage, source, email_opt_out, sms_opt_out, custom_values,
+    search_text, created_at, updated_at, stage_changed_at, last_activity_at, deleted_at
+)
+SELECT gen_random_uuid(), id, 'Ann', number || '@example.com', 'new', 'Podcast', false, false, '{}',
+    ' ann', now(), now(), now(), now(), CASE number WHEN 1 THEN now() END
+FROM workspaces, generate_series(1, 3) AS number;
+
+INSERT INTO tags (id, workspace_id, name, normalized_name)
+SELECT gen_random_uuid(), id, 'vip', 'vip' FROM workspaces;
+
+INSERT INTO contact_tags (contact_id, tag_id) SELECT contacts.id, tags.id FROM contacts, tags;
+"""
+
+
+@pytest.fixture
+def upgraded_connection(settings):
+    """A connection to a database that held REVISION_0002_ROWS before its later migrations."""
+    database_url = add_database_suffix(settings.database_url, "upgrade")
+    drop_database(database_url)
+    create_database_if_missing(database_url)
+    migrate_database(database_url, "0002")
+    engine = create_database_engine(database_url)
+    with engine.connect() as connection:
+        connection.exec_driver_sql(REVISION_0002_ROWS)
+        connection.commit()
+        migrate_database(database_url)
+        yield connection
+    engine.dispose()
+    drop_database(database_url)
 
 
 def test_migrated_schema_matches_the_models(session):
     assert compare_metadata(MigrationContext.configure(session.connection()), Base.metadata) == []
+
+
+@pytest.mark.parametrize(("model", "expected_count"), [(ContactCountDelta, 2), (TagCountDelta, 3)])
+def test_upgrade_counts_the_existing_rows(upgraded_connection, model, expected_count):
+    assert upgraded_connection.scalars(select(model.delta)).all() == [expected_count]

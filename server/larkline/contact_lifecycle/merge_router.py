@@ -3,7 +3,8 @@ from fastapi import APIRouter
 from larkline.contact_lifecycle.merging import build_merged_values, merge_into_contact
 from larkline.contact_lifecycle.schemas import ContactMerge
 from larkline.contacts.records import get_live_contact
-from larkline.contacts.schemas import ContactResponse, serialize_contact, serialize_contacts
+from larkline.contacts.schemas import ContactResponse
+from larkline.contacts.serialization import serialize_contact
 from larkline.models.contacts import Contact
 from larkline.runtime.dependencies import DatabaseSession, Now
 from larkline.tags.names import normalize_tag_name
@@ -19,7 +20,8 @@ def preview_contact_merge(
     """Return the contact that merge_contacts would produce."""
     source = get_live_contact(session, workspace.id, body.source_id)
     target = get_live_contact(session, workspace.id, body.target_id)
-    source_response, target_response = serialize_contacts(session, [source, target])
+    source_response = serialize_contact(session, source)
+    target_response = serialize_contact(session, target)
     values = build_merged_values(source, target)
     derived_values = {
         "display_name": Contact(**values).display_name,

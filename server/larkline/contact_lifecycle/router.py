@@ -19,7 +19,8 @@ from larkline.contact_lifecycle.schemas import (
 )
 from larkline.contacts.filters import ContactSelection, list_selected_ids
 from larkline.contacts.records import get_live_contact
-from larkline.contacts.schemas import ContactResponse, serialize_contact
+from larkline.contacts.schemas import ContactResponse
+from larkline.contacts.serialization import serialize_contact
 from larkline.core.invalidation import Topic
 from larkline.core.pagination import Page, fetch_page
 from larkline.core.schemas import CountResponse

@@ -31,6 +31,10 @@ class ContactFilterQuery(ApiModel):
     segment_id: UUID | None = None
     follow_up_due: bool = False
 
+    @property
+    def is_empty(self) -> bool:
+        return not self.model_dump(exclude_defaults=True)
+
 
 class ContactFilter(ContactFilterQuery):
     # Ignoring a misspelled criterion would widen a bulk change to every contact.

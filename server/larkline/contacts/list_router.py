@@ -1,23 +1,20 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Query
-from sqlalchemy import func, select
 
 from larkline.contacts.bulk_router import router as bulk_router
+from larkline.contacts.counts import count_filtered_contacts, list_common_sources, load_stage_counts
 from larkline.contacts.filters import ContactFilter, ContactFilterQuery, compile_filter
-from larkline.contacts.schemas import ContactResponse, serialize_contacts
-from larkline.contacts.sorting import ContactSort, fetch_contact_page
+from larkline.contacts.listing import ContactSort, fetch_contact_page
+from larkline.contacts.schemas import ContactResponse
 from larkline.core.invalidation import Topic
 from larkline.core.pagination import Page
 from larkline.core.schemas import ApiModel, CountResponse
-from larkline.models.contacts import Contact, Stage
 from larkline.runtime.dependencies import DatabaseSession, Now
 from larkline.segments.compiler import match_live_contacts
-from larkline.segments.counts import count_matching_contacts
 from larkline.workspaces.dependencies import CurrentWorkspace
 
 RECENT_CONTACTS_PAGE_SIZE = 500
-MAX_SOURCE_COUNT = 100
 
 router = APIRouter()
 router.include_router(bulk_router)
@@ -45,8 +42,7 @@ def list_contacts(
     now: Now,
 ) -> Page[ContactResponse]:
     condition = compile_filter(session, workspace, query, now)
-    contacts, next_cursor = fetch_contact_page(session, condition, query.sort, query.cursor)
-    return Page(items=serialize_contacts(session, contacts), next_cursor=next_cursor)
+    return fetch_contact_page(session, condition, query.sort, query.cursor)
 
 
 @router.post("/contacts/search", tags=[Topic.CONTACTS])
@@ -59,10 +55,7 @@ def search_contacts(
 ) -> Page[ContactResponse]:
     """List by a filter with unsaved rules, which do not fit in a query string."""
     condition = compile_filter(session, workspace, body, now)
-    contacts, next_cursor = fetch_contact_page(
-        session, condition, ContactSort.RECENT_ACTIVITY, cursor
-    )
-    return Page(items=serialize_contacts(session, contacts), next_cursor=next_cursor)
+    return fetch_contact_page(session, condition, ContactSort.RECENT_ACTIVITY, cursor)
 
 
 @router.get("/contacts/count", tags=[Topic.CONTACTS, Topic.TIMELINE])
@@ -72,8 +65,7 @@ def count_contacts(
     session: DatabaseSession,
     now: Now,
 ) -> CountResponse:
-    condition = compile_filter(session, workspace, query, now)
-    return CountResponse(count=count_matching_contacts(session, condition))
+    return CountResponse(count=count_filtered_contacts(session, workspace, query, now))
 
 
 @router.get("/contacts/stage-counts", tags=[Topic.CONTACTS])
@@ -83,24 +75,13 @@ def count_contacts_by_stage(
     session: DatabaseSession,
     now: Now,
 ) -> StageCounts:
-    condition = compile_filter(session, workspace, query, now)
-    rows = session.execute(
-        select(Contact.stage, func.count()).where(condition).group_by(Contact.stage)
-    )
-    return StageCounts.model_validate(dict.fromkeys(Stage, 0) | dict(rows.all()))
+    return StageCounts.model_validate(load_stage_counts(session, workspace, query, now))
 
 
 @router.get("/contacts/sources", tags=[Topic.CONTACTS])
 def list_contact_sources(workspace: CurrentWorkspace, session: DatabaseSession) -> Page[str]:
     """List the most common sources, as choices for a rule."""
-    sources = session.scalars(
-        select(Contact.source)
-        .where(match_live_contacts(workspace.id), Contact.source != "")
-        .group_by(Contact.source)
-        .order_by(func.count().desc(), Contact.source)
-        .limit(MAX_SOURCE_COUNT)
-    )
-    return Page(items=list(sources), next_cursor=None)
+    return Page(items=list_common_sources(session, workspace.id), next_cursor=None)
 
 
 @router.get("/recent-contacts", tags=["offline"])
@@ -108,11 +89,10 @@ def list_recent_contacts(
     workspace: CurrentWorkspace, session: DatabaseSession, cursor: str | None = None
 ) -> Page[ContactResponse]:
     """List contacts by last activity in large pages, for the app's offline copy."""
-    contacts, next_cursor = fetch_contact_page(
+    return fetch_contact_page(
         session,
         match_live_contacts(workspace.id),
         ContactSort.RECENT_ACTIVITY,
         cursor,
         RECENT_CONTACTS_PAGE_SIZE,
     )
-    return Page(items=serialize_contacts(session, contacts), next_cursor=next_cursor)

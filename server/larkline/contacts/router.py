@@ -15,8 +15,8 @@ from larkline.contacts.schemas import (
     ContactTagsUpdate,
     ContactUpdate,
     ContactUpdateResponse,
-    serialize_contact,
 )
+from larkline.contacts.serialization import serialize_contact
 from larkline.core.invalidation import Topic
 from larkline.core.locks import acquire_advisory_lock
 from larkline.models.contacts import Contact

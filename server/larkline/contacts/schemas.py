@@ -1,16 +1,13 @@
-from collections.abc import Sequence
 from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID, uuid4
 
 from pydantic import BeforeValidator, Field
-from sqlalchemy.orm import Session
 
 from larkline.core.addresses import EmailAddress
 from larkline.core.schemas import ApiModel, BoundedDate, BoundedInstant, ShortText
 from larkline.custom_fields.values import CustomValue
-from larkline.models.contacts import Contact, Stage
-from larkline.tags.assignments import load_tag_names
+from larkline.models.contacts import Stage
 from larkline.tags.schemas import TagNames
 
 
@@ -58,7 +55,7 @@ class ContactOptOutUpdate(ApiModel):
     is_opted_out: bool
 
 
-class ContactFields(ApiModel):
+class ContactResponse(ApiModel):
     id: UUID
     workspace_id: UUID
     display_name: str
@@ -79,25 +76,9 @@ class ContactFields(ApiModel):
     stage_changed_at: datetime
     last_activity_at: datetime
     deleted_at: datetime | None
-
-
-class ContactResponse(ContactFields):
     tags: list[str]
 
 
 class ContactUpdateResponse(ApiModel):
     record: ContactResponse
     conflict: bool
-
-
-def serialize_contacts(session: Session, contacts: Sequence[Contact]) -> list[ContactResponse]:
-    """Return contacts with their tag names, in one query."""
-    tag_names = load_tag_names(session, [contact.id for contact in contacts])
-    return [
-        ContactResponse(**vars(ContactFields.model_validate(contact)), tags=tag_names[contact.id])
-        for contact in contacts
-    ]
-
-
-def serialize_contact(session: Session, contact: Contact) -> ContactResponse:
-    return serialize_contacts(session, [contact])[0]

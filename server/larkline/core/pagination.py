@@ -37,15 +37,25 @@ def fetch_page(
 
     sort_keys must be non-null and unique in combination.
     """
+    page_statement = select_page(statement, sort_keys, cursor, descending, page_size)
+    rows = session.execute(page_statement.add_columns(*sort_keys)).all()
+    next_cursor = _encode_cursor(rows[page_size - 1][1:]) if len(rows) > page_size else None
+    return [row[0] for row in rows[:page_size]], next_cursor
+
+
+def select_page(
+    statement: Select[ItemT],
+    sort_keys: Sequence[SortKey],
+    cursor: str | None,
+    descending: bool,
+    page_size: int,
+) -> Select[ItemT]:
+    """Limit statement to the page after cursor, plus one row that shows whether another follows."""
     if cursor is not None:
         key, boundary = tuple_(*sort_keys), _decode_cursor(cursor, sort_keys)
         statement = statement.where(key < boundary if descending else key > boundary)
     order = [key.desc() if descending else key.asc() for key in sort_keys]
-    rows = session.execute(
-        statement.add_columns(*sort_keys).order_by(*order).limit(page_size + 1)
-    ).all()
-    next_cursor = _encode_cursor(rows[page_size - 1][1:]) if len(rows) > page_size else None
-    return [row[0] for row in rows[:page_size]], next_cursor
+    return statement.order_by(*order).limit(page_size + 1)
 
 
 def _encode_cursor(values: Sequence[object]) -> str:

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, literal_column, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Row, Text, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from larkline.core.addresses import format_phone_number
@@ -101,12 +101,16 @@ class Contact(WorkspaceRecord):
 
     @property
     def display_name(self) -> str:
-        full_name = f"{self.first_name} {self.last_name or ''}".strip()
-        if name := full_name or self.email:
-            return name
-        if self.phone:
-            return format_phone_number(self.phone)
-        return self.ig_handle or "Unnamed contact"
+        return format_display_name(self)
+
+
+def format_display_name(contact: Contact | Row[Any]) -> str:
+    full_name = f"{contact.first_name} {contact.last_name or ''}".strip()
+    if name := full_name or contact.email:
+        return name
+    if contact.phone:
+        return format_phone_number(contact.phone)
+    return contact.ig_handle or "Unnamed contact"
 
 
 class OptOut(Base):

@@ -1,19 +1,29 @@
 """The only writers of contact_tags, so that every change has its consequences."""
 
-from collections import defaultdict
 from collections.abc import Collection, Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, delete, func, literal, select
+from sqlalchemy import ARRAY, Text, Uuid, any_, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.enrollments.tag_access import grant_tag_courses, revoke_tag_courses
 from larkline.events.recording import record_events
+from larkline.models.contacts import Contact
 from larkline.models.events import EventType
 from larkline.models.tags import ContactTag, Tag
+
+# A column for a query on Contact: the sorted names of each contact's tags.
+TAG_NAMES = func.array(
+    select(Tag.name)
+    .join(ContactTag)
+    .where(ContactTag.contact_id == Contact.id)
+    .order_by(Tag.normalized_name)
+    .scalar_subquery(),
+    type_=ARRAY(Text),
+).label("tags")
 
 
 def add_tags(
@@ -54,20 +64,6 @@ def transfer_tags(session: Session, source_contact_id: UUID, target_contact_id: 
         insert(ContactTag).from_select(["contact_id", "tag_id"], rows).on_conflict_do_nothing()
     )
     session.execute(delete(ContactTag).where(is_source_row))
-
-
-def load_tag_names(session: Session, contact_ids: Collection[UUID]) -> defaultdict[UUID, list[str]]:
-    """Return the sorted tag names of each of contact_ids, in one query."""
-    rows = session.execute(
-        select(ContactTag.contact_id, Tag.name)
-        .join(Tag)
-        .where(ContactTag.contact_id == any_(literal(list(contact_ids), ARRAY(Uuid))))
-        .order_by(Tag.normalized_name)
-    )
-    names_by_contact_id: defaultdict[UUID, list[str]] = defaultdict(list)
-    for contact_id, name in rows:
-        names_by_contact_id[contact_id].append(name)
-    return names_by_contact_id
 
 
 def _record_change(

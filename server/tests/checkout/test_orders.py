@@ -9,7 +9,7 @@ from larkline.models.contacts import Contact
 from larkline.models.messaging import Message
 from larkline.models.packages import PackagePurchase
 from larkline.models.payments import Payment, PaymentStatus
-from larkline.tags.assignments import load_tag_names
+from larkline.tags.assignments import TAG_NAMES
 from tests.clock import NOW
 from tests.factories.payments import create_coupon, create_package, post_package_order
 
@@ -135,8 +135,7 @@ def test_buyer_is_tagged_only_after_payment(
 
     anonymous_client.post(url, data={"status": status})
 
-    contact_id = session.scalar(select(Contact.id))
-    assert load_tag_names(session, [contact_id])[contact_id] == expected_tags
+    assert session.scalar(select(TAG_NAMES).select_from(Contact)) == expected_tags
 
 
 def test_concurrent_orders_for_last_coupon_use_have_one_winner(

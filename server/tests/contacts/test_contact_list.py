@@ -2,7 +2,7 @@ from datetime import UTC, date, datetime, timedelta
 
 import pytest
 
-from larkline.contacts.sorting import ContactSort, fetch_contact_page
+from larkline.contacts.listing import ContactSort, fetch_contact_page
 from larkline.contacts.stages import change_stage
 from larkline.models.contacts import Stage
 from larkline.segments.compiler import match_live_contacts
@@ -94,9 +94,9 @@ def test_pages_list_each_tied_contact_once(session, workspace, sort):
     tied_contacts = [create_contact(session, workspace, first_name="A" * 40) for _ in range(3)]
     condition = match_live_contacts(workspace.id)
 
-    first_page, cursor = fetch_contact_page(session, condition, sort, None, page_size=2)
-    last_page, _ = fetch_contact_page(session, condition, sort, cursor, page_size=2)
+    first_page = fetch_contact_page(session, condition, sort, None, page_size=2)
+    last_page = fetch_contact_page(session, condition, sort, first_page.next_cursor, page_size=2)
 
-    assert sorted(item.id for item in first_page + last_page) == sorted(
+    assert sorted(item.id for item in first_page.items + last_page.items) == sorted(
         item.id for item in tied_contacts
     )

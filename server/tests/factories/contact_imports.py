@@ -2,7 +2,7 @@ from sqlalchemy import select
 
 from larkline.contact_imports.tasks import run_started_imports, undo_next_import
 from larkline.models.contacts import Contact
-from larkline.tags.assignments import load_tag_names
+from larkline.tags.assignments import TAG_NAMES
 
 
 def upload_file(client, content, file_name="contacts.csv"):
@@ -58,4 +58,4 @@ def load_only_contact(session):
 
 
 def load_tags(session, contact):
-    return load_tag_names(session, [contact.id])[contact.id]
+    return session.scalar(select(TAG_NAMES).where(Contact.id == contact.id))

@@ -1,9 +1,11 @@
 from enum import StrEnum
 
-from sqlalchemy import ARRAY, Uuid, any_, func, literal, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from larkline.core.pagination import PAGE_SIZE, SortKey, fetch_page
+from larkline.contacts.schemas import ContactResponse
+from larkline.contacts.serialization import CONTACT_ROW, serialize_contact_row
+from larkline.core.pagination import PAGE_SIZE, Page, SortKey, fetch_page, select_page
 from larkline.models.contacts import NAME_SORT_KEY, Contact
 from larkline.segments.comparisons import Condition
 
@@ -31,20 +33,18 @@ def fetch_contact_page(
     sort: ContactSort,
     cursor: str | None,
     page_size: int = PAGE_SIZE,
-) -> tuple[list[Contact], str | None]:
+) -> Page[ContactResponse]:
+    sort_keys = [SORT_KEYS[sort], Contact.id]
+    descending = sort in DESCENDING_SORTS
     # Selecting only ids lets a search skip the rows that do not match without reading the table.
-    contact_ids, next_cursor = fetch_page(
+    matching_ids = select(Contact.id).where(condition).correlate(None)
+    page_ids = select_page(matching_ids, sort_keys, cursor, descending, page_size)
+    rows, next_cursor = fetch_page(
         session,
-        select(Contact.id).where(condition),
-        [SORT_KEYS[sort], Contact.id],
-        cursor,
-        descending=sort in DESCENDING_SORTS,
+        select(CONTACT_ROW).where(Contact.id.in_(page_ids)),
+        sort_keys,
+        cursor=None,
+        descending=descending,
         page_size=page_size,
     )
-    id_array = literal(contact_ids, ARRAY(Uuid))
-    contacts = session.scalars(
-        select(Contact)
-        .where(Contact.id == any_(id_array))
-        .order_by(func.array_position(id_array, Contact.id))
-    )
-    return list(contacts), next_cursor
+    return Page(items=[serialize_contact_row(row) for row in rows], next_cursor=next_cursor)
