@@ -69,10 +69,11 @@ def parse_social_id(cell: str) -> str | None:
     return match["id"] if match else None
 
 
-def parse_tag_names(cell: str) -> list[str]:
+@lru_cache(maxsize=1_000)
+def parse_tag_names(cell: str) -> tuple[str, ...]:
     items = cell.split(GOOGLE_SEPARATOR) if GOOGLE_SEPARATOR in cell else split_list_cell(cell)
     names = (item[:MAX_TEXT_LENGTH].strip() for item in items)
-    return [name for name in names if name and not GOOGLE_BUILT_IN_LABEL.fullmatch(name)]
+    return tuple(name for name in names if name and not GOOGLE_BUILT_IN_LABEL.fullmatch(name))
 
 
 def split_full_name(full_name: str) -> tuple[str, str]:

@@ -10,6 +10,8 @@ ASCII_EQUIVALENTS = str.maketrans({"ø": "o", "ł": "l", "đ": "d", "ß": "ss", 
 
 def normalize_search_text(text: str) -> str:
     """Return text in lower case and without accents."""
+    if text.isascii():
+        return text.lower()
     unaccented_text = COMBINING_MARKS.sub("", unicodedata.normalize("NFKD", text))
     return unaccented_text.lower().translate(ASCII_EQUIVALENTS)
 

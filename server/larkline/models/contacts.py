@@ -53,7 +53,7 @@ class Contact(WorkspaceRecord):
         Index(
             "ix_contacts_name", "workspace_id", text(NAME_SORT_SQL), "id", postgresql_where=IS_LIVE
         ),
-        Index(None, "workspace_id", "stage", postgresql_where=IS_LIVE),
+        Index(None, "workspace_id", "stage", "last_activity_at", "id", postgresql_where=IS_LIVE),
         Index(
             None,
             "workspace_id",
