@@ -6,6 +6,7 @@ const LAYERS = ['dev', 'app', 'components', 'hooks', 'context', 'services', 'uti
 
 const RESTRICTED_PATHS = [
   { name: 'date-fns', message: 'Import by subpath: Metro does not remove unused exports.' },
+  { name: 'date-fns-tz/formatInTimeZone', message: 'It imports all of date-fns. Use utils/dates.' },
   { name: '@expo/vector-icons', message: 'Use components/common/Icon.' },
   { name: 'react-native', importNames: ['Alert'], message: 'Use ConfirmSheet or showToast.' },
 ];

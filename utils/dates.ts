@@ -4,8 +4,8 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { t } from 'i18next';
 
 /** A Date or an ISO timestamp. A "day" in this module is a calendar date as "yyyy-MM-dd". */
@@ -15,8 +15,18 @@ export const DAY_PATTERN = 'yyyy-MM-dd';
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 1440;
 
+// The function of this name in date-fns-tz adds all of date-fns to the bundle.
+function formatInTimeZone(instant: Instant, timeZone: string, pattern: string): string {
+  return format(toZonedTime(instant, timeZone), pattern);
+}
+
 export function getLocalDay(instant: Instant, timeZone: string): string {
   return formatInTimeZone(instant, timeZone, DAY_PATTERN);
+}
+
+/** Returns the time ("HH:mm") that clocks in `timeZone` show at `instant`. */
+export function getWallTime(instant: Instant, timeZone: string): string {
+  return formatInTimeZone(instant, timeZone, 'HH:mm');
 }
 
 /** Returns the instant at which clocks in `timeZone` show `time` ("HH:mm") on `day`. */

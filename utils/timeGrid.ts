@@ -1,6 +1,4 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
-
-import { getLocalDay, type Instant, MINUTES_PER_DAY, MINUTES_PER_HOUR } from './dates';
+import { getLocalDay, getWallTime, type Instant, MINUTES_PER_DAY, MINUTES_PER_HOUR } from './dates';
 
 // A shorter entry is drawn this long, so that its label fits.
 const MIN_BLOCK_MINUTES = 30;
@@ -26,7 +24,7 @@ export interface GridBlock<Entry> extends GridPosition {
 export function getMinuteOfDay(instant: Instant, day: string, timeZone: string): number {
   const localDay = getLocalDay(instant, timeZone);
   if (localDay !== day) return localDay < day ? 0 : MINUTES_PER_DAY;
-  const [hour, minute] = formatInTimeZone(instant, timeZone, 'H:m').split(':');
+  const [hour, minute] = getWallTime(instant, timeZone).split(':');
   return Number(hour) * MINUTES_PER_HOUR + Number(minute);
 }
 

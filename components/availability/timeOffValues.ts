@@ -1,8 +1,14 @@
 import { addHours } from 'date-fns/addHours';
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 
 import type { TimeOffFields } from '@/services/api/generated';
-import { formatDate, formatTime, getLocalDay, getZonedInstant, shiftDay } from '@/utils/dates';
+import {
+  formatDate,
+  formatTime,
+  getLocalDay,
+  getWallTime,
+  getZonedInstant,
+  shiftDay,
+} from '@/utils/dates';
 import { START_OF_DAY } from '@/utils/weeklyHours';
 
 export type TimeOffRange = Pick<TimeOffFields, 'startAt' | 'endAt'>;
@@ -34,8 +40,8 @@ export function buildTimeOffValues(
 ): TimeOffValues {
   const startDay = getLocalDay(startAt, timeZone);
   const endDay = getLocalDay(endAt, timeZone);
-  const startTime = formatInTimeZone(startAt, timeZone, 'HH:mm');
-  const endTime = formatInTimeZone(endAt, timeZone, 'HH:mm');
+  const startTime = getWallTime(startAt, timeZone);
+  const endTime = getWallTime(endAt, timeZone);
   if (startTime === START_OF_DAY && endTime === START_OF_DAY)
     return createAllDayValues(startDay, shiftDay(endDay, -1));
   return { isAllDay: false, startDay, startTime, endDay, endTime };

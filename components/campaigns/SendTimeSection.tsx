@@ -1,4 +1,3 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,6 +17,7 @@ import {
   formatDateTime,
   formatTimeZone,
   getLocalDay,
+  getWallTime,
   getZonedInstant,
   shiftDay,
 } from '@/utils/dates';
@@ -69,7 +69,7 @@ function SendTimeChip({ value, onChange }: FieldBinding<string>): ReactNode {
   const { timeZone } = useWorkspace();
   const sheet = useDisclosure();
   const day = getLocalDay(value, timeZone);
-  const time = formatInTimeZone(value, timeZone, 'HH:mm');
+  const time = getWallTime(value, timeZone);
 
   function setSendTime(newDay: string, newTime: string): void {
     onChange(getZonedInstant(newDay, newTime, timeZone).toISOString());

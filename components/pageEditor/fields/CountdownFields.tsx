@@ -1,4 +1,3 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +5,7 @@ import { View } from 'react-native';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useNow } from '@/hooks/useNow';
-import { formatTimeZone, getLocalDay, getZonedInstant } from '@/utils/dates';
+import { formatTimeZone, getLocalDay, getWallTime, getZonedInstant } from '@/utils/dates';
 
 import { type BlockFieldsProps, createFieldBinder } from './fieldBinding';
 import { OptionRow } from './OptionRows';
@@ -19,7 +18,7 @@ export function CountdownFields(props: BlockFieldsProps<'countdown'>): ReactNode
   const now = useNow();
   const endsAt = props.values.endsAt ?? now;
   const day = getLocalDay(endsAt, timeZone);
-  const time = formatInTimeZone(endsAt, timeZone, 'HH:mm');
+  const time = getWallTime(endsAt, timeZone);
 
   function setEnd(endDay: string, endTime: string): void {
     props.onChange({ endsAt: getZonedInstant(endDay, endTime, timeZone).toISOString() });
