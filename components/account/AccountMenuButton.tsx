@@ -9,7 +9,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 
 /** The account actions of the screens outside a workspace, which have no Settings. */
 export function AccountMenuButton(): ReactNode {
-  const { t } = useTranslation(['settings', 'auth', 'team']);
+  const { t } = useTranslation(['settings', 'auth', 'account']);
   const menu = useDisclosure();
   const { requestSignOut, signOutSheet } = useSignOut();
   return (
@@ -26,7 +26,7 @@ export function AccountMenuButton(): ReactNode {
         actions={[
           { label: t('auth:signOut'), icon: 'log-out', tone: 'slate', onPress: requestSignOut },
           {
-            label: t('team:deleteAccount.title'),
+            label: t('account:deleteAccount.title'),
             icon: 'person-remove',
             tone: 'red',
             onPress: () => router.push('/workspaces/delete-account'),

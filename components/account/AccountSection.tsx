@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/common/Card';
 import type { IconName } from '@/components/common/Icon';
-import { IconTile } from '@/components/common/IconTile';
+import { IconTile, SMALL_TILE_SIZE } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { useSignOut } from '@/components/settings/useSignOut';
@@ -15,10 +15,8 @@ import { useAllPages } from '@/hooks/useAllPages';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { listTeamInvitationsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 
-const ICON_SIZE = 36;
-
 export function AccountSection(): ReactNode {
-  const { t } = useTranslation(['settings', 'auth', 'team']);
+  const { t } = useTranslation(['settings', 'auth', 'team', 'account']);
   const sessionStore = useSessionStore();
   const isOwner = useWorkspace().role === 'owner';
   const count = useAllPages(listTeamInvitationsOptions()).data?.length ?? 0;
@@ -30,7 +28,7 @@ export function AccountSection(): ReactNode {
         <Row
           title={t('switchWorkspace')}
           subtitle={count > 0 ? t('team:invitation.waiting', { count }) : undefined}
-          leading={<IconTile icon="swap-horizontal" tone="slate" size={ICON_SIZE} />}
+          leading={<IconTile icon="swap-horizontal" tone="slate" size={SMALL_TILE_SIZE} />}
           onPress={() => void sessionStore.selectWorkspace(null)}
         />
         <DestructiveRow title={t('auth:signOut')} icon="log-out" onPress={requestSignOut} />
@@ -38,7 +36,7 @@ export function AccountSection(): ReactNode {
       <RowGroup>
         {isOwner ? (
           <DestructiveRow
-            title={t('team:deleteWorkspace.title')}
+            title={t('account:deleteWorkspace.title')}
             icon="trash"
             onPress={() => router.push('/settings/delete-workspace')}
           />
@@ -46,7 +44,7 @@ export function AccountSection(): ReactNode {
           <DestructiveRow title={t('team:leave.action')} icon="walk" onPress={leaveSheet.onOpen} />
         )}
         <DestructiveRow
-          title={t('team:deleteAccount.title')}
+          title={t('account:deleteAccount.title')}
           icon="person-remove"
           onPress={() => router.push('/settings/delete-account')}
         />
@@ -69,7 +67,7 @@ function DestructiveRow({
     <Row
       {...props}
       titleColor="red"
-      leading={<IconTile icon={icon} tone="red" size={ICON_SIZE} />}
+      leading={<IconTile icon={icon} tone="red" size={SMALL_TILE_SIZE} />}
       trailing={null}
     />
   );

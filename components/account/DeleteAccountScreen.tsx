@@ -26,7 +26,7 @@ const EFFECT_TONES = { leave: 'slate', delete: 'red', needs_owner: 'amber' } as 
 const EFFECT_ICONS = { leave: 'exit', delete: 'trash', needs_owner: 'key' } as const;
 
 export function DeleteAccountScreen(): ReactNode {
-  const { t } = useTranslation('team', { keyPrefix: 'deleteAccount' });
+  const { t } = useTranslation('account', { keyPrefix: 'deleteAccount' });
   const query = useQuery({ ...previewAccountDeletionOptions(), staleTime: 0 });
   return (
     <Screen>
@@ -39,7 +39,7 @@ export function DeleteAccountScreen(): ReactNode {
 }
 
 function AccountDeletion({ email, workspaces }: AccountDeletionPreview): ReactNode {
-  const { t } = useTranslation('team', { keyPrefix: 'deleteAccount' });
+  const { t } = useTranslation('account', { keyPrefix: 'deleteAccount' });
   const sessionStore = useSessionStore();
   const deletion = useMutation({
     ...deleteAccountMutation({ timeout: 0 }),

@@ -28,7 +28,7 @@ const CONSEQUENCES = [
 ] as const;
 
 export function DeleteWorkspaceScreen(): ReactNode {
-  const { t } = useTranslation('team', { keyPrefix: 'deleteWorkspace' });
+  const { t } = useTranslation('account', { keyPrefix: 'deleteWorkspace' });
   const workspace = useWorkspace();
   const exitWorkspace = useWorkspaceExit();
   const query = useQuery({ ...previewWorkspaceDeletionOptions(), staleTime: 0 });

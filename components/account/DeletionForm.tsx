@@ -23,7 +23,7 @@ export function DeletionForm({
   onSubmit,
   children,
 }: DeletionFormProps): ReactNode {
-  const { t } = useTranslation('team');
+  const { t } = useTranslation('account');
   const form = useForm({
     initialValues: { confirmation: '' },
     validationSchema: object({

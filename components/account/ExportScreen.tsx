@@ -2,7 +2,6 @@ import { useQuery, useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
 import { StackHeader } from '@/components/common/Header';
@@ -11,7 +10,7 @@ import { Notice } from '@/components/common/Notice';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Row } from '@/components/common/Row';
 import { Screen, ScreenFooter, ScreenScroll } from '@/components/common/Screen';
-import { Section } from '@/components/common/Section';
+import { Footnote, Section } from '@/components/common/Section';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import {
   getLatestExportOptions,
@@ -29,7 +28,7 @@ const CONTENTS = [
 ] as const;
 
 export function ExportScreen(): ReactNode {
-  const { t } = useTranslation('team', { keyPrefix: 'export' });
+  const { t } = useTranslation('account', { keyPrefix: 'export' });
   const query = useQuery({
     ...getLatestExportOptions(),
     refetchInterval: ({ state }) => state.data?.export?.status === 'building' && POLL_INTERVAL_MS,
@@ -63,9 +62,7 @@ export function ExportScreen(): ReactNode {
                     />
                   ))}
                 </RowGroup>
-                <AppText variant="caption" className="px-0.5">
-                  {t('privacy')}
-                </AppText>
+                <Footnote>{t('privacy')}</Footnote>
               </Section>
             </ScreenScroll>
             {latestExport?.status !== 'building' && (

@@ -24,7 +24,7 @@ export function ExportStatusCard({
 }: {
   workspaceExport: WorkspaceExportResponse;
 }): ReactNode {
-  const { t } = useTranslation('team', { keyPrefix: 'export' });
+  const { t } = useTranslation('account', { keyPrefix: 'export' });
   const { timeZone } = useWorkspace();
   const { id, status, progressPercent, byteCount, expiresAt } = workspaceExport;
   // The system browser downloads the archive, which can be larger than the app's memory.

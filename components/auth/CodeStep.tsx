@@ -68,10 +68,11 @@ export function CodeStep({ email, sendCode, verifyCode, onChangeEmail }: CodeSte
         <Button
           label={t('code.resend')}
           variant="link"
+          size="small"
           isLoading={resending.isPending}
           onPress={() => resending.mutate(email)}
         />
-        <Button label={t('code.changeEmail')} variant="link" onPress={onChangeEmail} />
+        <Button label={t('code.changeEmail')} variant="link" size="small" onPress={onChangeEmail} />
       </View>
     </FormScroll>
   );

@@ -1,13 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { object, string } from 'yup';
+import { object } from 'yup';
 
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { FormScroll } from '@/components/form/FormScroll';
 import { EMAIL_INPUT, TextField } from '@/components/form/TextField';
 import { useForm } from '@/hooks/useForm';
+import { buildEmailSchema } from '@/utils/validation';
 
 import { StepCard } from './StepCard';
 
@@ -32,12 +33,11 @@ export function EmailStep({
   onCodeSent,
   children,
 }: EmailStepProps): ReactNode {
-  const { t } = useTranslation(['auth', 'common']);
+  const { t } = useTranslation('auth');
   const sending = useMutation({ mutationFn: sendCode });
-  const invalidEmail = t('common:errors.invalid_email');
   const form = useForm({
     initialValues: { email: initialEmail },
-    validationSchema: object({ email: string().trim().required(invalidEmail).email(invalidEmail) }),
+    validationSchema: object({ email: buildEmailSchema() }),
     onSubmit: async ({ email }) => {
       await sending.mutateAsync(email);
       onCodeSent(email.trim());

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/common/AppText';
@@ -12,9 +12,12 @@ import { Logo } from '@/components/common/Logo';
 import { Screen } from '@/components/common/Screen';
 import { PasskeySignInButton } from '@/components/passkeys/PasskeySignInButton';
 import { useSession } from '@/context/SessionContext';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 import { EmailCodeFlow } from './EmailCodeFlow';
 import { useUserCodeRequests } from './useUserCodeRequests';
+
+const MIN_HEIGHT_FOR_LARGE_HEADER = 720;
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation(['auth', 'courses']);
@@ -47,6 +50,8 @@ export function SignInScreen(): ReactNode {
 function SignInHeader(): ReactNode {
   const { t } = useTranslation(['auth', 'common']);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { height } = useWindowDimensions();
+  const isCompact = useIsNarrowScreen() || height < MIN_HEIGHT_FOR_LARGE_HEADER;
   return (
     <HeaderSurface>
       <View className="flex-row items-center gap-2.5">
@@ -54,8 +59,10 @@ function SignInHeader(): ReactNode {
         <AppText variant="title">{t('common:appName')}</AppText>
       </View>
       {!isKeyboardVisible && (
-        <View className="gap-4 pb-4 pt-14">
-          <AppText variant="figure">{t('tagline')}</AppText>
+        <View className={isCompact ? 'gap-3 pb-1 pt-2' : 'gap-4 pb-4 pt-14'}>
+          <AppText variant={isCompact ? 'title' : 'figure'} maxFontSizeMultiplier={1.1}>
+            {t('tagline')}
+          </AppText>
           <View className="flex-row flex-wrap gap-2">
             <Badge label={t('features.contacts')} icon="people" tone="sky" />
             <Badge label={t('features.bookings')} icon="calendar" tone="violet" />

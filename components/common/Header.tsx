@@ -55,27 +55,26 @@ export function TabHeader({ children, ...props }: HeaderProps): ReactNode {
 /** The header of a pushed screen. */
 export function StackHeader({
   children,
-  onBack = closeScreen,
+  onBack,
   ...props
 }: HeaderProps & { onBack?: () => void }): ReactNode {
-  const { t } = useTranslation();
   const isCrowded = useIsNarrowScreen() && Boolean(props.actions);
   return (
     <HeaderSurface>
       <TitleRow
         {...props}
         titleVariant={isCrowded ? 'section' : 'heading'}
-        leading={
-          <IconButton
-            icon="arrow-back"
-            label={t('actions.back')}
-            variant="outlined"
-            onPress={onBack}
-          />
-        }
+        leading={<BackButton onPress={onBack} />}
       />
       {children}
     </HeaderSurface>
+  );
+}
+
+export function BackButton({ onPress = closeScreen }: { onPress?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <IconButton icon="arrow-back" label={t('actions.back')} variant="outlined" onPress={onPress} />
   );
 }
 

@@ -7,6 +7,7 @@ import { RADII, type Tone } from '@/utils/theme';
 import { Icon, type IconName } from './Icon';
 
 export const TILE_SIZE = 42;
+export const SMALL_TILE_SIZE = 36;
 
 interface TileProps {
   tone: Tone;

@@ -9,6 +9,15 @@ interface SectionProps extends PropsWithChildren {
   action?: { label: string; onPress: () => void };
 }
 
+/** An explanation below a card. */
+export function Footnote({ children }: PropsWithChildren): ReactNode {
+  return (
+    <AppText variant="caption" className="px-0.5">
+      {children}
+    </AppText>
+  );
+}
+
 export function Section({ title, action, children }: SectionProps): ReactNode {
   return (
     <View>

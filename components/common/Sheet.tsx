@@ -58,7 +58,6 @@ function SheetModal({
   footer,
   children,
 }: SheetProps): ReactNode {
-  const { t } = useTranslation();
   const modal = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
   const topInset = useSafeAreaInsets().top + TOP_GAP;
@@ -97,14 +96,7 @@ function SheetModal({
           paddingBottom: footer ? 0 : bottomInset + 4,
         }}
       >
-        {!isTitleHidden && (
-          <View className="-mb-1 -mr-2 flex-row items-center">
-            <AppText variant="heading" role="heading" numberOfLines={2} className="flex-1">
-              {title}
-            </AppText>
-            <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
-          </View>
-        )}
+        {!isTitleHidden && <SheetTitle title={title} onClose={onClose} />}
         {children}
         {footer ? <View style={{ height: footerHeight }} /> : null}
       </BottomSheetScrollView>
@@ -139,6 +131,18 @@ function SheetModal({
     >
       {content}
     </BottomSheetModal>
+  );
+}
+
+export function SheetTitle({ title, onClose }: Pick<SheetProps, 'title' | 'onClose'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="-mb-1 -mr-2 flex-row items-center">
+      <AppText variant="heading" role="heading" numberOfLines={2} className="flex-1">
+        {title}
+      </AppText>
+      <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
+    </View>
   );
 }
 

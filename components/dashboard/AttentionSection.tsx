@@ -7,6 +7,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import type { DashboardResponse } from '@/services/api/generated';
+import { DUE_FOLLOW_UPS_HREF } from '@/services/notifications/content';
 
 export function AttentionSection({
   dashboard: { followUps, failedRefundCount },
@@ -29,7 +30,7 @@ export function AttentionSection({
             title={t('followUps', { count: followUps.count })}
             subtitle={names}
             leading={<IconTile icon="alarm-outline" tone="red" />}
-            onPress={() => router.navigate('/contacts?view=all&followUpDue=true')}
+            onPress={() => router.navigate(DUE_FOLLOW_UPS_HREF)}
           />
         )}
         {failedRefundCount > 0 && (

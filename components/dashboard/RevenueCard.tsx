@@ -25,10 +25,14 @@ export function RevenueCard({ revenue }: { revenue: RecentRevenue }): ReactNode 
     <Card>
       <Touchable onPress={() => router.push('/payments')} className="px-3.5 py-3">
         <View className="min-h-6 flex-row items-center justify-between">
-          <AppText variant="secondary">{t('title')}</AppText>
+          <AppText variant="secondary" className="shrink">
+            {t('title')}
+          </AppText>
           <RevenueChange revenue={revenue} />
         </View>
-        <AppText variant="figure">{formatMinorAmount(revenue.totalMinor, workspace)}</AppText>
+        <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+          {formatMinorAmount(revenue.totalMinor, workspace)}
+        </AppText>
         <RevenueChart days={revenue.days} />
         <View aria-hidden className="flex-row justify-between">
           {[...labelledDays.map(({ day }) => formatDay(day, 'MMM d')), t('today')].map((label) => (

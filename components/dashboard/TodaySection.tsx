@@ -62,7 +62,7 @@ function TodayRow({
       title={contact.displayName}
       subtitle={`${formatTime(startAt, timeZone)} · ${name}`}
       leading={<Avatar name={contact.displayName} />}
-      trailing={
+      badge={
         status === 'booked' || status === 'completed' ? undefined : (
           <AppointmentStatusBadge status={status} />
         )

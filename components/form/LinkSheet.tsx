@@ -25,7 +25,7 @@ export function LinkSheet({
   onClose,
   ...formProps
 }: SheetControl & LinkFormProps): ReactNode {
-  const { t } = useTranslation('campaigns', { keyPrefix: 'richText.link' });
+  const { t } = useTranslation('common', { keyPrefix: 'richText.link' });
   return (
     <Sheet
       isOpen={isOpen}
@@ -38,7 +38,7 @@ export function LinkSheet({
 }
 
 function LinkForm({ link, onSave, onRemove }: LinkFormProps): ReactNode {
-  const { t } = useTranslation('campaigns', { keyPrefix: 'richText.link' });
+  const { t } = useTranslation('common', { keyPrefix: 'richText.link' });
   const form = useForm({
     initialValues: { url: link.url, text: link.text },
     validate: ({ url }) => (normalizeLinkUrl(url) ? {} : { url: t('invalidUrl') }),

@@ -18,7 +18,7 @@ interface RichTextToolbarProps {
 }
 
 export function RichTextToolbar({ formatState, onPress }: RichTextToolbarProps): ReactNode {
-  const { t } = useTranslation('campaigns', { keyPrefix: 'richText' });
+  const { t } = useTranslation('common', { keyPrefix: 'richText' });
   return (
     <View
       role="toolbar"
@@ -50,7 +50,7 @@ export function RichTextToolbar({ formatState, onPress }: RichTextToolbarProps):
 
 /** Ionicons has no symbols for text styles, so those are letters. */
 function FormatSymbol({ format, color }: { format: TextFormat; color: ColorName }): ReactNode {
-  const { t } = useTranslation('campaigns', { keyPrefix: 'richText.symbols' });
+  const { t } = useTranslation('common', { keyPrefix: 'richText.symbols' });
   if (format === 'link') return <Icon name="link" color={color} />;
   if (format === 'unorderedList') return <Icon name="list" color={color} />;
   const isItalic = format === 'italic';

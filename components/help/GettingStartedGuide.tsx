@@ -7,17 +7,17 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
-import { IconTile } from '@/components/common/IconTile';
+import { IconTile, SMALL_TILE_SIZE } from '@/components/common/IconTile';
 import { Section } from '@/components/common/Section';
 import { Touchable } from '@/components/common/Touchable';
 
 const TOPICS = [
-  { name: 'contacts', href: '/import', icon: 'people', tone: 'blue' },
+  { name: 'contacts', href: '/import', icon: 'people', tone: 'sky' },
   { name: 'bookings', href: '/booking-type/new', icon: 'calendar', tone: 'violet' },
-  { name: 'payments', href: '/settings/payments', icon: 'card', tone: 'green' },
+  { name: 'payments', href: '/settings/payments', icon: 'card', tone: 'pink' },
   { name: 'inbox', href: '/settings/channels', icon: 'chatbox-ellipses', tone: 'amber' },
-  { name: 'funnels', href: '/funnels', icon: 'funnel', tone: 'sky' },
-  { name: 'courses', href: '/courses', icon: 'play-circle', tone: 'pink' },
+  { name: 'funnels', href: '/funnels', icon: 'funnel', tone: 'blue' },
+  { name: 'courses', href: '/courses', icon: 'school', tone: 'green' },
   { name: 'team', href: '/settings/users', icon: 'person-add', tone: 'slate' },
 ] as const;
 const STEP_NAMES = ['first', 'second', 'third'] as const;
@@ -25,7 +25,7 @@ const STEP_NAMES = ['first', 'second', 'third'] as const;
 type GuideTopic = (typeof TOPICS)[number];
 
 export function GettingStartedGuide(): ReactNode {
-  const { t } = useTranslation('team', { keyPrefix: 'guide' });
+  const { t } = useTranslation('help', { keyPrefix: 'guide' });
   const [expandedTopic, setExpandedTopic] = useState<GuideTopic | null>(TOPICS[0]);
   return (
     <Section title={t('title')}>
@@ -39,7 +39,7 @@ export function GettingStartedGuide(): ReactNode {
                 onPress={() => setExpandedTopic(isExpanded ? null : topic)}
                 className="flex-row items-center gap-3 px-3.5 py-3"
               >
-                <IconTile icon={topic.icon} tone={topic.tone} size={36} />
+                <IconTile icon={topic.icon} tone={topic.tone} size={SMALL_TILE_SIZE} />
                 <AppText variant="row" className="flex-1">
                   {t(`${topic.name}.title`)}
                 </AppText>
@@ -55,7 +55,7 @@ export function GettingStartedGuide(): ReactNode {
 }
 
 function TopicSteps({ name, href, tone }: GuideTopic): ReactNode {
-  const { t } = useTranslation('team', { keyPrefix: 'guide' });
+  const { t } = useTranslation('help', { keyPrefix: 'guide' });
   return (
     <View className="gap-2.5 px-3.5 pb-3.5">
       {STEP_NAMES.map((stepName, index) => (

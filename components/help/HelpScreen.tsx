@@ -21,11 +21,11 @@ const LINKS = [
 ] as const;
 
 export function HelpScreen(): ReactNode {
-  const { t } = useTranslation(['team', 'common']);
+  const { t } = useTranslation(['help', 'common']);
   const query = useQuery(getHelpLinksOptions());
   return (
     <Screen>
-      <StackHeader title={t('help.title')} subtitle={t('help.subtitle')} />
+      <StackHeader title={t('title')} subtitle={t('subtitle')} />
       <ScreenScroll>
         {query.isPending && (
           <Skeleton>
@@ -36,7 +36,7 @@ export function HelpScreen(): ReactNode {
           <Notice
             tone="amber"
             icon="cloud-offline-outline"
-            message={t('help.linksFailed')}
+            message={t('linksFailed')}
             action={{ label: t('common:actions.retry'), onPress: query.refetch }}
           />
         )}
@@ -45,8 +45,8 @@ export function HelpScreen(): ReactNode {
           return url ? (
             <Card key={name}>
               <Row
-                title={t(`help.${name}.title`)}
-                subtitle={t(`help.${name}.subtitle`)}
+                title={t(`${name}.title`)}
+                subtitle={t(`${name}.subtitle`)}
                 leading={<IconTile icon={icon} tone={tone} />}
                 trailing={<Icon name="open-outline" size={18} color="muted" />}
                 onPress={() => void openBrowserAsync(url)}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { IconTile } from '@/components/common/IconTile';
+import { SkeletonBlock } from '@/components/common/Skeleton';
 import { Touchable } from '@/components/common/Touchable';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
@@ -45,10 +46,12 @@ export function FeatureGrid({ summary }: { summary: MarketingSummary | undefined
               <AppText variant="row" numberOfLines={1}>
                 {t(`${name}.title`)}
               </AppText>
-              {captions && (
+              {captions ? (
                 <AppText variant="secondary" numberOfLines={1}>
                   {captions[name]}
                 </AppText>
+              ) : (
+                <SkeletonBlock className="mt-1.5 h-3 w-14" />
               )}
             </View>
           </Touchable>

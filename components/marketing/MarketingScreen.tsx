@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { UpNextSection } from '@/components/campaigns/UpNextSection';
 import { ActionSheet } from '@/components/common/ActionSheet';
-import { EmptyState } from '@/components/common/EmptyState';
+import { CalloutCard } from '@/components/common/CalloutCard';
 import { ErrorState } from '@/components/common/ErrorState';
 import { TabHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen, ScreenScroll } from '@/components/common/Screen';
+import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
 import { TopFunnelCard } from '@/components/funnels/TopFunnelCard';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { getMarketingSummaryOptions } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -36,12 +37,18 @@ export function MarketingScreen(): ReactNode {
       />
       <ScreenScroll>
         <FeatureGrid summary={summary} />
+        {!summary && !error && (
+          <Skeleton>
+            <SkeletonRows rowCount={2} />
+          </Skeleton>
+        )}
         {!summary && error && (
           <ErrorState error={error} subject={t('marketing.subject')} onRetry={refetch} />
         )}
         {summary?.liveFunnelCount === 0 && (
-          <EmptyState
-            icon="funnel-outline"
+          <CalloutCard
+            icon="magnet"
+            tone="blue"
             title={t('marketing.emptyTitle')}
             message={t('marketing.emptyMessage')}
             action={{

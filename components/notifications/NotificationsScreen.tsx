@@ -2,14 +2,13 @@ import { openSettings } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/common/AppText';
 import { CalloutCard } from '@/components/common/CalloutCard';
 import { RowGroup } from '@/components/common/Card';
 import { StackHeader } from '@/components/common/Header';
-import { IconTile } from '@/components/common/IconTile';
+import { IconTile, SMALL_TILE_SIZE } from '@/components/common/IconTile';
 import { Notice } from '@/components/common/Notice';
 import { Screen, ScreenScroll } from '@/components/common/Screen';
-import { Section } from '@/components/common/Section';
+import { Footnote, Section } from '@/components/common/Section';
 import { ScreenSkeleton } from '@/components/common/Skeleton';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { useWorkspace } from '@/context/WorkspaceContext';
@@ -57,7 +56,7 @@ export function NotificationsScreen(): ReactNode {
                     key={kind}
                     label={t(`kinds.${kind}.label`)}
                     subtitle={t(`kinds.${kind}.hint`, HINT_VALUES)}
-                    leading={<IconTile icon={icon} tone={tone} size={36} />}
+                    leading={<IconTile icon={icon} tone={tone} size={SMALL_TILE_SIZE} />}
                     value={isGranted && !disabledKinds.includes(kind)}
                     isDisabled={!isGranted}
                     onChange={(isEnabled) => setKindEnabled(kind, isEnabled)}
@@ -66,9 +65,7 @@ export function NotificationsScreen(): ReactNode {
               </RowGroup>
             </Section>
           ))}
-          <AppText variant="caption" className="px-0.5">
-            {t('delay')}
-          </AppText>
+          <Footnote>{t('delay')}</Footnote>
         </ScreenScroll>
       ) : (
         <ScreenSkeleton />

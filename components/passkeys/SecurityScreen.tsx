@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { AppLockSection } from '@/components/appLock/AppLockSection';
 import { AddButton } from '@/components/common/AddButton';
-import { AppText } from '@/components/common/AppText';
 import { CalloutCard } from '@/components/common/CalloutCard';
 import { Card, RowGroup } from '@/components/common/Card';
 import { ErrorState } from '@/components/common/ErrorState';
 import { StackHeader } from '@/components/common/Header';
 import { Notice } from '@/components/common/Notice';
 import { Screen, ScreenScroll } from '@/components/common/Screen';
-import { Section } from '@/components/common/Section';
+import { Footnote, Section } from '@/components/common/Section';
 import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useAllPages } from '@/hooks/useAllPages';
@@ -75,9 +74,7 @@ function PasskeyList(): ReactNode {
         </>
       )}
       {isSupported ? (
-        <AppText variant="caption" className="px-0.5">
-          {t('emailCode')}
-        </AppText>
+        <Footnote>{t('emailCode')}</Footnote>
       ) : (
         <Notice tone="amber" icon="information-circle-outline" message={t('unsupported')} />
       )}

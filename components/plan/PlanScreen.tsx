@@ -2,12 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NotFoundState, OwnerOnlyState } from '@/components/common/ErrorState';
-import { StackHeader } from '@/components/common/Header';
 import { QueryScreen } from '@/components/common/QueryContent';
-import { Screen } from '@/components/common/Screen';
+import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { OwnerGate } from '@/components/shell/OwnerGate';
 import { useAdapters } from '@/context/AdaptersContext';
-import { useWorkspace } from '@/context/WorkspaceContext';
 import type { Billing } from '@/services/device/billing';
 
 import { PlanChooser } from './PlanChooser';
@@ -15,13 +13,11 @@ import { PlanChooser } from './PlanChooser';
 export function PlanScreen(): ReactNode {
   const { t } = useTranslation('device');
   const { billing } = useAdapters();
-  const { role } = useWorkspace();
-  if (billing && role === 'owner') return <PlanLoader billing={billing} />;
+  if (!billing) return <NotFoundScreen />;
   return (
-    <Screen>
-      <StackHeader title={t('plan.title')} />
-      {billing ? <OwnerOnlyState /> : <NotFoundState />}
-    </Screen>
+    <OwnerGate title={t('plan.title')}>
+      <PlanLoader billing={billing} />
+    </OwnerGate>
   );
 }
 

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { RowGroup } from '@/components/common/Card';
 import { StackHeader } from '@/components/common/Header';
@@ -12,7 +11,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Row } from '@/components/common/Row';
 import { Screen, ScreenScroll } from '@/components/common/Screen';
-import { Section } from '@/components/common/Section';
+import { Footnote, Section } from '@/components/common/Section';
 import type { BookingMessageKind } from '@/services/api/generated';
 import { listBookingMessagesOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { Tone } from '@/utils/theme';
@@ -46,18 +45,14 @@ export function BookingMessagesScreen(): ReactNode {
                     title={t(`kinds.${kind}.title`)}
                     subtitle={t(`kinds.${kind}.subtitle`)}
                     leading={<IconTile {...TILE_BY_KIND[kind]} />}
-                    trailing={
-                      isSameText(text, defaultText) ? undefined : (
-                        <Badge label={t('edited')} tone="blue" />
-                      )
+                    badge={
+                      !isSameText(text, defaultText) && <Badge label={t('edited')} tone="blue" />
                     }
                     onPress={() => router.push(`/settings/reminders/${kind}`)}
                   />
                 ))}
               </RowGroup>
-              <AppText variant="caption" className="px-0.5">
-                {t('timing')}
-              </AppText>
+              <Footnote>{t('timing')}</Footnote>
             </Section>
             <OwnerAlertsSection />
           </ScreenScroll>

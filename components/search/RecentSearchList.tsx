@@ -13,18 +13,12 @@ export function RecentSearchList({
   clearSearches,
   onSelect,
 }: RecentSearches & { onSelect: (search: string) => void }): ReactNode {
-  const { t } = useTranslation(['team', 'common']);
+  const { t } = useTranslation(['search', 'common']);
   if (searches.length === 0)
-    return (
-      <EmptyState
-        icon="search-outline"
-        title={t('search.emptyTitle')}
-        message={t('search.emptyMessage')}
-      />
-    );
+    return <EmptyState icon="search-outline" title={t('emptyTitle')} message={t('emptyMessage')} />;
   return (
     <Section
-      title={t('search.recent')}
+      title={t('recent')}
       action={{ label: t('common:actions.clear'), onPress: clearSearches }}
     >
       <RowGroup>

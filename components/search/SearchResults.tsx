@@ -9,7 +9,6 @@ import { Notice } from '@/components/common/Notice';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
-import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { isNetworkError } from '@/services/api/errors';
 
 import { SEARCH_KINDS, type SearchScope } from './searchKinds';
@@ -33,8 +32,7 @@ export function SearchResults({
   onOpen,
   onClear,
 }: SearchResultsProps): ReactNode {
-  const { t } = useTranslation(['team', 'common']);
-  const isNarrow = useIsNarrowScreen();
+  const { t } = useTranslation(['search', 'common']);
   const { rowsByKind, isLoading, error, refetch } = useSearchRows(search);
   const kinds = (scope === 'all' ? SEARCH_KINDS : [scope]).filter(
     (kind) => rowsByKind[kind].length > 0,
@@ -48,7 +46,7 @@ export function SearchResults({
           <SkeletonRows rowCount={4} />
         </Skeleton>
       );
-    if (error) return <ErrorState error={error} subject={t('search.subject')} onRetry={refetch} />;
+    if (error) return <ErrorState error={error} subject={t('subject')} onRetry={refetch} />;
     return <NoSearchResults search={search} onClear={onClear} />;
   }
   return (
@@ -57,28 +55,19 @@ export function SearchResults({
         <Notice
           tone="amber"
           icon="alert-circle-outline"
-          message={t(isNetworkError(error) ? 'search.offline' : 'search.incomplete')}
+          message={t(isNetworkError(error) ? 'offline' : 'incomplete')}
           action={{ label: t('common:actions.retry'), onPress: refetch }}
         />
       )}
       {kinds.map((kind) => {
         const rows = rowsByKind[kind];
         const hasMoreRows = scope === 'all' && rows.length > rowLimit;
-        const seeAll = { label: t('search.seeAll'), onPress: () => onScopeChange(kind) };
+        const seeAll = { label: t('seeAll'), onPress: () => onScopeChange(kind) };
         return (
-          <Section
-            key={kind}
-            title={t(`search.scopes.${kind}`)}
-            action={hasMoreRows ? seeAll : undefined}
-          >
+          <Section key={kind} title={t(`scopes.${kind}`)} action={hasMoreRows ? seeAll : undefined}>
             <RowGroup>
-              {rows.slice(0, rowLimit).map(({ href, leading, ...row }) => (
-                <Row
-                  key={href}
-                  {...row}
-                  leading={!isNarrow && leading}
-                  onPress={() => onOpen(href)}
-                />
+              {rows.slice(0, rowLimit).map(({ href, ...row }) => (
+                <Row key={href} {...row} onPress={() => onOpen(href)} />
               ))}
             </RowGroup>
           </Section>
@@ -86,7 +75,7 @@ export function SearchResults({
       })}
       {scope !== 'all' && rowsByKind[scope].length >= MAX_ROW_COUNT && (
         <AppText variant="caption" className="text-center">
-          {t('search.truncated', { rowCount: MAX_ROW_COUNT })}
+          {t('truncated', { rowCount: MAX_ROW_COUNT })}
         </AppText>
       )}
     </>

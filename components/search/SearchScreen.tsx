@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View, ScrollView, Keyboard } from 'react-native';
 
 import { FilterChips } from '@/components/common/FilterChips';
-import { HeaderSurface } from '@/components/common/Header';
-import { IconButton } from '@/components/common/IconButton';
+import { BackButton, HeaderSurface } from '@/components/common/Header';
 import { Screen } from '@/components/common/Screen';
 import { SearchBar } from '@/components/common/SearchBar';
 import { useContentBottomPadding } from '@/components/common/tabBarLayout';
 import { useDebouncedSearch } from '@/hooks/useDebouncedSearch';
 import { useRecentSearches } from '@/hooks/useRecentSearches';
-import { closeScreen } from '@/services/navigation';
 
 import { RecentSearchList } from './RecentSearchList';
 import { SEARCH_KINDS, type SearchScope } from './searchKinds';
@@ -20,7 +18,7 @@ import { SearchResults } from './SearchResults';
 const SCOPES: SearchScope[] = ['all', ...SEARCH_KINDS];
 
 export function SearchScreen(): ReactNode {
-  const { t } = useTranslation(['team', 'common']);
+  const { t } = useTranslation('search');
   const [text, setText] = useState('');
   const [scope, setScope] = useState<SearchScope>('all');
   const search = useDebouncedSearch(text);
@@ -30,19 +28,9 @@ export function SearchScreen(): ReactNode {
     <Screen>
       <HeaderSurface>
         <View className="min-h-12 flex-row items-center gap-2">
-          <IconButton
-            icon="arrow-back"
-            label={t('common:actions.back')}
-            variant="outlined"
-            onPress={closeScreen}
-          />
+          <BackButton />
           <View className="flex-1">
-            <SearchBar
-              value={text}
-              onChange={setText}
-              placeholder={t('search.placeholder')}
-              autoFocus
-            />
+            <SearchBar value={text} onChange={setText} placeholder={t('placeholder')} autoFocus />
           </View>
         </View>
       </HeaderSurface>
@@ -50,10 +38,14 @@ export function SearchScreen(): ReactNode {
         values={SCOPES}
         value={scope}
         onChange={setScope}
-        getLabel={(name) => t(`search.scopes.${name}`)}
+        getLabel={(name) => t(`scopes.${name}`)}
       />
-      <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
-        <View className="gap-2 px-4 pt-1" style={{ paddingBottom: useContentBottomPadding() }}>
+      <ScrollView
+        contentContainerClassName="grow"
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      >
+        <View className="grow gap-2 px-4 pt-1" style={{ paddingBottom: useContentBottomPadding() }}>
           {search === '' ? (
             <RecentSearchList {...recent} onSelect={setText} />
           ) : (

@@ -22,7 +22,7 @@ interface SearchRow {
   title: string;
   subtitle?: string;
   leading: ReactNode;
-  trailing: ReactNode;
+  badge: ReactNode;
 }
 
 interface SearchRows {
@@ -54,26 +54,26 @@ export function useSearchRows(search: string): SearchRows {
         title: contact.displayName,
         subtitle: formatContactAddress(contact, country),
         leading: <Avatar name={contact.displayName} />,
-        trailing: <Badge label={t(`stages.${contact.stage}`)} tone={STAGE_TONES[contact.stage]} />,
+        badge: <Badge label={t(`stages.${contact.stage}`)} tone={STAGE_TONES[contact.stage]} />,
       })),
       appointments: appointments.map(({ id, name, contact, startAt, color, status }) => ({
         href: `/appointment/${id}`,
         title: contact.displayName,
         subtitle: `${name}\n${formatDateTime(startAt, timeZone)}`,
         leading: <IconTile icon="calendar" tone={color} />,
-        trailing: <AppointmentStatusBadge status={status} />,
+        badge: <AppointmentStatusBadge status={status} />,
       })),
       funnels: funnels.map(({ id, name, status }) => ({
         href: `/funnels/${id}`,
         title: name,
-        leading: <IconTile icon="funnel" tone="sky" />,
-        trailing: <FunnelStatusBadge status={status} />,
+        leading: <IconTile icon="funnel" tone="blue" />,
+        badge: <FunnelStatusBadge status={status} />,
       })),
       courses: courses.map(({ id, title, isPublished }) => ({
         href: `/courses/${id}`,
         title,
-        leading: <IconTile icon="play-circle" tone="pink" />,
-        trailing: <FunnelStatusBadge status={isPublished ? 'published' : 'draft'} />,
+        leading: <IconTile icon="school" tone="green" />,
+        badge: <FunnelStatusBadge status={isPublished ? 'published' : 'draft'} />,
       })),
     },
   };

@@ -67,6 +67,12 @@ function BrandForm({ brand }: { brand: BrandResponse }): ReactNode {
       <BrandPreview brand={brand} logoUrl={logo.url} color={color} fontPair={fontPair} />
       <FormSection title={t('brand.look')}>
         <ColorSwatches {...form.bindField('color')} />
+        <TextField
+          {...form.bindField('color')}
+          label={t('brand.colorCode')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
         <ChipField
           {...form.bindField('fontPair')}
           label={t('brand.fonts')}
@@ -76,12 +82,6 @@ function BrandForm({ brand }: { brand: BrandResponse }): ReactNode {
           label={t('brand.logo')}
           imageUrl={logo.url}
           onChange={(media) => form.bindField('logo').onChange(media ?? { id: null, url: null })}
-        />
-        <TextField
-          {...form.bindField('color')}
-          label={t('brand.colorCode')}
-          autoCapitalize="characters"
-          autoCorrect={false}
         />
       </FormSection>
     </FormScreen>

@@ -9,7 +9,7 @@ import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { Card, RowGroup } from '@/components/common/Card';
 import { StackHeader } from '@/components/common/Header';
-import { IconTile } from '@/components/common/IconTile';
+import { IconTile, SMALL_TILE_SIZE } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { Screen, ScreenScroll } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
@@ -18,9 +18,8 @@ import { type ThemePreference, useAppearance } from '@/context/ThemeContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { getCurrentUserOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 
-import { useSettingsSections } from './settingsSections';
+import { useSettingsSections } from './useSettingsSections';
 
-const ICON_SIZE = 36;
 const THEME_PREFERENCES: ThemePreference[] = ['system', 'light', 'dark'];
 
 export function SettingsScreen(): ReactNode {
@@ -53,7 +52,7 @@ export function SettingsScreen(): ReactNode {
                   key={name}
                   title={t(`rows.${name}.title`)}
                   subtitle={t(`rows.${name}.subtitle`)}
-                  leading={<IconTile icon={icon} tone={tone} size={ICON_SIZE} />}
+                  leading={<IconTile icon={icon} tone={tone} size={SMALL_TILE_SIZE} />}
                   onPress={() => router.push(href)}
                 />
               ))}

@@ -3,13 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
-import { OwnerOnlyState } from '@/components/common/ErrorState';
-import { StackHeader } from '@/components/common/Header';
 import { QueryScreen } from '@/components/common/QueryContent';
-import { Screen } from '@/components/common/Screen';
 import { FormScreen } from '@/components/form/FormScreen';
 import { FormSection } from '@/components/form/FormSection';
 import { TextField } from '@/components/form/TextField';
+import { OwnerGate } from '@/components/shell/OwnerGate';
 import { RegionFields } from '@/components/workspaces/RegionFields';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useForm } from '@/hooks/useForm';
@@ -23,20 +21,14 @@ import { showToast } from '@/services/toast';
 
 export function WorkspaceSettingsScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'auth']);
-  const { role } = useWorkspace();
   const query = useQuery(getRegionOptionsOptions());
   const title = t('rows.workspace.title');
-  if (role !== 'owner')
-    return (
-      <Screen>
-        <StackHeader title={title} />
-        <OwnerOnlyState />
-      </Screen>
-    );
   return (
-    <QueryScreen query={query} title={title} subject={t('auth:workspace.subject')}>
-      {(options) => <WorkspaceForm options={options} />}
-    </QueryScreen>
+    <OwnerGate title={title}>
+      <QueryScreen query={query} title={title} subject={t('auth:workspace.subject')}>
+        {(options) => <WorkspaceForm options={options} />}
+      </QueryScreen>
+    </OwnerGate>
   );
 }
 

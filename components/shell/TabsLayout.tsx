@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { CountBadge } from '@/components/common/Badge';
 import { Icon } from '@/components/common/Icon';
 import { TAB_BAR_HEIGHT, useBottomInset } from '@/components/common/tabBarLayout';
 import { Touchable } from '@/components/common/Touchable';
+import { useColors } from '@/context/ThemeContext';
 import { useUnreadCount } from '@/hooks/useUnreadCount';
 import { playSelectionHaptic } from '@/services/haptics';
 import { FLOATING_SHADOW } from '@/utils/theme';
@@ -19,14 +21,42 @@ const TABS = [
   { routeName: 'inbox', labelKey: 'tabs.inbox', icon: 'chatbox-ellipses' },
   { routeName: 'marketing', labelKey: 'tabs.marketing', icon: 'rocket' },
 ] as const;
+const BACKDROP_OVERHANG = 16;
 
 export function TabsLayout(): ReactNode {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <FloatingTabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (
+        <>
+          <TabBarBackdrop />
+          <FloatingTabBar {...props} />
+        </>
+      )}
+    >
       {TABS.map(({ routeName }) => (
         <Tabs.Screen key={routeName} name={routeName} />
       ))}
     </Tabs>
+  );
+}
+
+/** Fades out the content that scrolls behind the bar, so that none shows around it. */
+function TabBarBackdrop(): ReactNode {
+  const { page } = useColors();
+  return (
+    <LinearGradient
+      colors={[`${page}00`, page]}
+      locations={[0, 0.3]}
+      style={{
+        position: 'absolute',
+        left: 0,
+        right: 0,
+        bottom: 0,
+        height: useBottomInset() + TAB_BAR_HEIGHT + BACKDROP_OVERHANG,
+        pointerEvents: 'none',
+      }}
+    />
   );
 }
 
@@ -53,7 +83,7 @@ function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
               playSelectionHaptic();
               navigation.navigate(routeName);
             }}
-            className="flex-1 items-center justify-center gap-0.5"
+            className="min-w-12 flex-auto items-center justify-center gap-0.5"
           >
             {isActive && <View className="absolute top-0 h-[3px] w-6 rounded-b-badge bg-accent" />}
             <View

@@ -1,43 +1,39 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { object, string } from 'yup';
+import { object } from 'yup';
 
 import { Card } from '@/components/common/Card';
-import { OwnerOnlyState } from '@/components/common/ErrorState';
-import { StackHeader } from '@/components/common/Header';
-import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { FormScreen } from '@/components/form/FormScreen';
 import { EMAIL_INPUT, TextField } from '@/components/form/TextField';
+import { OwnerGate } from '@/components/shell/OwnerGate';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useForm } from '@/hooks/useForm';
 import type { Role } from '@/services/api/generated';
 import { inviteUserMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
+import { buildEmailSchema } from '@/utils/validation';
 
 import { RoleChoices } from './RoleChoices';
 
 export function InviteUserScreen(): ReactNode {
   const { t } = useTranslation('team');
-  if (useWorkspace().role === 'owner') return <InviteUserForm />;
   return (
-    <Screen>
-      <StackHeader title={t('invite.title')} />
-      <OwnerOnlyState />
-    </Screen>
+    <OwnerGate title={t('invite.title')}>
+      <InviteUserForm />
+    </OwnerGate>
   );
 }
 
 function InviteUserForm(): ReactNode {
-  const { t } = useTranslation(['team', 'common']);
+  const { t } = useTranslation('team');
   const workspace = useWorkspace();
   const invitation = useMutation(inviteUserMutation());
-  const invalidEmail = t('common:errors.invalid_email');
   const form = useForm<{ email: string; role: Role }>({
     initialValues: { email: '', role: 'team' },
-    validationSchema: object({ email: string().trim().required(invalidEmail).email(invalidEmail) }),
+    validationSchema: object({ email: buildEmailSchema() }),
     onSubmit: async (body) => {
       const { email } = await invitation.mutateAsync({ body });
       showToast({ message: t('invite.sent', { email }) });

@@ -7,7 +7,6 @@ import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { MembershipResponse } from '@/services/api/generated';
 import { formatDate } from '@/utils/dates';
 
@@ -22,7 +21,6 @@ interface MemberCardProps {
 
 export function MemberCard({ membership, onPress }: MemberCardProps): ReactNode {
   const { t } = useTranslation(['team', 'auth']);
-  const isNarrow = useIsNarrowScreen();
   const { timeZone } = useWorkspace();
   const { email, role, status, invitedAt, isCurrentUser } = membership;
   const name = getMemberName(membership);
@@ -33,8 +31,8 @@ export function MemberCard({ membership, onPress }: MemberCardProps): ReactNode 
         <Row
           title={isCurrentUser ? t('currentUser', { name }) : name}
           subtitle={email}
-          leading={!isNarrow && <Avatar name={name} />}
-          trailing={
+          leading={<Avatar name={name} />}
+          badge={
             <Badge label={t(`roles.${role}.badge`)} tone={role === 'owner' ? 'violet' : 'slate'} />
           }
           onPress={onPress}
@@ -47,8 +45,8 @@ export function MemberCard({ membership, onPress }: MemberCardProps): ReactNode 
       <Row
         title={email}
         subtitle={`${t(`auth:roles.${role}`)} · ${formatDate(invitedAt, timeZone)}`}
-        leading={!isNarrow && <IconTile icon="mail" tone={tone} />}
-        trailing={<Badge label={t(`status.${status}`)} tone={tone} />}
+        leading={<IconTile icon="mail" tone={tone} />}
+        badge={<Badge label={t(`status.${status}`)} tone={tone} />}
         onPress={onPress}
       />
     </Card>

@@ -1,16 +1,19 @@
-import { createUniqueEmail } from '../support/api';
+import { createUniqueEmail, waitForOutboxItem } from '../support/api';
 import { getButton, getTextbox, openApp } from '../support/app';
 import { test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
+import { capturePublicPage, captureScreen } from '../support/screenshots';
 import { requestCode, signInWithCode } from '../support/signIn';
 
 test('sign in', async ({ page }) => {
   await page.goto('/');
   await getTextbox(page, 'Email').waitFor();
   await captureScreen(page, 'account/sign-in');
-  await requestCode(page, createUniqueEmail());
+  const email = createUniqueEmail();
+  await requestCode(page, email);
   await getTextbox(page, 'Six-digit code').fill('000000');
   await captureScreen(page, 'account/wrong-code');
+  await page.setContent((await waitForOutboxItem(email, /sign-in code/)).htmlBody!);
+  await capturePublicPage(page, 'account/code-email');
 });
 
 test('create workspace', async ({ page }) => {
@@ -20,6 +23,13 @@ test('create workspace', async ({ page }) => {
   await captureScreen(page, 'account/create-workspace-invalid');
   await page.getByRole('button', { name: 'Time zone:' }).click();
   await captureScreen(page, 'account/time-zones');
+  await page.getByRole('searchbox').fill('zzz');
+  await captureScreen(page, 'account/time-zones-no-results');
+  await page.getByRole('searchbox').fill('ivoire cote');
+  await page.getByRole('dialog').getByText('Abidjan time').click();
+  await getButton(page, /^Time zone: Abidjan/).waitFor();
+  await getButton(page, 'Account').click();
+  await captureScreen(page, 'account/menu');
 });
 
 test('workspace picker', async ({ page, account }) => {

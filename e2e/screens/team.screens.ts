@@ -1,6 +1,6 @@
 import { DEMO_ASSISTANT_EMAIL } from '../../dev/logins';
 import { createSession, createUniqueEmail, enterWorkspace } from '../support/api';
-import { getButton, getTextbox, getVisibleText, openApp } from '../support/app';
+import { getButton, getVisibleText, openApp } from '../support/app';
 import { test } from '../support/fixtures';
 import { capturePublicPage, captureScreen } from '../support/screenshots';
 import { signInWithCode } from '../support/signIn';
@@ -75,70 +75,11 @@ test('team member', async ({ page, demoAccount }) => {
     page,
     enterWorkspace(await createSession(DEMO_ASSISTANT_EMAIL), demoAccount.workspaceId),
   );
+  await getButton(page, 'Settings').click();
+  await captureScreen(page, 'team-member/settings');
   for (const path of OWNER_SETTINGS) {
     await page.goto(`/settings/${path}`);
     await getButton(page, 'Back').waitFor();
     await captureScreen(page, `team-member/${path.replaceAll('/', '-')}`);
   }
-});
-
-test('help and deletion', async ({ page, demoAccount }) => {
-  await openApp(page, demoAccount, '/settings');
-  for (const [name, row] of Object.entries({
-    'delete-workspace': 'Delete workspace',
-    'delete-account-blocked': 'Delete account',
-  })) {
-    await getButton(page, row).click();
-    await captureScreen(page, `settings/${name}`);
-    await getButton(page, 'Back').click();
-  }
-  await captureScreen(page, 'settings/account');
-  await getButton(page, /^Help/).click();
-  await getButton(page, /^Live chat/).waitFor();
-  await captureScreen(page, 'settings/help');
-});
-
-test('export and account deletion', async ({ page, account }) => {
-  await openApp(page, account, '/settings/export');
-  await getButton(page, 'Start export').waitFor();
-  await captureScreen(page, 'settings/export');
-  await getButton(page, 'Start export').click();
-  await getButton(page, /^Download/).waitFor();
-  await captureScreen(page, 'settings/export-ready');
-  for (const status of ['building', 'failed']) {
-    await page.route('**/workspace/exports/latest', (route) =>
-      route.fulfill({ json: { export: { status, progressPercent: 60 } } }),
-    );
-    await page.reload();
-    await getVisibleText(page, 'Files').waitFor();
-    await captureScreen(page, `settings/export-${status}`);
-  }
-  await page.goto('/settings/delete-account');
-  await getTextbox(page, /to confirm/).fill('delete');
-  await getButton(page, 'Delete my account forever').click();
-  await captureScreen(page, 'settings/delete-account');
-});
-
-test('search', async ({ page, demoAccount }) => {
-  await openApp(page, demoAccount);
-  await getButton(page, 'Search').click();
-  await captureScreen(page, 'search/empty');
-  for (const [name, search] of Object.entries({
-    'no-results': 'zzzz',
-    content: 'pric',
-    person: 'amara',
-  })) {
-    await page.getByRole('searchbox').fill(search);
-    await captureScreen(page, `search/${name}`);
-  }
-  await getButton(page, /Amara Lindqvist/)
-    .first()
-    .click();
-  await getButton(page, 'Back').click();
-  await page.getByRole('searchbox').clear();
-  await captureScreen(page, 'search/recent');
-  await page.context().setOffline(true);
-  await page.getByRole('searchbox').fill('daniel');
-  await getVisibleText(page, /Only contacts/).waitFor();
-  await captureScreen(page, 'search/offline');
 });

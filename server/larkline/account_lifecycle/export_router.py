@@ -9,7 +9,7 @@ from larkline.account_lifecycle.export_archive import get_archive_path
 from larkline.account_lifecycle.schemas import ExportLink, LatestExport, WorkspaceExportResponse
 from larkline.core.errors import ConflictError, NotFoundError
 from larkline.core.locks import acquire_advisory_lock
-from larkline.core.signed_ids import sign_id, verify_signed_id
+from larkline.core.signed_ids import sign_expiring_id, verify_expiring_id
 from larkline.models.account_lifecycle import ExportStatus, WorkspaceExport
 from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession, Now
 from larkline.runtime.rate_limits import enforce_rate_limit
@@ -19,6 +19,7 @@ from larkline.workspaces.scoping import get_workspace_record
 EXPORT_LIFETIME = timedelta(hours=48)
 LINK_LIFETIME = timedelta(hours=1)
 EXPORT_RATE = "10 per hour"
+SIGNING_PURPOSE = "workspace_export"
 
 router = APIRouter(prefix="/workspace/exports", tags=["exports"])
 
@@ -76,7 +77,7 @@ def create_export_link(
     if export.status != ExportStatus.READY:
         raise ConflictError("export_not_ready", f"export_id={export_id} has status={export.status}")
     expires = int(min(now + LINK_LIFETIME, export.expires_at).timestamp())
-    token = sign_id(runtime.settings, _get_signing_purpose(expires), export.id)
+    token = sign_expiring_id(runtime.settings, SIGNING_PURPOSE, export.id, expires)
     return ExportLink(
         url=f"{runtime.settings.public_url}{router.prefix}/files/{token}?expires={expires}"
     )
@@ -86,16 +87,12 @@ def create_export_link(
 def download_export(
     token: str, expires: int, session: DatabaseSession, runtime: CurrentRuntime, now: Now
 ) -> FileResponse:
-    export_id = verify_signed_id(runtime.settings, _get_signing_purpose(expires), token)
+    export_id = verify_expiring_id(runtime.settings, SIGNING_PURPOSE, token, expires, now)
     export = session.get(WorkspaceExport, export_id)
-    if export is None or expires <= now.timestamp():
-        raise NotFoundError(f"URL of WorkspaceExport id={export_id} has expired")
+    if export is None:
+        raise NotFoundError(f"WorkspaceExport id={export_id} does not exist")
     return FileResponse(
         get_archive_path(runtime.settings, export),
         filename=f"larkline-export-{export.created_at:%Y-%m-%d}.zip",
         headers={"Cache-Control": "no-store"},
     )
-
-
-def _get_signing_purpose(expires: int) -> str:
-    return f"workspace_export:{expires}"

@@ -2,6 +2,7 @@
 
 import base64
 import hmac
+from datetime import datetime
 from uuid import UUID
 
 from larkline.core.cryptography import derive_key
@@ -26,3 +27,16 @@ def verify_signed_id(settings: Settings, purpose: str, token: str) -> UUID:
     if not hmac.compare_digest(token, sign_id(settings, purpose, record_id)):
         raise NotFoundError(f"token for purpose={purpose} has an invalid signature")
     return record_id
+
+
+def sign_expiring_id(settings: Settings, purpose: str, record_id: UUID, expires: int) -> str:
+    """Return a token that is valid only together with expires, a Unix time."""
+    return sign_id(settings, f"{purpose}:{expires}", record_id)
+
+
+def verify_expiring_id(
+    settings: Settings, purpose: str, token: str, expires: int, now: datetime
+) -> UUID:
+    if expires <= now.timestamp():
+        raise NotFoundError(f"token for purpose={purpose} has expired")
+    return verify_signed_id(settings, f"{purpose}:{expires}", token)

@@ -10,12 +10,12 @@ from larkline.auth.dependencies import CurrentUserId
 from larkline.core.errors import NotFoundError
 from larkline.core.schemas import ApiModel
 from larkline.core.settings import Settings
-from larkline.core.signed_ids import verify_signed_id
+from larkline.core.signed_ids import verify_expiring_id
 from larkline.media.storage import (
+    SIGNING_PURPOSE,
     build_media_url,
     build_signed_media_url,
     get_media_path,
-    get_signing_purpose,
 )
 from larkline.media.uploads import MAX_FILE_BYTE_COUNT, build_media, write_upload
 from larkline.models.media import Media
@@ -90,10 +90,10 @@ def download_media(
 def download_private_media(
     token: str, expires: int, session: DatabaseSession, runtime: CurrentRuntime, now: Now
 ) -> FileResponse:
-    media_id = verify_signed_id(runtime.settings, get_signing_purpose(expires), token)
+    media_id = verify_expiring_id(runtime.settings, SIGNING_PURPOSE, token, expires, now)
     media = session.get(Media, media_id)
-    if media is None or expires <= now.timestamp():
-        raise NotFoundError(f"URL of Media id={media_id} has expired")
+    if media is None:
+        raise NotFoundError(f"Media id={media_id} does not exist")
     return build_file_response(runtime.settings, media, "private")
 
 

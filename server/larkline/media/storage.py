@@ -3,9 +3,10 @@ from pathlib import Path
 from uuid import UUID
 
 from larkline.core.settings import Settings
-from larkline.core.signed_ids import sign_id
+from larkline.core.signed_ids import sign_expiring_id
 
 SIGNED_URL_LIFETIME = timedelta(hours=2)
+SIGNING_PURPOSE = "media"
 
 
 def get_workspace_directory(settings: Settings, workspace_id: UUID) -> Path:
@@ -17,10 +18,6 @@ def get_media_path(settings: Settings, workspace_id: UUID, media_id: UUID) -> Pa
     return get_workspace_directory(settings, workspace_id) / str(media_id)
 
 
-def get_signing_purpose(expires: int) -> str:
-    return f"media:{expires}"
-
-
 def build_media_url(settings: Settings, media_id: UUID) -> str:
     return f"{settings.public_url}/media/{media_id}"
 
@@ -28,5 +25,5 @@ def build_media_url(settings: Settings, media_id: UUID) -> str:
 def build_signed_media_url(settings: Settings, media_id: UUID, now: datetime) -> str:
     """Return a URL that serves a private file for SIGNED_URL_LIFETIME."""
     expires = int((now + SIGNED_URL_LIFETIME).timestamp())
-    token = sign_id(settings, get_signing_purpose(expires), media_id)
+    token = sign_expiring_id(settings, SIGNING_PURPOSE, media_id, expires)
     return f"{settings.public_url}/private-media/{token}?expires={expires}"

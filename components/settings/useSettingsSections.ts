@@ -1,4 +1,5 @@
 import { useAdapters } from '@/context/AdaptersContext';
+import { useWorkspace } from '@/context/WorkspaceContext';
 
 const SETTINGS_SECTIONS = [
   {
@@ -49,16 +50,24 @@ const SETTINGS_SECTIONS = [
 ] as const;
 
 type SectionDefinition = (typeof SETTINGS_SECTIONS)[number];
+type SettingsRow = SectionDefinition['rows'][number];
 
 interface SettingsSection {
   name: SectionDefinition['name'];
-  rows: SectionDefinition['rows'][number][];
+  rows: SettingsRow[];
 }
 
+/** Leaves out the rows that would open only to refuse this user. */
 export function useSettingsSections(): SettingsSection[] {
   const hasBilling = useAdapters().billing !== undefined;
+  const isOwner = useWorkspace().role === 'owner';
+  const isShownByName: Partial<Record<SettingsRow['name'], boolean>> = {
+    workspace: isOwner,
+    export: isOwner,
+    plan: isOwner && hasBilling,
+  };
   return SETTINGS_SECTIONS.map(({ name, rows }) => ({
     name,
-    rows: rows.filter((row) => row.name !== 'plan' || hasBilling),
+    rows: rows.filter((row) => isShownByName[row.name] ?? true),
   }));
 }
