@@ -1,10 +1,16 @@
 from collections.abc import Sequence
+from contextlib import nullcontext
+from dataclasses import dataclass
 from email.utils import make_msgid
 
 from dev.outbox import DevOutbox, OutboxItem
 from dev.store import DevStore
 from larkline.providers.email import MailAccount, MailServer, OutgoingEmail
-from larkline.providers.errors import ChannelError, DeliveryError
+from larkline.providers.errors import (
+    INVALID_ADDRESS_CODE,
+    ChannelError,
+    DeliveryError,
+)
 from larkline.providers.mailbox import MailboxPosition
 from larkline.providers.receipts import DeliveryResult, Receipt
 
@@ -18,7 +24,7 @@ class FakeEmailSender:
 
     def send_email(self, email: OutgoingEmail) -> None:
         if email.recipient == UNKNOWN_RECIPIENT:
-            raise DeliveryError("invalid_address", "SMTP reply code=550", is_transient=False)
+            raise DeliveryError(INVALID_ADDRESS_CODE, "SMTP reply code=550", is_transient=False)
         self._outbox.add_item(
             OutboxItem(
                 channel="email",
@@ -31,19 +37,29 @@ class FakeEmailSender:
             )
         )
 
-    def send_emails(
-        self, emails: Sequence[OutgoingEmail], account: MailAccount | None
-    ) -> list[DeliveryResult]:
-        return [self._try_send_email(email, account) for email in emails]
+    def open_pool(
+        self, account: MailAccount | None, email_count: int
+    ) -> "nullcontext[FakeEmailPool]":
+        return nullcontext(FakeEmailPool(self, account, connection_count=email_count))
 
     def check_login(self, server: MailServer) -> None:
         _check_password(server, "smtp_login_failed")
 
-    def _try_send_email(self, email: OutgoingEmail, account: MailAccount | None) -> DeliveryResult:
+
+@dataclass
+class FakeEmailPool:
+    sender: FakeEmailSender
+    account: MailAccount | None
+    connection_count: int
+
+    def send_emails(self, emails: Sequence[OutgoingEmail]) -> list[DeliveryResult]:
+        return [self._try_send_email(email) for email in emails]
+
+    def _try_send_email(self, email: OutgoingEmail) -> DeliveryResult:
         try:
-            if account is not None:
-                self.check_login(account.smtp)
-            self.send_email(email)
+            if self.account is not None:
+                self.sender.check_login(self.account.smtp)
+            self.sender.send_email(email)
         except DeliveryError as error:
             return error
         return Receipt(provider_id=make_msgid(domain="example.com"), is_delivered=True)

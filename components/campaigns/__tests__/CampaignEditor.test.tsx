@@ -30,6 +30,7 @@ const DRAFT: CampaignResponse = {
   clickedCount: 0,
   unsubscribedCount: 0,
   retryableCount: 0,
+  unconfirmedCount: 0,
 };
 
 function renderEditor(overrides: Partial<CampaignResponse> = {}) {

@@ -9,6 +9,7 @@ from larkline.automations.editing import (
     require_complete_definition,
     set_enabled,
 )
+from larkline.automations.retrying import retry_failed_runs
 from larkline.automations.run_schemas import SimulationCreate, SimulationResponse
 from larkline.automations.schemas import AutomationCreate, AutomationResponse, AutomationUpdate
 from larkline.automations.serialization import serialize_automations
@@ -18,6 +19,7 @@ from larkline.automations.storage import load_definition
 from larkline.contacts.records import get_live_contact
 from larkline.core.invalidation import Topic
 from larkline.core.pagination import Page, fetch_page
+from larkline.core.schemas import CountResponse
 from larkline.models.automations import Automation
 from larkline.runtime.dependencies import DatabaseSession, Now
 from larkline.workspaces.dependencies import CurrentWorkspace
@@ -93,6 +95,17 @@ def delete_automation(
     )
     cancel_automation_runs(session, automation, now)
     session.delete(automation)
+
+
+@router.post("/{automation_id}/retry")
+def retry_automation(
+    automation_id: UUID, workspace: CurrentWorkspace, session: DatabaseSession, now: Now
+) -> CountResponse:
+    """Retry each contact's latest run if it failed, and return how many were retried."""
+    automation = get_workspace_record(
+        session, Automation, workspace.id, automation_id, for_update=True
+    )
+    return CountResponse(count=retry_failed_runs(session, automation, now))
 
 
 @router.post("/{automation_id}/test-runs")

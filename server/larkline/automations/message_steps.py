@@ -16,6 +16,7 @@ from larkline.models.automations import AutomationRun, RunOutcome, RunStatus
 from larkline.models.contacts import Contact
 from larkline.models.messaging import Message, MessageStatus
 from larkline.models.workspaces import Workspace
+from larkline.providers.errors import DELIVERY_UNKNOWN_CODE
 from larkline.runtime.context import get_settings
 
 
@@ -72,6 +73,7 @@ def collect_message_results(
         .join(Message, Message.id == AutomationRun.message_id)
         .where(match_ids(AutomationRun.id, run_ids))
         .options(defer(Message.body), defer(Message.html_body))
+        .order_by(Message.id)
         .with_for_update(of=Message)
     ).all()
     results = {}
@@ -91,8 +93,7 @@ def _get_message_result(message: Message, logged_attempt_count: int, now: dateti
             return StepResult(RunOutcome.SENT)
         case MessageStatus.SKIPPED:
             return StepResult(RunOutcome.SKIPPED, error_code)
-        case MessageStatus.FAILED if error_code == "delivery_unknown":
-            # The message may have arrived, so only a user decides to send it again.
+        case MessageStatus.FAILED if error_code == DELIVERY_UNKNOWN_CODE:
             return StepResult(RunOutcome.FAILED, error_code, attempt_number=attempt_number)
         case MessageStatus.FAILED:
             return build_failure(error_code, attempt_number, now)

@@ -1,33 +1,77 @@
+from collections.abc import Sequence
 from datetime import datetime
+from uuid import UUID
 
+from sqlalchemy import exists, or_, select, tuple_, update
 from sqlalchemy.exc import IntegrityError
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, aliased
 
-from larkline.automations.run_log import StepResult, log_result
+from larkline.automations.run_log import StepResult, log_result, match_ids
 from larkline.contacts.records import get_live_contact
 from larkline.core.errors import ConflictError
-from larkline.messaging.leases import requeue_message
-from larkline.models.automations import AutomationRun, RunOutcome, RunStatus
-from larkline.models.messaging import Message, MessageStatus
+from larkline.core.invalidation import Topic, invalidate_topics
+from larkline.messaging.leases import requeue_failed_messages
+from larkline.models.automations import (
+    ACTIVE_RUN_STATUSES,
+    Automation,
+    AutomationRun,
+    RunOutcome,
+    RunStatus,
+)
+from larkline.models.contacts import Contact
+from larkline.models.messaging import Message
 
 
 def retry_run(session: Session, run: AutomationRun, now: datetime) -> None:
-    """Give the step at which the locked run failed a new set of attempts."""
+    """Retry the locked run, or raise if it cannot continue."""
     if run.status != RunStatus.FAILED:
         raise ConflictError("run_not_failed", f"AutomationRun id={run.id} has status={run.status}")
     contact_id = get_live_contact(session, run.workspace_id, run.contact_id).id
-    run.status = RunStatus.RUNNING
-    run.resume_at = now
-    run.attempt_count = 0
     try:
-        session.flush()
+        _restart_failed_steps(session, run.workspace_id, [run.id], now)
     except IntegrityError as error:
         raise ConflictError(
             "run_already_active", f"Contact id={contact_id} has another active run"
         ) from error
-    log_result(session, [run.id], StepResult(RunOutcome.RETRIED), now)
-    if run.message_id is not None:
-        message = session.get_one(Message, run.message_id, with_for_update=True)
-        # A user may already have retried the message from the Inbox.
-        if message.status == MessageStatus.FAILED:
-            requeue_message(message, now)
+
+
+def retry_failed_runs(session: Session, automation: Automation, now: datetime) -> int:
+    """Retry the failed runs of the locked automation, and return their number.
+
+    A run is left out if its contact is deleted, or has an active or a later run.
+    """
+    other_run = aliased(AutomationRun)
+    is_superseded = exists().where(
+        other_run.automation_id == automation.id,
+        other_run.contact_id == AutomationRun.contact_id,
+        or_(
+            other_run.status.in_(ACTIVE_RUN_STATUSES),
+            tuple_(other_run.started_at, other_run.id)
+            > tuple_(AutomationRun.started_at, AutomationRun.id),
+        ),
+    )
+    run_ids = session.scalars(
+        select(AutomationRun.id)
+        .filter_by(automation_id=automation.id, status=RunStatus.FAILED)
+        .join(AutomationRun.contact)
+        .where(Contact.deleted_at.is_(None), ~is_superseded)
+        .with_for_update(of=AutomationRun)
+    ).all()
+    _restart_failed_steps(session, automation.workspace_id, run_ids, now)
+    return len(run_ids)
+
+
+def _restart_failed_steps(
+    session: Session, workspace_id: UUID, run_ids: Sequence[UUID], now: datetime
+) -> None:
+    """Give the step at which each of run_ids failed a new set of attempts."""
+    is_retried = match_ids(AutomationRun.id, run_ids)
+    session.execute(
+        update(AutomationRun)
+        .where(is_retried)
+        .values(status=RunStatus.RUNNING, resume_at=now, attempt_count=0)
+    )
+    log_result(session, run_ids, StepResult(RunOutcome.RETRIED), now)
+    message_ids = select(AutomationRun.message_id).where(is_retried)
+    requeue_failed_messages(session, workspace_id, Message.id.in_(message_ids), now)
+    invalidate_topics(session, workspace_id, Topic.AUTOMATIONS)

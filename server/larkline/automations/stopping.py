@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from larkline.automations.run_log import StepResult, log_result, match_ids
 from larkline.core.invalidation import Topic, invalidate_topics
+from larkline.messaging.leases import skip_unsent_messages
 from larkline.models.automations import (
     ACTIVE_RUN_STATUSES,
     Automation,
@@ -17,7 +18,7 @@ from larkline.models.automations import (
 from larkline.models.contact_imports import ContactImport
 from larkline.models.contacts import Contact
 from larkline.models.events import Event
-from larkline.models.messaging import Message, MessageStatus
+from larkline.models.messaging import Message
 
 IS_ACTIVE = AutomationRun.status.in_(ACTIVE_RUN_STATUSES)
 
@@ -47,15 +48,8 @@ def cancel_runs(
     log_result(
         session, [row.id for row in rows], StepResult(RunOutcome.CANCELLED, reason.value), now
     )
-    session.execute(
-        update(Message)
-        .where(
-            match_ids(Message.id, [row.message_id for row in rows if row.message_id]),
-            Message.status == MessageStatus.QUEUED,
-            Message.lease_expires_at.is_(None),
-        )
-        .values(status=MessageStatus.SKIPPED, error_code="run_cancelled")
-    )
+    message_ids = [row.message_id for row in rows if row.message_id]
+    skip_unsent_messages(session, match_ids(Message.id, message_ids), "run_cancelled")
     invalidate_topics(session, workspace_id, Topic.AUTOMATIONS, Topic.TIMELINE)
 
 

@@ -5,18 +5,20 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, func, or_, select
-from sqlalchemy.orm import Session, load_only
+from sqlalchemy.orm import Session
 
-from larkline.campaigns.queueing import BATCH_SIZE, IS_UNPROCESSED
+from larkline.campaigns.queueing import IS_UNPROCESSED
 from larkline.campaigns.schemas import CampaignCounts, RecipientOutcome
-from larkline.messaging.leases import requeue_message
+from larkline.messaging.leases import requeue_failed_messages
 from larkline.models.campaigns import Campaign, CampaignRecipient, CampaignStatus
 from larkline.models.messaging import Message, MessageStatus
+from larkline.providers.errors import DELIVERY_UNKNOWN_CODE, INVALID_ADDRESS_CODE
 
 IS_FAILED = Message.status == MessageStatus.FAILED
-# A message with an unknown outcome may have arrived, and an invalid address is suppressed.
-IS_RETRYABLE = and_(IS_FAILED, Message.error_code.not_in(["delivery_unknown", "invalid_address"]))
-
+IS_UNCONFIRMED = and_(IS_FAILED, Message.error_code == DELIVERY_UNKNOWN_CODE)
+IS_RETRYABLE = and_(
+    IS_FAILED, Message.error_code.not_in([DELIVERY_UNKNOWN_CODE, INVALID_ADDRESS_CODE])
+)
 OUTCOME_CONDITIONS: dict[str, ColumnElement[bool]] = {
     RecipientOutcome.PENDING: or_(IS_UNPROCESSED, Message.status == MessageStatus.QUEUED),
     RecipientOutcome.SENT: Message.status.in_([MessageStatus.SENT, MessageStatus.DELIVERED]),
@@ -31,7 +33,7 @@ ZERO_COUNTS = CampaignCounts.model_validate(dict.fromkeys(CampaignCounts.model_f
 
 
 def count_outcomes(session: Session, campaign_ids: Collection[UUID]) -> dict[UUID, CampaignCounts]:
-    conditions = OUTCOME_CONDITIONS | {"retryable": IS_RETRYABLE}
+    conditions = OUTCOME_CONDITIONS | {"retryable": IS_RETRYABLE, "unconfirmed": IS_UNCONFIRMED}
     counts = [
         func.count().filter(condition).label(f"{name}_count")
         for name, condition in conditions.items()
@@ -47,18 +49,13 @@ def count_outcomes(session: Session, campaign_ids: Collection[UUID]) -> dict[UUI
     }
 
 
-def retry_failed_messages(session: Session, campaign: Campaign, now: datetime) -> None:
-    messages = session.scalars(
-        select(Message)
-        .join(CampaignRecipient, CampaignRecipient.message_id == Message.id)
-        .where(CampaignRecipient.campaign_id == campaign.id, IS_RETRYABLE)
-        .options(load_only(Message.workspace_id))
-        .with_for_update(of=Message)
-        .execution_options(yield_per=BATCH_SIZE)
+def resend_messages(
+    session: Session, campaign: Campaign, condition: ColumnElement[bool], now: datetime
+) -> None:
+    """Queue the failed messages of campaign that match condition, and resume it."""
+    message_ids = select(CampaignRecipient.message_id).filter_by(campaign_id=campaign.id)
+    requeue_failed_messages(
+        session, campaign.workspace_id, and_(Message.id.in_(message_ids), condition), now
     )
-    for batch in messages.partitions():
-        for message in batch:
-            requeue_message(message, now)
-        session.flush()
     campaign.status = CampaignStatus.SENDING
     campaign.finished_at = None

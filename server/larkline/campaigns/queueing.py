@@ -8,12 +8,10 @@ from sqlalchemy.orm import Session
 
 from larkline.campaigns.click_tracking import build_tracked_parts
 from larkline.campaigns.marketing_messages import queue_marketing_messages
+from larkline.messaging.leases import skip_unsent_messages
 from larkline.models.campaigns import Campaign, CampaignRecipient, CampaignStatus, SkipReason
 from larkline.models.contacts import Contact
-from larkline.models.messaging import (
-    Message,
-    MessageStatus,
-)
+from larkline.models.messaging import Message, MessageStatus
 from larkline.runtime.context import get_settings
 
 BATCH_SIZE = 1000
@@ -78,10 +76,8 @@ def skip_unsent_recipients(session: Session, campaign: Campaign) -> None:
         .where(CampaignRecipient.campaign_id == campaign.id, IS_UNPROCESSED)
         .values(skip_reason=SkipReason.CAMPAIGN_CANCELLED)
     )
-    session.execute(
-        update(Message)
-        .where(_match_queued_messages(campaign), Message.lease_expires_at.is_(None))
-        .values(status=MessageStatus.SKIPPED, error_code=SkipReason.CAMPAIGN_CANCELLED.value)
+    skip_unsent_messages(
+        session, _match_queued_messages(campaign), SkipReason.CAMPAIGN_CANCELLED.value
     )
 
 

@@ -65,6 +65,8 @@ class CampaignCounts(ApiModel):
     unsubscribed_count: int
     # The part of failed_count that a retry sends again.
     retryable_count: int
+    # The part of failed_count that may have arrived.
+    unconfirmed_count: int
 
 
 class CampaignFields(ApiModel):

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from larkline.campaigns.lifecycle import is_overdue, schedule_draft, start_campaign
-from larkline.campaigns.outcomes import retry_failed_messages
+from larkline.campaigns.outcomes import IS_RETRYABLE, IS_UNCONFIRMED, resend_messages
 from larkline.campaigns.queueing import skip_unsent_recipients
 from larkline.campaigns.records import LockedCampaign, require_status
 from larkline.campaigns.schemas import CampaignResponse
@@ -60,6 +60,17 @@ def cancel_campaign(
 def retry_campaign(
     campaign: LockedCampaign, session: DatabaseSession, now: Now
 ) -> CampaignResponse:
+    """Send the messages of retryableCount again. None of them has arrived."""
     require_status(campaign, CampaignStatus.SENT)
-    retry_failed_messages(session, campaign, now)
+    resend_messages(session, campaign, IS_RETRYABLE, now)
+    return serialize_campaign(session, campaign, now)
+
+
+@router.post("/resend-unconfirmed")
+def resend_unconfirmed_messages(
+    campaign: LockedCampaign, session: DatabaseSession, now: Now
+) -> CampaignResponse:
+    """Send the messages of unconfirmedCount again. A recipient may get one twice."""
+    require_status(campaign, CampaignStatus.SENT)
+    resend_messages(session, campaign, IS_UNCONFIRMED, now)
     return serialize_campaign(session, campaign, now)

@@ -10,6 +10,7 @@ from larkline.messaging.leases import fail_message
 from larkline.messaging.recording import is_duplicate_message, record_message, store_attachments
 from larkline.models.contacts import Contact
 from larkline.models.messaging import Channel, Message, MessageDirection, MessageStatus
+from larkline.providers.errors import INVALID_ADDRESS_CODE
 
 
 def receive_email(
@@ -44,7 +45,10 @@ def receive_bounce(session: Session, workspace_id: UUID, bounce: Bounce, now: da
     )
     if message is not None:
         fail_message(
-            session, message, "invalid_address" if bounce.is_invalid_address else "undelivered", now
+            session,
+            message,
+            INVALID_ADDRESS_CODE if bounce.is_invalid_address else "undelivered",
+            now,
         )
 
 

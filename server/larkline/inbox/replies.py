@@ -7,7 +7,7 @@ from larkline.core.errors import ConflictError
 from larkline.inbox.queries import get_live_conversation
 from larkline.inbox.restrictions import get_contact_address, require_body_length, require_sendable
 from larkline.inbox.schemas import MessageCreate
-from larkline.messaging.leases import requeue_message
+from larkline.messaging.leases import requeue_failed_messages
 from larkline.messaging.outbox import queue_message
 from larkline.models.messaging import Channel, Conversation, Message, MessageStatus
 from larkline.models.workspaces import Membership, Workspace
@@ -52,7 +52,7 @@ def retry_reply(session: Session, workspace: Workspace, message: Message, now: d
     require_sendable(session, workspace, conversation, now)
     message.address = get_contact_address(conversation.contact, conversation.channel)
     conversation.last_at = now
-    requeue_message(message, now)
+    requeue_failed_messages(session, workspace.id, Message.id == message.id, now)
 
 
 def find_parent_email(session: Session, conversation: Conversation) -> Message | None:

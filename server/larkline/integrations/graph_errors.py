@@ -1,7 +1,11 @@
 import httpx
 from pydantic import BaseModel, ValidationError
 
-from larkline.providers.errors import ChannelError, DeliveryError
+from larkline.providers.errors import (
+    DELIVERY_UNKNOWN_CODE,
+    ChannelError,
+    DeliveryError,
+)
 
 EXPIRED_TOKEN_CODE = 190
 RATE_LIMIT_CODES = {4, 613}
@@ -23,7 +27,7 @@ def convert_error_response(response: httpx.Response) -> DeliveryError:
     except ValidationError:
         # A proxy answered, so the request may have been processed.
         message = f"Graph API status_code={response.status_code}"
-        return DeliveryError("delivery_unknown", message, is_transient=False)
+        return DeliveryError(DELIVERY_UNKNOWN_CODE, message, is_transient=False)
     message = f"Graph API code={error.code} error_subcode={error.error_subcode}"
     if error.code == EXPIRED_TOKEN_CODE:
         return ChannelError("access_token_expired", message, is_transient=False)

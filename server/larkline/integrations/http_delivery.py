@@ -1,6 +1,10 @@
 import httpx
 
-from larkline.providers.errors import ChannelError, DeliveryError
+from larkline.providers.errors import (
+    DELIVERY_UNKNOWN_CODE,
+    ChannelError,
+    DeliveryError,
+)
 
 
 def convert_http_error(error: httpx.HTTPError) -> DeliveryError:
@@ -8,4 +12,4 @@ def convert_http_error(error: httpx.HTTPError) -> DeliveryError:
     message = f"request failed with {type(error).__name__}"
     if isinstance(error, httpx.ConnectError | httpx.ConnectTimeout | httpx.PoolTimeout):
         return ChannelError("provider_unreachable", message, is_transient=True)
-    return DeliveryError("delivery_unknown", message, is_transient=False)
+    return DeliveryError(DELIVERY_UNKNOWN_CODE, message, is_transient=False)

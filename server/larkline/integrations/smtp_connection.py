@@ -9,7 +9,12 @@ import aiosmtplib
 from larkline.integrations.address_guard import ForbiddenAddressError
 from larkline.integrations.mail_hosts import convert_connection_error
 from larkline.providers.email import MailServer, is_invalid_recipient_status
-from larkline.providers.errors import ChannelError, DeliveryError
+from larkline.providers.errors import (
+    DELIVERY_UNKNOWN_CODE,
+    INVALID_ADDRESS_CODE,
+    ChannelError,
+    DeliveryError,
+)
 
 SMTP_ERRORS = (aiosmtplib.SMTPException, OSError)
 
@@ -67,7 +72,7 @@ async def submit_email(
         if has_started_data:
             # The server may have accepted the email, so a retry could deliver it twice.
             raise DeliveryError(
-                "delivery_unknown", "no reply to DATA", is_transient=False
+                DELIVERY_UNKNOWN_CODE, "no reply to DATA", is_transient=False
             ) from error
         raise convert_connection_error(error, "smtp") from error
 
@@ -75,5 +80,5 @@ async def submit_email(
 def _convert_reply(error: aiosmtplib.SMTPResponseException) -> DeliveryError:
     is_refused_recipient = isinstance(error, aiosmtplib.SMTPRecipientRefused)
     is_invalid_address = is_refused_recipient and is_invalid_recipient_status(error.message)
-    code = "invalid_address" if is_invalid_address else "provider_refused"
+    code = INVALID_ADDRESS_CODE if is_invalid_address else "provider_refused"
     return DeliveryError(code, f"SMTP reply code={error.code}", is_transient=error.code < 500)

@@ -15,6 +15,8 @@ def record_channel_health(
     runtime: Runtime, workspace_id: UUID, channel: Channel, results: Sequence[DeliveryResult]
 ) -> None:
     """Show a ChannelError among results in the channel's settings, or clear an earlier one."""
+    if not results:
+        return
     error_code = next((result.code for result in results if isinstance(result, ChannelError)), None)
     with runtime.session_factory.begin() as session:
         connection = session.scalar(

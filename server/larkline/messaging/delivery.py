@@ -1,68 +1,74 @@
-"""Hands claimed messages to the providers of their channels."""
+"""Hands reserved messages to the providers of their channels."""
 
 from collections import defaultdict
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 from uuid import UUID
 
 from larkline.channels.connections import find_connection
 from larkline.channels.credentials import decrypt_social_account
 from larkline.messaging.channel_health import record_channel_health
-from larkline.messaging.consent import find_consent_errors
 from larkline.messaging.delivery_reports import build_report_url
 from larkline.messaging.email_delivery import deliver_emails
+from larkline.messaging.submission import submit_in_groups
 from larkline.models.messaging import Channel, Message
 from larkline.models.workspaces import Workspace
-from larkline.providers.errors import ChannelError, DeliveryError
+from larkline.providers.errors import (
+    DELIVERY_UNKNOWN_CODE,
+    ChannelError,
+    DeliveryError,
+)
 from larkline.providers.receipts import DeliveryResult, Receipt
 from larkline.providers.sms import OutgoingText
 from larkline.runtime.context import Runtime
 
 
-def deliver_messages(runtime: Runtime, messages: Sequence[Message]) -> dict[UUID, DeliveryResult]:
-    """Return the result of each message by its id."""
-    groups: dict[tuple[UUID, Channel], list[Message]] = defaultdict(list)
-    for message in messages:
-        groups[message.workspace_id, message.channel].append(message)
-    results: dict[UUID, DeliveryResult] = {}
-    for (workspace_id, channel), group in groups.items():
+def deliver_messages(runtime: Runtime, reserved: Sequence[Message]) -> None:
+    messages_by_sender: dict[tuple[UUID, Channel], list[Message]] = defaultdict(list)
+    for message in reserved:
+        messages_by_sender[message.workspace_id, message.channel].append(message)
+    for (workspace_id, channel), messages in messages_by_sender.items():
         with runtime.session_factory() as session:
             workspace = session.get(Workspace, workspace_id)
-            results |= find_consent_errors(session, workspace_id, group)
-        allowed = [message for message in group if message.id not in results]
-        # A deleted workspace takes its messages with it.
-        if allowed and workspace is not None:
-            group_results = _deliver_group(runtime, workspace, channel, allowed)
-            results |= zip((message.id for message in allowed), group_results, strict=True)
-    return results
+        # The messages of a deleted workspace are deleted too.
+        if workspace is None:
+            continue
+        if channel == Channel.EMAIL:
+            deliver_emails(runtime, workspace, messages)
+        else:
+            _deliver_sequentially(runtime, workspace, channel, messages)
 
 
-def _deliver_group(
+def _deliver_sequentially(
     runtime: Runtime, workspace: Workspace, channel: Channel, messages: Sequence[Message]
-) -> list[DeliveryResult]:
-    if channel == Channel.EMAIL:
-        return deliver_emails(runtime, workspace, messages)
-    send = _send_text if channel == Channel.SMS else _send_social_message
-    results = _send_in_order(messages, lambda message: send(runtime, workspace, message))
-    record_channel_health(runtime, workspace.id, channel, results)
-    return results
-
-
-def _send_in_order(
-    messages: Sequence[Message], send: Callable[[Message], Receipt]
-) -> list[DeliveryResult]:
-    """Stop when the provider is down, because one timeout per message would outlast the lease."""
+) -> None:
     results: list[DeliveryResult] = []
-    for message in messages:
-        try:
-            results.append(send(message))
-        except ChannelError as error:
-            return results + [error] * (len(messages) - len(results))
-        except DeliveryError as error:
-            results.append(error)
-            if error.code == "delivery_unknown":
-                outage = ChannelError("provider_unreachable", str(error), is_transient=True)
-                return results + [outage] * (len(messages) - len(results))
-    return results
+
+    def send_group(group: Sequence[Message]) -> list[DeliveryResult]:
+        [message] = group
+        outage = _detect_outage(results[-1]) if results else None
+        result = outage or _try_send_message(runtime, workspace, message)
+        results.append(result)
+        return [result]
+
+    submit_in_groups(runtime, messages, 1, send_group)
+    record_channel_health(runtime, workspace.id, channel, results)
+
+
+def _detect_outage(previous_result: DeliveryResult) -> ChannelError | None:
+    """A provider that is down gets no more calls, because each would wait for a timeout."""
+    if isinstance(previous_result, ChannelError):
+        return previous_result
+    if isinstance(previous_result, DeliveryError) and previous_result.code == DELIVERY_UNKNOWN_CODE:
+        return ChannelError("provider_unreachable", str(previous_result), is_transient=True)
+    return None
+
+
+def _try_send_message(runtime: Runtime, workspace: Workspace, message: Message) -> DeliveryResult:
+    send_message = _send_text if message.channel == Channel.SMS else _send_social_message
+    try:
+        return send_message(runtime, workspace, message)
+    except DeliveryError as error:
+        return error
 
 
 def _send_text(runtime: Runtime, workspace: Workspace, message: Message) -> Receipt:

@@ -1,33 +1,36 @@
-"""State changes of an outbox row: claimed, then sent, retried, skipped or failed."""
+"""State changes of an outbox row: reserved, leased, then sent, retried, skipped or failed.
 
+A reserved message has not reached its provider, so it is due again when the reservation expires.
+A leased message may have, so an expired lease fails it.
+"""
+
+from collections.abc import Sequence
 from datetime import datetime, timedelta
+from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import ColumnElement, Select, and_, select, tuple_, update
 from sqlalchemy.orm import Session
 
 from larkline.contacts.opt_outs import add_opt_out
+from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.messaging.consent import SkippedRecipientError
 from larkline.models.contacts import OptOutCause
 from larkline.models.messaging import Channel, Message, MessagePriority, MessageStatus
-from larkline.providers.errors import DeliveryError
+from larkline.providers.errors import DELIVERY_UNKNOWN_CODE, INVALID_ADDRESS_CODE, DeliveryError
 from larkline.providers.receipts import Receipt
 
+RESERVATION_DURATION = timedelta(minutes=5)
 LEASE_DURATION = timedelta(minutes=5)
 RETRY_DELAYS = [timedelta(minutes=1), timedelta(minutes=5), timedelta(minutes=30)]
-# A killed worker leaves at most one batch with an unknown outcome.
 BATCH_SIZES = {MessagePriority.TRANSACTIONAL: 10, MessagePriority.MARKETING: 200}
+IS_UNSENT = and_(Message.status == MessageStatus.QUEUED, Message.lease_expires_at.is_(None))
 
 
-def claim_messages(session: Session, priority: MessagePriority, now: datetime) -> list[Message]:
-    """Lease the next batch of due messages that have priority, and return it oldest first."""
+def reserve_messages(session: Session, priority: MessagePriority, now: datetime) -> list[Message]:
+    """Hide the next batch of due messages from other workers, and return it oldest first."""
     due_ids = session.scalars(
         select(Message.id)
-        .where(
-            Message.status == MessageStatus.QUEUED,
-            Message.priority == priority.value,
-            Message.next_attempt_at <= now,
-            Message.lease_expires_at.is_(None),
-        )
+        .where(IS_UNSENT, Message.priority == priority.value, Message.next_attempt_at <= now)
         .order_by(Message.next_attempt_at)
         .limit(BATCH_SIZES[priority])
         .with_for_update(skip_locked=True)
@@ -37,19 +40,47 @@ def claim_messages(session: Session, priority: MessagePriority, now: datetime) -
     messages = session.scalars(
         update(Message)
         .where(Message.id.in_(due_ids))
-        .values(lease_expires_at=now + LEASE_DURATION, attempt_count=Message.attempt_count + 1)
+        .values(next_attempt_at=now + RESERVATION_DURATION)
         .returning(Message)
     )
     message_by_id = {message.id: message for message in messages}
     return [message_by_id[message_id] for message_id in due_ids]
 
 
+def match_reservations(reserved: Sequence[Message]) -> ColumnElement[bool]:
+    """next_attempt_at is the fencing token, which a later reservation or a retry changes."""
+    reservations = [(message.id, message.next_attempt_at) for message in reserved]
+    return tuple_(Message.id, Message.next_attempt_at).in_(reservations)
+
+
+def lease_messages(session: Session, reserved: Sequence[Message], now: datetime) -> list[Message]:
+    """Lease and return those of reserved that nobody has cancelled or reserved again."""
+    leased_ids = set(
+        session.scalars(
+            update(Message)
+            .where(Message.id.in_(_lock_unsent_ids(match_reservations(reserved))))
+            .values(lease_expires_at=now + LEASE_DURATION, attempt_count=Message.attempt_count + 1)
+            .returning(Message.id)
+        )
+    )
+    return [message for message in reserved if message.id in leased_ids]
+
+
+def skip_unsent_messages(session: Session, condition: ColumnElement[bool], error_code: str) -> None:
+    """Skip the queued messages that match condition, except those that are being sent."""
+    session.execute(
+        update(Message)
+        .where(Message.id.in_(_lock_unsent_ids(condition)))
+        .values(status=MessageStatus.SKIPPED, error_code=error_code)
+    )
+
+
 def record_acceptance(message: Message, receipt: Receipt) -> None:
     message.lease_expires_at = None
     message.provider_id = receipt.provider_id
-    # A delivery report can arrive before the provider's response, and a slow batch can outlast
+    # A delivery report can arrive before the provider's response, and a slow call can outlast
     # its lease.
-    if message.status == MessageStatus.QUEUED or message.error_code == "delivery_unknown":
+    if message.status == MessageStatus.QUEUED or message.error_code == DELIVERY_UNKNOWN_CODE:
         message.status = MessageStatus.DELIVERED if receipt.is_delivered else MessageStatus.SENT
         message.error_code = None
 
@@ -70,18 +101,29 @@ def fail_message(session: Session, message: Message, error_code: str, now: datet
     message.lease_expires_at = None
     message.status = MessageStatus.FAILED
     message.error_code = error_code
-    if error_code == "invalid_address" and message.channel == Channel.EMAIL:
+    if error_code == INVALID_ADDRESS_CODE and message.channel == Channel.EMAIL:
         add_opt_out(
             session, message.workspace_id, "email", message.address, OptOutCause.BOUNCED, now
         )
 
 
-def requeue_message(message: Message, now: datetime) -> None:
-    """Give a failed message a new set of attempts."""
-    message.status = MessageStatus.QUEUED
-    message.error_code = message.provider_id = None
-    message.attempt_count = 0
-    message.sent_at = message.next_attempt_at = now
+def requeue_failed_messages(
+    session: Session, workspace_id: UUID, condition: ColumnElement[bool], now: datetime
+) -> None:
+    """Give the failed messages that match condition a new set of attempts."""
+    session.execute(
+        update(Message)
+        .where(Message.status == MessageStatus.FAILED, condition)
+        .values(
+            status=MessageStatus.QUEUED,
+            error_code=None,
+            provider_id=None,
+            attempt_count=0,
+            sent_at=now,
+            next_attempt_at=now,
+        )
+    )
+    invalidate_topics(session, workspace_id, Topic.INBOX)
 
 
 def fail_expired_leases(session: Session, now: datetime) -> None:
@@ -92,4 +134,9 @@ def fail_expired_leases(session: Session, now: datetime) -> None:
         .with_for_update(skip_locked=True)
     )
     for message in messages:
-        fail_message(session, message, "delivery_unknown", now)
+        fail_message(session, message, DELIVERY_UNKNOWN_CODE, now)
+
+
+def _lock_unsent_ids(condition: ColumnElement[bool]) -> Select[UUID]:
+    """The order keeps a lease and a cancellation from deadlocking."""
+    return select(Message.id).where(IS_UNSENT, condition).order_by(Message.id).with_for_update()

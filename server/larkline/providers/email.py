@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from contextlib import AbstractContextManager
 from dataclasses import dataclass, field
 from typing import Literal, Protocol
 
@@ -43,14 +44,23 @@ class MailAccount:
     imap: MailServer
 
 
+class EmailPool(Protocol):
+    """Connections to one mail server, which stay open between calls."""
+
+    connection_count: int
+
+    def send_emails(self, emails: Sequence[OutgoingEmail]) -> list[DeliveryResult]:
+        """Return one result per email."""
+
+
 class EmailSender(Protocol):
     def send_email(self, email: OutgoingEmail) -> None:
         """Send email through the operator's server, or raise DeliveryError."""
 
-    def send_emails(
-        self, emails: Sequence[OutgoingEmail], account: MailAccount | None
-    ) -> list[DeliveryResult]:
-        """Return one result per email. account=None selects the operator's server."""
+    def open_pool(
+        self, account: MailAccount | None, email_count: int
+    ) -> AbstractContextManager[EmailPool]:
+        """Return a pool sized for email_count. account=None selects the operator's server."""
 
     def check_login(self, server: MailServer) -> None:
         """Raise DeliveryError unless server accepts its credentials."""

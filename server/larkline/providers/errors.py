@@ -1,3 +1,8 @@
+# The provider may have accepted the message, so only a user decides to send it again.
+DELIVERY_UNKNOWN_CODE = "delivery_unknown"
+INVALID_ADDRESS_CODE = "invalid_address"
+
+
 class DeliveryError(Exception):
     """A messaging provider refused or failed a call. `code` is stored and shown to the user."""
 

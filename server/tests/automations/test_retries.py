@@ -4,7 +4,6 @@ from uuid import UUID
 import pytest
 from sqlalchemy.orm.attributes import flag_modified
 
-from larkline.messaging.leases import claim_messages
 from larkline.messaging.tasks import fail_interrupted_messages
 from larkline.models.automations import Automation
 from larkline.models.messaging import MessagePriority
@@ -20,12 +19,14 @@ from tests.factories.automations import (
     create_automation,
     get_only_run,
     list_outcomes,
+    list_runs,
     post_runs,
     run_steps,
     run_worker,
 )
+from tests.factories.contacts import create_contact
 from tests.factories.courses import create_course
-from tests.factories.messaging import CONTACT_NUMBER, connect_number
+from tests.factories.messaging import CONTACT_NUMBER, connect_number, lease_next_batch
 
 
 class RefusingSmsGateway:
@@ -129,7 +130,7 @@ def test_interrupted_send_is_not_retried(client, runtime, session, contact, cloc
     automation = create_automation(client, SEND_EMAIL)
     post_runs(client, automation, contact)
     advance_runs(client)
-    claim_messages(session, MessagePriority.MARKETING, NOW)
+    lease_next_batch(session, MessagePriority.MARKETING)
     session.commit()
     clock.advance_time(minutes=5)
 
@@ -161,3 +162,43 @@ def test_retry_is_refused_for_a_run_that_has_not_failed(client, contact):
     run = get_only_run(client, run_steps(client, contact, ADD_TAG))
 
     assert client.post(f"/automation-runs/{run['id']}/retry").json()["code"] == "run_not_failed"
+
+
+def retry_all_runs(client, failed_run):
+    response = client.post(f"/automations/{failed_run['automationId']}/retry")
+    return response.raise_for_status().json()["count"]
+
+
+def test_bulk_retry_finishes_every_failed_run(client, session, workspace, failed_run, clock):
+    automation = {"id": failed_run["automationId"]}
+    post_runs(client, automation, create_contact(session, workspace, phone="+12025550188"))
+    run_worker(client)
+    run_retries(client, clock)
+    connect_number(session, workspace)
+
+    retry_all_runs(client, failed_run)
+    run_worker(client)
+
+    assert [run["status"] for run in list_runs(client, automation)] == ["done", "done"]
+
+
+def test_bulk_retry_skips_a_contact_with_an_active_run(client, contact, failed_run):
+    post_runs(client, {"id": failed_run["automationId"]}, contact)
+
+    assert retry_all_runs(client, failed_run) == 0
+
+
+def test_bulk_retry_takes_only_the_latest_failed_run_of_a_contact(
+    client, contact, failed_run, clock
+):
+    post_runs(client, {"id": failed_run["automationId"]}, contact)
+    run_worker(client)
+    run_retries(client, clock)
+
+    assert retry_all_runs(client, failed_run) == 1
+
+
+def test_bulk_retry_skips_a_deleted_contact(client, contact, failed_run):
+    client.delete(f"/contacts/{contact.id}").raise_for_status()
+
+    assert retry_all_runs(client, failed_run) == 0

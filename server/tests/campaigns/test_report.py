@@ -8,7 +8,6 @@ from larkline.campaigns.tasks import advance_started_campaigns
 from larkline.inbox.inbound_texts import receive_text
 from larkline.messaging.leases import (
     LEASE_DURATION,
-    claim_messages,
     fail_expired_leases,
 )
 from larkline.models.messaging import Channel, MessagePriority
@@ -20,7 +19,7 @@ from tests.factories.campaigns import (
     run_campaign_jobs,
 )
 from tests.factories.contacts import create_contact
-from tests.factories.messaging import connect_mailbox
+from tests.factories.messaging import connect_mailbox, lease_next_batch
 
 LINK_BODY = '<p><a href="https://example.com/offer?a=1&amp;b=2">Offer</a></p>'
 
@@ -128,15 +127,33 @@ def test_retry_does_not_resend_sent_message(client, sent_campaign, runtime, outb
     assert len(outbox.list_items()) == 1
 
 
-def test_retry_excludes_unconfirmed_message(client, session, workspace, contact, runtime):
+@pytest.fixture
+def unconfirmed_campaign(session, workspace, contact, runtime):
+    """A worker was killed while it sent the campaign's only message."""
     campaign = create_started_campaign(session, workspace)
     advance_started_campaigns(runtime)
-    claim_messages(session, MessagePriority.MARKETING, NOW)
+    lease_next_batch(session, MessagePriority.MARKETING)
     fail_expired_leases(session, NOW + LEASE_DURATION)
     session.commit()
     advance_started_campaigns(runtime)
+    return campaign
 
-    client.post(f"/campaigns/{campaign.id}/retry").raise_for_status()
+
+def test_unconfirmed_message_is_counted_apart_from_retryable_ones(client, unconfirmed_campaign):
+    report = fetch_campaign(client, unconfirmed_campaign)
+
+    assert (report["unconfirmedCount"], report["retryableCount"]) == (1, 0)
+
+
+def test_retry_excludes_unconfirmed_message(client, unconfirmed_campaign, runtime):
+    client.post(f"/campaigns/{unconfirmed_campaign.id}/retry").raise_for_status()
     run_campaign_jobs(runtime)
 
-    assert fetch_outcome_counts(client, campaign) == {"failed": 1}
+    assert fetch_outcome_counts(client, unconfirmed_campaign) == {"failed": 1}
+
+
+def test_unconfirmed_message_is_resent_on_request(client, unconfirmed_campaign, runtime):
+    client.post(f"/campaigns/{unconfirmed_campaign.id}/resend-unconfirmed").raise_for_status()
+    run_campaign_jobs(runtime)
+
+    assert fetch_outcome_counts(client, unconfirmed_campaign) == {"sent": 1}

@@ -6,7 +6,6 @@ from larkline.campaigns.tasks import advance_started_campaigns
 from larkline.contact_lifecycle.merging import merge_into_contact
 from larkline.contacts.opt_outs import add_opt_out
 from larkline.messaging.leases import (
-    claim_messages,
     record_refusal,
 )
 from larkline.messaging.tasks import send_due_messages
@@ -22,7 +21,7 @@ from tests.factories.campaigns import (
     run_campaign_jobs,
 )
 from tests.factories.contacts import create_contact
-from tests.factories.messaging import create_queued_email
+from tests.factories.messaging import create_queued_email, lease_next_batch
 from tests.factories.segments import build_rule, post_segment
 
 
@@ -135,7 +134,7 @@ def test_cancel_mid_send_skips_remaining_recipients(client, session, workspace, 
 def test_message_in_flight_at_cancel_is_not_retried(client, session, workspace, contact, runtime):
     campaign = create_started_campaign(session, workspace)
     advance_started_campaigns(runtime)
-    [message] = claim_messages(session, MessagePriority.MARKETING, NOW)
+    [message] = lease_next_batch(session, MessagePriority.MARKETING)
     session.commit()
     client.post(f"/campaigns/{campaign.id}/cancel")
     record_refusal(

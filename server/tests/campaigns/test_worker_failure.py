@@ -60,7 +60,7 @@ def run_worker(settings, smtp_server):
 
 
 def test_killed_worker_causes_no_duplicate_or_missing_recipient(
-    client, session, workspace, runtime, clock
+    client, session, workspace, runtime, clock, outbox
 ):
     insert_contacts(session, workspace)
     campaign = create_started_campaign(session, workspace)
@@ -86,8 +86,6 @@ def test_killed_worker_causes_no_duplicate_or_missing_recipient(
     run_campaign_jobs(runtime)
 
     addresses = [message_from_bytes(content)["To"] for content in handler.contents]
-    assert len(addresses) == len(set(addresses)) == RECIPIENT_COUNT - BATCH_SIZE + 1
-    assert fetch_outcome_counts(client, campaign) == {
-        "sent": RECIPIENT_COUNT - BATCH_SIZE,
-        "failed": BATCH_SIZE,
-    }
+    addresses += [item.to for item in outbox.list_items()]
+    assert len(addresses) == len(set(addresses)) == RECIPIENT_COUNT
+    assert fetch_outcome_counts(client, campaign) == {"sent": RECIPIENT_COUNT - 1, "failed": 1}

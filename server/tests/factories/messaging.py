@@ -3,6 +3,7 @@ from uuid import uuid4
 
 from dev.fake_mail import build_fake_mail_account
 from larkline.channels.accounts import save_mail_account, save_sending_number, save_social_account
+from larkline.messaging.leases import lease_messages, reserve_messages
 from larkline.messaging.outbox import queue_email, queue_text
 from larkline.messaging.recording import record_message
 from larkline.models.messaging import Channel, Message, MessageDirection, MessageStatus
@@ -105,3 +106,8 @@ def build_delivery_report(message_id, status, action="failed"):
         f"Final-Recipient: rfc822; ann@example.com\nAction: {action}\nStatus: {status}\n\n"
         f"--b\nContent-Type: text/rfc822-headers\n\nMessage-ID: {message_id}\n\n--b--\n"
     )
+
+
+def lease_next_batch(session, priority):
+    """Leave the next batch as a worker does while it waits for the provider."""
+    return lease_messages(session, reserve_messages(session, priority, NOW), NOW)

@@ -33,6 +33,11 @@ def send_email(smtp_server, **overrides):
     return smtp_server.handler.contents[0]
 
 
+def send_through_pool(smtp_server, emails):
+    with create_sender(smtp_server.port).open_pool(None, len(emails)) as pool:
+        return pool.send_emails(emails)
+
+
 def parse_email(content):
     return email.message_from_bytes(content, policy=email.policy.default)
 
@@ -104,8 +109,8 @@ def test_calendar_invitation_keeps_its_method(smtp_server):
 def test_refused_recipient_does_not_stop_the_batch(smtp_server):
     recipients = ["ann@example.com", "unknown@example.com", "bea@example.com"]
 
-    results = create_sender(smtp_server.port).send_emails(
-        [build_outgoing_email(recipient=recipient) for recipient in recipients], None
+    results = send_through_pool(
+        smtp_server, [build_outgoing_email(recipient=recipient) for recipient in recipients]
     )
 
     assert [type(result) for result in results] == [Receipt, DeliveryError, Receipt]
@@ -114,9 +119,7 @@ def test_refused_recipient_does_not_stop_the_batch(smtp_server):
 def test_batch_sends_each_email_once(smtp_server):
     subjects = [f"Email {index:02d}" for index in range(35)]
 
-    create_sender(smtp_server.port).send_emails(
-        [build_outgoing_email(subject=subject) for subject in subjects], None
-    )
+    send_through_pool(smtp_server, [build_outgoing_email(subject=subject) for subject in subjects])
 
     assert (
         sorted(parse_email(content)["Subject"] for content in smtp_server.handler.contents)

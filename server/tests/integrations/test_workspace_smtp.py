@@ -20,10 +20,8 @@ def send_email(smtp_server, **server_overrides):
     )
     server = build_mail_server(smtp_server.port, **server_overrides)
     account = MailAccount(address="maya@example.com", smtp=server, imap=server)
-    [result] = SmtpEmailSender(settings, create_loopback_guard()).send_emails(
-        [build_outgoing_email()], account
-    )
-    return result
+    with SmtpEmailSender(settings, create_loopback_guard()).open_pool(account, 1) as pool:
+        return pool.send_emails([build_outgoing_email()])[0]
 
 
 def test_email_is_sent_from_the_workspace_address(smtp_server):

@@ -1,10 +1,17 @@
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import nullcontext
 
 import pytest
+from sqlalchemy import true
 
 from dev.fake_mail import REFUSED_PASSWORD, UNKNOWN_RECIPIENT
 from larkline.contacts.opt_outs import find_opt_out
-from larkline.messaging.leases import claim_messages
+from larkline.messaging.leases import (
+    RESERVATION_DURATION,
+    lease_messages,
+    reserve_messages,
+    skip_unsent_messages,
+)
 from larkline.messaging.sender_slots import try_acquire_marketing_slot
 from larkline.messaging.tasks import fail_interrupted_messages, send_due_messages
 from larkline.models.messaging import MessagePriority
@@ -15,14 +22,20 @@ from tests.factories.messaging import (
     connect_number,
     create_queued_email,
     create_queued_text,
+    lease_next_batch,
 )
 
 
 class RefusingEmailSender:
+    connection_count = 1
+
     def __init__(self, is_transient):
         self.error = DeliveryError("provider_refused", "refused", is_transient=is_transient)
 
-    def send_emails(self, emails, account):
+    def open_pool(self, account, email_count):
+        return nullcontext(self)
+
+    def send_emails(self, emails):
         return [self.error] * len(emails)
 
 
@@ -91,7 +104,7 @@ def test_permanent_refusal_fails_the_message(replace_providers, session, message
 
 
 def test_expired_lease_fails_the_message(runtime, session, message, clock):
-    claim_messages(session, MessagePriority.TRANSACTIONAL, NOW)
+    lease_next_batch(session, MessagePriority.TRANSACTIONAL)
     session.commit()
     clock.advance_time(minutes=5)
 
@@ -101,14 +114,42 @@ def test_expired_lease_fails_the_message(runtime, session, message, clock):
     assert (message.status, message.error_code) == ("failed", "delivery_unknown")
 
 
-def test_message_claimed_by_a_killed_worker_is_not_resent(runtime, session, message, clock, outbox):
-    claim_messages(session, MessagePriority.TRANSACTIONAL, NOW)
+def test_message_leased_by_a_killed_worker_is_not_resent(runtime, session, message, clock, outbox):
+    lease_next_batch(session, MessagePriority.TRANSACTIONAL)
     session.commit()
     clock.advance_time(hours=1)
 
     send_due_messages(runtime)
 
     assert outbox.list_items() == []
+
+
+def reserve_batch(runtime, now):
+    with runtime.session_factory.begin() as session:
+        return reserve_messages(session, MessagePriority.TRANSACTIONAL, now)
+
+
+def test_message_reserved_by_a_killed_worker_is_sent(runtime, message, clock, outbox):
+    reserve_batch(runtime, NOW)
+    clock.time += RESERVATION_DURATION
+
+    send_due_messages(runtime)
+
+    assert len(outbox.list_items()) == 1
+
+
+def test_message_that_another_worker_reserved_again_is_not_leased(runtime, session, message):
+    expired_batch = reserve_batch(runtime, NOW)
+    reserve_batch(runtime, NOW + RESERVATION_DURATION)
+
+    assert lease_messages(session, expired_batch, NOW + RESERVATION_DURATION) == []
+
+
+def test_message_skipped_after_its_reservation_is_not_leased(runtime, session, message):
+    batch = reserve_batch(runtime, NOW)
+    skip_unsent_messages(session, true(), "run_cancelled")
+
+    assert lease_messages(session, batch, NOW) == []
 
 
 def test_unknown_recipient_is_suppressed(runtime, session, workspace):

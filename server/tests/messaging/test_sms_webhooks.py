@@ -2,10 +2,11 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import true
 
 from dev.fake_sms import INBOUND_TOKEN
 from larkline.messaging.delivery_reports import build_report_url
-from larkline.messaging.leases import requeue_message
+from larkline.messaging.leases import requeue_failed_messages
 from tests.clock import NOW
 from tests.factories.contacts import create_contact
 from tests.factories.messaging import (
@@ -139,7 +140,8 @@ def test_delivery_reports_only_advance_the_status(
 def test_report_from_before_a_retry_is_ignored(anonymous_client, settings, session, workspace):
     message = create_queued_text(session, workspace)
     old_url = build_report_url(settings, message)
-    requeue_message(message, NOW + timedelta(minutes=1))
+    message.status = "failed"
+    requeue_failed_messages(session, message.workspace_id, true(), NOW + timedelta(minutes=1))
     session.commit()
 
     anonymous_client.get(old_url, params={"status": 2})

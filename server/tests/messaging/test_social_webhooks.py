@@ -4,12 +4,11 @@ import pytest
 
 from dev.fake_social import VERIFY_TOKEN, sign_webhook_body
 from larkline.inbox.pending_social import import_social_messages
-from larkline.messaging.leases import claim_messages
 from larkline.messaging.outbox import queue_message
 from larkline.models.messaging import Channel, Message, MessagePriority
 from tests.clock import NOW
 from tests.factories.contacts import create_contact
-from tests.factories.messaging import SOCIAL_ACCOUNT_ID, connect_social_account
+from tests.factories.messaging import SOCIAL_ACCOUNT_ID, connect_social_account, lease_next_batch
 
 
 def build_event(age_seconds=0, **message):
@@ -114,7 +113,7 @@ def test_echo_before_the_send_response_adds_no_message(receive_events, session, 
         workspace_id=workspace.id, channel=Channel.INSTAGRAM, address="42", body="Hello"
     )
     queue_message(session, reply, NOW)
-    claim_messages(session, MessagePriority.TRANSACTIONAL, NOW)
+    lease_next_batch(session, MessagePriority.TRANSACTIONAL)
     session.commit()
 
     receive_events(build_event(is_echo=True))
