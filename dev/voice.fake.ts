@@ -18,11 +18,11 @@ export class FakeCall implements VoiceCall {
     readonly phone: string | null,
   ) {}
 
-  answer(): void {
+  answerCall(): void {
     this.progress.markAnswered();
   }
 
-  end(): void {
+  endCall(): void {
     this.progress.markEndedLocally();
   }
 
@@ -74,9 +74,9 @@ export class FakeVoice implements Voice {
         );
         return call;
       },
-      close: () => {
+      closeLine: () => {
         this.lineOptions = null;
-        this.latestCall?.end();
+        this.latestCall?.endCall();
       },
     };
   }
@@ -96,7 +96,7 @@ export class FakeVoice implements Voice {
     const { outcome } = this;
     call.simulateRinging();
     setTimeout(
-      () => (outcome === 'answered' ? call.answer() : call.progress.markEnded(outcome)),
+      () => (outcome === 'answered' ? call.answerCall() : call.progress.markEnded(outcome)),
       this.ringDurationMs,
     );
   }

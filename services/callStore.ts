@@ -26,7 +26,7 @@ class CallStore {
   }
 
   closeLine(): void {
-    this.line?.close();
+    this.line?.closeLine();
     this.line = null;
     this.clearSession();
   }

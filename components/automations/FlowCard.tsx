@@ -44,7 +44,7 @@ export function FlowCard({
         <IconTile icon={icon} tone={tone} />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <View className="shrink grow basis-32 gap-0.5">
-            <AppText variant="row" numberOfLines={3}>
+            <AppText variant="row" numberOfLines={5}>
               {title}
             </AppText>
             <AppText variant="secondary" numberOfLines={2}>

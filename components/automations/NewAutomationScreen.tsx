@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -68,9 +68,7 @@ export function NewAutomationScreen(): ReactNode {
                     )
                   }
                 />
-                <View className="pl-[54px]">
-                  <StepStrip steps={preset.steps} />
-                </View>
+                <StepStrip steps={preset.steps} />
               </Touchable>
             </Card>
           );

@@ -10,6 +10,8 @@ import { Touchable } from '@/components/common/Touchable';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { AutomationRunResponse, RunStatus } from '@/services/api/generated';
 import { formatDate, formatDateTime } from '@/utils/dates';
+import { joinDetails } from '@/utils/details';
+import { preventBreaksInParts } from '@/utils/lineBreaks';
 import type { Tone } from '@/utils/theme';
 
 import { useStepSummary } from './useStepSummary';
@@ -46,13 +48,13 @@ export function RunCard({ run, title, leading }: RunCardProps): ReactNode {
         {leading}
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-2">
-            <AppText variant="row" numberOfLines={1} className="flex-1">
+            <AppText variant="row" numberOfLines={2} className="flex-1">
               {title}
             </AppText>
             <Badge label={t(`statuses.${run.status}`)} tone={RUN_STATUS_TONES[run.status]} />
           </View>
           <AppText variant="secondary" numberOfLines={2}>
-            {stepTitle ? `${stepTitle} · ${timing}` : timing}
+            {preventBreaksInParts(joinDetails([stepTitle, timing]))}
           </AppText>
         </View>
       </Touchable>

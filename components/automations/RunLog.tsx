@@ -11,6 +11,7 @@ import type { RunStatus } from '@/services/api/generated';
 import { listAutomationRunsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 
 import type { AutomationProps } from './AutomationLoader';
+import { FailedRunsNotice } from './FailedRunsNotice';
 import { RunCard } from './RunCard';
 
 const STATUSES_BY_FILTER = {
@@ -33,6 +34,7 @@ export function RunLog({ automation }: AutomationProps): ReactNode {
       query: { automationId: automation.id, statuses: STATUSES_BY_FILTER[filter] },
     }),
   );
+  const showsFailedRuns = automation.runCounts.failed > 0 && ['all', 'failed'].includes(filter);
 
   const empty =
     filter === 'all' ? (
@@ -64,6 +66,7 @@ export function RunLog({ automation }: AutomationProps): ReactNode {
       <PagedList
         query={query}
         subject={t('subject')}
+        header={showsFailedRuns ? <FailedRunsNotice automation={automation} /> : undefined}
         empty={empty}
         renderItem={(run) => (
           <RunCard

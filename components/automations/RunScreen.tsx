@@ -48,7 +48,7 @@ export function RunScreen(): ReactNode {
                 title={run.contact.displayName}
                 subtitle={run.contact.email ?? undefined}
                 leading={<Avatar name={run.contact.displayName} />}
-                trailing={
+                badge={
                   <Badge
                     label={t(`runs.statuses.${run.status}`)}
                     tone={RUN_STATUS_TONES[run.status]}

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
+import { IconTile } from '@/components/common/IconTile';
 import { Notice } from '@/components/common/Notice';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useRuleFields } from '@/components/segments/useRuleFields';
@@ -13,6 +15,7 @@ import { closeScreen } from '@/services/navigation';
 import type { AutomationProps } from './AutomationLoader';
 import { StepMenu } from './StepMenu';
 import { type Step, type StepListKey, findStepLocation, removeStep, upsertStep } from './stepTree';
+import { STEP_STYLES } from './stepTypes';
 import { validateStep } from './stepValidation';
 import { useAutomationUpdate } from './useAutomationUpdate';
 
@@ -73,9 +76,12 @@ export function StepForm<EditedStep extends Step>({
       submitLabel={t('step.save')}
     >
       <ErrorNotice error={update.error} />
-      <AppText variant="secondary" className="px-0.5 py-1">
-        {t(`steps.${step.type}.hint`)}
-      </AppText>
+      <Card className="mt-1 flex-row items-center gap-3 px-3.5 py-3">
+        <IconTile {...STEP_STYLES[step.type]} />
+        <AppText variant="secondary" className="flex-1">
+          {t(`steps.${step.type}.hint`)}
+        </AppText>
+      </Card>
       {children(form)}
       {automation.runCounts.active > 0 && (
         <Notice

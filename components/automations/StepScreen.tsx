@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/common/Card';
 import { EmailEditor } from '@/components/messageEditor/EmailEditor';
 import { TextMessageEditor } from '@/components/messageEditor/TextMessageEditor';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
@@ -50,9 +49,7 @@ function StepEditor({
       return (
         <StepForm automation={automation} step={step}>
           {(form) => (
-            <Card className="p-3.5">
-              <EmailEditor subject={form.bindField('subject')} body={form.bindField('body')} />
-            </Card>
+            <EmailEditor subject={form.bindField('subject')} body={form.bindField('body')} />
           )}
         </StepForm>
       );

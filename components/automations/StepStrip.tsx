@@ -7,13 +7,13 @@ import { IconTile } from '@/components/common/IconTile';
 
 import { STEP_STYLES, type StepType } from './stepTypes';
 
-const MAX_TILE_COUNT = 5;
+const MAX_TILE_COUNT = 4;
 
-/** A miniature of the top-level steps, for the lower part of a card. */
+/** A miniature of the top-level steps, aligned with the text of the Row above it. */
 export function StepStrip({ steps }: { steps: { type: StepType }[] }): ReactNode {
   if (steps.length === 0) return null;
   return (
-    <View aria-hidden className="flex-row items-center gap-1 px-3.5 pb-3">
+    <View aria-hidden className="flex-row flex-wrap items-center gap-1 pb-3 pl-[68px] pr-2">
       {steps.slice(0, MAX_TILE_COUNT).map(({ type }, index) => (
         <Fragment key={index}>
           {index > 0 && <Icon name="chevron-forward" size={12} color="muted" />}

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ActionSheet } from '@/components/common/ActionSheet';
-import { AppText } from '@/components/common/AppText';
 import { ErrorNotice } from '@/components/common/ErrorNotice';
+import { Field } from '@/components/form/Field';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useForm } from '@/hooks/useForm';
@@ -40,18 +39,15 @@ function TriggerForm({ automation }: AutomationProps): ReactNode {
       submitLabel={t('common:actions.save')}
     >
       <ErrorNotice error={update.error} />
-      <AppText variant="secondary" className="px-0.5 py-1">
-        {t('trigger.hint')}
-      </AppText>
-      <FlowCard
-        {...TRIGGER_STYLES[trigger.type]}
-        title={t(`triggers.${trigger.type}.title`)}
-        detail={t('trigger.change')}
-        onPress={typeSheet.onOpen}
-      />
-      <View className="mt-2 gap-4">
-        <TriggerFilterFields trigger={trigger} onChange={setTrigger} />
-      </View>
+      <Field label={t('trigger.title')} isLabelHidden hint={t('trigger.hint')} className="mt-1">
+        <FlowCard
+          {...TRIGGER_STYLES[trigger.type]}
+          title={t(`triggers.${trigger.type}.title`)}
+          detail={t('trigger.change')}
+          onPress={typeSheet.onOpen}
+        />
+      </Field>
+      <TriggerFilterFields trigger={trigger} onChange={setTrigger} />
       <ActionSheet
         {...typeSheet}
         title={t('trigger.choose')}

@@ -1,12 +1,11 @@
 import { t } from 'i18next';
 
-import { MERGE_FIELDS } from '@/components/messageEditor/mergeFields';
+import { findWordingError } from '@/components/messageEditor/mergeFields';
 import type { RuleFieldDefinition } from '@/components/segments/ruleFields';
 import { findRuleError } from '@/components/segments/rules';
 import type { RuleSet, SegmentRule } from '@/services/api/generated';
 import { isCountUpTo } from '@/utils/counts';
 import { MINUTES_PER_DAY } from '@/utils/dates';
-import { splitMergeFields } from '@/utils/mergeFields';
 
 import type { Step } from './stepTree';
 
@@ -49,10 +48,7 @@ export function validateCondition(
   return hasError ? { condition: t('segments:errors.invalid_rule') } : {};
 }
 
-function validateWording(key: string, text: string): Record<string, string> {
-  if (!text.trim()) return { [key]: t('form.required') };
-  const hasUnknownField = splitMergeFields(text).some(
-    ({ fieldName }) => fieldName && !MERGE_FIELDS.some((name) => name === fieldName),
-  );
-  return hasUnknownField ? { [key]: t('appointments:errors.unknown_merge_field') } : {};
+function validateWording(part: 'subject' | 'body', text: string): Record<string, string> {
+  const error = findWordingError(part, text);
+  return error ? { [part]: error } : {};
 }

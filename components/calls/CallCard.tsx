@@ -9,6 +9,7 @@ import { type CallKind, describeCall, getCallKind } from '@/components/conversat
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { MessageResponse } from '@/services/api/generated';
 import { formatTime } from '@/utils/dates';
+import { joinDetails } from '@/utils/details';
 import type { Tone } from '@/utils/theme';
 
 import { VoicemailPlayer } from './VoicemailPlayer';
@@ -28,9 +29,7 @@ export function CallCard({ call }: { call: MessageResponse }): ReactNode {
     <Card>
       <Row
         title={describeCall(call)}
-        subtitle={[call.authorName, formatTime(call.sentAt, timeZone), call.body]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={joinDetails([call.authorName, formatTime(call.sentAt, timeZone), call.body])}
         leading={<IconTile {...CALL_STYLES[getCallKind(call)]} />}
       />
       {voicemail && (

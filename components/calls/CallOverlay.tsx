@@ -89,7 +89,7 @@ export function CallOverlay({ session, onAddNote }: CallOverlayProps): ReactNode
         <ActiveCallControls
           controls={controls}
           isAnswered={state.status === 'active'}
-          onEnd={() => call.end()}
+          onEnd={() => call.endCall()}
         />
       )}
     </CallScreen>

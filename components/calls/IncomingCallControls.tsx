@@ -14,7 +14,7 @@ export function IncomingCallControls({ call }: { call: VoiceCall }): ReactNode {
   const microphone = useMicrophonePermission();
 
   async function answerCall(): Promise<void> {
-    if (await microphone.requestPermission()) call.answer();
+    if (await microphone.requestPermission()) call.answerCall();
   }
 
   return (
@@ -28,7 +28,7 @@ export function IncomingCallControls({ call }: { call: VoiceCall }): ReactNode {
         />
       )}
       <View className="flex-row justify-around">
-        <HandsetButton action="end" label={t('controls.decline')} onPress={() => call.end()} />
+        <HandsetButton action="end" label={t('controls.decline')} onPress={() => call.endCall()} />
         <HandsetButton
           action="answer"
           label={t('controls.answer')}

@@ -34,7 +34,7 @@ export function CampaignCard({ campaign }: CampaignProps): ReactNode {
         title={campaign.name}
         subtitle={describeCampaign(campaign, timeZone)}
         leading={<IconTile {...CHANNEL_STYLES[campaign.channel]} />}
-        trailing={<Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} />}
+        badge={<Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} />}
         onPress={() => router.push(`/campaigns/${campaign.id}`)}
       />
       {status === 'sending' && (

@@ -4,17 +4,19 @@ import { useTranslation } from 'react-i18next';
 
 import { StackHeader } from '@/components/common/Header';
 import { Notice } from '@/components/common/Notice';
-import { Screen, ScreenFooter, ScreenScroll } from '@/components/common/Screen';
+import { Screen, ScreenScroll } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
+import { joinDetails } from '@/utils/details';
 
+import { CampaignFooter } from './CampaignFooter';
 import { CampaignMenu } from './CampaignMenu';
 import { CampaignResults, OutcomeTiles } from './CampaignResults';
 import { CampaignSummary } from './CampaignSummary';
-import { joinDetails } from './campaignText';
 import type { CampaignProps } from './campaignValues';
 import { MessageSection } from './MessageSection';
+import { OverdueNotice } from './OverdueNotice';
+import { ResendNotices } from './ResendNotices';
 import { SendProgress } from './SendProgress';
-import { CancelButton, OverdueNotice, RetryNotice, UnscheduleButton } from './StatusActions';
 
 /** A campaign that is no longer a draft: its schedule, its live progress or its report. */
 export function CampaignDetail({ campaign }: CampaignProps): ReactNode {
@@ -60,19 +62,14 @@ export function CampaignDetail({ campaign }: CampaignProps): ReactNode {
             message={t(hasStarted ? 'cancel.noticeStarted' : 'cancel.notice')}
           />
         )}
-        {status === 'sent' && campaign.retryableCount > 0 && <RetryNotice campaign={campaign} />}
+        <ResendNotices campaign={campaign} />
         {hasStarted && <CampaignResults campaign={campaign} />}
         <Section title={t('summary.title')}>
           <CampaignSummary campaign={campaign} />
         </Section>
         <MessageSection campaign={campaign} />
       </ScreenScroll>
-      {(status === 'scheduled' || status === 'sending') && (
-        <ScreenFooter>
-          <CancelButton campaign={campaign} />
-          {status === 'scheduled' && <UnscheduleButton campaign={campaign} />}
-        </ScreenFooter>
-      )}
+      <CampaignFooter campaign={campaign} />
     </Screen>
   );
 }

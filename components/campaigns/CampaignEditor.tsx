@@ -19,12 +19,11 @@ import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useNow } from '@/hooks/useNow';
 import { getErrorMessage } from '@/services/api/errors';
 import { showToast } from '@/services/toast';
+import { joinDetails } from '@/utils/details';
 
 import { AudienceField } from './AudienceField';
 import { CampaignMenu } from './CampaignMenu';
-import { joinDetails } from './campaignText';
 import { type CampaignProps, type DraftValues, findDraftErrors } from './campaignValues';
-import { OptOutHint } from './OptOutHint';
 import { SendTimeSection } from './SendTimeSection';
 import { TestMessageSheet } from './TestMessageSheet';
 import { useCampaignDraft } from './useCampaignDraft';
@@ -120,10 +119,7 @@ export function CampaignEditor({ campaign }: CampaignProps): ReactNode {
               body={bindField('body')}
             />
           ) : (
-            <>
-              <TextMessageEditor body={bindField('body')} />
-              <OptOutHint {...bindField('body')} />
-            </>
+            <TextMessageEditor body={bindField('body')} />
           )}
         </Section>
         <SendTimeSection {...bindField('scheduledAt')} />

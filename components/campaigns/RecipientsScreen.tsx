@@ -21,6 +21,7 @@ import { formatPhoneNumber } from '@/utils/phoneNumbers';
 import { CampaignLoader } from './CampaignLoader';
 import { DELIVERY_OUTCOMES, RESPONSE_OUTCOMES } from './CampaignResults';
 import type { CampaignChannel, CampaignProps } from './campaignValues';
+import { ResendNotices } from './ResendNotices';
 
 export function RecipientsScreen(): ReactNode {
   return <CampaignLoader>{(campaign) => <RecipientList campaign={campaign} />}</CampaignLoader>;
@@ -46,6 +47,7 @@ function RecipientList({ campaign }: CampaignProps): ReactNode {
       <PagedList
         query={query}
         subject={t('recipients.subject')}
+        header={outcome === 'failed' ? <ResendNotices campaign={campaign} /> : undefined}
         renderItem={(recipient) => (
           <RecipientCard recipient={recipient} channel={campaign.channel} />
         )}

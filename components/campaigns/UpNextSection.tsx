@@ -11,8 +11,9 @@ import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { listCampaignsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { joinDetails } from '@/utils/details';
 
-import { describeCampaign, joinDetails } from './campaignText';
+import { describeCampaign } from './campaignText';
 import type { CampaignProps } from './campaignValues';
 import { useAudience } from './useAudience';
 
@@ -46,7 +47,7 @@ function ScheduledCampaignRow({ campaign }: CampaignProps): ReactNode {
         count !== undefined && t('people', { count }),
       ])}
       leading={<IconTile {...CHANNEL_STYLES[campaign.channel]} />}
-      trailing={campaign.isOverdue ? <Badge label={t('status.overdue')} tone="red" /> : undefined}
+      badge={campaign.isOverdue && <Badge label={t('status.overdue')} tone="red" />}
       onPress={() => router.push(`/campaigns/${campaign.id}`)}
     />
   );

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 
 import type { CampaignAudience, CampaignResponse } from '@/services/api/generated';
 import { formatDate, formatDateTime } from '@/utils/dates';
+import { joinDetails } from '@/utils/details';
 
 import type { CampaignChannel } from './campaignValues';
 
@@ -35,8 +36,4 @@ export function describeCampaign(campaign: CampaignResponse, timeZone: string): 
     t('campaigns:list.sent', { count: sentCount }),
     clickedCount > 0 && t('campaigns:list.clicked', { count: clickedCount }),
   ]);
-}
-
-export function joinDetails(details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
 }

@@ -1,10 +1,13 @@
 import { t } from 'i18next';
 
+import { findWordingError } from '@/components/messageEditor/mergeFields';
 import type { CampaignResponse, CampaignUpdate } from '@/services/api/generated';
 
 export type CampaignChannel = CampaignResponse['channel'];
 export type DraftValues = Required<CampaignUpdate>;
 type DraftErrors = Partial<Record<keyof DraftValues, string>>;
+
+const WORDING_PARTS = { email: ['subject', 'body'], sms: ['body'] } as const;
 
 export interface CampaignProps {
   campaign: CampaignResponse;
@@ -24,9 +27,10 @@ export function findDraftErrors(
   const errors: DraftErrors = {};
   if (!values.segmentId && !values.isForAllContacts)
     errors.segmentId = t('campaigns:errors.audience_missing');
-  if (channel === 'email' && !values.subject.trim())
-    errors.subject = t('campaigns:editor.subjectRequired');
-  if (!values.body.trim()) errors.body = t('campaigns:editor.bodyRequired');
+  for (const part of WORDING_PARTS[channel]) {
+    const error = findWordingError(part, values[part]);
+    if (error) errors[part] = error;
+  }
   if (values.scheduledAt && new Date(values.scheduledAt) <= now)
     errors.scheduledAt = t('campaigns:errors.send_time_past');
   return errors;

@@ -30,7 +30,11 @@ export function AttachmentPreview({ attachment }: { attachment: MessageAttachmen
     >
       {isImage(attachment) ? (
         <Card>
-          <Image source={{ uri: url, cacheKey: id }} style={{ width: IMAGE_WIDTH, aspectRatio }} />
+          <Image
+            accessibilityLabel=""
+            source={{ uri: url, cacheKey: id }}
+            style={{ width: IMAGE_WIDTH, aspectRatio }}
+          />
         </Card>
       ) : (
         <Card className="flex-row items-center gap-2.5 py-2 pl-2 pr-3.5">

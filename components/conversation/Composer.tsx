@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MessageChannel } from '@/components/channels/channelStyles';
+import { MAX_BODY_LENGTHS } from '@/components/channels/messageLimits';
 import { AppText } from '@/components/common/AppText';
 import { AppTextInput } from '@/components/common/AppTextInput';
 import { IconButton } from '@/components/common/IconButton';
@@ -19,12 +20,6 @@ import { SavedReplyPicker } from './SavedReplyPicker';
 import { SmsCounter } from './SmsCounter';
 
 const MAX_INPUT_HEIGHT = 132;
-const MAX_BODY_LENGTHS: Record<MessageChannel, number> = {
-  email: 20_000,
-  sms: 1600,
-  ig: 1000,
-  fb: 2000,
-};
 
 interface ComposerProps {
   conversation: ConversationDetail;

@@ -8,6 +8,7 @@ import { Icon, type IconName } from '@/components/common/Icon';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { MessageResponse, MessageStatus } from '@/services/api/generated';
 import { formatTime } from '@/utils/dates';
+import { joinDetails } from '@/utils/details';
 
 const STATUS_ICONS: Partial<Record<MessageStatus, IconName>> = {
   queued: 'time-outline',
@@ -29,9 +30,7 @@ export function DeliveryStatus({ message }: { message: MessageResponse }): React
     <>
       <View className="max-w-full flex-row items-center gap-1 px-1">
         <AppText variant="caption" color={color} className="shrink">
-          {[authorName?.split(' ')[0], formatTime(sentAt, timeZone), statusLabel]
-            .filter(Boolean)
-            .join(' · ')}
+          {joinDetails([authorName?.split(' ')[0], formatTime(sentAt, timeZone), statusLabel])}
         </AppText>
         {icon && <Icon name={icon} size={14} color={status === 'delivered' ? 'blue' : color} />}
       </View>

@@ -9,13 +9,15 @@ export function SmsCounter({ text }: { text: string }): ReactNode {
   const { t } = useTranslation('inbox', { keyPrefix: 'composer' });
   const { characterCount, segmentCount, ucs2Character } = measureSmsLength(text);
   return (
-    <View className="max-w-full flex-row flex-wrap justify-end gap-x-2">
-      <AppText variant="caption">{t('characters', { count: characterCount })}</AppText>
-      <AppText variant="badge" color={segmentCount > 1 ? 'amber' : 'muted'}>
-        {t('segments', { count: segmentCount })}
-      </AppText>
+    <View className="max-w-full items-end">
+      <View className="flex-row flex-wrap justify-end gap-x-1">
+        <AppText variant="caption">{t('characters', { count: characterCount })} ·</AppText>
+        <AppText variant="badge" color={segmentCount > 1 ? 'amber' : 'muted'}>
+          {t('segments', { count: segmentCount })}
+        </AppText>
+      </View>
       {ucs2Character && segmentCount > 1 && (
-        <AppText variant="caption" className="w-full text-right">
+        <AppText variant="caption" className="text-right">
           {t('ucs2', { character: ucs2Character })}
         </AppText>
       )}

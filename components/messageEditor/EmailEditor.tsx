@@ -7,10 +7,10 @@ import { RichTextField, type RichTextHandle } from '@/components/form/RichTextFi
 import { TextField } from '@/components/form/TextField';
 import type { FieldBinding } from '@/hooks/useForm';
 import { useTextInsertion } from '@/hooks/useTextInsertion';
+import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
+import { explainMergeField } from './mergeFields';
 import { PersonalizeButton } from './PersonalizeButton';
-
-const MAX_SUBJECT_LENGTH = 200;
 
 interface EmailEditorProps {
   subject: FieldBinding<string>;
@@ -36,7 +36,7 @@ export function EmailEditor({ subject, body }: EmailEditorProps): ReactNode {
         <TextField
           {...subject}
           label={t('subject')}
-          maxLength={MAX_SUBJECT_LENGTH}
+          maxLength={MAX_SHORT_TEXT_LENGTH}
           onFocus={() => setFocusedName('subject')}
           onSelectionChange={subjectInsertion.onSelectionChange}
         />
@@ -46,6 +46,7 @@ export function EmailEditor({ subject, body }: EmailEditorProps): ReactNode {
         ref={bodyEditor}
         label={t('body')}
         isLabelHidden
+        hint={explainMergeField(body.value + subject.value)}
         placeholder={t('emailPlaceholder')}
         onFocus={() => setFocusedName('body')}
         footer={<PersonalizeButton onInsert={insertMergeField} />}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { splitMergeFields } from '@/utils/mergeFields';
 
-import { MERGE_FIELDS } from './mergeFields';
+import { findMergeField } from './mergeFields';
 
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -14,7 +14,7 @@ export function MergeFieldText({ text }: { text: string }): ReactNode {
   return (
     <AppText>
       {splitMergeFields(text).map((token, index) => {
-        const field = MERGE_FIELDS.find((name) => name === token.fieldName);
+        const field = findMergeField(token.fieldName);
         if (!field) return token.text;
         return (
           <AppText key={index} variant="label" color="blue" className="rounded-badge bg-blue-tint">

@@ -2,75 +2,79 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_BODY_LENGTHS } from '@/components/channels/messageLimits';
 import { AppTextInput } from '@/components/common/AppTextInput';
 import { SmsCounter } from '@/components/conversation/SmsCounter';
 import { EditorFrame } from '@/components/form/EditorFrame';
 import { Field } from '@/components/form/Field';
+import { useWorkspace } from '@/context/WorkspaceContext';
 import type { FieldBinding } from '@/hooks/useForm';
 import { useTextInsertion } from '@/hooks/useTextInsertion';
 import { substituteMergeFields } from '@/utils/mergeFields';
 import { TEXT_STYLES } from '@/utils/theme';
 
-import { useExampleValues } from './mergeFields';
+import { getExampleValues } from './mergeFields';
 import { MergeFieldText } from './MergeFieldText';
+import { OptOutHint } from './OptOutHint';
 import { PersonalizeButton } from './PersonalizeButton';
-
-const MAX_TEXT_LENGTH = 1600;
 
 /** The body of a marketing text, with merge fields and a live segment count. */
 export function TextMessageEditor({ body }: { body: FieldBinding<string> }): ReactNode {
   const { t } = useTranslation('campaigns', { keyPrefix: 'messageEditor' });
   const [isFocused, setIsFocused] = useState(false);
   const { onSelectionChange, insertText } = useTextInsertion(body);
-  const exampleText = substituteMergeFields(body.value, useExampleValues());
+  const exampleText = substituteMergeFields(body.value, getExampleValues(useWorkspace().name));
   const hasMergeFields = exampleText !== body.value;
   const showsFieldLabels = hasMergeFields && !isFocused;
   return (
-    <Field
-      label={t('body')}
-      isLabelHidden
-      hint={hasMergeFields ? t('lengthHint') : undefined}
-      error={body.error}
-      scrollRequest={body.scrollRequest}
-    >
-      <EditorFrame
-        isFocused={isFocused}
-        isInvalid={Boolean(body.error)}
-        footer={
-          <>
-            <PersonalizeButton onInsert={insertText} />
-            <View className="flex-1 py-2">
-              <SmsCounter text={exampleText} />
-            </View>
-          </>
-        }
+    <>
+      <Field
+        label={t('body')}
+        isLabelHidden
+        hint={hasMergeFields ? t('lengthHint') : undefined}
+        error={body.error}
+        scrollRequest={body.scrollRequest}
       >
-        <View className="flex-row overflow-hidden">
-          <AppTextInput
-            multiline
-            aria-label={t('body')}
-            placeholder={t('textPlaceholder')}
-            maxLength={MAX_TEXT_LENGTH}
-            value={body.value}
-            onChangeText={body.onChange}
-            onSelectionChange={onSelectionChange}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
-            style={{
-              minHeight: 136,
-              padding: 14,
-              paddingTop: 14,
-              lineHeight: TEXT_STYLES.body.lineHeight,
-              textAlignVertical: 'top',
-            }}
-          />
-          {showsFieldLabels && (
-            <View aria-hidden className="pointer-events-none absolute inset-0 bg-card p-3.5">
-              <MergeFieldText text={body.value} />
-            </View>
-          )}
-        </View>
-      </EditorFrame>
-    </Field>
+        <EditorFrame
+          isFocused={isFocused}
+          isInvalid={Boolean(body.error)}
+          footer={
+            <>
+              <PersonalizeButton onInsert={insertText} />
+              <View className="flex-1 py-2">
+                <SmsCounter text={exampleText} />
+              </View>
+            </>
+          }
+        >
+          <View className="flex-row overflow-hidden">
+            <AppTextInput
+              multiline
+              aria-label={t('body')}
+              placeholder={t('textPlaceholder')}
+              maxLength={MAX_BODY_LENGTHS.sms}
+              value={body.value}
+              onChangeText={body.onChange}
+              onSelectionChange={onSelectionChange}
+              onFocus={() => setIsFocused(true)}
+              onBlur={() => setIsFocused(false)}
+              style={{
+                minHeight: 136,
+                padding: 14,
+                paddingTop: 14,
+                lineHeight: TEXT_STYLES.body.lineHeight,
+                textAlignVertical: 'top',
+              }}
+            />
+            {showsFieldLabels && (
+              <View aria-hidden className="pointer-events-none absolute inset-0 bg-card p-3.5">
+                <MergeFieldText text={body.value} />
+              </View>
+            )}
+          </View>
+        </EditorFrame>
+      </Field>
+      <OptOutHint {...body} />
+    </>
   );
 }

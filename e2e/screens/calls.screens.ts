@@ -16,7 +16,7 @@ test('outgoing call', async ({ page, account }) => {
   await configureVoice(page, { ringDurationMs: 60_000 });
   await getButton(page, 'Call').click();
   await captureScreen(page, 'calls/ringing');
-  await page.evaluate(() => devAdapters.voice.latestCall?.answer());
+  await page.evaluate(() => devAdapters.voice.latestCall?.answerCall());
   await page.getByRole('switch', { name: 'Speaker' }).click();
   await captureScreen(page, 'calls/active');
   await page.getByRole('switch', { name: 'Keypad' }).click();

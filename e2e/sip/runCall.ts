@@ -29,7 +29,7 @@ async function runCall({ caller, callee, phone }: Scenario) {
       fetchCredentials: async () => credentials,
       onIncomingCall: (call) => {
         calls.push(call);
-        setImmediate(() => call.answer());
+        setImmediate(() => call.answerCall());
       },
     });
 
@@ -40,7 +40,7 @@ async function runCall({ caller, callee, phone }: Scenario) {
   if (caller) calls.push(openLine(caller).startCall(phone, randomUUID()));
   await waitUntil(() => ['active', 'ended'].includes(calls[0]?.progress.getValue().status));
   if (caller) {
-    calls[0].end();
+    calls[0].endCall();
     await waitUntil(() => calls.every((call) => call.progress.hasEnded));
   }
   return calls.map((call) => ({ phone: call.phone, ...call.progress.getValue() }));

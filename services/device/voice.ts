@@ -9,9 +9,9 @@ export interface VoiceCall {
   /** The other party's E.164 number, or null if it is withheld. */
   readonly phone: string | null;
   readonly progress: CallProgress;
-  answer(): void;
+  answerCall(): void;
   /** Cancels, declines or hangs up, depending on the status. */
-  end(): void;
+  endCall(): void;
   setMuted(isMuted: boolean): void;
   sendTone(tone: string): void;
 }
@@ -26,7 +26,7 @@ export interface VoiceLineOptions {
 /** The workspace's number on this device. It receives calls until it is closed. */
 export interface VoiceLine {
   startCall(phone: string, contactId: string): VoiceCall;
-  close(): void;
+  closeLine(): void;
 }
 
 export interface Voice {

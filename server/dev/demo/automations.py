@@ -18,7 +18,7 @@ WAIT_ONE_DAY = {"type": "wait", "config": {"durationMin": 24 * 60}}
 
 
 def _build_email_step(subject: str, text: str) -> dict[str, Any]:
-    body = f"<p>Hi {{first_name|there}},</p><p>{text}</p><p>Maya</p>"
+    body = f"<p>Hi {{first_name|there}},</p><br><p>{text}</p><br><p>Maya</p>"
     return {"type": "send_email", "config": {"subject": subject, "body": body}}
 
 

@@ -23,7 +23,7 @@ export const nativeVoice: Voice = {
       fetchCredentials,
       onIncomingCall: (call) => {
         // Android keeps the socket open in the background, where the call cannot be answered.
-        if (AppState.currentState === 'background') return call.end();
+        if (AppState.currentState === 'background') return call.endCall();
         manageCallAudio(call);
         onIncomingCall(call);
       },
@@ -34,7 +34,7 @@ export const nativeVoice: Voice = {
         manageCallAudio(call);
         return call;
       },
-      close: () => line.close(),
+      closeLine: () => line.closeLine(),
     };
   },
 };

@@ -46,18 +46,18 @@ export class SipCall implements VoiceCall {
     );
   }
 
-  answer(): void {
+  answerCall(): void {
     if (this.progress.getValue().status !== 'ringing') return;
     this.progress.updateState({ status: 'connecting' });
     this.prepareSession()
       .then((options) => this.session?.answer(options))
       .catch(() => {
         this.progress.markEnded('failed');
-        this.end();
+        this.endCall();
       });
   }
 
-  end(): void {
+  endCall(): void {
     const { session } = this;
     const isDeclining = this.direction === 'in' && !session?.isEstablished();
     this.progress.markEndedLocally();

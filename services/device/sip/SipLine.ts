@@ -38,10 +38,10 @@ export class SipLine implements VoiceLine {
     return call;
   }
 
-  close(): void {
+  closeLine(): void {
     this.isClosed = true;
     clearTimeout(this.retryTimer);
-    this.latestCall?.end();
+    this.latestCall?.endCall();
     this.agent?.stop();
   }
 

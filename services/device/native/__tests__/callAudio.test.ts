@@ -22,19 +22,19 @@ it('plays the ringtone for an incoming call', () => {
 });
 
 it('stops the ringtone when the call is declined', () => {
-  createRingingCall('in').end();
+  createRingingCall('in').endCall();
 
   expect(InCallManager.stopRingtone).toHaveBeenCalledTimes(1);
 });
 
 it('stops the ringback tone when an outgoing call is answered', () => {
-  createRingingCall('out').answer();
+  createRingingCall('out').answerCall();
 
   expect(InCallManager.stopRingback).toHaveBeenCalledTimes(1);
 });
 
 it('releases the audio route when the call ends', () => {
-  createRingingCall('out').end();
+  createRingingCall('out').endCall();
 
   expect(InCallManager.stop).toHaveBeenCalledTimes(1);
 });

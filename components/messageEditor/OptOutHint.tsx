@@ -6,7 +6,7 @@ import type { FieldBinding } from '@/hooks/useForm';
 
 /** Offers to append opt-out wording to a text that has none. */
 export function OptOutHint({ value, onChange }: FieldBinding<string>): ReactNode {
-  const { t } = useTranslation('campaigns', { keyPrefix: 'editor.optOut' });
+  const { t } = useTranslation('campaigns', { keyPrefix: 'messageEditor.optOut' });
   if (!value.trim() || value.includes('STOP')) return null;
   return (
     <Notice
