@@ -1,18 +1,22 @@
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
-import type { TagResponse } from '@/services/api/generated';
 import { listTagsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
-import { normalizeTagName } from '@/utils/tags';
+import { countTags, normalizeTagName, type TagCount } from '@/utils/tags';
 
+import { useCopiedContacts } from './useContactCopy';
 import { useDebouncedSearch } from './useDebouncedSearch';
 
 interface TagSearch {
   /** Undefined until the list has loaded. */
-  tags: TagResponse[] | undefined;
+  tags: TagCount[] | undefined;
   isError: boolean;
 }
 
-/** Searches the cached first page of tags, and asks the server only if there are more pages. */
+/**
+ * Searches the cached first page of tags, and asks the server only if there are more pages. If that
+ * page cannot be loaded, it searches the tags of the contacts on the device.
+ */
 export function useTagSearch(search: string): TagSearch {
   const term = normalizeTagName(search);
   const debouncedTerm = useDebouncedSearch(term);
@@ -21,9 +25,14 @@ export function useTagSearch(search: string): TagSearch {
     ...listTagsOptions({ query: { search: debouncedTerm } }),
     enabled: debouncedTerm !== '' && Boolean(firstPage.data?.nextCursor),
   });
-  const page = serverMatches.data ?? firstPage.data;
+  const copiedContacts = useCopiedContacts();
+  const copiedTags = useMemo(
+    () => (firstPage.isError && copiedContacts ? countTags(copiedContacts) : undefined),
+    [copiedContacts, firstPage.isError],
+  );
+  const tags = (serverMatches.data ?? firstPage.data)?.items ?? copiedTags;
   return {
-    tags: page?.items.filter((tag) => normalizeTagName(tag.name).includes(term)),
+    tags: tags?.filter((tag) => normalizeTagName(tag.name).includes(term)),
     isError: firstPage.isError,
   };
 }

@@ -1,4 +1,4 @@
-import { formatPhoneNumber } from './phoneNumbers';
+import { formatPhoneNumber, isSamePhoneNumber } from './phoneNumbers';
 
 interface ContactAddress {
   field: 'email' | 'phone' | 'igHandle';
@@ -23,4 +23,21 @@ export function formatContactAddresses(contact: AddressValues, country: string):
   return listContactAddresses(contact, country)
     .map((address) => address.text)
     .join(' · ');
+}
+
+/** Returns the first address that `displayName` does not already show, or else `source`. */
+export function formatContactSubtitle(
+  {
+    displayName,
+    email,
+    phone,
+    igHandle,
+    source = '',
+  }: AddressValues & { displayName: string; source?: string },
+  country: string,
+): string {
+  if (email && email !== displayName) return email;
+  if (phone && !isSamePhoneNumber(displayName, phone)) return formatPhoneNumber(phone, country);
+  if (igHandle && igHandle !== displayName) return `@${igHandle}`;
+  return source;
 }

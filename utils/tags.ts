@@ -1,3 +1,8 @@
+export interface TagCount {
+  name: string;
+  contactCount: number;
+}
+
 /** Returns the form in which tag names are compared. */
 export function normalizeTagName(name: string): string {
   return name.trim().replace(/\s+/g, ' ').toLowerCase();
@@ -20,6 +25,16 @@ export function diffTagNames(
     add: subtractTagNames(nextNames, currentNames),
     remove: subtractTagNames(currentNames, nextNames),
   };
+}
+
+/** Returns the tags of `contacts`, ordered by name. */
+export function countTags(contacts: { tags: string[] }[]): TagCount[] {
+  const countsByName = new Map<string, number>();
+  for (const name of contacts.flatMap((contact) => contact.tags))
+    countsByName.set(name, (countsByName.get(name) ?? 0) + 1);
+  return [...countsByName]
+    .map(([name, contactCount]) => ({ name, contactCount }))
+    .sort((a, b) => a.name.localeCompare(b.name));
 }
 
 function subtractTagNames(names: readonly string[], excludedNames: readonly string[]): string[] {

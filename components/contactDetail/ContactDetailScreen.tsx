@@ -13,8 +13,9 @@ import { TagPickerSheet } from '@/components/tags/TagPickerSheet';
 import { ContactTimeline } from '@/components/timeline/ContactTimeline';
 import { useContact } from '@/hooks/useContact';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import type { ContactResponse } from '@/services/api/generated';
+import { useQuickEdits } from '@/hooks/useQuickEdits';
 import { getContactOverviewOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import type { LocalContact } from '@/services/offline/localContacts';
 
 import { ContactHeader } from './ContactHeader';
 import { ContactMenu } from './ContactMenu';
@@ -22,7 +23,6 @@ import { DetailsTab } from './DetailsTab';
 import { FollowUpNotice } from './FollowUpNotice';
 import { FollowUpSheet } from './FollowUpSheet';
 import { useContactActions } from './useContactActions';
-import { useQuickEdits } from './useQuickEdits';
 
 const TABS = ['timeline', 'details', 'bookings', 'payments'] as const;
 
@@ -31,26 +31,19 @@ export function ContactDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <QueryScreen query={useContact(id)} title={t('detail.title')} subject={t('detail.subject')}>
-      {(contact) => <ContactDetail contact={contact} isPending={contact.isPending} />}
+      {(contact) => <ContactDetail contact={contact} />}
     </QueryScreen>
   );
 }
 
-function ContactDetail({
-  contact,
-  isPending,
-}: {
-  contact: ContactResponse;
-  isPending: boolean;
-}): ReactNode {
+function ContactDetail({ contact }: { contact: LocalContact }): ReactNode {
   const { t } = useTranslation('contacts');
   const [tab, setTab] = useState<(typeof TABS)[number]>('timeline');
   const { data: overview } = useQuery(
     getContactOverviewOptions({ path: { contact_id: contact.id } }),
   );
   const actions = useContactActions();
-  const { setTags } = useQuickEdits(contact);
-  const menu = useDisclosure();
+  const { setTags } = useQuickEdits();
   const tagPicker = useDisclosure();
   const followUpSheet = useDisclosure();
 
@@ -59,9 +52,14 @@ function ContactDetail({
       <ContactHeader
         contact={contact}
         overview={overview}
-        isPending={isPending}
         actions={actions}
-        onOpenMenu={menu.onOpen}
+        menu={
+          <ContactMenu
+            contact={contact}
+            onEditTags={tagPicker.onOpen}
+            onEditFollowUp={followUpSheet.onOpen}
+          />
+        }
       />
       <UnderlineTabs
         tabs={TABS.map((value) => ({ value, label: t(`detail.tabs.${value}`) }))}
@@ -85,17 +83,11 @@ function ContactDetail({
         </ScreenScroll>
       )}
       {tab === 'payments' && <ContactPayments contactId={contact.id} />}
-      <ContactMenu
-        {...menu}
-        contact={contact}
-        onEditTags={tagPicker.onOpen}
-        onEditFollowUp={followUpSheet.onOpen}
-      />
       <TagPickerSheet
         {...tagPicker}
         title={t('fields.tags')}
         selectedNames={contact.tags}
-        onConfirm={setTags}
+        onConfirm={(names) => setTags(contact, names)}
       />
       <FollowUpSheet {...followUpSheet} contact={contact} />
       {actions.sheets}

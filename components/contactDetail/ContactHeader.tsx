@@ -10,33 +10,31 @@ import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { ColorScope } from '@/context/ThemeContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useQuickEdits } from '@/hooks/useQuickEdits';
 import type { ContactOverview, ContactResponse } from '@/services/api/generated';
+import type { LocalContact } from '@/services/offline/localContacts';
 import { formatDate } from '@/utils/dates';
+import { preventBreaksInParts } from '@/utils/lineBreaks';
 import { formatMinorAmount } from '@/utils/money';
 import { COLORS_BY_SCHEME } from '@/utils/theme';
 
 import { QuickActions } from './QuickActions';
 import { StageStrip } from './StageStrip';
 import type { ContactActions } from './useContactActions';
-import { useQuickEdits } from './useQuickEdits';
+
+// A longer name or email address is set smaller, so that it fits beside the avatar.
+const MAX_TITLE_LENGTH = 16;
 
 interface ContactHeaderProps {
-  contact: ContactResponse;
+  contact: LocalContact;
   overview: ContactOverview | undefined;
-  isPending: boolean;
   actions: ContactActions;
-  onOpenMenu: () => void;
+  menu: ReactNode;
 }
 
-export function ContactHeader({
-  contact,
-  overview,
-  isPending,
-  actions,
-  onOpenMenu,
-}: ContactHeaderProps): ReactNode {
-  const { t } = useTranslation(['contacts', 'common']);
-  const { setStage } = useQuickEdits(contact);
+export function ContactHeader({ contact, overview, actions, menu }: ContactHeaderProps): ReactNode {
+  const { t } = useTranslation('contacts');
+  const { setStage } = useQuickEdits();
   const summary = useSummaryText(contact, overview);
   return (
     <StackHeader
@@ -48,12 +46,7 @@ export function ContactHeader({
             variant="outlined"
             onPress={() => router.push(`/contact/${contact.id}/edit`)}
           />
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={t('common:actions.more')}
-            variant="outlined"
-            onPress={onOpenMenu}
-          />
+          {menu}
         </>
       }
     >
@@ -64,18 +57,22 @@ export function ContactHeader({
             <Avatar name={contact.displayName} size={56} />
           </ColorScope>
           <View className="flex-1">
-            <AppText variant="title" role="heading" numberOfLines={2}>
+            <AppText
+              variant={contact.displayName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+              role="heading"
+              numberOfLines={2}
+            >
               {contact.displayName}
             </AppText>
             <View className="flex-row items-center gap-1">
-              {isPending && <Icon name="time-outline" size={14} />}
+              {contact.isPending && <Icon name="time-outline" size={14} />}
               <AppText variant="secondary" className="shrink">
-                {isPending ? t('detail.pending') : summary}
+                {contact.isPending ? t('detail.pending') : preventBreaksInParts(summary)}
               </AppText>
             </View>
           </View>
         </View>
-        <StageStrip value={contact.stage} onChange={setStage} />
+        <StageStrip value={contact.stage} onChange={(stage) => setStage(contact, stage)} />
         <QuickActions contact={contact} actions={actions} />
       </View>
     </StackHeader>

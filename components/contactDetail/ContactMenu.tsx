@@ -3,33 +3,29 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddToAutomationSheet } from '@/components/automations/AddToAutomationSheet';
-import { ActionSheet } from '@/components/common/ActionSheet';
-import type { SheetControl } from '@/components/common/Sheet';
+import { MoreMenu } from '@/components/common/MoreMenu';
+import { useContactExport } from '@/hooks/useContactExport';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { ContactResponse } from '@/services/api/generated';
 import { closeScreen } from '@/services/navigation';
 
 import { DeleteContactsSheet } from './DeleteContactsSheet';
 
-interface ContactMenuProps extends SheetControl {
+interface ContactMenuProps {
   contact: ContactResponse;
   onEditTags: () => void;
   onEditFollowUp: () => void;
 }
 
-export function ContactMenu({
-  contact,
-  onEditTags,
-  onEditFollowUp,
-  ...control
-}: ContactMenuProps): ReactNode {
+export function ContactMenu({ contact, onEditTags, onEditFollowUp }: ContactMenuProps): ReactNode {
   const { t } = useTranslation(['contacts', 'common', 'automations']);
   const automationSheet = useDisclosure();
   const deleteSheet = useDisclosure();
+  const { exportContacts } = useContactExport();
+  const selection = { ids: [contact.id] };
   return (
     <>
-      <ActionSheet
-        {...control}
+      <MoreMenu
         title={contact.displayName}
         actions={[
           { label: t('followUp.action'), icon: 'alarm', tone: 'amber', onPress: onEditFollowUp },
@@ -43,8 +39,14 @@ export function ContactMenu({
           {
             label: t('detail.merge'),
             icon: 'git-merge',
-            tone: 'violet',
+            tone: 'sky',
             onPress: () => router.push(`/contact/${contact.id}/merge`),
+          },
+          {
+            label: t('detail.export'),
+            icon: 'share',
+            tone: 'green',
+            onPress: () => exportContacts(selection),
           },
           {
             label: t('common:actions.delete'),
@@ -54,12 +56,8 @@ export function ContactMenu({
           },
         ]}
       />
-      <AddToAutomationSheet {...automationSheet} selection={{ ids: [contact.id] }} />
-      <DeleteContactsSheet
-        {...deleteSheet}
-        selection={{ ids: [contact.id] }}
-        onDeleted={closeScreen}
-      />
+      <AddToAutomationSheet {...automationSheet} selection={selection} />
+      <DeleteContactsSheet {...deleteSheet} selection={selection} onDeleted={closeScreen} />
     </>
   );
 }

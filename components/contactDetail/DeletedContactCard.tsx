@@ -14,13 +14,13 @@ import { useNow } from '@/hooks/useNow';
 import type { DeletedContactResponse } from '@/services/api/generated';
 import { restoreContactMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { showToast } from '@/services/toast';
-import { listContactAddresses } from '@/utils/contactAddresses';
+import { formatContactSubtitle } from '@/utils/contactAddresses';
 
 const WARNING_DAY_COUNT = 3;
 
 export function DeletedContactCard({ contact }: { contact: DeletedContactResponse }): ReactNode {
   const { t } = useTranslation('contacts');
-  const [address] = listContactAddresses(contact, useWorkspace().country);
+  const subtitle = formatContactSubtitle(contact, useWorkspace().country);
   const remainingDayCount = Math.max(differenceInCalendarDays(contact.purgeAt, useNow()), 0);
   const restoration = useMutation({
     ...restoreContactMutation(),
@@ -40,9 +40,9 @@ export function DeletedContactCard({ contact }: { contact: DeletedContactRespons
         <AppText variant="row" numberOfLines={1}>
           {contact.displayName}
         </AppText>
-        {address && (
+        {subtitle !== '' && (
           <AppText variant="secondary" numberOfLines={1}>
-            {address.text}
+            {subtitle}
           </AppText>
         )}
         <AppText variant="caption" color={remainingDayCount <= WARNING_DAY_COUNT ? 'red' : 'muted'}>

@@ -6,10 +6,9 @@ import type { SheetControl } from '@/components/common/Sheet';
 import { DateTimePrompt } from '@/components/form/DateTimePrompt';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useQuickEdits } from '@/hooks/useQuickEdits';
 import type { ContactResponse } from '@/services/api/generated';
 import { getLocalDay, shiftDay } from '@/utils/dates';
-
-import { useQuickEdits } from './useQuickEdits';
 
 const PRESETS = [
   { name: 'tomorrow', dayCount: 1, icon: 'sunny', tone: 'amber' },
@@ -25,13 +24,13 @@ export function FollowUpSheet({
 }: SheetControl & { contact: ContactResponse }): ReactNode {
   const { t } = useTranslation('contacts');
   const { timeZone } = useWorkspace();
-  const { setFollowUp } = useQuickEdits(contact);
+  const { setFollowUp } = useQuickEdits();
   const datePrompt = useDisclosure();
   const presetActions = PRESETS.map(({ name, dayCount, icon, tone }): SheetAction => ({
     label: t(`followUp.${name}`),
     icon,
     tone,
-    onPress: () => setFollowUp(shiftDay(getLocalDay(new Date(), timeZone), dayCount)),
+    onPress: () => setFollowUp(contact, shiftDay(getLocalDay(new Date(), timeZone), dayCount)),
   }));
   return (
     <>
@@ -48,7 +47,7 @@ export function FollowUpSheet({
         title={t('fields.followUpOn')}
         mode="date"
         value={contact.followUpOn}
-        onChange={setFollowUp}
+        onChange={(day) => setFollowUp(contact, day)}
       />
     </>
   );

@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MicrophoneNote } from '@/components/calls/MicrophoneNote';
-import { AppText } from '@/components/common/AppText';
-import { Icon } from '@/components/common/Icon';
-import { Touchable } from '@/components/common/Touchable';
+import { HeaderAction } from '@/components/detail/HeaderAction';
 import type { ContactResponse } from '@/services/api/generated';
 
 import type { ContactActions } from './useContactActions';
@@ -30,17 +28,17 @@ export function QuickActions({ contact, actions }: QuickActionsProps): ReactNode
     { name: 'note', icon: 'document-text-outline', tone: 'pink', onPress: actions.writeNote },
   ] as const;
   return (
-    <View className="flex-row">
+    <View className="flex-row py-1.5">
       {buttons.map(({ name, icon, tone, onPress }) => (
-        <Touchable
+        <HeaderAction
           key={name}
+          label={t(`actions.${name}`)}
+          icon={icon}
+          tone={tone}
           onPress={() => onPress(contact)}
-          className="flex-1 items-center gap-1 py-2"
         >
-          <Icon name={icon} size={23} color={tone} />
-          <AppText variant="badge">{t(`actions.${name}`)}</AppText>
           {name === 'call' && <MicrophoneNote />}
-        </Touchable>
+        </HeaderAction>
       ))}
     </View>
   );

@@ -6,8 +6,8 @@ import Svg, { Path } from 'react-native-svg';
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
 import { useColors } from '@/context/ThemeContext';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { Stage } from '@/services/api/generated';
-import { playSelectionHaptic } from '@/services/haptics';
 import { STAGES } from '@/utils/stages';
 
 const HEIGHT = 36;
@@ -22,17 +22,12 @@ interface StageStripProps {
 
 export function StageStrip({ value, onChange }: StageStripProps): ReactNode {
   const { t } = useTranslation('contacts');
+  const isNarrow = useIsNarrowScreen();
   const scrollView = useRef<ScrollView>(null);
 
-  // A narrow screen hides the last stage until the strip is scrolled.
+  // Large text hides the last stage until the strip is scrolled.
   function revealSelectedStage(): void {
     if (value === STAGES.at(-1)) scrollView.current?.scrollToEnd({ animated: false });
-  }
-
-  function selectStage(stage: Stage): void {
-    if (stage === value) return;
-    playSelectionHaptic();
-    onChange(stage);
   }
 
   return (
@@ -42,7 +37,7 @@ export function StageStrip({ value, onChange }: StageStripProps): ReactNode {
       horizontal
       showsHorizontalScrollIndicator={false}
       className="-mx-4"
-      contentContainerClassName="grow px-4"
+      contentContainerClassName={isNarrow ? 'grow px-2' : 'grow px-4'}
     >
       <View role="radiogroup" aria-label={t('fields.stage')} className="grow flex-row">
         {STAGES.map((stage) => (
@@ -50,7 +45,7 @@ export function StageStrip({ value, onChange }: StageStripProps): ReactNode {
             key={stage}
             stage={stage}
             isSelected={stage === value}
-            onPress={() => selectStage(stage)}
+            onPress={() => onChange(stage)}
           />
         ))}
       </View>
@@ -67,6 +62,7 @@ interface StageChevronProps {
 function StageChevron({ stage, isSelected, onPress }: StageChevronProps): ReactNode {
   const { t } = useTranslation('contacts');
   const colors = useColors();
+  const isNarrow = useIsNarrowScreen();
   const [width, setWidth] = useState(0);
   return (
     <Touchable
@@ -74,7 +70,7 @@ function StageChevron({ stage, isSelected, onPress }: StageChevronProps): ReactN
       aria-checked={isSelected}
       onPress={onPress}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      className="min-h-11 grow items-center justify-center pl-3 pr-2"
+      className={`min-h-11 min-w-11 grow items-center justify-center ${isNarrow ? 'pl-2.5 pr-1' : 'pl-3 pr-2'}`}
     >
       <View className="absolute inset-y-0 left-0 justify-center">
         <Svg width={width + POINT_WIDTH} height={HEIGHT}>
@@ -84,7 +80,10 @@ function StageChevron({ stage, isSelected, onPress }: StageChevronProps): ReactN
           />
         </Svg>
       </View>
-      <AppText variant="label" color={isSelected ? 'on-accent' : 'secondary'}>
+      <AppText
+        variant={isNarrow ? 'badge' : 'label'}
+        color={isSelected ? 'on-accent' : 'secondary'}
+      >
         {t(`stages.${stage}`)}
       </AppText>
     </Touchable>

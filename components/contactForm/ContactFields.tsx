@@ -19,7 +19,7 @@ const DUPLICATE_CHECK_DELAY_MS = 350;
 const NAME_INPUT = {
   autoCapitalize: 'words',
   autoCorrect: false,
-  maxLength: 200,
+  maxLength: MAX_SHORT_TEXT_LENGTH,
   className: 'flex-1',
 } as const;
 

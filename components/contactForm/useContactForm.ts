@@ -1,11 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { ContactChanges } from '@/hooks/useContactEdits';
+import { useCustomFields } from '@/hooks/useCustomFields';
 import { type Form, useForm } from '@/hooks/useForm';
 import type { ContactResponse, CustomFieldResponse } from '@/services/api/generated';
-import { listCustomFieldsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { diffTagNames } from '@/utils/tags';
 
 import {
@@ -26,7 +25,7 @@ interface ContactFormOptions {
 
 export function useContactForm({ contact, onSave }: ContactFormOptions): ContactForm {
   const { country } = useWorkspace();
-  const customFields = useQuery(listCustomFieldsOptions()).data?.items ?? [];
+  const customFields = useCustomFields() ?? [];
   const [initialValues] = useState(() => buildFormValues(contact, country));
   const context = { country, customFields };
   const requiresAddress = !contact || !hasSocialId(contact);

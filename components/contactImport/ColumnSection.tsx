@@ -3,12 +3,10 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/common/AppText';
 import { RowGroup } from '@/components/common/Card';
-import { Icon } from '@/components/common/Icon';
 import { Section } from '@/components/common/Section';
 import { Sheet } from '@/components/common/Sheet';
-import { Touchable } from '@/components/common/Touchable';
+import { SelectButton } from '@/components/form/SelectButton';
 import { useImportCacheWriter } from '@/hooks/useContactImport';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type {
@@ -29,7 +27,7 @@ interface ColumnSectionProps {
 
 export function ColumnSection({ draft, customFields }: ColumnSectionProps): ReactNode {
   const { t } = useTranslation('imports');
-  const [showsLeftOut, setShowsLeftOut] = useState(false);
+  const [showsUnmapped, setShowsUnmapped] = useState(false);
   const [editedIndex, setEditedIndex] = useState(0);
   const sheet = useDisclosure();
   const mapColumn = useMutation({
@@ -43,11 +41,13 @@ export function ColumnSection({ draft, customFields }: ColumnSectionProps): Reac
     title: column.header || t('columns.unnamed', { position: index + 1 }),
   }));
   const mappedColumns = columns.filter(isColumnMapped);
-  const leftOutCount = columns.length - mappedColumns.length;
+  const unmappedCount = columns.length - mappedColumns.length;
   const editedColumn = columns[editedIndex];
   const toggleAction = {
-    label: showsLeftOut ? t('columns.hideLeftOut') : t('columns.leftOut', { count: leftOutCount }),
-    onPress: () => setShowsLeftOut(!showsLeftOut),
+    label: showsUnmapped
+      ? t('columns.hideLeftOut')
+      : t('columns.leftOut', { count: unmappedCount }),
+    onPress: () => setShowsUnmapped(!showsUnmapped),
   };
 
   function getDestinationLabel({ target, customFieldId }: ImportColumn): string {
@@ -61,29 +61,20 @@ export function ColumnSection({ draft, customFields }: ColumnSectionProps): Reac
   }
 
   return (
-    <Section title={t('columns.title')} action={leftOutCount > 0 ? toggleAction : undefined}>
+    <Section title={t('columns.title')} action={unmappedCount > 0 ? toggleAction : undefined}>
       <RowGroup>
-        {(showsLeftOut || mappedColumns.length === 0 ? columns : mappedColumns).map((column) => (
+        {(showsUnmapped || mappedColumns.length === 0 ? columns : mappedColumns).map((column) => (
           <MappingRow
             key={column.index}
             title={column.title}
             caption={formatSample(column.sample) || t('columns.noSample')}
           >
-            <Touchable
-              aria-label={`${column.title}: ${getDestinationLabel(column)}`}
+            <SelectButton
+              label={column.title}
+              text={getDestinationLabel(column)}
+              isMuted={!isColumnMapped(column)}
               onPress={() => editColumn(column.index)}
-              className="min-h-12 flex-row items-center gap-1 rounded-input bg-input px-3 py-1"
-            >
-              <AppText
-                variant="row"
-                color={isColumnMapped(column) ? 'primary' : 'muted'}
-                numberOfLines={2}
-                className="flex-1"
-              >
-                {getDestinationLabel(column)}
-              </AppText>
-              <Icon name="chevron-down" size={18} color="muted" />
-            </Touchable>
+            />
           </MappingRow>
         ))}
       </RowGroup>

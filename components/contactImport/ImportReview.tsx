@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,12 +6,10 @@ import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { FormScroll } from '@/components/form/FormScroll';
 import { useImportCacheWriter } from '@/hooks/useContactImport';
+import { useCustomFields } from '@/hooks/useCustomFields';
 import { useForm } from '@/hooks/useForm';
 import type { ContactImportResponse, ImportOptions } from '@/services/api/generated';
-import {
-  listCustomFieldsOptions,
-  startContactImportMutation,
-} from '@/services/api/generated/@tanstack/react-query.gen';
+import { startContactImportMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 
 import { ColumnSection } from './ColumnSection';
 import { DateOrderField } from './DateOrderField';
@@ -34,7 +32,7 @@ const DEFAULT_OPTIONS: Required<ImportOptions> = {
 export function ImportReview({ draft }: { draft: ContactImportResponse }): ReactNode {
   const { t } = useTranslation('imports');
   const { columns, preview } = draft;
-  const customFields = useQuery(listCustomFieldsOptions()).data?.items ?? [];
+  const customFields = useCustomFields() ?? [];
   const startImport = useMutation({
     ...startContactImportMutation(),
     onSuccess: useImportCacheWriter(),

@@ -88,7 +88,7 @@ function PastImportCard({ contactImport }: { contactImport: ContactImportSummary
         title={fileName}
         subtitle={`${formatDate(createdAt, timeZone)} · ${counts}`}
         leading={<IconTile icon="document-outline" tone={STATUS_TONES[status]} />}
-        trailing={<Badge label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} />}
+        badge={<Badge label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} />}
         onPress={() => router.push(`/import/${id}`)}
       />
     </Card>

@@ -62,7 +62,7 @@ function IssueCard({ issue }: { issue: ImportIssueResponse }): ReactNode {
       <Row
         title={reason}
         subtitle={[t('row', { rowNumber }), value].filter(Boolean).join(' · ')}
-        trailing={
+        badge={
           <Badge
             label={t(isRejected ? 'rejected' : 'warning')}
             tone={isRejected ? 'red' : 'amber'}

@@ -3,14 +3,16 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 interface MappingRowProps extends PropsWithChildren {
   title: string;
   caption: string;
 }
 
-/** Something in the file, and the control in `children` that says what it becomes. */
+/** A column or cell value of the file. `children` is the control that selects its destination. */
 export function MappingRow({ title, caption, children }: MappingRowProps): ReactNode {
+  const isNarrow = useIsNarrowScreen();
   return (
     <View className="flex-row items-center gap-2 px-3.5 py-2.5">
       <View className="flex-1 gap-0.5">
@@ -21,8 +23,8 @@ export function MappingRow({ title, caption, children }: MappingRowProps): React
           {caption}
         </AppText>
       </View>
-      <Icon name="arrow-forward" size={16} color="muted" />
-      <View className="w-[46%]">{children}</View>
+      {!isNarrow && <Icon name="arrow-forward" size={16} color="muted" />}
+      <View className={isNarrow ? 'w-[55%]' : 'w-[46%]'}>{children}</View>
     </View>
   );
 }

@@ -11,12 +11,18 @@ import { CountTiles } from './CountTiles';
 
 export function PreviewCounts({ draft }: { draft: ContactImportResponse }): ReactNode {
   const { t } = useTranslation('imports', { keyPrefix: 'review' });
-  const { preview, rowCount } = draft;
+  const { columns, preview, rowCount } = draft;
+  // The stage values to map are part of the preview.
+  const context = columns.some(({ target }) => target === 'stage') ? 'stages' : undefined;
   if (!preview)
     return (
       <View className="gap-2 pt-1">
         <CountTilesSkeleton />
-        <Notice tone="blue" icon="hourglass-outline" message={t('counting', { count: rowCount })} />
+        <Notice
+          tone="blue"
+          icon="hourglass-outline"
+          message={t('counting', { count: rowCount, context })}
+        />
       </View>
     );
   return (

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/common/Card';
 import { Section } from '@/components/common/Section';
-import { SelectField } from '@/components/form/SelectField';
+import { StageSheet } from '@/components/contacts/StageSheet';
+import { SelectButton } from '@/components/form/SelectButton';
+import { useDisclosure } from '@/hooks/useDisclosure';
 import type { FieldBinding } from '@/hooks/useForm';
 import type { ImportStageValue, Stage } from '@/services/api/generated';
-import { listStageOptions } from '@/utils/stages';
 
 import { MappingRow } from './MappingRow';
 
@@ -19,24 +20,38 @@ export function StageSection({
   value: chosenStages,
   onChange,
 }: StageSectionProps): ReactNode {
-  const { t } = useTranslation(['imports', 'contacts']);
+  const { t } = useTranslation('imports');
   if (stageValues.length === 0) return null;
-  const options = listStageOptions();
   return (
     <Section title={t('stages.title')}>
       <RowGroup>
         {stageValues.map(({ value, rowCount, stage: proposedStage }) => (
-          <MappingRow key={value} title={value} caption={t('rowCount', { count: rowCount })}>
-            <SelectField
-              label={t('columns.importAs', { header: value })}
-              isLabelHidden
-              options={options}
-              value={chosenStages[value] ?? proposedStage}
-              onChange={(stage) => onChange({ ...chosenStages, [value]: stage })}
-            />
-          </MappingRow>
+          <StageRow
+            key={value}
+            value={value}
+            rowCount={rowCount}
+            stage={chosenStages[value] ?? proposedStage}
+            onChange={(stage) => onChange({ ...chosenStages, [value]: stage })}
+          />
         ))}
       </RowGroup>
     </Section>
+  );
+}
+
+function StageRow({
+  value,
+  rowCount,
+  stage,
+  onChange,
+}: ImportStageValue & { onChange: (stage: Stage) => void }): ReactNode {
+  const { t } = useTranslation(['imports', 'contacts']);
+  const sheet = useDisclosure();
+  const label = t('columns.importAs', { header: value });
+  return (
+    <MappingRow title={value} caption={t('rowCount', { count: rowCount })}>
+      <SelectButton label={label} text={t(`contacts:stages.${stage}`)} onPress={sheet.onOpen} />
+      <StageSheet {...sheet} title={label} currentStage={stage} onSelect={onChange} />
+    </MappingRow>
   );
 }

@@ -16,7 +16,7 @@ import { useContactList } from '@/hooks/useContactList';
 import { useDuplicateMatches } from '@/hooks/useContactPreviews';
 import { useDebouncedSearch } from '@/hooks/useDebouncedSearch';
 import type { ContactResponse, ContactSummary } from '@/services/api/generated';
-import { listContactAddresses } from '@/utils/contactAddresses';
+import { formatContactSubtitle } from '@/utils/contactAddresses';
 
 interface DuplicatePickerProps {
   contact: ContactResponse;
@@ -58,9 +58,9 @@ export function DuplicatePicker({ contact, onPick }: DuplicatePickerProps): Reac
                 <Row
                   key={candidate.id}
                   title={candidate.displayName}
-                  subtitle={listContactAddresses(candidate, country)[0]?.text}
+                  subtitle={formatContactSubtitle(candidate, country)}
                   leading={<Avatar name={candidate.displayName} />}
-                  trailing={<Badge label={t(`merge.matches.${matchedField}`)} tone="amber" />}
+                  badge={<Badge label={t(`merge.matches.${matchedField}`)} tone="amber" />}
                   onPress={() => onPick(candidate)}
                 />
               ))}

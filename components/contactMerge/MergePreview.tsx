@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,8 +9,8 @@ import { listCustomValueTexts } from '@/components/customFields/customValues';
 import { LabeledValue } from '@/components/detail/LabeledValue';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useMergePreview } from '@/hooks/useContactPreviews';
+import { useCustomFields } from '@/hooks/useCustomFields';
 import type { ContactSummary } from '@/services/api/generated';
-import { listCustomFieldsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { formatContactAddresses, listContactAddresses } from '@/utils/contactAddresses';
 
 export function MergePreview({
@@ -23,7 +22,7 @@ export function MergePreview({
 }): ReactNode {
   const { t } = useTranslation('contacts');
   const { country } = useWorkspace();
-  const customFields = useQuery(listCustomFieldsOptions()).data?.items ?? [];
+  const customFields = useCustomFields() ?? [];
   const { data: merged, error, refetch } = useMergePreview({ sourceId: source.id, targetId });
 
   if (!merged && error)

@@ -9,9 +9,9 @@ import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { LocalContact } from '@/services/offline/localContacts';
+import { formatContactSubtitle } from '@/utils/contactAddresses';
 import { STAGE_TONES } from '@/utils/stages';
 
-import { formatContactAddress } from './contactAddress';
 import { StatusLine } from './StatusLine';
 
 const MAX_SHOWN_TAG_COUNT = 2;
@@ -62,7 +62,7 @@ export function ContactCard({
           <StatusLine icon="time-outline" text={t('list.pending')} color="amber" />
         ) : (
           <AppText variant="secondary" numberOfLines={1}>
-            {formatContactAddress(contact, country)}
+            {formatContactSubtitle(contact, country)}
           </AppText>
         )}
         {contact.tags.length > 0 && <TagBadges tags={contact.tags} />}

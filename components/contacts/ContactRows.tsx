@@ -7,8 +7,7 @@ import { SheetRows } from '@/components/common/SheetRows';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { ContactResponse } from '@/services/api/generated';
 import type { PagedQuery } from '@/services/api/queryState';
-
-import { formatContactAddress } from './contactAddress';
+import { formatContactSubtitle } from '@/utils/contactAddresses';
 
 interface ContactRowsProps {
   query: PagedQuery<ContactResponse>;
@@ -31,7 +30,7 @@ export function ContactRows({ query, empty, excludedId, onSelect }: ContactRowsP
         <Row
           key={contact.id}
           title={contact.displayName}
-          subtitle={formatContactAddress(contact, country)}
+          subtitle={formatContactSubtitle(contact, country)}
           leading={<Avatar name={contact.displayName} />}
           onPress={() => onSelect(contact)}
         />

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, type SheetAction } from '@/components/common/ActionSheet';
+import type { SheetAction } from '@/components/common/ActionSheet';
 import { TabHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
+import { MoreMenu } from '@/components/common/MoreMenu';
 import { SearchBar } from '@/components/common/SearchBar';
 import { useContactCount } from '@/hooks/useContactCount';
 import { useContactExport } from '@/hooks/useContactExport';
-import { useDisclosure } from '@/hooks/useDisclosure';
 
 import { AddContactButton } from './AddContactButton';
 import type { ContactsView } from './useContactsView';
@@ -25,7 +25,6 @@ export function ContactsHeader({
   onStartSelecting,
 }: ContactsHeaderProps): ReactNode {
   const { t } = useTranslation(['segments', 'common']);
-  const menu = useDisclosure();
   const totalCount = useContactCount();
   const { exportContacts, isExporting } = useContactExport();
   const isListShown = view.name === 'all';
@@ -62,45 +61,37 @@ export function ContactsHeader({
     });
 
   return (
-    <>
-      <TabHeader
-        title={t('common:tabs.contacts')}
-        subtitle={getSubtitle()}
-        actions={
-          <>
-            <IconButton
-              icon="ellipsis-horizontal"
-              label={t('common:actions.more')}
-              variant="outlined"
-              onPress={menu.onOpen}
-            />
-            <IconButton
-              icon="cloud-upload-outline"
-              label={t('header.import')}
-              variant="outlined"
-              onPress={() => router.push('/import')}
-            />
-            <AddContactButton />
-          </>
-        }
-      >
-        {isListShown && (
-          <SearchBar
-            value={view.searchText}
-            onChange={view.setSearchText}
-            placeholder={t('list.search')}
-            action={
-              <IconButton
-                icon="options-outline"
-                label={t('filter.title')}
-                color="primary"
-                onPress={onOpenFilter}
-              />
-            }
+    <TabHeader
+      title={t('common:tabs.contacts')}
+      subtitle={getSubtitle()}
+      actions={
+        <>
+          <MoreMenu title={t('common:tabs.contacts')} actions={actions} />
+          <IconButton
+            icon="cloud-upload-outline"
+            label={t('header.import')}
+            variant="outlined"
+            onPress={() => router.push('/import')}
           />
-        )}
-      </TabHeader>
-      <ActionSheet {...menu} title={t('common:tabs.contacts')} actions={actions} />
-    </>
+          <AddContactButton />
+        </>
+      }
+    >
+      {isListShown && (
+        <SearchBar
+          value={view.searchText}
+          onChange={view.setSearchText}
+          placeholder={t('list.search')}
+          action={
+            <IconButton
+              icon="options-outline"
+              label={t('filter.title')}
+              color="primary"
+              onPress={onOpenFilter}
+            />
+          }
+        />
+      )}
+    </TabHeader>
   );
 }

@@ -22,13 +22,7 @@ import {
 import { showToast } from '@/services/toast';
 
 import { CustomFieldForm } from './CustomFieldForm';
-
-const TYPE_STYLES = {
-  text: { icon: 'text', tone: 'blue' },
-  number: { icon: 'calculator', tone: 'green' },
-  date: { icon: 'calendar', tone: 'violet' },
-  choice: { icon: 'list', tone: 'amber' },
-} as const;
+import { CUSTOM_FIELD_STYLES } from './customFieldStyles';
 
 export function CustomFieldsScreen(): ReactNode {
   const { t } = useTranslation(['contacts', 'common']);
@@ -79,7 +73,7 @@ export function CustomFieldsScreen(): ReactNode {
             <Row
               title={field.name}
               subtitle={field.options.join(', ') || t(`customFields.types.${field.type}`)}
-              leading={<IconTile {...TYPE_STYLES[field.type]} />}
+              leading={<IconTile {...CUSTOM_FIELD_STYLES[field.type]} />}
               onPress={() => openEditor(field)}
             />
           </Card>

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +6,8 @@ import { RowGroup } from '@/components/common/Card';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { LabeledValue } from '@/components/detail/LabeledValue';
+import { useCustomFields } from '@/hooks/useCustomFields';
 import type { ContactResponse } from '@/services/api/generated';
-import { listCustomFieldsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 
 import { listCustomValueTexts } from './customValues';
 
@@ -18,7 +17,7 @@ function openCustomFields(): void {
 
 export function CustomValueSection({ contact }: { contact: ContactResponse }): ReactNode {
   const { t } = useTranslation('contacts');
-  const fields = useQuery(listCustomFieldsOptions()).data?.items;
+  const fields = useCustomFields();
   if (!fields) return null;
   const blankFields = fields.filter((field) => contact.customValues[field.id] === undefined);
   return (

@@ -21,7 +21,11 @@ export function listCustomValueTexts(
   });
 }
 
-function formatCustomValue(field: CustomFieldResponse, value: string | number): string {
+/** `field` is undefined for a value whose field was deleted. */
+export function formatCustomValue(
+  field: CustomFieldResponse | undefined,
+  value: string | number,
+): string {
   if (typeof value === 'number') return NUMBER_FORMAT.format(value);
-  return field.type === 'date' ? formatDay(value) : value;
+  return field?.type === 'date' ? formatDay(value) : value;
 }

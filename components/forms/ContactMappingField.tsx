@@ -1,10 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/form/SelectField';
+import { useCustomFields } from '@/hooks/useCustomFields';
 import type { CustomFieldType, FormField, FormFieldType } from '@/services/api/generated';
-import { listCustomFieldsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 
 import { FIELD_TYPES } from './formFields';
 
@@ -25,8 +24,7 @@ export function ContactMappingField({
   onChange,
 }: ContactMappingFieldProps): ReactNode {
   const { t } = useTranslation('forms');
-  const { data } = useQuery(listCustomFieldsOptions());
-  const customFields = (data?.items ?? []).filter(({ type }) =>
+  const customFields = (useCustomFields() ?? []).filter(({ type }) =>
     canFillCustomField(field.type, type),
   );
   const contactFields = FIELD_TYPES[field.type].contactFields.filter(

@@ -8,6 +8,7 @@ import { useContentBottomPadding } from '@/components/common/tabBarLayout';
 import { NoContactsState } from '@/components/contacts/NoContactsState';
 import { StageSheet } from '@/components/contacts/StageSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useQuickEdits } from '@/hooks/useQuickEdits';
 import { useStageCounts } from '@/hooks/useStageCounts';
 import type { ContactResponse, Stage } from '@/services/api/generated';
 import { STAGES } from '@/utils/stages';
@@ -23,7 +24,6 @@ import { DraggedCard } from './DraggedCard';
 import { LeadColumn } from './LeadColumn';
 import { StageChips } from './StageChips';
 import { useBoardDrag } from './useBoardDrag';
-import { useLeadMove } from './useLeadMove';
 
 export function LeadBoard({ search }: { search: string }): ReactNode {
   const totalCounts = useStageCounts('');
@@ -45,9 +45,9 @@ function LeadColumns({ search }: { search: string }): ReactNode {
   const [menuContact, setMenuContact] = useState<ContactResponse | null>(null);
   const menu = useDisclosure();
   const counts = useStageCounts(search);
-  const moveLead = useLeadMove();
+  const { setStage } = useQuickEdits();
   const drag = useBoardDrag(board, width, (contact, stage) => {
-    moveLead(contact, stage);
+    setStage(contact, stage);
     scrollToStage(stage);
   });
 
@@ -102,7 +102,7 @@ function LeadColumns({ search }: { search: string }): ReactNode {
           {...menu}
           title={t('board.moveTo', { name: menuContact.displayName })}
           currentStage={menuContact.stage}
-          onSelect={(stage) => moveLead(menuContact, stage)}
+          onSelect={(stage) => setStage(menuContact, stage)}
         />
       )}
     </>

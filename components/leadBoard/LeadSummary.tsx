@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
-import { formatContactAddress } from '@/components/contacts/contactAddress';
 import { StatusLine } from '@/components/contacts/StatusLine';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { LocalContact } from '@/services/offline/localContacts';
+import { formatContactSubtitle } from '@/utils/contactAddresses';
 
 import { getLeadStatus } from './leadStatus';
 
@@ -21,7 +21,7 @@ export function LeadSummary({ contact }: { contact: LocalContact }): ReactNode {
             {contact.displayName}
           </AppText>
           <AppText variant="secondary" numberOfLines={1}>
-            {contact.source || formatContactAddress(contact, country)}
+            {contact.source || formatContactSubtitle(contact, country)}
           </AppText>
         </View>
       </View>

@@ -5,6 +5,7 @@ import { t } from 'i18next';
 import type { StatusLineProps } from '@/components/contacts/StatusLine';
 import type { LocalContact } from '@/services/offline/localContacts';
 import { getLocalDay, type Instant } from '@/utils/dates';
+import { getFollowUpStatus } from '@/utils/followUps';
 
 /** Returns the most urgent fact about a lead: an unsent edit, a due follow-up, or its days in stage. */
 export function getLeadStatus(
@@ -18,10 +19,9 @@ export function getLeadStatus(
 ): StatusLineProps {
   if (isPending) return { icon: 'time-outline', color: 'amber', text: t('segments:list.pending') };
   const today = getLocalDay(now, timeZone);
-  if (followUpOn && followUpOn <= today) {
-    const key = followUpOn === today ? 'followUpToday' : 'followUpOverdue';
-    return { icon: 'alarm', color: 'red', text: t(`segments:board.${key}`) };
-  }
+  const followUpStatus = followUpOn && getFollowUpStatus(followUpOn, today);
+  if (followUpStatus === 'today' || followUpStatus === 'overdue')
+    return { icon: 'alarm', color: 'red', text: t(`segments:board.followUp.${followUpStatus}`) };
   const count = differenceInCalendarDays(
     parseISO(today),
     parseISO(getLocalDay(stageChangedAt, timeZone)),

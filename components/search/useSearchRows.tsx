@@ -6,12 +6,12 @@ import { AppointmentStatusBadge } from '@/components/appointments/AppointmentSta
 import { Avatar } from '@/components/common/Avatar';
 import { Badge } from '@/components/common/Badge';
 import { IconTile } from '@/components/common/IconTile';
-import { formatContactAddress } from '@/components/contacts/contactAddress';
 import { FunnelStatusBadge } from '@/components/funnels/FunnelStatusBadge';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useContactList } from '@/hooks/useContactList';
 import { searchWorkspaceOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { flattenPages } from '@/services/api/paging';
+import { formatContactSubtitle } from '@/utils/contactAddresses';
 import { formatDateTime } from '@/utils/dates';
 import { STAGE_TONES } from '@/utils/stages';
 
@@ -52,7 +52,7 @@ export function useSearchRows(search: string): SearchRows {
       contacts: flattenPages(contactQuery.data).map((contact) => ({
         href: `/contact/${contact.id}`,
         title: contact.displayName,
-        subtitle: formatContactAddress(contact, country),
+        subtitle: formatContactSubtitle(contact, country),
         leading: <Avatar name={contact.displayName} />,
         badge: <Badge label={t(`stages.${contact.stage}`)} tone={STAGE_TONES[contact.stage]} />,
       })),

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
-import { Notice } from '@/components/common/Notice';
+import { RetryNotice } from '@/components/common/RetryNotice';
 import { Skeleton, SkeletonBlock } from '@/components/common/Skeleton';
 import { ColorScope } from '@/context/ThemeContext';
 import { useContactCount } from '@/hooks/useContactCount';
@@ -17,18 +17,16 @@ import { COLORS_BY_SCHEME } from '@/utils/theme';
 const AVATAR_COUNT = 3;
 
 export function MatchCount({ countQuery, contactsQuery }: RuleMatches): ReactNode {
-  const { t } = useTranslation(['segments', 'common']);
+  const { t } = useTranslation('segments');
   const totalCount = useContactCount();
 
   if (countQuery.isError)
     return (
-      <Notice
-        tone="amber"
-        icon="alert-circle-outline"
+      <RetryNotice
         message={t(
           isNetworkError(countQuery.error) ? 'segment.countOffline' : 'segment.countFailed',
         )}
-        action={{ label: t('common:actions.retry'), onPress: countQuery.refetch }}
+        onRetry={countQuery.refetch}
       />
     );
   if (!countQuery.data)

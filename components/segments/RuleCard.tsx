@@ -2,13 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { Card, RowGroup } from '@/components/common/Card';
 import { ChoiceRow } from '@/components/common/ChoiceRow';
-import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { Sheet } from '@/components/common/Sheet';
-import { Touchable } from '@/components/common/Touchable';
+import { SelectButton } from '@/components/form/SelectButton';
 import { useDisclosure } from '@/hooks/useDisclosure';
 
 import { OPERATORS_BY_FIELD_TYPE } from './ruleFields';
@@ -16,6 +14,8 @@ import { RuleFieldSheet } from './RuleFieldSheet';
 import { changeOperator } from './rules';
 import { formatOperator } from './ruleSummary';
 import { RuleValueInput, type RuleValueInputProps } from './RuleValueInput';
+
+const SELECT_CLASS_NAME = 'min-w-[42%] max-w-full grow';
 
 interface RuleCardProps extends RuleValueInputProps {
   position: number;
@@ -35,11 +35,13 @@ export function RuleCard({ position, onRemove, ...input }: RuleCardProps): React
             label={t('rules.field')}
             text={definition.label}
             onPress={fieldSheet.onOpen}
+            className={SELECT_CLASS_NAME}
           />
           <SelectButton
             label={t('rules.operator')}
             text={formatOperator(definition, rule.op)}
             onPress={operatorSheet.onOpen}
+            className={SELECT_CLASS_NAME}
           />
         </View>
         <IconButton icon="close" label={t('rules.remove', { position })} onPress={onRemove} />
@@ -62,27 +64,5 @@ export function RuleCard({ position, onRemove, ...input }: RuleCardProps): React
         </RowGroup>
       </Sheet>
     </Card>
-  );
-}
-
-interface SelectButtonProps {
-  label: string;
-  text: string;
-  onPress: () => void;
-}
-
-/** Takes its width from `text`, where two SelectFields in a row would truncate it. */
-function SelectButton({ label, text, onPress }: SelectButtonProps): ReactNode {
-  return (
-    <Touchable
-      aria-label={`${label}: ${text}`}
-      onPress={() => onPress()}
-      className="min-h-11 min-w-[42%] max-w-full grow flex-row items-center justify-between gap-1.5 rounded-input bg-input px-3"
-    >
-      <AppText variant="row" numberOfLines={1} className="shrink">
-        {text}
-      </AppText>
-      <Icon name="chevron-down" size={16} color="muted" />
-    </Touchable>
   );
 }

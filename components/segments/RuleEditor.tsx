@@ -14,6 +14,8 @@ import { RuleFieldSheet } from './RuleFieldSheet';
 import { findRuleError } from './rules';
 import { useRuleFields } from './useRuleFields';
 
+const MAX_RULE_COUNT = 50;
+
 /** Edits a rule set. While `error` is set, each incomplete rule says what it needs. */
 export function RuleEditor({
   value,
@@ -54,7 +56,9 @@ export function RuleEditor({
           onRemove={() => setRules(rules.filter((other) => other !== rule))}
         />
       ))}
-      <AddButton label={t('rules.add')} onPress={fieldSheet.onOpen} />
+      {rules.length < MAX_RULE_COUNT && (
+        <AddButton label={t('rules.add')} onPress={fieldSheet.onOpen} />
+      )}
       {rules.length === 0 && (
         <AppText variant="caption" className="text-center">
           {t('rules.none')}

@@ -1,15 +1,35 @@
 import type { IconName } from '@/components/common/Icon';
-import type { CustomFieldType, RuleField, RuleOperator } from '@/services/api/generated';
+import type { RuleField, RuleOperator } from '@/services/api/generated';
 import type { Option } from '@/utils/options';
 
 export const RULE_FIELD_GROUPS = ['profile', 'activity', 'dates', 'custom'] as const;
 
+const TEXT_OPERATORS = [
+  'is',
+  'is_not',
+  'contains',
+  'not_contains',
+  'is_set',
+  'is_not_set',
+] as const;
+const DAY_OPERATORS = [
+  'after',
+  'not_after',
+  'before',
+  'not_before',
+  'in_last_days',
+  'not_in_last_days',
+  'is',
+  'is_not',
+] as const;
+
+/** A new rule starts with the first operator of its field's type. */
 export const OPERATORS_BY_FIELD_TYPE = {
   tags: ['is', 'is_not'],
   stage: ['is', 'is_not'],
   boolean: ['is', 'is_not'],
-  choice: ['is', 'is_not', 'contains', 'not_contains', 'is_set', 'is_not_set'],
-  text: ['is', 'is_not', 'contains', 'not_contains', 'is_set', 'is_not_set'],
+  choice: TEXT_OPERATORS,
+  text: TEXT_OPERATORS,
   address: ['is_set', 'is_not_set', 'contains', 'not_contains'],
   search: ['contains', 'not_contains'],
   number: [
@@ -22,29 +42,9 @@ export const OPERATORS_BY_FIELD_TYPE = {
     'is_set',
     'is_not_set',
   ],
-  timestamp: [
-    'after',
-    'not_after',
-    'before',
-    'not_before',
-    'in_last_days',
-    'not_in_last_days',
-    'is',
-    'is_not',
-  ],
-  date: [
-    'after',
-    'not_after',
-    'before',
-    'not_before',
-    'in_last_days',
-    'not_in_last_days',
-    'is',
-    'is_not',
-    'is_set',
-    'is_not_set',
-  ],
-} as const satisfies Record<string, RuleOperator[]>;
+  timestamp: DAY_OPERATORS,
+  date: [...DAY_OPERATORS, 'is_set', 'is_not_set'],
+} as const satisfies Record<string, readonly RuleOperator[]>;
 
 interface RuleFieldTraits {
   type: keyof typeof OPERATORS_BY_FIELD_TYPE;
@@ -84,11 +84,4 @@ export const BUILT_IN_FIELD_TRAITS: Record<BuiltInRuleField, RuleFieldTraits> = 
   lastActivityAt: { type: 'timestamp', group: 'dates', icon: 'pulse-outline' },
   stageChangedAt: { type: 'timestamp', group: 'dates', icon: 'swap-horizontal-outline' },
   followUpOn: { type: 'date', group: 'dates', icon: 'alarm-outline' },
-};
-
-export const CUSTOM_FIELD_ICONS: Record<CustomFieldType, IconName> = {
-  text: 'text-outline',
-  number: 'calculator-outline',
-  date: 'calendar-number-outline',
-  choice: 'list-outline',
 };

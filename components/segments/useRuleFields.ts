@@ -1,12 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { CUSTOM_FIELD_STYLES } from '@/components/customFields/customFieldStyles';
 import { useAllPages } from '@/hooks/useAllPages';
+import { useCustomFields } from '@/hooks/useCustomFields';
 import type { CustomFieldResponse, SegmentRule } from '@/services/api/generated';
 import {
   listBookingTypesOptions,
   listContactSourcesOptions,
-  listCustomFieldsOptions,
   listFormsOptions,
   listCoursesOptions,
 } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -16,7 +17,6 @@ import { listStageOptions } from '@/utils/stages';
 import {
   BUILT_IN_FIELD_TRAITS,
   type BuiltInRuleField,
-  CUSTOM_FIELD_ICONS,
   type RuleFieldDefinition,
 } from './ruleFields';
 
@@ -31,7 +31,7 @@ interface RuleFields {
 export function useRuleFields(): RuleFields {
   const { t } = useTranslation('segments');
   const optionsByField = useBuiltInOptions();
-  const customFields = useQuery(listCustomFieldsOptions()).data?.items;
+  const customFields = useCustomFields();
   const definitions: RuleFieldDefinition[] = [
     ...BUILT_IN_FIELDS.map((field) => ({
       ...BUILT_IN_FIELD_TRAITS[field],
@@ -77,7 +77,7 @@ function defineCustomField({ id, name, type, options }: CustomFieldResponse): Ru
     label: name,
     type,
     group: 'custom',
-    icon: CUSTOM_FIELD_ICONS[type],
+    icon: CUSTOM_FIELD_STYLES[type].icon,
     options: type === 'choice' ? listTextOptions(options) : undefined,
   };
 }

@@ -6,9 +6,11 @@ import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { Button, ButtonRow } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
 import { Row } from '@/components/common/Row';
+import { useDisclosure } from '@/hooks/useDisclosure';
 import { findErrorText } from '@/services/api/errors';
 import { copyText } from '@/services/clipboard';
 import type { ContactEdit } from '@/services/offline/contactEdits';
@@ -36,6 +38,8 @@ export function RejectedEditCard({
   const { t } = useTranslation(['sync', 'common']);
   const { describeEdit } = useEditDescriptions();
   const { resubmitEdits, isResubmitting, discardEntries } = useResubmission(entries);
+  const discardSheet = useDisclosure();
+  const context = edit.type === 'create' ? 'create' : undefined;
   const edits = [edit, ...laterEdits];
   const name = edit.contact.displayName;
   return (
@@ -65,7 +69,7 @@ export function RejectedEditCard({
         />
         {children}
         <ButtonRow>
-          <Button label={t('rejected.discard')} variant="secondary" onPress={discardEntries} />
+          <Button label={t('rejected.discard')} variant="secondary" onPress={discardSheet.onOpen} />
           <Button
             label={t('rejected.retry')}
             variant="tinted"
@@ -74,6 +78,14 @@ export function RejectedEditCard({
           />
         </ButtonRow>
       </View>
+      <ConfirmSheet
+        {...discardSheet}
+        icon="trash-outline"
+        title={t('rejected.discardTitle', { context })}
+        message={t('rejected.discardMessage', { context })}
+        confirmLabel={t('rejected.discard')}
+        onConfirm={discardEntries}
+      />
     </Card>
   );
 }

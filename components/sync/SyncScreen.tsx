@@ -14,7 +14,6 @@ import { Section } from '@/components/common/Section';
 import { useCopiedContacts } from '@/hooks/useContactCopy';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { LoggedEdit } from '@/services/offline/editLog';
-import { formatCount } from '@/utils/numbers';
 
 import { ConflictCard } from './ConflictCard';
 import { PageDraftRow } from './PageDraftRow';
@@ -76,7 +75,7 @@ export function SyncScreen(): ReactNode {
           />
         )}
         <AppText variant="caption" className="pt-2 text-center">
-          {t('copied', { count: copiedCount, formattedCount: formatCount(copiedCount) })}
+          {t('copied', { count: copiedCount })}
         </AppText>
       </ScreenScroll>
     </Screen>

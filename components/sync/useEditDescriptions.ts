@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { formatCustomValue } from '@/components/customFields/customValues';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { ContactChanges } from '@/hooks/useContactEdits';
-import { listCustomFieldsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { useCustomFields } from '@/hooks/useCustomFields';
 import type { ContactEdit } from '@/services/offline/contactEdits';
 import { formatDay } from '@/utils/dates';
 import { formatPhoneNumber } from '@/utils/phoneNumbers';
@@ -35,7 +35,7 @@ interface EditDescriptions {
 export function useEditDescriptions(): EditDescriptions {
   const { t } = useTranslation(['sync', 'contacts']);
   const { country } = useWorkspace();
-  const customFields = useQuery(listCustomFieldsOptions()).data?.items ?? [];
+  const customFields = useCustomFields() ?? [];
 
   function describeFields(values: ContactChanges): FieldDescription[] {
     const texts = {
@@ -46,16 +46,15 @@ export function useEditDescriptions(): EditDescriptions {
     };
     const builtIn = FIELD_NAMES.filter((key) => values[key] !== undefined).map((key) => ({
       key,
-      label: t(`fields.${key}`),
+      label: t(`contacts:fields.${key}`),
       text: texts[key] ?? '',
     }));
     const custom = Object.entries(values.customValues ?? {}).map(([key, value]) => {
       const field = customFields.find(({ id }) => id === key);
-      const text = String(value ?? '');
       return {
         key,
-        label: field?.name ?? t('fields.custom'),
-        text: text && field?.type === 'date' ? formatDay(text) : text,
+        label: field?.name ?? t('customField'),
+        text: value === null ? '' : formatCustomValue(field, value),
       };
     });
     return [...builtIn, ...custom];
@@ -69,6 +68,7 @@ export function useEditDescriptions(): EditDescriptions {
           ...describeFields(edit.body)
             .filter(({ key }) => key !== 'stage')
             .map(({ text }) => text),
+          ...(edit.body.tags ?? []),
         ]
           .filter(Boolean)
           .join(' · ');

@@ -17,9 +17,15 @@ interface TagChoicesProps {
   selectedNames: string[];
   canCreate: boolean;
   onChange: (names: string[]) => void;
+  onSearchChange?: (text: string) => void;
 }
 
-export function TagChoices({ selectedNames, canCreate, onChange }: TagChoicesProps): ReactNode {
+export function TagChoices({
+  selectedNames,
+  canCreate,
+  onChange,
+  onSearchChange,
+}: TagChoicesProps): ReactNode {
   const { t } = useTranslation(['contacts', 'common']);
   const [search, setSearch] = useState('');
   const { tags, isError } = useTagSearch(search);
@@ -27,16 +33,21 @@ export function TagChoices({ selectedNames, canCreate, onChange }: TagChoicesPro
   const knownNames = [...selectedNames, ...(tags ?? []).map((tag) => tag.name)];
   const isNewName = typedName !== '' && !hasTagName(knownNames, typedName);
 
+  function changeSearch(text: string): void {
+    setSearch(text);
+    onSearchChange?.(text);
+  }
+
   function toggleTag(name: string): void {
     onChange(toggleTagName(selectedNames, name));
-    setSearch('');
+    changeSearch('');
   }
 
   return (
     <>
       <SearchBar
         value={search}
-        onChange={setSearch}
+        onChange={changeSearch}
         placeholder={t(canCreate ? 'tags.searchOrCreate' : 'tags.search')}
       />
       {isNewName && canCreate && (
@@ -78,7 +89,7 @@ export function TagChoices({ selectedNames, canCreate, onChange }: TagChoicesPro
         <RowGroup>
           {tags.map((tag) => (
             <ChoiceRow
-              key={tag.id}
+              key={tag.name}
               role="checkbox"
               title={tag.name}
               isSelected={hasTagName(selectedNames, tag.name)}

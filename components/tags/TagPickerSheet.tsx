@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { Sheet, type SheetControl } from '@/components/common/Sheet';
+import { hasTagName } from '@/utils/tags';
 
 import { TagChoices } from './TagChoices';
 
@@ -23,17 +24,21 @@ export function TagPickerSheet({
   canCreate = true,
   onConfirm,
 }: TagPickerSheetProps): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['contacts', 'common']);
   const [draftNames, setDraftNames] = useState<string[] | null>(null);
+  const [searchText, setSearchText] = useState('');
   const names = draftNames ?? [...selectedNames];
+  const typedName = searchText.trim();
+  const addsTypedName = canCreate && typedName !== '' && !hasTagName(names, typedName);
 
   function closeSheet(): void {
     setDraftNames(null);
+    setSearchText('');
     onClose();
   }
 
   function confirmSelection(): void {
-    onConfirm(names);
+    onConfirm(addsTypedName ? [...names, typedName] : names);
     closeSheet();
   }
 
@@ -43,9 +48,19 @@ export function TagPickerSheet({
       onClose={closeSheet}
       title={title}
       isTall
-      footer={<Button label={t('actions.done')} onPress={confirmSelection} />}
+      footer={
+        <Button
+          label={addsTypedName ? t('tags.addNamed', { name: typedName }) : t('common:actions.done')}
+          onPress={confirmSelection}
+        />
+      }
     >
-      <TagChoices selectedNames={names} canCreate={canCreate} onChange={setDraftNames} />
+      <TagChoices
+        selectedNames={names}
+        canCreate={canCreate}
+        onChange={setDraftNames}
+        onSearchChange={setSearchText}
+      />
     </Sheet>
   );
 }

@@ -17,6 +17,8 @@ const FILTER_NAMES = [
   'payments',
   'forms',
   'courses',
+  'tags',
+  'stages',
 ] as const;
 
 export type TimelineFilterName = (typeof FILTER_NAMES)[number];
@@ -46,6 +48,8 @@ export const TIMELINE_FILTERS: Record<
     tone: 'pink',
     types: ['course_enrolled', 'course_revoked', 'lesson_completed'],
   },
+  tags: { icon: 'pricetag', tone: 'slate', types: ['tag_added', 'tag_removed'] },
+  stages: { icon: 'flag', tone: 'violet', types: ['stage_changed'] },
 };
 
 interface TimelineFilterProps {

@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { IconTile } from '@/components/common/IconTile';
 import { Touchable } from '@/components/common/Touchable';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 import type { EventSummary } from './eventSummary';
 
@@ -25,16 +26,17 @@ export function TimelineRow({
   onPress,
   children,
 }: TimelineRowProps): ReactNode {
+  const isNarrow = useIsNarrowScreen();
   const content = (
     <>
       <View className="flex-row items-baseline gap-2">
         <AppText variant="row" numberOfLines={3} className="flex-1">
           {title}
         </AppText>
-        <AppText variant="caption">{status ? `${status} · ${age}` : age}</AppText>
+        <AppText variant="caption">{status && !isNarrow ? `${status} · ${age}` : age}</AppText>
       </View>
       {detail ? (
-        <AppText variant="secondary" numberOfLines={3}>
+        <AppText variant="secondary" numberOfLines={2}>
           {detail}
         </AppText>
       ) : null}

@@ -52,7 +52,7 @@ export function summarizeEvent(
       return {
         icon: 'flag',
         tone: STAGE_TONES[stage],
-        title: t('contacts:detail.moved', { stage: t(`contacts:stages.${stage}`) }),
+        title: t('contacts:timeline.moved', { stage: t(`contacts:stages.${stage}`) }),
       };
     }
     case 'note_added':

@@ -27,6 +27,8 @@ test('pending, conflicting and rejected changes', async ({ page, account: { api 
   await captureScreen(page, 'sync/review');
   await getButton(page, 'Keep saved').click();
   await getButton(page, 'Discard').click();
+  await captureScreen(page, 'sync/discard');
+  await page.getByRole('dialog').locator(getButton(page, 'Discard')).click();
   await captureScreen(page, 'sync/empty');
 });
 

@@ -1,0 +1,53 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { RowGroup } from '@/components/common/Card';
+import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { IconTile } from '@/components/common/IconTile';
+import { Row } from '@/components/common/Row';
+import { useImportCacheWriter } from '@/hooks/useContactImport';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { undoContactImportMutation } from '@/services/api/generated/@tanstack/react-query.gen';
+
+const EFFECTS = [
+  { name: 'contacts', icon: 'people', tone: 'red' },
+  { name: 'tags', icon: 'pricetag', tone: 'amber' },
+  { name: 'kept', icon: 'shield-checkmark', tone: 'green' },
+] as const;
+
+export function UndoImportButton({ importId }: { importId: string }): ReactNode {
+  const { t } = useTranslation('imports', { keyPrefix: 'undo' });
+  const confirmation = useDisclosure();
+  const undoImport = useMutation({
+    ...undoContactImportMutation(),
+    onSuccess: useImportCacheWriter(),
+    onSettled: confirmation.onClose,
+  });
+  return (
+    <>
+      <Button label={t('action')} variant="secondary" onPress={confirmation.onOpen} />
+      <ConfirmSheet
+        {...confirmation}
+        icon="arrow-undo-outline"
+        title={t('title')}
+        message={t('message')}
+        confirmLabel={t('confirm')}
+        isLoading={undoImport.isPending}
+        onConfirm={() => undoImport.mutate({ path: { import_id: importId } })}
+      >
+        <RowGroup>
+          {EFFECTS.map(({ name, ...tile }) => (
+            <Row
+              key={name}
+              title={t(`${name}.title`)}
+              subtitle={t(`${name}.message`)}
+              leading={<IconTile {...tile} />}
+            />
+          ))}
+        </RowGroup>
+      </ConfirmSheet>
+    </>
+  );
+}
