@@ -6,8 +6,6 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
-    BigInteger,
     ColumnElement,
     Uuid,
     and_,
@@ -22,6 +20,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
+from larkline.automations.batch_queries import build_batch_limit, match_batch_ids
 from larkline.automations.definition import AutomationDefinition
 from larkline.automations.run_log import StepResult, log_result, match_ids
 from larkline.automations.starting import start_runs
@@ -62,7 +61,7 @@ def _claim_events(session: Session, now: datetime) -> dict[tuple[UUID, str], lis
         select(Event.id)
         .where(Event.processed_at.is_(None))
         .order_by(Event.id)
-        .limit(BATCH_SIZE)
+        .limit(build_batch_limit(BATCH_SIZE))
         .with_for_update(skip_locked=True)
     )
     rows = session.execute(
@@ -87,7 +86,7 @@ def _start_triggered_runs(
     now: datetime,
 ) -> None:
     is_match = and_(
-        Event.id == any_(literal(event_ids, ARRAY(BigInteger))),
+        match_batch_ids(Event.id, event_ids),
         Event.occurred_at >= automation.enabled_at,
         _compile_filter(session, automation.workspace_id, definition.trigger),
     )

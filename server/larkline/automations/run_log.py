@@ -15,6 +15,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Session
 
+from larkline.automations.batch_queries import match_batch_ids
 from larkline.messaging.leases import RETRY_DELAYS
 from larkline.models.automations import AutomationRun, RunLogEntry, RunOutcome
 
@@ -56,7 +57,7 @@ def log_result(
         AutomationRun.automation_id,
         AutomationRun.step_id,
         *(literal(value, RunLogEntry.__table__.c[name].type) for name, value in values.items()),
-    ).where(match_ids(AutomationRun.id, run_ids))
+    ).where(match_batch_ids(AutomationRun.id, run_ids))
     session.execute(
         insert(RunLogEntry).from_select(["run_id", "automation_id", "step_id", *values], rows)
     )

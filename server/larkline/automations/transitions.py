@@ -8,8 +8,9 @@ from uuid import UUID
 from sqlalchemy import update
 from sqlalchemy.orm import Session
 
+from larkline.automations.batch_queries import match_batch_ids
 from larkline.automations.flow import Flow
-from larkline.automations.run_log import StepResult, log_result, match_ids
+from larkline.automations.run_log import StepResult, log_result
 from larkline.models.automations import AutomationRun, RunOutcome, RunStatus
 
 
@@ -33,7 +34,9 @@ def apply_results(
             ]
             session.execute(statement, rows)
         else:
-            session.execute(statement.where(match_ids(AutomationRun.id, run_ids)).values(values))
+            session.execute(
+                statement.where(match_batch_ids(AutomationRun.id, run_ids)).values(values)
+            )
 
 
 def _build_run_values(
