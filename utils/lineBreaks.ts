@@ -11,3 +11,8 @@ export function preventBreaksInParts(text: string): string {
     )
     .join(`${NO_BREAK_SPACE}· `);
 }
+
+/** Returns 1 for an email address, which would otherwise wrap at an arbitrary letter. */
+export function getLineLimit(text: string, maxLineCount: number): number {
+  return /^\S+@\S+$/.test(text) ? 1 : maxLineCount;
+}

@@ -22,6 +22,7 @@ export function AppText({ variant = 'body', color, style, ...props }: AppTextPro
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      lineBreakStrategyIOS="standard"
       style={[TEXT_STYLES[variant], { color: colors[colorName] }, style]}
       {...props}
     />

@@ -40,8 +40,10 @@ export function ChoiceRow({
         size={22}
         color={isSelected ? 'blue' : 'muted'}
       />
-      <View className="flex-1">
-        <AppText numberOfLines={2}>{title}</AppText>
+      <View className="flex-1 gap-0.5">
+        <AppText variant={subtitle ? 'row' : 'body'} numberOfLines={2}>
+          {title}
+        </AppText>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
       </View>
       {trailing}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
-import { preventBreaksInParts } from '@/utils/lineBreaks';
+import { getLineLimit, preventBreaksInParts } from '@/utils/lineBreaks';
 import type { ColorName } from '@/utils/theme';
 
 import { AppText } from './AppText';
@@ -42,11 +42,15 @@ export function Row({
     <>
       {leading}
       <View className="flex-1 gap-0.5">
-        <AppText variant="row" color={titleColor} numberOfLines={2}>
+        <AppText
+          variant="row"
+          color={titleColor}
+          numberOfLines={getLineLimit(title, isNarrow ? 3 : 2)}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" numberOfLines={isNarrow ? 5 : 3}>
+          <AppText variant="secondary" numberOfLines={getLineLimit(subtitle, isNarrow ? 5 : 3)}>
             {preventBreaksInParts(subtitle)}
           </AppText>
         ) : null}

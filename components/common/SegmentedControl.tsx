@@ -38,7 +38,7 @@ export function SegmentedControl<Value extends string>({
             className={`p-[3px] ${isNarrow ? 'flex-auto' : 'flex-1'}`}
           >
             <View
-              className={`min-h-[38px] grow items-center justify-center rounded-[11px] px-1 ${isSelected ? 'bg-card' : 'bg-input'}`}
+              className={`min-h-[38px] grow items-center justify-center rounded-[11px] px-1 ${isSelected ? 'bg-raised' : 'bg-input'}`}
             >
               <AppText
                 variant={isNarrow ? 'label' : 'row'}

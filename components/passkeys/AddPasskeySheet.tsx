@@ -43,6 +43,7 @@ function PasskeyForm({ onAdded }: { onAdded: () => void }): ReactNode {
         maxLength={MAX_NAME_LENGTH}
         value={name}
         onChange={setName}
+        onSubmitEditing={addPasskey}
       />
       <PasskeyErrorNotice error={registration.error} />
       <Button

@@ -41,6 +41,7 @@ export function PlanChooser({ billing, plans, subscription }: PlanChooserProps):
   const [selectedPlanId, setSelectedPlanId] = useState<string>();
   const currentPlan = plans.find(({ id }) => id === subscription?.planId);
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? currentPlan ?? plans[0];
+  const offeredPlan = selectedPlan === currentPlan ? undefined : selectedPlan;
 
   return (
     <Screen>
@@ -71,37 +72,39 @@ export function PlanChooser({ billing, plans, subscription }: PlanChooserProps):
           </View>
         </Section>
         <PlanBenefits />
+        <Button
+          label={t('restore')}
+          variant="link"
+          size="small"
+          isLoading={isRestoring}
+          isDisabled={isPurchasing}
+          onPress={restorePurchases}
+        />
       </ScreenScroll>
-      <ScreenFooter>
-        <View className="flex-1 gap-2">
-          {outcome && (
-            <Notice
-              {...OUTCOME_STYLES[outcome]}
-              title={t(`outcomes.${outcome}.title`)}
-              message={t(`outcomes.${outcome}.message`)}
-            />
-          )}
-          {selectedPlan && selectedPlan !== currentPlan && (
-            <Button
-              label={t(currentPlan ? 'switch' : 'subscribe', {
-                price: selectedPlan.priceText,
-                period: t(`periods.${selectedPlan.period}`),
-              })}
-              isLoading={isPurchasing}
-              isDisabled={isRestoring}
-              onPress={() => purchasePlan(selectedPlan.id)}
-            />
-          )}
-          <Button
-            label={t('restore')}
-            variant="link"
-            size="small"
-            isLoading={isRestoring}
-            isDisabled={isPurchasing}
-            onPress={restorePurchases}
-          />
-        </View>
-      </ScreenFooter>
+      {(outcome || offeredPlan) && (
+        <ScreenFooter>
+          <View className="flex-1 gap-2">
+            {outcome && (
+              <Notice
+                {...OUTCOME_STYLES[outcome]}
+                title={t(`outcomes.${outcome}.title`)}
+                message={t(`outcomes.${outcome}.message`)}
+              />
+            )}
+            {offeredPlan && (
+              <Button
+                label={t(currentPlan ? 'switch' : 'subscribe', {
+                  price: offeredPlan.priceText,
+                  period: t(`periods.${offeredPlan.period}`),
+                })}
+                isLoading={isPurchasing}
+                isDisabled={isRestoring}
+                onPress={() => purchasePlan(offeredPlan.id)}
+              />
+            )}
+          </View>
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }

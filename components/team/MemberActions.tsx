@@ -50,12 +50,13 @@ export function MemberActions({ membership, onDone, onRemove }: MemberActionsPro
     <>
       <RoleChoices value={role} onChange={setRole} />
       <View className="gap-2">
-        <Button
-          label={t('saveRole')}
-          isDisabled={role === membership.role}
-          isLoading={roleChange.isPending}
-          onPress={() => roleChange.mutate({ path, body: { role } })}
-        />
+        {role !== membership.role && (
+          <Button
+            label={t('saveRole')}
+            isLoading={roleChange.isPending}
+            onPress={() => roleChange.mutate({ path, body: { role } })}
+          />
+        )}
         {membership.status !== 'accepted' && (
           <Button
             label={t('resend')}

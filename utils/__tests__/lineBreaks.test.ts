@@ -1,4 +1,4 @@
-import { preventBreaksInParts } from '../lineBreaks';
+import { getLineLimit, preventBreaksInParts } from '../lineBreaks';
 
 it('leaves a break opportunity only after the separator of two short parts', () => {
   expect(preventBreaksInParts('Fri, Jan 8 · 9:00 AM').split(' ')).toEqual([
@@ -11,4 +11,11 @@ it('keeps the spaces of a long part', () => {
   expect(preventBreaksInParts('Northlight Coaching and Retreats')).toBe(
     'Northlight Coaching and Retreats',
   );
+});
+
+it.each([
+  ['maya@example.com', 1],
+  ['Sent to maya@example.com', 2],
+])('limits %s to %d lines', (text, expected) => {
+  expect(getLineLimit(text, 2)).toBe(expected);
 });

@@ -2,7 +2,7 @@ import io
 
 from PIL import ExifTags, Image
 
-from larkline.media.uploads import MAX_IMAGE_BYTE_COUNT
+from larkline.media.uploads import CHUNK_BYTE_COUNT, MAX_IMAGE_BYTE_COUNT
 
 PDF_CONTENT = b"%PDF-1.4 workbook"
 
@@ -81,3 +81,11 @@ def test_small_file_with_too_many_pixels_is_refused(client):
     Image.new("1", (8001, 8000)).save(buffer, "PNG")
 
     assert upload_file(client, buffer.getvalue())["code"] == "image_too_large"
+
+
+def test_file_of_several_chunks_is_stored_whole(client):
+    content = PDF_CONTENT + bytes(2 * CHUNK_BYTE_COUNT) + b"%%EOF"
+
+    url = upload_file(client, content, "workbook.pdf")["url"]
+
+    assert client.get(url).content == content

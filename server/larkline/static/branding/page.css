@@ -220,6 +220,7 @@ textarea {
   gap: 14px;
   margin: 10vh auto 0;
   text-align: center;
+  text-wrap: balance;
 }
 .notice form {
   width: 100%;

@@ -17,6 +17,7 @@
     .brand { padding: 0 4px 16px; font-weight: 700; }
     .brand img { margin-right: 10px; vertical-align: middle; border-radius: 8px; }
     .card { padding: 28px 24px; background: #FFFFFF; border: 1px solid {{ palette.border }}; border-top: 4px solid {{ palette.accent }}; border-radius: 16px; }
+    .card > :last-child { margin-bottom: 0; }
     .panel { margin: 0 0 20px; padding: 16px; background: {{ palette.tint }}; border-radius: 12px; }
     .button { display: inline-block; padding: 13px 24px; background: {{ palette.accent }}; color: {{ palette.on_accent }}; border-radius: 12px; font-weight: 600; text-decoration: none; }
     .muted, .footer { color: {{ palette.muted_text }}; font-size: 14px; }
