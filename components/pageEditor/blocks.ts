@@ -96,5 +96,6 @@ export function createBlock(type: BlockType, previousBlock?: Block): Block {
     spacing: 'normal',
     column: 'main',
   };
-  return { id: createId(), type, style, props: buildDefaultProps()[type] } as Block;
+  // The list index orders blocks. The server assigns `order` from it.
+  return { id: createId(), order: 0, type, style, props: buildDefaultProps()[type] } as Block;
 }

@@ -35,6 +35,7 @@ class BlockStyle(ContentModel):
 
 class BaseBlock(ContentModel):
     id: BlockId = Field(default_factory=lambda: str(uuid4()))
+    order: int = Field(default=0, description="The index in its list. Ignored in a request.")
     style: BlockStyle = Field(default_factory=BlockStyle)
 
 

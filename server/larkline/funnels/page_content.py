@@ -1,3 +1,5 @@
+from typing import Any
+
 from pydantic import Field, field_validator
 from pydantic_core import PydanticCustomError
 
@@ -37,6 +39,22 @@ class PageContent(ContentModel):
             raise PydanticCustomError("duplicate_block_id", "block ids must be distinct")
         return blocks
 
+    @field_validator("blocks")
+    @classmethod
+    def assign_block_order(cls, blocks: list[Block]) -> list[Block]:
+        for index, block in enumerate(blocks):
+            block.order = index
+        return blocks
+
+
+def dump_content(content: PageContent) -> dict[str, Any]:
+    """Return the stored form of content, in which only the list index orders the blocks."""
+    return content.model_dump(mode="json", exclude={"blocks": {"__all__": {"order"}}})
+
 
 def parse_draft(page: FunnelPage) -> PageContent:
     return PageContent.model_validate(page.draft_content)
+
+
+def parse_published_content(page: FunnelPage) -> PageContent | None:
+    return PageContent.model_validate(page.published_content) if page.published_content else None

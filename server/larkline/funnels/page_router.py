@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from larkline.core.invalidation import Topic
 from larkline.funnels.dependencies import LockedFunnel
-from larkline.funnels.page_content import parse_draft
+from larkline.funnels.page_content import dump_content, parse_draft
 from larkline.funnels.records import lock_step
 from larkline.funnels.schemas import (
     FunnelPageResponse,
@@ -63,7 +63,7 @@ def save_page_draft(
     page = get_workspace_record(session, FunnelPage, workspace.id, page_id, for_update=True)
     has_conflict = body.updated_at < page.updated_at
     if not has_conflict:
-        page.draft_content = body.content.model_dump(mode="json")
+        page.draft_content = dump_content(body.content)
         page.updated_at = min(body.updated_at, now)
     return PageDraftResult(record=serialize_page(session, page), conflict=has_conflict)
 

@@ -5,7 +5,7 @@ from sqlalchemy.orm import Session
 
 from larkline.core.settings import Settings
 from larkline.funnels.addresses import build_page_url
-from larkline.funnels.page_content import parse_draft
+from larkline.funnels.page_content import parse_draft, parse_published_content
 from larkline.funnels.schemas import (
     FunnelFields,
     FunnelPageResponse,
@@ -74,10 +74,10 @@ def serialize_step(settings: Settings, funnel: Funnel, page: FunnelPage) -> Funn
 
 def serialize_page(session: Session, page: FunnelPage) -> FunnelPageResponse:
     funnel = session.get_one(Funnel, page.funnel_id)
-    content = parse_draft(page)
+    content, published_content = parse_draft(page), parse_published_content(page)
     return FunnelPageResponse(
         **dict(serialize_step(get_settings(session), funnel, page)),
         content=content,
         blocks=content.blocks,
-        published_blocks=page.published_content["blocks"] if page.published_content else None,
+        published_blocks=published_content.blocks if published_content else None,
     )

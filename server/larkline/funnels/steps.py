@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from larkline.core.errors import ConflictError
 from larkline.funnels.addresses import allocate_shared_prefix, build_unique_slug
-from larkline.funnels.page_content import PageContent
+from larkline.funnels.page_content import PageContent, dump_content
 from larkline.funnels.templates import TemplateForm, build_template_content, load_template
 from larkline.models.availability import BookingType
 from larkline.models.forms import Form
@@ -58,7 +58,7 @@ def insert_step(
         id=page_id,
         workspace_id=funnel.workspace_id,
         funnel_id=funnel.id,
-        draft_content=content.model_dump(mode="json") | {"slug": slug},
+        draft_content=dump_content(content) | {"slug": slug},
         updated_at=now,
     )
     funnel.pages.insert(index, page)

@@ -35,5 +35,5 @@ def locate_funnel(session: Session, custom_hostname: str | None, path: str) -> t
         {"hostname": custom_hostname, "first_segment": funnel_path.partition("/")[0]},
     )
     if funnel is None:
-        raise NotFoundError("Not Found")
+        raise NotFoundError(f"No published funnel has hostname={custom_hostname} and path={path!r}")
     return funnel, funnel_path.removeprefix(funnel.path_prefix).removeprefix("/")

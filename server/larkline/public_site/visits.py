@@ -6,7 +6,7 @@ from uuid import UUID
 
 from larkline.core.errors import NotFoundError
 from larkline.funnels.addresses import build_page_path
-from larkline.funnels.page_content import PageContent, parse_draft
+from larkline.funnels.page_content import PageContent, parse_draft, parse_published_content
 from larkline.models.funnels import Funnel, FunnelPage
 
 UTM_PARAMETER_NAMES = ("utm_source", "utm_medium", "utm_campaign", "utm_term", "utm_content")
@@ -54,13 +54,13 @@ def read_utm_values(query_parameters: Mapping[str, str]) -> dict[str, str]:
 def build_visit(funnel: Funnel, slug: str, utm: Mapping[str, str], now: datetime) -> Visit:
     """An empty slug names the first published step."""
     live_steps = [
-        LiveStep(page.id, PageContent.model_validate(page.published_content))
+        LiveStep(page.id, content)
         for page in funnel.pages
-        if page.published_content
+        if (content := parse_published_content(page))
     ]
     step = next((step for step in live_steps if slug in ("", step.content.slug)), None)
     if step is None:
-        raise NotFoundError("Not Found")
+        raise NotFoundError(f"funnel_id={funnel.id} has no published page with slug={slug!r}")
     return Visit(funnel, live_steps, step, utm, now)
 
 

@@ -72,6 +72,21 @@ def test_draft_with_an_invalid_slug_is_saved(client, funnel):
     assert list_slugs(client, funnel) == ["Sale Page!", "b"]
 
 
+def test_block_order_is_the_list_index(client, funnel):
+    blocks = [build_block("text") | {"order": 7}, build_block("heading")]
+
+    record = save_draft(client, funnel.pages[0], build_content(*blocks)).json()["record"]
+
+    assert {block["type"]: block["order"] for block in record["blocks"]} == {
+        "text": 0,
+        "heading": 1,
+    }
+
+
+def test_block_order_is_not_stored(funnel):
+    assert "order" not in funnel.pages[0].draft_content["blocks"][0]
+
+
 def test_older_draft_is_a_conflict_and_changes_nothing(client, funnel):
     content, updated_at = build_content(slug="older"), NOW - timedelta(seconds=1)
 
