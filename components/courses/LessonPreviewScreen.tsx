@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/common/QueryContent';
+import { LESSON_QUERY_OPTIONS } from '@/components/portal/lessonQueryOptions';
 import { LessonView } from '@/components/portal/LessonView';
 import { NextLessonButton } from '@/components/portal/NextLessonButton';
 import { previewLessonOptions } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -11,12 +12,14 @@ import { previewLessonOptions } from '@/services/api/generated/@tanstack/react-q
 export function LessonPreviewScreen(): ReactNode {
   const { t } = useTranslation('courses');
   const { id, lessonId } = useLocalSearchParams<{ id: string; lessonId: string }>();
-  // The signed URLs of a cached lesson could have expired.
-  const query = useQuery({ ...previewLessonOptions({ path: { lesson_id: lessonId } }), gcTime: 0 });
+  const query = useQuery({
+    ...previewLessonOptions({ path: { lesson_id: lessonId } }),
+    ...LESSON_QUERY_OPTIONS,
+  });
   return (
     <QueryScreen query={query} title={t('detail.preview')} subject={t('portal.lesson.subject')}>
       {(lesson) => (
-        <LessonView lesson={lesson}>
+        <LessonView lesson={lesson} refetchLesson={query.refetch}>
           <NextLessonButton
             lesson={lesson}
             onOpenLesson={(nextId) => router.replace(`/courses/${id}/lessons/${nextId}/preview`)}

@@ -12,6 +12,7 @@ import {
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import { playImpactHaptic } from '@/services/haptics';
 
+import { LESSON_QUERY_OPTIONS } from './lessonQueryOptions';
 import { LessonView } from './LessonView';
 import { NextLessonButton } from './NextLessonButton';
 import { PortalQueryScreen } from './PortalQueryScreen';
@@ -19,15 +20,14 @@ import { PortalQueryScreen } from './PortalQueryScreen';
 export function MemberLessonScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { client } = useMemberSessionStore();
-  // The signed URLs of a cached lesson could have expired.
   const query = useQuery({
     ...getPortalLessonOptions({ client, path: { lesson_id: id } }),
-    gcTime: 0,
+    ...LESSON_QUERY_OPTIONS,
   });
   return (
     <PortalQueryScreen query={query} resource="lesson">
       {(lesson) => (
-        <LessonView lesson={lesson}>
+        <LessonView lesson={lesson} refetchLesson={query.refetch}>
           <CompletionButtons lesson={lesson} />
         </LessonView>
       )}

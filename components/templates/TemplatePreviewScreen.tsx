@@ -7,6 +7,7 @@ import { Button } from '@/components/common/Button';
 import { StackHeader } from '@/components/common/Header';
 import { QueryScreen } from '@/components/common/QueryContent';
 import { Screen, ScreenFooter } from '@/components/common/Screen';
+import { WebPage } from '@/components/common/WebPage';
 import { PageSkeleton } from '@/components/pageEditor/PageSkeleton';
 import { useAdapters } from '@/context/AdaptersContext';
 import { getTemplateOptions } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -19,7 +20,7 @@ export function TemplatePreviewScreen(): ReactNode {
     templateId: string;
     funnelId?: string;
   }>();
-  const { WebView, apiUrl } = useAdapters();
+  const { apiUrl } = useAdapters();
   const query = useQuery(getTemplateOptions({ path: { template_id: templateId } }));
   const { chooseTemplate, pendingTemplateId } = useTemplateChoice(funnelId);
   return (
@@ -35,7 +36,11 @@ export function TemplatePreviewScreen(): ReactNode {
             title={name}
             subtitle={`${t(`templates.categories.${category}`)} · ${audience}`}
           />
-          <WebView title={name} source={{ uri: `${apiUrl}/templates/${id}/preview` }} />
+          <WebPage
+            title={name}
+            url={`${apiUrl}/templates/${id}/preview`}
+            subject={t('preview.subject')}
+          />
           <ScreenFooter>
             <Button
               label={t('templates.use')}

@@ -31,7 +31,9 @@ export function useTemplateChoice(funnelId: string | undefined): TemplateChoice 
     },
   });
   return {
-    chooseTemplate: (templateId) => !mutation.isPending && mutation.mutate(templateId),
+    chooseTemplate: (templateId) => {
+      if (!mutation.isPending) mutation.mutate(templateId);
+    },
     pendingTemplateId: mutation.isPending ? mutation.variables : undefined,
   };
 }

@@ -16,7 +16,12 @@ def enforce_code_rate_limits(runtime: Runtime, recipient: str, client_address: s
 
 
 def send_code_email(
-    sender: EmailSender, recipient: str, code: str, product_name: str = "Larkline"
+    sender: EmailSender,
+    recipient: str,
+    code: str,
+    product_name: str = "Larkline",
+    template_name: str = "auth/code_email.html",
+    **context: object,
 ) -> None:
     """Send code directly. The outbox would store it in plain text."""
     email = OutgoingEmail(
@@ -29,10 +34,11 @@ def send_code_email(
             "If you didn’t ask for it, you can ignore this email."
         ),
         html_body=render_email(
-            "auth/code_email.html",
+            template_name,
             code=code,
             product_name=product_name,
             lifetime_minutes=CODE_LIFETIME_MINUTES,
+            **context,
         ),
     )
     try:

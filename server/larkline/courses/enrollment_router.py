@@ -22,6 +22,8 @@ from larkline.segments.search import match_search
 from larkline.workspaces.dependencies import CurrentWorkspace
 from larkline.workspaces.scoping import get_workspace_record
 
+INVITATION_RATE = "10 per hour"
+
 router = APIRouter(prefix="/enrollments", tags=[Topic.COURSES, Topic.CONTACTS])
 
 
@@ -87,5 +89,5 @@ def send_course_invitation(
         raise ConflictError("enrollment_inactive", message)
     if contact.email is None:
         raise ConflictError("member_email_missing", f"contact_id={contact.id} has no email")
-    enforce_rate_limit(runtime, "10 per hour", "course_invitation", str(enrollment.id))
+    enforce_rate_limit(runtime, INVITATION_RATE, "course_invitation", str(enrollment.id))
     queue_invitation(session, enrollment, contact.email, now)

@@ -5,10 +5,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from larkline.core.errors import NotFoundError
-from larkline.media.router import build_file_response
 from larkline.portal.lesson_links import LessonLink, LessonPart, get_linked_lesson
-from larkline.portal.lesson_rendering import render_lesson_page
+from larkline.portal.lesson_responses import build_lesson_media_response, render_lesson_page
 from larkline.runtime.context import get_settings
 from larkline.runtime.dependencies import DatabaseSession, Now
 
@@ -27,10 +25,9 @@ def serve_lesson_content(
 ) -> Response:
     link = LessonLink(expires, contact_id)
     lesson = get_linked_lesson(session, token, link, now)
-    if part == "page":
-        template_name = "portal/embedded_lesson.html"
-        return render_lesson_page(session, template_name, lesson, link, scheme=scheme)
-    media = lesson.video if part == "video" else lesson.file
-    if media is None:
-        raise NotFoundError(f"Lesson id={lesson.id} has no {part}")
-    return build_file_response(get_settings(session), media, "private, no-cache")
+    if part != "page":
+        return build_lesson_media_response(session, lesson, part)
+    video_url = link.build_url(get_settings(session), lesson, "video")
+    return render_lesson_page(
+        session, "portal/embedded_lesson.html", lesson, video_url, scheme=scheme
+    )

@@ -12,8 +12,8 @@ from larkline.core.errors import ForbiddenError, UnauthorizedError
 from larkline.courses.links import build_portal_path
 from larkline.enrollments.progress import set_lesson_completed
 from larkline.portal.access import get_accessible_lesson, get_active_enrollment
-from larkline.portal.lesson_links import create_lesson_link
-from larkline.portal.lesson_rendering import render_lesson_page
+from larkline.portal.lesson_links import LessonMediaPart
+from larkline.portal.lesson_responses import build_lesson_media_response, render_lesson_page
 from larkline.portal.views import build_course_view, build_lesson_view, list_course_summaries
 from larkline.portal.web_portal import CurrentPortal
 from larkline.runtime.dependencies import DatabaseSession, Now
@@ -82,10 +82,19 @@ def show_lesson_page(
         session,
         "portal/lesson.html",
         lesson,
-        create_lesson_link(enrollment, now),
+        uploaded_video_url=f"{portal.path}/lessons/{lesson.id}/video",
         view=build_lesson_view(session, lesson, enrollment, now),
         portal_path=portal.path,
     )
+
+
+@router.get("/lessons/{lesson_id}/{part}")
+def serve_lesson_media(
+    lesson_id: UUID, part: LessonMediaPart, portal: CurrentPortal, session: DatabaseSession
+) -> Response:
+    """The session cookie authorizes this URL, so it works for as long as the page stays open."""
+    lesson, _ = get_accessible_lesson(session, portal.get_member().contact_id, lesson_id)
+    return build_lesson_media_response(session, lesson, part)
 
 
 @router.post("/lessons/{lesson_id}")

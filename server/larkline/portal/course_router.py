@@ -5,13 +5,13 @@ from fastapi import APIRouter
 from larkline.core.pagination import Page
 from larkline.enrollments.progress import set_lesson_completed
 from larkline.portal.access import get_accessible_lesson, get_active_enrollment
+from larkline.portal.dependencies import CurrentMember
 from larkline.portal.schemas import (
     LessonCompletionUpdate,
     PortalCourse,
     PortalCourseSummary,
     PortalLesson,
 )
-from larkline.portal.session_router import CurrentMember
 from larkline.portal.views import build_course_view, build_lesson_view, list_course_summaries
 from larkline.runtime.dependencies import DatabaseSession, Now
 

@@ -15,7 +15,8 @@ from larkline.models.courses import Enrollment, Lesson
 from larkline.portal.access import get_accessible_lesson
 from larkline.runtime.context import get_settings
 
-LessonPart = Literal["page", "video", "file"]
+LessonMediaPart = Literal["video", "file"]
+LessonPart = Literal["page", LessonMediaPart]
 
 
 @dataclass(frozen=True)

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from larkline.core.schemas import ApiModel, ShortText
@@ -53,6 +54,7 @@ class PortalLesson(ApiModel):
     content_url: str
     file: LessonMedia | None
     file_url: str | None
+    urls_expire_at: datetime
 
 
 class LessonCompletionUpdate(ApiModel):

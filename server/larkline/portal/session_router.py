@@ -1,13 +1,10 @@
-from typing import Annotated
+from fastapi import APIRouter, Response
 
-from fastapi import APIRouter, Depends, Response
-
-from larkline.auth.dependencies import BearerCredentials
 from larkline.auth.schemas import SignInStart, SignInVerification
 from larkline.core.error_handlers import build_error_response
 from larkline.core.errors import ForbiddenError
 from larkline.courses.invitations import find_valid_invitation
-from larkline.models.courses import MemberSession
+from larkline.portal.dependencies import CurrentMember
 from larkline.portal.schemas import (
     AcceptedCourseInvitation,
     CourseInvitationAcceptance,
@@ -15,7 +12,6 @@ from larkline.portal.schemas import (
 )
 from larkline.portal.sessions import (
     consume_invitation,
-    get_member_session,
     issue_member_session,
     list_member_contacts,
 )
@@ -24,15 +20,6 @@ from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession, Now
 from larkline.runtime.rate_limits import ClientAddress
 
 router = APIRouter(prefix="/portal/auth", tags=["portal"])
-
-
-def authenticate_member(
-    credentials: BearerCredentials, session: DatabaseSession, now: Now
-) -> MemberSession:
-    return get_member_session(session, credentials.credentials if credentials else "", now)
-
-
-CurrentMember = Annotated[MemberSession, Depends(authenticate_member)]
 
 
 @router.post("/invitation")

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 
 from larkline.auth.code_email import enforce_code_rate_limits, send_code_email
 from larkline.auth.codes import consume_code, issue_code
+from larkline.branding.brand import Brand
 from larkline.core.errors import UnauthorizedError
 from larkline.runtime.context import Runtime
 
@@ -16,12 +17,19 @@ def send_member_code(
     email: str,
     client_address: str,
     now: datetime,
-    sender_name: str = "Larkline",
+    brand: Brand | None = None,
 ) -> None:
-    """Any email gets a code, so that the response does not reveal who is a member."""
+    """Any email gets a code, so that the response does not reveal who is a member.
+
+    brand is None in the app, where the member chooses a workspace after entering the code.
+    """
     enforce_code_rate_limits(runtime, email, client_address)
     code = issue_code(session, _build_code_key(email), now)
-    send_code_email(runtime.providers.email_sender, email, code, sender_name)
+    sender = runtime.providers.email_sender
+    if brand is None:
+        send_code_email(sender, email, code)
+    else:
+        send_code_email(sender, email, code, brand.name, "portal/code_email.html", brand=brand)
 
 
 def consume_member_code(

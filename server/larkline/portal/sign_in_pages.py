@@ -40,7 +40,7 @@ def submit_member_email(
     recipient = normalize_email(email)
     if recipient is None:
         return portal.render_page("sign_in", 422, email=email, error_code="invalid_email")
-    send_member_code(session, runtime, recipient, client_address, now, portal.workspace.name)
+    send_member_code(session, runtime, recipient, client_address, now, portal.brand)
     return portal.render_page("code", email=recipient, error_code=None)
 
 

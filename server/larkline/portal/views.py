@@ -1,6 +1,6 @@
 """What a member sees. An enrollment of None is a workspace user's preview."""
 
-from datetime import datetime
+from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -84,6 +84,7 @@ def build_lesson_view(
         content_url=link.build_url(settings, lesson, "page"),
         file=LessonMedia.model_validate(lesson.file) if lesson.file else None,
         file_url=link.build_url(settings, lesson, "file") if lesson.file else None,
+        urls_expire_at=datetime.fromtimestamp(link.expires, UTC),
     )
 
 

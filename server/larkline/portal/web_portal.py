@@ -7,7 +7,7 @@ from uuid import UUID
 from fastapi import Cookie, Depends
 from fastapi.responses import HTMLResponse, RedirectResponse
 
-from larkline.branding.brand import build_brand
+from larkline.branding.brand import Brand, build_brand
 from larkline.branding.pages import render_page
 from larkline.core.errors import NotFoundError, UnauthorizedError
 from larkline.core.settings import Settings
@@ -31,6 +31,10 @@ class WebPortal:
     def path(self) -> str:
         return build_portal_path(self.workspace.id)
 
+    @property
+    def brand(self) -> Brand:
+        return build_brand(self.settings, self.workspace)
+
     def get_member(self) -> MemberSession:
         if self.member is None:
             raise UnauthorizedError(
@@ -39,9 +43,12 @@ class WebPortal:
         return self.member
 
     def render_page(self, name: str, status_code: int = 200, **context: object) -> HTMLResponse:
-        brand = build_brand(self.settings, self.workspace)
         return render_page(
-            f"portal/{name}.html", brand, status_code=status_code, portal_path=self.path, **context
+            f"portal/{name}.html",
+            self.brand,
+            status_code=status_code,
+            portal_path=self.path,
+            **context,
         )
 
     def build_redirect(self, subpath: str = "") -> RedirectResponse:

@@ -40,10 +40,16 @@ def test_tag_invitation_is_delivered(runtime, session, outbox, course, contact):
     assert outbox.list_items(contact.email)[0].subject == "Your course is ready: Confident Pricing"
 
 
-def test_invitation_waits_for_publication(client, runtime, session, workspace, contact):
+def test_draft_course_invites_nobody(runtime, session, workspace, contact):
+    create_enrollment(session, create_course(session, workspace, is_published=False), contact)
+
+    assert collect_invitations(runtime, session) == []
+
+
+def test_publishing_sends_a_due_invitation(client, runtime, session, workspace, contact):
     draft = create_course(session, workspace, is_published=False)
     create_enrollment(session, draft, contact)
-    assert collect_invitations(runtime, session) == []
+    collect_invitations(runtime, session)
 
     client.put(f"/courses/{draft.id}/published", json={"isPublished": True})
 

@@ -72,6 +72,14 @@ def test_web_code_opens_the_course_list(anonymous_client, outbox, workspace, enr
     assert "Confident Pricing" in sign_in_on_web(anonymous_client, outbox, workspace).text
 
 
+def test_web_code_email_has_the_brand_color(anonymous_client, session, outbox):
+    workspace = create_workspace(session, brand_color="#9A3F1E")
+
+    anonymous_client.post(f"/learn/{workspace.id}/sign-in", data={"email": EMAIL})
+
+    assert "#9A3F1E" in outbox.list_items(EMAIL)[0].html_body
+
+
 def test_web_code_does_not_open_another_workspace(anonymous_client, session, outbox, enrollment):
     assert sign_in_on_web(anonymous_client, outbox, create_workspace(session)).status_code == 403
 

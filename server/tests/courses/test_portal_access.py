@@ -5,29 +5,11 @@ import pytest
 
 from tests.factories.contacts import create_contact
 from tests.factories.courses import (
-    MP4_CONTENT,
-    PDF_CONTENT,
     create_course,
     create_enrollment,
     create_lesson,
-    create_media,
     revoke_enrollment,
 )
-
-
-@pytest.fixture
-def lesson(session, workspace, course):
-    video = create_media(session, workspace, MP4_CONTENT)
-    file = create_media(session, workspace, PDF_CONTENT)
-    return create_lesson(session, course, body="<p>Members only</p>", video=video, file=file)
-
-
-@pytest.fixture
-def signed_urls(member_client, lesson):
-    view = member_client.get(f"/portal/lessons/{lesson.id}").json()
-    html = member_client.get(view["contentUrl"]).text
-    video_url = re.search(r'<video[^>]* src="([^"#]+)', html)[1].replace("&amp;", "&")
-    return {"page": view["contentUrl"], "video": video_url, "file": view["fileUrl"]}
 
 
 def test_member_token_opens_no_workspace_route(app, member_client, workspace):
@@ -106,44 +88,3 @@ def test_revocation_closes_web_lessons(client, member_client, workspace, enrollm
     response = member_client.get(f"/learn/{workspace.id}/lessons/{lesson.id}")
 
     assert "Your access has ended" in response.text
-
-
-@pytest.mark.parametrize("part", ["page", "video", "file"])
-def test_revocation_closes_issued_urls(client, anonymous_client, enrollment, signed_urls, part):
-    revoke_enrollment(client, enrollment)
-
-    assert anonymous_client.get(signed_urls[part]).status_code == 403
-
-
-def test_signed_url_serves_the_file(anonymous_client, signed_urls):
-    assert anonymous_client.get(signed_urls["file"]).content == PDF_CONTENT
-
-
-def test_signed_url_expires(anonymous_client, clock, signed_urls):
-    clock.advance_time(hours=2)
-
-    assert anonymous_client.get(signed_urls["file"]).status_code == 404
-
-
-def test_signed_url_needs_its_contact_id(anonymous_client, signed_urls):
-    url_without_contact = signed_urls["file"].split("&contactId")[0]
-
-    assert anonymous_client.get(url_without_contact).status_code == 404
-
-
-def test_video_supports_range_requests(anonymous_client, signed_urls):
-    response = anonymous_client.get(signed_urls["video"], headers={"Range": "bytes=1000-4999"})
-
-    assert (response.status_code, response.content) == (206, MP4_CONTENT[1000:5000])
-    assert "Content-Encoding" not in response.headers
-
-
-def test_app_and_web_show_the_same_lesson_html(member_client, workspace, lesson, signed_urls):
-    urls = [signed_urls["page"], f"/learn/{workspace.id}/lessons/{lesson.id}"]
-
-    app_html, web_html = (
-        re.search(r"<article.*</article>", member_client.get(url).text, re.DOTALL)[0]
-        for url in urls
-    )
-
-    assert app_html == web_html

@@ -1,16 +1,9 @@
-import pytest
-
 from larkline.models.events import EventType
-from tests.factories.contacts import create_contact
 from tests.factories.courses import (
-    create_course,
     create_enrollment,
     create_lesson,
     get_only_enrollment,
-    list_enrollments,
-    revoke_enrollment,
 )
-from tests.factories.segments import build_rule, list_matching_names
 from tests.queries import list_events
 
 
@@ -95,37 +88,3 @@ def test_timeline_names_the_lesson_and_its_course(client, member_client, contact
 
     data = client.get(f"/contacts/{contact.id}/timeline").json()["items"][0]["data"]
     assert (data["name"], data["courseName"]) == ("Welcome", "Confident Pricing")
-
-
-def test_member_search_matches_name(client, session, workspace, course, enrollment):
-    create_enrollment(session, course, create_contact(session, workspace, first_name="Zoë"))
-
-    (match,) = list_enrollments(client, course, search="zoe")
-
-    assert match["contact"]["firstName"] == "Zoë"
-
-
-@pytest.mark.parametrize(
-    ("field", "op", "expected_names"),
-    [
-        ("enrolledInCourse", "is", ["Enrolled", "Finished", "Started"]),
-        ("enrolledInCourse", "is_not", ["Other", "Revoked"]),
-        ("completedLesson", "is", ["Finished", "Started"]),
-        ("completedCourse", "is", ["Finished"]),
-    ],
-)
-def test_course_rule_matches_contacts(
-    client, session, workspace, course, field, op, expected_names
-):
-    def enroll_named_contact(first_name, enrolled_course, completed=()):
-        contact = create_contact(session, workspace, first_name=first_name)
-        return create_enrollment(session, enrolled_course, contact, completed=completed)
-
-    lessons = [create_lesson(session, course) for _ in range(2)]
-    enroll_named_contact("Enrolled", course)
-    enroll_named_contact("Started", course, lessons[:1])
-    enroll_named_contact("Finished", course, lessons)
-    enroll_named_contact("Other", create_course(session, workspace))
-    revoke_enrollment(client, enroll_named_contact("Revoked", course))
-
-    assert list_matching_names(client, build_rule(field, op, [str(course.id)])) == expected_names

@@ -139,9 +139,10 @@ def test_draft_course_has_no_public_page(anonymous_client, session, workspace):
     assert anonymous_client.get(f"/courses/{draft.id}/join").status_code == 404
 
 
-def test_public_page_omits_draft_lessons(anonymous_client, session, course, lesson):
-    create_lesson(session, course, title="Unfinished", is_published=False)
+@pytest.mark.parametrize("is_published", [True, False])
+def test_public_page_lists_only_published_lessons(anonymous_client, session, course, is_published):
+    create_lesson(session, course, title="Floor price", is_published=is_published)
 
     html = anonymous_client.get(f"/courses/{course.id}/join").text
 
-    assert ("Welcome" in html, "Unfinished" in html) == (True, False)
+    assert ("Floor price" in html) == is_published

@@ -1,6 +1,5 @@
 import pytest
 
-from larkline.core.links import normalize_link_url
 from tests.clock import NOW
 from tests.factories.booking_types import create_booking_type
 from tests.factories.funnels import (
@@ -48,21 +47,6 @@ def test_script_urls_are_dropped(fetch_page):
     )
 
     assert "javascript:" not in fetch_page(content).text
-
-
-@pytest.mark.parametrize(
-    ("text", "expected"),
-    [
-        (" example.com/offer ", "https://example.com/offer"),
-        ("example.com/@maya", "https://example.com/@maya"),
-        ("maya@example.com", "mailto:maya@example.com"),
-        ("tel:+12025550143", "tel:+12025550143"),
-        ("javascript://example.com/%0Aalert(1)", None),
-        ("data:text/html,hello", None),
-    ],
-)
-def test_link_is_normalized(text, expected):
-    assert normalize_link_url(text) == expected
 
 
 def test_page_has_a_content_security_policy(fetch_page):

@@ -3,6 +3,7 @@
 {% from "courses/parts.html" import render_progress %}
 {% from "portal/outline.html" import render_outline %}
 {% set course_path = portal_path ~ "/courses/" ~ view.course.id %}
+{% set lesson_path = portal_path ~ "/lessons/" ~ lesson.id %}
 {% block title %}{{ lesson.title }}{% endblock %}
 {% block body_class %}wide{% endblock %}
 {% block content %}
@@ -11,7 +12,7 @@
   <div class="stack">
     {% include "portal/lesson_content.html" %}
     {% if view.file %}
-    <a class="card lesson-row" href="{{ view.file_url }}" download>
+    <a class="card lesson-row" href="{{ lesson_path }}/file" download>
       <span class="lesson-marker tinted">{{ render_icon("download") }}</span>
       <span class="lesson-label">
         <strong>{{ view.file.file_name }}</strong>
@@ -19,7 +20,7 @@
       </span>
     </a>
     {% endif %}
-    <form class="lesson-actions" id="actions" method="post" action="{{ portal_path }}/lessons/{{ lesson.id }}">
+    <form class="lesson-actions" id="actions" method="post" action="{{ lesson_path }}">
       {% if view.is_completed %}
       <p class="banner" role="status">{{ render_icon("check") }}Lesson complete<button class="text-button" name="is_completed" value="false">Undo</button></p>
       {% if view.next_lesson_id %}

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
 import { NativeWebView } from '../NativeWebView';
@@ -19,4 +19,15 @@ it('opens a link to another origin in the browser', () => {
 
 it('loads an embedded frame of another origin', () => {
   expect(requestNavigation('https://video.example.com/', false)).toBe(true);
+});
+
+it('reports an error status as an error', () => {
+  const onError = jest.fn();
+  render(
+    <NativeWebView title="Lesson" source={{ uri: 'https://app.example.com/' }} onError={onError} />,
+  );
+
+  fireEvent(screen.getByLabelText('Lesson'), 'httpError');
+
+  expect(onError).toHaveBeenCalled();
 });
