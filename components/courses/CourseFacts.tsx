@@ -21,7 +21,7 @@ export function CourseFacts({ course }: { course: CourseResponse }): ReactNode {
         {course.isPublished ? (
           <Badge label={t('published')} tone="green" />
         ) : (
-          <Badge label={t('draft')} tone="amber" />
+          <Badge label={t('draft')} tone="slate" />
         )}
         <AccessBadge course={course} />
       </View>

@@ -6,7 +6,7 @@ import { FormSection } from '@/components/form/FormSection';
 import { ImageField } from '@/components/form/ImageField';
 import { TextField } from '@/components/form/TextField';
 import type { CourseResponse, MediaResponse } from '@/services/api/generated';
-import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
+import { MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
 import { AccessSection } from './AccessSection';
 import { useCourseForm } from './useCourseForm';
@@ -38,6 +38,7 @@ export function CourseForm({ course }: { course?: CourseResponse }): ReactNode {
           label={t('description')}
           placeholder={t('descriptionPlaceholder')}
           multiline
+          maxLength={MAX_LONG_TEXT_LENGTH}
         />
         <ImageField
           label={t('cover')}

@@ -16,7 +16,7 @@ import type { LessonFields, LessonResponse } from '@/services/api/generated';
 import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 import { isCountUpTo } from '@/utils/counts';
-import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
+import { MAX_SHORT_TEXT_LENGTH, MAX_URL_LENGTH } from '@/utils/limits';
 
 import { LessonMediaField } from './LessonMediaField';
 import {
@@ -132,7 +132,7 @@ function VideoSection({
           label={t('url')}
           hint={t('urlHint')}
           placeholder={t('urlPlaceholder')}
-          maxLength={2000}
+          maxLength={MAX_URL_LENGTH}
         />
       )}
     </FormSection>

@@ -62,7 +62,15 @@ export function LessonList({
         onReorder={(rows) => onReorder(groupOutline([firstRow, ...rows]))}
         renderItem={renderRow}
       />
-      {menuRow && <OutlineRowMenu {...menu} row={menuRow} {...{ courseId, modules, onReorder }} />}
+      {menuRow && (
+        <OutlineRowMenu
+          {...menu}
+          row={menuRow}
+          courseId={courseId}
+          modules={modules}
+          onReorder={onReorder}
+        />
+      )}
     </>
   );
 }

@@ -7,8 +7,7 @@ import { ActionSheet, type SheetAction } from '@/components/common/ActionSheet';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import type { SheetControl } from '@/components/common/Sheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { deleteCourseModule, deleteLesson } from '@/services/api/generated';
-import type { ModuleOutline } from '@/services/api/generated';
+import { deleteCourseModule, deleteLesson, type ModuleOutline } from '@/services/api/generated';
 import { showToast } from '@/services/toast';
 
 import { ModuleSheet } from './ModuleSheet';
@@ -37,10 +36,15 @@ export function OutlineRowMenu({
   const renameSheet = useDisclosure();
   const deletionSheet = useDisclosure();
   const mainAction: SheetAction = isModule(row)
-    ? { label: t('outline.rename'), icon: 'create', tone: 'blue', onPress: renameSheet.onOpen }
+    ? {
+        label: t('outline.rename'),
+        icon: 'create-outline',
+        tone: 'blue',
+        onPress: renameSheet.onOpen,
+      }
     : {
         label: t('detail.preview'),
-        icon: 'eye',
+        icon: 'eye-outline',
         tone: 'blue',
         onPress: () => router.push(`/courses/${courseId}/lessons/${row.id}/preview`),
       };
@@ -67,7 +71,7 @@ export function OutlineRowMenu({
           ...moveActions,
           {
             label: t('common:actions.delete'),
-            icon: 'trash',
+            icon: 'trash-outline',
             tone: 'red',
             onPress: deletionSheet.onOpen,
           },

@@ -5,18 +5,15 @@ import { useAnimatedRef } from 'react-native-reanimated';
 
 import { AddButton } from '@/components/common/AddButton';
 import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
-import { IconTile } from '@/components/common/IconTile';
 import { QueryContent } from '@/components/common/QueryContent';
-import { Row } from '@/components/common/Row';
-import { ScreenFooter, ScreenScroll, type ScrollViewRef } from '@/components/common/Screen';
-import { DragHandle, SortableList } from '@/components/common/SortableList';
+import { ScreenFooter, ScreenScroll } from '@/components/common/Screen';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { CourseResponse, ModuleOutline } from '@/services/api/generated';
 
 import { CourseFooter } from './CourseFooter';
 import { LessonList } from './LessonList';
+import { ModuleList } from './ModuleList';
 import { ModuleSheet } from './ModuleSheet';
 import { useOutline } from './useOutline';
 
@@ -75,33 +72,5 @@ export function OutlineTab({ course }: { course: CourseResponse }): ReactNode {
       )}
       <ModuleSheet {...newModuleSheet} courseId={course.id} />
     </>
-  );
-}
-
-interface ModuleListProps {
-  modules: ModuleOutline[];
-  scrollView: ScrollViewRef;
-  onReorder: (modules: ModuleOutline[]) => void;
-}
-
-function ModuleList({ modules, scrollView, onReorder }: ModuleListProps): ReactNode {
-  const { t } = useTranslation('courses');
-  return (
-    <SortableList
-      items={modules}
-      getKey={({ id }) => id}
-      scrollableRef={scrollView}
-      onReorder={onReorder}
-      renderItem={({ title, lessons }) => (
-        <Card>
-          <Row
-            title={title}
-            subtitle={t('lessonCount', { count: lessons.length })}
-            leading={<IconTile icon="albums" tone="blue" />}
-            action={<DragHandle label={t('outline.dragHandle', { title })} />}
-          />
-        </Card>
-      )}
-    />
   );
 }

@@ -10,6 +10,7 @@ import { useForm } from '@/hooks/useForm';
 import type { DomainResponse } from '@/services/api/generated';
 import { createDomainMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { createId } from '@/utils/ids';
+import { MAX_URL_LENGTH } from '@/utils/limits';
 
 interface AddDomainSheetProps extends SheetControl {
   onAdded: (domain: DomainResponse) => void;
@@ -42,7 +43,7 @@ function DomainForm({ onAdded }: Pick<AddDomainSheetProps, 'onAdded'>): ReactNod
         label={t('settings.domain')}
         placeholder={t('domains.placeholder')}
         hint={t('domains.hint')}
-        maxLength={2000}
+        maxLength={MAX_URL_LENGTH}
         onSubmitEditing={form.submitForm}
       />
       <Button

@@ -62,7 +62,7 @@ export function DomainsScreen(): ReactNode {
               title={domain.hostname}
               subtitle={t(`summary.${domain.status}`)}
               leading={<IconTile icon="globe-outline" tone={DOMAIN_TONES[domain.status]} />}
-              trailing={
+              badge={
                 <Badge label={t(`status.${domain.status}`)} tone={DOMAIN_TONES[domain.status]} />
               }
               onPress={() => openDomain(domain)}

@@ -27,7 +27,7 @@ import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
-import { SLUG_PATTERN } from './funnelText';
+import { MAX_SLUG_LENGTH, SLUG_PATTERN } from './funnelText';
 
 export function FunnelSettingsScreen(): ReactNode {
   const { t } = useTranslation('funnels');
@@ -110,7 +110,7 @@ function FunnelSettingsForm({ funnel }: { funnel: FunnelResponse }): ReactNode {
           {...URL_INPUT}
           label={t('settings.path')}
           hint={t(domainField.value ? 'settings.domainPathHint' : 'settings.pathHint')}
-          maxLength={60}
+          maxLength={MAX_SLUG_LENGTH}
         />
         {funnel.status === 'published' && isAddressChanged && (
           <Notice tone="amber" icon="warning-outline" message={t('settings.moveWarning')} />

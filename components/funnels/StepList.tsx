@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import type { ScrollViewRef } from '@/components/common/Screen';
 import { SortableList } from '@/components/common/SortableList';
@@ -21,22 +21,26 @@ interface StepListProps {
 export function StepList({ funnel, figuresByPageId, scrollView }: StepListProps): ReactNode {
   const queryClient = useQueryClient();
   const path = { funnel_id: funnel.id };
-  const [failureCount, setFailureCount] = useState(0);
-  const reordering = useMutation({
-    ...reorderPagesMutation(),
-    onSuccess: (reordered) =>
-      queryClient.setQueryData(getFunnelOptions({ path }).queryKey, reordered),
-    onError: () => setFailureCount((count) => count + 1),
-  });
+  const { queryKey } = getFunnelOptions({ path });
+  const reordering = useMutation({ ...reorderPagesMutation(), scope: { id: funnel.id } });
 
+  /** Shows the order at once. The saved order returns if the server refuses it. */
   function saveOrder(steps: FunnelResponse['steps']): void {
-    reordering.mutate({ path, body: { pageIds: steps.map(({ id }) => id) } });
+    const numberedSteps = steps.map((step, order) => ({ ...step, order }));
+    queryClient.setQueryData(queryKey, { ...funnel, steps: numberedSteps });
+    reordering.mutate(
+      { path, body: { pageIds: steps.map(({ id }) => id) } },
+      {
+        onError: () => {
+          queryClient.setQueryData(queryKey, funnel);
+          void queryClient.invalidateQueries({ queryKey });
+        },
+      },
+    );
   }
 
   return (
     <SortableList
-      // The list keeps a dragged order until it is mounted again.
-      key={failureCount}
       items={funnel.steps}
       getKey={({ id }) => id}
       scrollableRef={scrollView}

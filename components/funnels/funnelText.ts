@@ -1,6 +1,7 @@
 import type { FunnelFigures } from '@/services/api/generated';
 
-export const SLUG_PATTERN = /^[a-z0-9-]{1,60}$/;
+export const MAX_SLUG_LENGTH = 60;
+export const SLUG_PATTERN = new RegExp(`^[a-z0-9-]{1,${MAX_SLUG_LENGTH}}$`);
 
 export function formatDisplayUrl(url: string): string {
   return url.replace(/^https?:\/\/|\/$/g, '');

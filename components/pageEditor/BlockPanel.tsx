@@ -8,7 +8,7 @@ import type { FunnelPageResponse, PageTheme } from '@/services/api/generated';
 
 import type { Block } from './blocks';
 import { EditorPanel } from './EditorPanel';
-import { EditorStore, useEditorState } from './editorStore';
+import { type EditorStore, useEditorState } from './editorStore';
 import { BlockFields } from './fields/BlockFields';
 import { BlockStyleFields } from './fields/BlockStyleFields';
 

@@ -11,15 +11,14 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePageDraft } from '@/hooks/usePageDrafts';
 import type { FunnelPageResponse } from '@/services/api/generated';
 
-import { EditorStore } from './editorStore';
+import type { EditorStore } from './editorStore';
 
 interface EditorHeaderProps {
   editor: EditorStore;
   page: FunnelPageResponse;
-  title: string;
 }
 
-export function EditorHeader({ editor, page, title }: EditorHeaderProps): ReactNode {
+export function EditorHeader({ editor, page }: EditorHeaderProps): ReactNode {
   const { t } = useTranslation('funnels');
   const draft = usePageDraft(page.id);
   const isOnline = useIsOnline();
@@ -41,7 +40,7 @@ export function EditorHeader({ editor, page, title }: EditorHeaderProps): ReactN
 
   return (
     <StackHeader
-      title={title || t('untitledPage')}
+      title={t('editor.title')}
       subtitle={t(`saveState.${getSaveState()}`)}
       actions={
         <>

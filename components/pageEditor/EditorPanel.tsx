@@ -14,7 +14,7 @@ import { useColors } from '@/context/ThemeContext';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { RADII } from '@/utils/theme';
 
-import { EditorStore } from './editorStore';
+import type { EditorStore } from './editorStore';
 import { HistoryButtons } from './HistoryButtons';
 import { usePanelLayout } from './usePanelLayout';
 

@@ -6,7 +6,7 @@ import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { ScreenFooter } from '@/components/common/Screen';
 
-import { EditorStore } from './editorStore';
+import type { EditorStore } from './editorStore';
 import { HistoryButtons } from './HistoryButtons';
 
 export function EditorToolbar({ editor }: { editor: EditorStore }): ReactNode {

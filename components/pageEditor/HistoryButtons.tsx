@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/common/IconButton';
 
-import { EditorStore, useEditorState } from './editorStore';
+import { type EditorStore, useEditorState } from './editorStore';
 
 export function HistoryButtons({ editor }: { editor: EditorStore }): ReactNode {
   const { t } = useTranslation('funnels');

@@ -9,10 +9,12 @@ import { TextField, URL_INPUT } from '@/components/form/TextField';
 import { SLUG_PATTERN } from '@/components/funnels/funnelText';
 import type { PageContentOutput } from '@/services/api/generated';
 
-import { EditorStore, useEditorState } from './editorStore';
+import { type EditorStore, useEditorState } from './editorStore';
 import { createFieldBinder } from './fields/fieldBinding';
 import { PageImageField } from './fields/PageImageField';
 import { LineField } from './fields/TextInputs';
+
+const MAX_DESCRIPTION_LENGTH = 300;
 
 interface PageSettingsSheetProps {
   editor: EditorStore;
@@ -53,7 +55,7 @@ export function PageSettingsSheet({ editor, content }: PageSettingsSheetProps): 
         label={t('pageSettings.description')}
         hint={t('pageSettings.descriptionHint')}
         multiline
-        maxLength={300}
+        maxLength={MAX_DESCRIPTION_LENGTH}
       />
       <PageImageField {...bindField('shareImageUrl')} label={t('pageSettings.shareImage')} />
       <Card>

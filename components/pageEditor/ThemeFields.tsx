@@ -7,7 +7,7 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Touchable } from '@/components/common/Touchable';
 import type { FontPair, PageTheme } from '@/services/api/generated';
 
-import { EditorStore } from './editorStore';
+import type { EditorStore } from './editorStore';
 import { PAGE_FONTS } from './pageFonts';
 
 interface ThemeFieldsProps {

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import type { PageContentOutput, PublishProblem } from '@/services/api/generated';
-import { PageDraftStore } from '@/services/offline/pageDraftStore';
+import type { PageDraftStore } from '@/services/offline/pageDraftStore';
 import { createId } from '@/utils/ids';
 import { moveItem } from '@/utils/moveItem';
 import { ObservableValue } from '@/utils/ObservableValue';

@@ -1,4 +1,4 @@
-import { getButton, getTextbox, openApp } from '../support/app';
+import { getButton, getTextbox, getVisibleText, openApp } from '../support/app';
 import { createCourse, createMember } from '../support/courses';
 import { test } from '../support/fixtures';
 import { createFunnel, openEditor, saveBlocks } from '../support/funnels';
@@ -20,6 +20,10 @@ test('course builder', async ({ page, demoAccount }) => {
   await getButton(page, 'Reorder modules').click();
   await captureScreen(page, 'courses/module-order');
   await getButton(page, 'Done').click();
+  await getButton(page, 'Preview').click();
+  await getButton(page, 'Start the course').waitFor();
+  await captureScreen(page, 'courses/preview');
+  await getButton(page, 'Back').click();
   await getButton(page, /^Scripts workbook/).click();
   await captureScreen(page, 'courses/lesson-form');
   await page.getByRole('radio', { name: 'Link' }).click();
@@ -32,6 +36,10 @@ test('course members', async ({ page, demoAccount }) => {
   await getButton(page, /Confident Pricing/).click();
   await page.getByRole('tab', { name: 'Members' }).click();
   await captureScreen(page, 'courses/members');
+  await page.getByRole('searchbox').fill('Zebedee');
+  await getVisibleText(page, /Zebedee/).waitFor();
+  await captureScreen(page, 'courses/members-no-results');
+  await page.getByRole('searchbox').clear();
   await getButton(page, /Amara/).click();
   await captureScreen(page, 'courses/member');
   await getButton(page, 'Revoke access').click();

@@ -1,15 +1,24 @@
+import { randomUUID } from 'node:crypto';
+
+import { publicApi } from '../support/api';
 import { getButton, getTextbox, getVisibleText, openApp } from '../support/app';
 import { test } from '../support/fixtures';
-import { createFunnel } from '../support/funnels';
+import { createFunnel, saveBlocks } from '../support/funnels';
 import { captureScreen, failRequests, stallRequests } from '../support/screenshots';
+import { addTeamMember } from '../support/team';
 
 test('funnels', async ({ page, demoAccount }) => {
   await openApp(page, demoAccount, '/funnels');
   await getButton(page, /Free pricing guide/).waitFor();
   await captureScreen(page, 'funnels/list');
+  await page.getByRole('radio', { name: 'Archived' }).click();
+  await captureScreen(page, 'funnels/list-no-results');
+  await page.getByRole('radio', { name: 'All' }).click();
   await getButton(page, /Free pricing guide/).click();
   await getButton(page, 'Add a step').waitFor();
   await captureScreen(page, 'funnels/detail');
+  await getButton(page, 'Add a step').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'funnels/steps');
   await getButton(page, 'Actions for step 1').click();
   await captureScreen(page, 'funnels/step-menu');
   await getButton(page, 'Delete').click();
@@ -20,6 +29,33 @@ test('funnels', async ({ page, demoAccount }) => {
   await captureScreen(page, 'funnels/menu');
   await getButton(page, 'Settings').click();
   await captureScreen(page, 'funnels/settings');
+  await getTextbox(page, 'Path').fill('My Guide');
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'funnels/settings-invalid');
+});
+
+test('large figures and a deleted funnel', async ({ page, account }) => {
+  const { funnel, pageId } = await createFunnel(account);
+  await account.api.post(`/funnels/${funnel.id}/publish`);
+  await saveBlocks(account, pageId, []);
+  const total = {
+    visitCount: 1_234_567,
+    leadCount: 345_678,
+    bookingCount: 12_345,
+    revenueMinor: 123_456_789,
+  };
+  await page.route('**/statistics?*', (route) =>
+    route.fulfill({
+      json: { total, figuresByPageId: { [pageId]: total } },
+      headers: { 'Access-Control-Allow-Origin': '*' },
+    }),
+  );
+  await openApp(page, account, `/funnels/${funnel.id}`);
+  await getButton(page, 'Add a step').waitFor();
+  await captureScreen(page, 'funnels/detail-large-figures');
+  await page.goto(`/funnels/${randomUUID()}`);
+  await getButton(page, 'Go back').waitFor();
+  await captureScreen(page, 'funnels/not-found');
 });
 
 test('empty and failed list', async ({ page, account }) => {
@@ -76,4 +112,17 @@ test('first domain', async ({ page, account }) => {
   await getButton(page, 'Connect a domain').click();
   await getButton(page, 'Continue').click();
   await captureScreen(page, 'domains/add-invalid');
+});
+
+test('failed domain as a team member', async ({ page, account }) => {
+  const hostname = 'workshops.another-rather-long-coaching-business.example';
+  const { data: domain } = await account.api.post('/domains', { hostname });
+  const wrongRecords = domain.dnsRecords.map((record: object) => ({ ...record, value: 'wrong' }));
+  await publicApi.put('/dev/dns-records', wrongRecords);
+  await account.api.post(`/domains/${domain.id}/check`);
+  await openApp(page, await addTeamMember(account), '/settings/domains');
+  await getButton(page, /^workshops/).waitFor();
+  await captureScreen(page, 'domains/team-member');
+  await getButton(page, /^workshops/).click();
+  await captureScreen(page, 'domains/failed');
 });

@@ -25,9 +25,13 @@ test('editor', async ({ page, account, context }) => {
   await captureScreen(page, 'editor/canvas');
   await getButton(page, 'Theme').click();
   await captureScreen(page, 'editor/theme');
+  await page.getByRole('radio', { name: 'Fonts' }).click();
+  await captureScreen(page, 'editor/fonts');
   await getButton(page, 'Done').click();
   await getButton(page, 'Page settings').click();
-  await captureScreen(page, 'editor/settings');
+  await getTextbox(page, 'Slug').fill('Sale Page!');
+  await captureScreen(page, 'editor/settings-invalid');
+  await getTextbox(page, 'Slug').fill('guide');
   await getButton(page, 'Done').click();
   await getButton(page, 'Preview').click();
   await page.frameLocator('iframe').getByRole('heading').first().waitFor();

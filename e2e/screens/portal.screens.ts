@@ -93,8 +93,15 @@ test('member states on the web', async ({ page, account }) => {
   await page.goto(`${invitationUrl}x`);
   await capturePublicPage(page, 'portal/web-link-expired');
   await page.getByRole('link', { name: 'Sign in with a code' }).click();
+  await getButton(page, 'Email me a code').waitFor();
+  await capturePublicPage(page, 'portal/web-sign-in');
   await requestCode(page, email);
-  await capturePublicPage(page, 'portal/web-code');
+  await page.getByLabel('Six-digit code').fill('12345');
+  await getButton(page, 'Sign in').click();
+  await page.getByText('That code isn’t right').waitFor();
+  await capturePublicPage(page, 'portal/web-code-invalid');
+  await page.setContent((await waitForOutboxItem(email, /sign-in code/)).htmlBody!);
+  await capturePublicPage(page, 'portal/web-code-email');
   await page.goto(invitationUrl.href);
   await capturePublicPage(page, 'portal/web-invitation');
   await getButton(page, 'Start in the browser').click();

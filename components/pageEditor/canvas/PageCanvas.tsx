@@ -5,7 +5,7 @@ import Sortable from 'react-native-sortables';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import type { Block } from '@/components/pageEditor/blocks';
-import { EditorStore } from '@/components/pageEditor/editorStore';
+import type { EditorStore } from '@/components/pageEditor/editorStore';
 import { usePanelLayout } from '@/components/pageEditor/usePanelLayout';
 import { useStableValue } from '@/hooks/useStableValue';
 import type { PageContentOutput, PageTheme } from '@/services/api/generated';

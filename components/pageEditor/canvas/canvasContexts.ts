@@ -1,4 +1,4 @@
-import { EditorStore } from '@/components/pageEditor/editorStore';
+import type { EditorStore } from '@/components/pageEditor/editorStore';
 import { createRequiredContext } from '@/context/createRequiredContext';
 import type {
   BlockStyleOutput,

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { TextField, type TextFieldProps, URL_INPUT } from '@/components/form/TextField';
-import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
+import { MAX_SHORT_TEXT_LENGTH, MAX_URL_LENGTH } from '@/utils/limits';
+
+const MAX_PARAGRAPHS_LENGTH = 5000;
 
 // The limits of the server's block schema. A longer value would make the draft unsavable.
 export function LineField(props: TextFieldProps): ReactNode {
@@ -9,9 +11,9 @@ export function LineField(props: TextFieldProps): ReactNode {
 }
 
 export function ParagraphsField(props: TextFieldProps): ReactNode {
-  return <TextField maxLength={5000} multiline {...props} />;
+  return <TextField maxLength={MAX_PARAGRAPHS_LENGTH} multiline {...props} />;
 }
 
 export function LinkField(props: TextFieldProps): ReactNode {
-  return <TextField maxLength={2000} {...URL_INPUT} {...props} />;
+  return <TextField maxLength={MAX_URL_LENGTH} {...URL_INPUT} {...props} />;
 }
