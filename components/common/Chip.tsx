@@ -1,6 +1,15 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { type PressableProps, ScrollView, View } from 'react-native';
+import { type PressableProps, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/utils/theme';
 
@@ -15,7 +24,13 @@ const VARIANTS = {
   dashed: { surface: 'border-dashed border-outline bg-card', foreground: 'blue' },
 } satisfies Record<string, { surface: string; foreground: ColorName }>;
 
-interface ChipProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label'> {
+/** Inside a ChipBar, scrolls a position in its content toward the center. */
+const ChipBarContext = createContext<((x: number) => void) | null>(null);
+
+interface ChipProps extends Pick<
+  PressableProps,
+  'role' | 'aria-checked' | 'aria-label' | 'onLayout'
+> {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
@@ -30,13 +45,13 @@ export function Chip({
   variant = 'plain',
   icon,
   trailingIcon,
-  ...accessibility
+  ...pressableProps
 }: ChipProps): ReactNode {
   const { surface, foreground } = VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
-      {...accessibility}
+      {...pressableProps}
       onPress={() => onPress()}
       className="max-w-full py-1"
     >
@@ -59,9 +74,21 @@ interface ToggleChipProps extends Pick<ChipProps, 'label' | 'onPress' | 'icon'> 
 }
 
 export function ToggleChip({ isSelected, role = 'radio', ...props }: ToggleChipProps): ReactNode {
+  const centerPosition = use(ChipBarContext);
+  const [centerX, setCenterX] = useState(0);
+
+  useEffect(() => {
+    if (isSelected) centerPosition?.(centerX);
+  }, [centerPosition, centerX, isSelected]);
+
   return (
     <Chip
       {...props}
+      onLayout={
+        centerPosition
+          ? ({ nativeEvent: { layout } }) => setCenterX(layout.x + layout.width / 2)
+          : undefined
+      }
       role={role}
       aria-checked={isSelected}
       variant={isSelected ? 'selected' : 'plain'}
@@ -88,17 +115,24 @@ export function RemovableChip({
   );
 }
 
-/** One scrolling line of chips across the screen. */
+/** One scrolling line of chips across the screen. It scrolls to the selected ToggleChip. */
 export function ChipBar({ children }: PropsWithChildren): ReactNode {
+  const scrollView = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  const centerPosition = useCallback(
+    (x: number) => scrollView.current?.scrollTo({ x: Math.max(x - width / 2, 0) }),
+    [width],
+  );
   return (
     <View>
       <ScrollView
+        ref={scrollView}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2 px-4 pt-2"
       >
-        {children}
+        <ChipBarContext value={centerPosition}>{children}</ChipBarContext>
       </ScrollView>
     </View>
   );

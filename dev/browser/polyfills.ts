@@ -16,6 +16,15 @@ export function installBrowserPolyfills(): void {
   // BottomSheetTextInput calls this on blur, and react-native-web does not have it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 
+  // It also looks up its own node. findNodeHandle throws here, and this method is its fallback.
+  for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+    Object.assign(prototype, {
+      getScrollableNode(this: HTMLElement): HTMLElement {
+        return this;
+      },
+    });
+  }
+
   // NetInfo listens only to navigator.connection, on which the headless shell fires no event.
   const { connection } = navigator as { connection?: EventTarget };
   for (const eventName of ['online', 'offline']) {
