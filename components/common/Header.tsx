@@ -33,7 +33,9 @@ export function HeaderSurface({ children }: PropsWithChildren): ReactNode {
           className="gap-3 bg-header px-4 pb-3.5"
           style={{ paddingTop: Math.max(insets.top, 8) + 4 }}
         >
-          <View className="absolute -right-14 -top-16 h-52 w-52 rounded-full bg-header-circle" />
+          <View className="absolute inset-0 overflow-hidden">
+            <View className="absolute -right-14 -top-16 h-52 w-52 rounded-full bg-header-circle" />
+          </View>
           {children}
         </View>
       </ColorScope>

@@ -17,18 +17,26 @@ const MAX_LABEL_FONT_SCALE = 1.15;
 
 interface StatTileProps {
   value: string;
+  /** The length of the longest value in the row, so that its tiles use one text size. */
+  valueLength?: number;
   label: string;
   color?: ColorName;
   onPress?: () => void;
 }
 
 /** A figure with its label. Put two or three in a `flex-row gap-2` view. */
-export function StatTile({ value, label, color, onPress }: StatTileProps): ReactNode {
+export function StatTile({
+  value,
+  valueLength = value.length,
+  label,
+  color,
+  onPress,
+}: StatTileProps): ReactNode {
   const [largeVariant, smallVariant] = useIsNarrowScreen() ? NARROW_VALUE_VARIANTS : VALUE_VARIANTS;
   const content = (
     <>
       <AppText
-        variant={value.length > MAX_LARGE_VALUE_LENGTH ? smallVariant : largeVariant}
+        variant={valueLength > MAX_LARGE_VALUE_LENGTH ? smallVariant : largeVariant}
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit

@@ -10,6 +10,7 @@ import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useNow } from '@/hooks/useNow';
 import type { DeletedContactResponse } from '@/services/api/generated';
 import { restoreContactMutation } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -22,6 +23,7 @@ export function DeletedContactCard({ contact }: { contact: DeletedContactRespons
   const { t } = useTranslation('contacts');
   const subtitle = formatContactSubtitle(contact, useWorkspace().country);
   const remainingDayCount = Math.max(differenceInCalendarDays(contact.purgeAt, useNow()), 0);
+  const isNarrow = useIsNarrowScreen();
   const restoration = useMutation({
     ...restoreContactMutation(),
     onSuccess: ({ id, displayName }, { path }) =>
@@ -35,7 +37,7 @@ export function DeletedContactCard({ contact }: { contact: DeletedContactRespons
   });
   return (
     <Card className="flex-row items-center gap-3 px-3.5 py-3">
-      <Avatar name={contact.displayName} />
+      {!isNarrow && <Avatar name={contact.displayName} />}
       <View className="flex-1 gap-0.5">
         <AppText variant="row" numberOfLines={1}>
           {contact.displayName}

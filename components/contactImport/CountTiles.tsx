@@ -8,6 +8,7 @@ const TILE_COLORS = ['green', 'blue', 'red'] as const;
 
 /** `tiles` are the new, merged and rejected rows, in that order. */
 export function CountTiles({ tiles }: { tiles: { label: string; count: number }[] }): ReactNode {
+  const valueLength = Math.max(...tiles.map(({ count }) => formatShortCount(count).length));
   return (
     <View className="flex-row gap-2">
       {tiles.map(({ label, count }, index) => (
@@ -15,6 +16,7 @@ export function CountTiles({ tiles }: { tiles: { label: string; count: number }[
           key={label}
           label={label}
           value={formatShortCount(count)}
+          valueLength={valueLength}
           color={count > 0 ? TILE_COLORS[index] : 'muted'}
         />
       ))}

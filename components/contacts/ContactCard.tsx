@@ -8,6 +8,7 @@ import { Badge } from '@/components/common/Badge';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { LocalContact } from '@/services/offline/localContacts';
 import { formatContactSubtitle } from '@/utils/contactAddresses';
 import { STAGE_TONES } from '@/utils/stages';
@@ -32,6 +33,7 @@ export function ContactCard({
 }: ContactCardProps): ReactNode {
   const { t } = useTranslation(['segments', 'contacts']);
   const { country } = useWorkspace();
+  const isNarrow = useIsNarrowScreen();
   const isSelectable = isSelected !== undefined;
   return (
     <Touchable
@@ -50,7 +52,7 @@ export function ContactCard({
           />
         </View>
       )}
-      <Avatar name={contact.displayName} />
+      {!(isSelectable && isNarrow) && <Avatar name={contact.displayName} />}
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
           <AppText variant="row" numberOfLines={1} className="flex-1">

@@ -41,13 +41,13 @@ export function ContactsHeader({
   const actions: SheetAction[] = [
     {
       label: t('header.exportAll'),
-      icon: 'share-outline',
+      icon: 'share',
       tone: 'green',
       onPress: () => exportContacts({ filter: {} }),
     },
     {
       label: t('header.deleted'),
-      icon: 'trash-bin-outline',
+      icon: 'trash-bin',
       tone: 'slate',
       onPress: () => router.push('/contact/deleted'),
     },
@@ -55,7 +55,7 @@ export function ContactsHeader({
   if (isListShown)
     actions.unshift({
       label: t('header.select'),
-      icon: 'checkmark-circle-outline',
+      icon: 'checkmark-circle',
       tone: 'blue',
       onPress: onStartSelecting,
     });

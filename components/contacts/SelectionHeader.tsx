@@ -47,7 +47,7 @@ export function SelectionHeader({ selection, matchCount }: SelectionHeaderProps)
           </>
         }
       >
-        <View className="flex-row">
+        <View className="-mx-2 flex-row">
           {actions.map((action) => (
             <HeaderAction key={action.label} {...action} isDisabled={isDisabled} />
           ))}

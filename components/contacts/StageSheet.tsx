@@ -3,20 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/common/Badge';
 import { RowGroup } from '@/components/common/Card';
-import type { IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { Sheet, type SheetControl } from '@/components/common/Sheet';
 import type { Stage } from '@/services/api/generated';
 import { STAGE_TONES, STAGES } from '@/utils/stages';
 
-const STAGE_ICONS: Record<Stage, IconName> = {
-  new: 'sparkles',
-  contacted: 'chatbubble',
-  qualified: 'ribbon',
-  customer: 'heart',
-  lost: 'archive',
-};
+import { STAGE_ICONS } from './stageIcons';
 
 interface StageSheetProps extends SheetControl {
   title: string;
@@ -46,9 +39,7 @@ export function StageSheet({
             key={stage}
             title={t(`contacts:stages.${stage}`)}
             leading={<IconTile icon={STAGE_ICONS[stage]} tone={STAGE_TONES[stage]} size={34} />}
-            trailing={
-              stage === currentStage ? <Badge label={t('board.currentStage')} /> : undefined
-            }
+            trailing={stage === currentStage ? <Badge label={t('board.currentStage')} /> : null}
             onPress={stage === currentStage ? undefined : () => selectStage(stage)}
           />
         ))}

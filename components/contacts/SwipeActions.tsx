@@ -58,6 +58,7 @@ export function SwipeActions({
     <Swipeable
       ref={swipeable}
       enabled={isEnabled}
+      containerStyle={{ overflow: 'visible' }}
       overshootRight={false}
       rightThreshold={ACTION_WIDTH}
       renderRightActions={renderActions}

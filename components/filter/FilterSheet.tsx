@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Chip, ChipGroup, RemovableChip } from '@/components/common/Chip';
+import { Footnote } from '@/components/common/Section';
 import { Sheet, type SheetControl } from '@/components/common/Sheet';
 import { ChipField, MultiChipField } from '@/components/form/ChipField';
 import { Field } from '@/components/form/Field';
@@ -51,11 +52,8 @@ export function FilterSheet({
   const tagSheet = useDisclosure();
   const saveSheet = useDisclosure();
   const segments = useSegmentChoices();
-  const ruleSet = convertFilterToRuleSet(
-    filter,
-    search,
-    segments.find(({ id }) => id === filter.segmentId),
-  );
+  const selectedSegment = segments.find(({ id }) => id === filter.segmentId);
+  const ruleSet = convertFilterToRuleSet(filter, search, selectedSegment);
 
   function updateFilter(changes: Partial<ListFilter>): void {
     onFilterChange({ ...filter, ...changes });
@@ -145,6 +143,13 @@ export function FilterSheet({
             saveSheet.onOpen();
           }}
         />
+        {!ruleSet && (
+          <Footnote>
+            {t('filter.saveHint', {
+              context: selectedSegment?.match === 'any' ? 'any' : undefined,
+            })}
+          </Footnote>
+        )}
       </Sheet>
       <TagPickerSheet
         {...tagSheet}

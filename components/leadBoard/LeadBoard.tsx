@@ -66,6 +66,7 @@ function LeadColumns({ search }: { search: string }): ReactNode {
       <View className="mt-1.5 flex-1" style={{ marginBottom }}>
         <Animated.ScrollView
           ref={board}
+          tabIndex={0}
           horizontal
           scrollEnabled={!drag.draggedContact}
           snapToInterval={getColumnStride(width)}

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Badge } from '@/components/common/Badge';
 import { ErrorState } from '@/components/common/ErrorState';
 import { Icon } from '@/components/common/Icon';
 import { NextPageStatus } from '@/components/common/PagedList';
 import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
+import { STAGE_ICONS } from '@/components/contacts/stageIcons';
 import { useContactList } from '@/hooks/useContactList';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { ContactResponse, Stage } from '@/services/api/generated';
@@ -55,8 +55,11 @@ export function LeadColumn({
       className={`overflow-hidden rounded-bar ${isDropTarget ? 'border-accent bg-blue-tint' : 'border-input bg-input'}`}
       style={{ width, borderWidth: BORDER_WIDTH }}
     >
-      <View className="flex-row items-center justify-between gap-2 p-2.5">
-        <Badge label={name} tone={STAGE_TONES[stage]} />
+      <View className="flex-row items-center gap-1.5 p-2.5">
+        <Icon name={STAGE_ICONS[stage]} size={15} color={STAGE_TONES[stage]} />
+        <AppText variant="label" color={STAGE_TONES[stage]} className="flex-1">
+          {name}
+        </AppText>
         {count !== undefined && (
           <AppText variant="label" color="secondary">
             {formatCount(count)}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
 import { Card, RowGroup } from '@/components/common/Card';
 import { ChoiceRow } from '@/components/common/ChoiceRow';
 import { IconButton } from '@/components/common/IconButton';
@@ -11,11 +12,13 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 
 import { OPERATORS_BY_FIELD_TYPE } from './ruleFields';
 import { RuleFieldSheet } from './RuleFieldSheet';
-import { changeOperator } from './rules';
+import { changeOperator, getInputType } from './rules';
 import { formatOperator } from './ruleSummary';
 import { RuleValueInput, type RuleValueInputProps } from './RuleValueInput';
 
-const SELECT_CLASS_NAME = 'min-w-[42%] max-w-full grow';
+// The operator takes the spare width, so that the fields of all cards align. Alone, each fills its line.
+const FIELD_CLASS_NAME = 'min-w-[52%] max-w-full grow';
+const OPERATOR_CLASS_NAME = 'max-w-full grow-[100]';
 
 interface RuleCardProps extends RuleValueInputProps {
   position: number;
@@ -35,13 +38,13 @@ export function RuleCard({ position, onRemove, ...input }: RuleCardProps): React
             label={t('rules.field')}
             text={definition.label}
             onPress={fieldSheet.onOpen}
-            className={SELECT_CLASS_NAME}
+            className={FIELD_CLASS_NAME}
           />
           <SelectButton
             label={t('rules.operator')}
             text={formatOperator(definition, rule.op)}
             onPress={operatorSheet.onOpen}
-            className={SELECT_CLASS_NAME}
+            className={OPERATOR_CLASS_NAME}
           />
         </View>
         <IconButton icon="close" label={t('rules.remove', { position })} onPress={onRemove} />
@@ -54,6 +57,11 @@ export function RuleCard({ position, onRemove, ...input }: RuleCardProps): React
             <ChoiceRow
               key={op}
               title={formatOperator(definition, op)}
+              trailing={
+                getInputType(definition, op) === 'dayCount' && (
+                  <AppText variant="secondary">{t('rules.dayCountHint')}</AppText>
+                )
+              }
               isSelected={op === rule.op}
               onPress={() => {
                 operatorSheet.onClose();

@@ -101,7 +101,9 @@ function PickedValues({
         ))}
         {values.length === 0 && (
           <Chip
-            label={t(`rules.placeholders.${inputType}`)}
+            label={t(
+              `rules.placeholders.${definition.type === 'boolean' ? 'optional' : inputType}`,
+            )}
             icon={icon ?? 'add'}
             variant="dashed"
             onPress={picker.onOpen}

@@ -41,7 +41,7 @@ function SaveSegmentForm({ ruleSet, onSaved }: SaveSegmentFormProps): ReactNode 
         icon="pie-chart-outline"
         message={summarizeRuleSet(ruleSet, getDefinition)}
       />
-      <SegmentNameField {...form.bindField('name')} onSubmitEditing={form.submitForm} />
+      <SegmentNameField {...form.bindField('name')} autoFocus onSubmitEditing={form.submitForm} />
       <Button label={t('segment.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />
     </>
   );

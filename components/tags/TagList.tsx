@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AddButton } from '@/components/common/AddButton';
 import { Card } from '@/components/common/Card';
 import { EmptyState, NoSearchResults } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
@@ -14,6 +15,7 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { TagResponse } from '@/services/api/generated';
 import { listTagsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { flattenPages } from '@/services/api/paging';
 import { getAvatarTone } from '@/utils/avatars';
 
 import { TagActionsSheet } from './TagActionsSheet';
@@ -29,6 +31,8 @@ export function TagList({ onOpenTag }: { onOpenTag: (tag: TagResponse) => void }
   const [selectedTag, setSelectedTag] = useState<TagResponse | null>(null);
   const actionsSheet = useDisclosure();
   const createSheet = useDisclosure();
+  const createAction = { label: t('tags.new'), onPress: createSheet.onOpen };
+  const hasTags = flattenPages(query.data).length > 0;
 
   function openActions(tag: TagResponse): void {
     setSelectedTag(tag);
@@ -37,20 +41,15 @@ export function TagList({ onOpenTag }: { onOpenTag: (tag: TagResponse) => void }
 
   return (
     <>
-      <View className="flex-row items-center gap-2 px-4 pb-1 pt-3">
-        <View className="flex-1">
+      {(hasTags || search !== '' || query.isPlaceholderData) && (
+        <View className="px-4 pt-3">
           <SearchBar value={search} onChange={setSearch} placeholder={t('tags.search')} />
         </View>
-        <IconButton
-          icon="add"
-          label={t('tags.new')}
-          variant="outlined"
-          onPress={createSheet.onOpen}
-        />
-      </View>
+      )}
       <PagedList
         query={query}
         subject={t('tags.subject')}
+        header={hasTags ? <AddButton {...createAction} /> : undefined}
         empty={
           term ? (
             <NoSearchResults search={term} onClear={() => setSearch('')} />
@@ -59,7 +58,7 @@ export function TagList({ onOpenTag }: { onOpenTag: (tag: TagResponse) => void }
               icon="pricetags-outline"
               title={t('tags.emptyTitle')}
               message={t('tags.emptyMessage')}
-              action={{ label: t('tags.addLabel'), icon: 'add', onPress: createSheet.onOpen }}
+              action={{ ...createAction, icon: 'add' }}
             />
           )
         }

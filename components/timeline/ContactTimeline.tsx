@@ -5,7 +5,6 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { PagedList } from '@/components/common/PagedList';
 import { ScreenScroll } from '@/components/common/Screen';
-import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useNow } from '@/hooks/useNow';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -18,6 +17,7 @@ import { EditNoteSheet } from './EditNoteSheet';
 import { PendingNotes } from './PendingNotes';
 import { TimelineEventRow } from './TimelineEventRow';
 import { TIMELINE_FILTERS, TimelineFilter, type TimelineFilterName } from './TimelineFilter';
+import { TimelineSkeleton } from './TimelineSkeleton';
 
 interface ContactTimelineProps extends PropsWithChildren {
   contactId: string;
@@ -64,9 +64,7 @@ export function ContactTimeline({
         {hasFailed ? (
           <ErrorState error={query.error} subject={t('timeline.subject')} onRetry={query.refetch} />
         ) : (
-          <Skeleton>
-            <SkeletonRows rowCount={4} />
-          </Skeleton>
+          <TimelineSkeleton />
         )}
       </ScreenScroll>
     );

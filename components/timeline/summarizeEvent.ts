@@ -11,6 +11,8 @@ import { summarizeMessage } from './summarizeMessage';
 
 type RegionSettings = CurrencySettings & Pick<WorkspaceResponse, 'country' | 'timeZone'>;
 
+const MAX_TITLE_TAG_COUNT = 2;
+
 const APPOINTMENT_STYLES = {
   booking_made: { icon: 'calendar', tone: 'violet' },
   appointment_rescheduled: { icon: 'swap-horizontal', tone: 'violet' },
@@ -59,11 +61,7 @@ export function summarizeEvent(
       return summarizeNote(event.note?.authorName ?? null);
     case 'tag_added':
     case 'tag_removed':
-      return {
-        icon: type === 'tag_added' ? 'pricetag' : 'pricetag-outline',
-        tone: 'slate',
-        title: t(`contacts:timeline.events.${type}`, { names: event.tagNames?.join(', ') }),
-      };
+      return summarizeTagChange(type, event.tagNames ?? []);
     case 'opted_out':
       return {
         icon: 'notifications-off',
@@ -128,4 +126,16 @@ export function summarizeNote(authorName: string | null): EventSummary {
       ? t('contacts:timeline.noteBy', { name: authorName })
       : t('contacts:timeline.note'),
   };
+}
+
+function summarizeTagChange(type: 'tag_added' | 'tag_removed', tagNames: string[]): EventSummary {
+  const style = {
+    icon: type === 'tag_added' ? 'pricetag' : 'pricetag-outline',
+    tone: 'slate',
+  } as const;
+  const names = tagNames.join(', ');
+  const count = tagNames.length;
+  return count > MAX_TITLE_TAG_COUNT
+    ? { ...style, title: t(`contacts:timeline.tagCounts.${type}`, { count }), detail: names }
+    : { ...style, title: t(`contacts:timeline.events.${type}`, { names }) };
 }

@@ -7,7 +7,7 @@ import {
   completeImport,
   getStartImportButton,
 } from '../support/imports';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, stallRequests } from '../support/screenshots';
 
 const AUDIENCE_FILE = buildCsvFile([
   'Email Address,First Name,TAGS,OPTIN_TIME,UNSUB_TIME,LEID,EUID',
@@ -70,4 +70,16 @@ test('import questions and worker states', async ({ page, account }) => {
     await getVisibleText(page, /^Step/).waitFor();
     await captureScreen(page, `import/long-${status}`, { isLoading: status === 'draft' });
   }
+});
+
+test('import upload and discard', async ({ page, account }) => {
+  await openApp(page, account, '/import');
+  await chooseImportFile(page, AUDIENCE_FILE);
+  await getButton(page, 'Discard import').click();
+  await captureScreen(page, 'import/discard');
+  await getButton(page, 'Discard').click();
+  await getButton(page, 'Choose a file').waitFor();
+  await stallRequests(page, '/contact-imports');
+  await chooseImportFile(page, AUDIENCE_FILE);
+  await captureScreen(page, 'import/uploading');
 });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Account } from '../support/api';
 import { getButton, getTextbox, getVisibleText, openApp } from '../support/app';
+import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 import { captureScreen, failRequests, stallRequests } from '../support/screenshots';
 
@@ -167,4 +168,48 @@ test('empty tag, custom field and deleted lists', async ({ page, account }) => {
   await page.goto('/contacts');
   await page.getByRole('tab', { name: 'Tags' }).click();
   await captureScreen(page, 'contact/empty-tags');
+});
+
+test('contact with only a long email and a large total', async ({ page, account }) => {
+  const email = 'maximiliana.featherstonehaugh@subdomain.example.com';
+  const { id } = (await account.api.post('/contacts', { email })).data;
+  const json = {
+    totalPaidMinor: 123_456_789,
+    packageBalance: { remainingCount: 118, sessionCount: 120 },
+  };
+  await page.route(`${API_URL}/contacts/${id}/overview`, (route) => route.fulfill({ json }));
+  await openApp(page, account, `/contact/${id}`);
+  await page.getByRole('tab', { name: 'Details' }).click();
+  await captureScreen(page, 'contact/state-long-email');
+  await account.api.delete(`/contacts/${id}`);
+  await getButton(page, 'Edit contact').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'contact/state-not-found');
+});
+
+test('note, new tag and automations', async ({ page, demoAccount }) => {
+  await openContact(page, demoAccount, 'amara');
+  await getButton(page, 'Add a tag').click();
+  await page.getByRole('searchbox').fill('web');
+  await captureScreen(page, 'contact/sheet-tags-create');
+  await getButton(page, 'Close').click();
+  await getButton(page, /^Filter timeline/).click();
+  await getButton(page, 'Notes').click();
+  await getButton(page, 'Edit note').first().click();
+  await captureScreen(page, 'contact/sheet-note-edit');
+  await getButton(page, 'Close').click();
+  await page.getByRole('tab', { name: 'Details' }).click();
+  await getVisibleText(page, 'Total paid').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'contact/automations');
+});
+
+test('tag and custom field sheets', async ({ page, demoAccount }) => {
+  await openApp(page, demoAccount, '/contacts?view=tags');
+  await getButton(page, 'Actions for mastermind').click();
+  await getButton(page, 'Delete').click();
+  await captureScreen(page, 'contact/list-tags-delete');
+  await page.goto('/settings/custom-fields');
+  await getButton(page, 'New field').click();
+  await page.getByRole('radio', { name: 'Choice' }).click();
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'contact/list-fields-invalid');
 });

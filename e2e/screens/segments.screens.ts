@@ -102,6 +102,35 @@ test('long content, online and offline', async ({ page, account, context }) => {
   await captureScreen(page, 'segments/offline-list');
 });
 
+test('no matches for a filter or a board search', async ({ page, demoAccount }) => {
+  await openApp(page, demoAccount, '/contacts?tags=vip&stages=lost');
+  await getButton(page, 'Clear filters').waitFor();
+  await captureScreen(page, 'segments/filter-no-results');
+  await page.getByRole('tab', { name: 'Board' }).click();
+  await getButton(page, 'Search the board').click();
+  await page.getByRole('searchbox').fill('priya@example.com');
+  await getVisibleText(page, '1 open lead').waitFor();
+  await captureScreen(page, 'segments/board-search');
+});
+
+test('long rules, online and offline', async ({ page, account, context }) => {
+  const { data: segment } = await account.api.post('/segments', {
+    name: 'Everyone from the spring retreat who has not enrolled yet',
+    rules: [
+      { field: 'search', op: 'not_contains', value: '@example.org' },
+      { field: 'enrolledInCourse', op: 'is_not' },
+      { field: 'lastActivityAt', op: 'not_in_last_days', value: 60 },
+    ],
+  });
+  await openApp(page, account, `/segment/${segment.id}`);
+  await page.getByRole('status').waitFor();
+  await captureScreen(page, 'segments/long-builder');
+  await context.setOffline(true);
+  await getButton(page, 'Remove rule 1').click();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'segments/offline-builder');
+});
+
 for (const view of ['all', 'board']) {
   test(`${view} view loading`, async ({ page, demoAccount }) => {
     await stallRequests(page, '/contacts');

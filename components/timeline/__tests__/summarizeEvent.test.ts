@@ -35,6 +35,11 @@ it('shows a payment in major units', () => {
   expect(summary.title).toBe('Paid $900.50');
 });
 
+it('counts more than two tags in the title', () => {
+  const summary = buildSummary({ type: 'tag_added', tagNames: ['coach', 'retreat', 'vip'] });
+  expect(summary).toMatchObject({ title: 'Added 3 tags', detail: 'coach, retreat, vip' });
+});
+
 it('marks a failed message', () => {
   const summary = buildSummary({ type: 'message', message: { ...TEXT_MESSAGE, status: 'failed' } });
 
