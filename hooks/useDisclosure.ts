@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-interface Disclosure {
+export interface Disclosure {
   isOpen: boolean;
   onOpen: () => void;
   onClose: () => void;

@@ -9,7 +9,7 @@ interface TimeSpan {
 }
 
 /** A position in one day's column. Overlapping blocks share the width in lanes. */
-interface GridPosition {
+export interface GridPosition {
   startMinute: number;
   endMinute: number;
   laneIndex: number;
@@ -72,8 +72,10 @@ function createBlock<Entry extends TimeSpan>(
   return { entry, startMinute, endMinute, laneIndex: 0, laneCount: 1 };
 }
 
-function groupOverlappingBlocks(sortedBlocks: GridPosition[]): GridPosition[][] {
-  const groups: GridPosition[][] = [];
+export function groupOverlappingBlocks<Block extends GridPosition>(
+  sortedBlocks: Block[],
+): Block[][] {
+  const groups: Block[][] = [];
   for (const block of sortedBlocks) {
     const group = groups.at(-1);
     if (group?.some((other) => other.endMinute > block.startMinute)) group.push(block);

@@ -1,4 +1,5 @@
 import { formatDay, formatWallTime, MINUTES_PER_DAY, MINUTES_PER_HOUR, shiftDay } from './dates';
+import { formatMinuteOfDay } from './timeGrid';
 
 /** `day` is an ISO weekday. `start` and `end` are "HH:mm", and `end` can be END_OF_DAY. */
 export interface HoursRange {
@@ -43,7 +44,7 @@ export function proposeNextRange(previous: HoursRange): HoursRange | null {
   const startMin = parseMinutes(previous.end) + MINUTES_PER_HOUR;
   if (startMin >= MINUTES_PER_DAY) return null;
   const endMin = Math.min(startMin + MINUTES_PER_HOUR, MINUTES_PER_DAY);
-  return { day: previous.day, start: formatMinutes(startMin), end: formatMinutes(endMin) };
+  return { day: previous.day, start: formatMinuteOfDay(startMin), end: formatMinuteOfDay(endMin) };
 }
 
 /** Returns the error code that the server would give for the ranges of one day. */
@@ -81,10 +82,4 @@ export function formatWeekday(day: number, pattern = 'EEEE'): string {
 
 function parseMinutes(time: string): number {
   return Number(time.slice(0, 2)) * MINUTES_PER_HOUR + Number(time.slice(3));
-}
-
-function formatMinutes(minutes: number): string {
-  return [Math.floor(minutes / MINUTES_PER_HOUR), minutes % MINUTES_PER_HOUR]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':');
 }

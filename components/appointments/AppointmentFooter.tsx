@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/common/Button';
-import { IconButton } from '@/components/common/IconButton';
 import { ScreenFooter } from '@/components/common/Screen';
 import { ShareLinkSheet } from '@/components/common/ShareLinkSheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -21,7 +20,6 @@ export function AppointmentFooter({ appointment }: AppointmentProps): ReactNode 
   const cancelSheet = useDisclosure();
   const linkSheet = useDisclosure();
   const isNoShow = status === 'no_show';
-  const linkKey = status === 'pending_payment' ? 'hold' : 'detail';
 
   const bookAgainButton: ButtonProps = {
     label: t('detail.bookAgain'),
@@ -50,18 +48,7 @@ export function AppointmentFooter({ appointment }: AppointmentProps): ReactNode 
 
   return (
     <>
-      <ScreenFooter
-        leading={
-          status === 'booked' && (
-            <IconButton
-              icon="link-outline"
-              label={t('detail.link')}
-              variant="outlined"
-              onPress={linkSheet.onOpen}
-            />
-          )
-        }
-      >
+      <ScreenFooter>
         {buttonsByStatus[status].map((button) => (
           <Button key={button.label} variant="secondary" {...button} />
         ))}
@@ -69,8 +56,8 @@ export function AppointmentFooter({ appointment }: AppointmentProps): ReactNode 
       <CancelAppointmentSheet {...cancelSheet} appointment={appointment} />
       <ShareLinkSheet
         {...linkSheet}
-        title={t(`${linkKey}.link`)}
-        message={t(`${linkKey}.linkMessage`, { name: getClientName(appointment) })}
+        title={t('hold.link')}
+        message={t('hold.linkMessage', { name: getClientName(appointment) })}
         url={manageUrl}
       />
     </>

@@ -12,7 +12,7 @@ import { useWorkspace } from '@/context/WorkspaceContext';
 import { formatDateTime, formatDuration, formatTimeZone } from '@/utils/dates';
 import { formatPhoneNumber } from '@/utils/phoneNumbers';
 
-import { formatClientTime } from './appointmentLabels';
+import { formatClientTime, formatOtherYear } from './appointmentLabels';
 import type { AppointmentProps } from './AppointmentLoader';
 import { AppointmentStatusBadge } from './AppointmentStatusBadge';
 
@@ -20,10 +20,14 @@ export function AppointmentHeader({ appointment }: AppointmentProps): ReactNode 
   const { timeZone } = useWorkspace();
   const { name, startAt, endAt, status } = appointment;
   const zones = [formatTimeZone(timeZone), formatClientTime(appointment, timeZone)];
+  const facts = [
+    formatDuration(differenceInMinutes(endAt, startAt)),
+    formatOtherYear(startAt, timeZone),
+  ];
   return (
     <StackHeader
       title={name}
-      subtitle={formatDuration(differenceInMinutes(endAt, startAt))}
+      subtitle={facts.filter(Boolean).join(' · ')}
       actions={<AppointmentStatusBadge status={status} />}
     >
       <View className="gap-0.5">

@@ -9,6 +9,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { copyText } from '@/services/clipboard';
 
+import { formatSessionNumber } from './appointmentLabels';
 import type { AppointmentProps } from './AppointmentLoader';
 import { AppointmentPaymentRow } from './AppointmentPaymentRow';
 
@@ -16,7 +17,7 @@ export function AppointmentOverview({ appointment }: AppointmentProps): ReactNod
   const { t } = useTranslation('appointments', { keyPrefix: 'detail' });
   const { contact, clientName, sessionNumber, status, locationType, location } = appointment;
   const contactDetails = [
-    status === 'cancelled' ? contact.email : t('sessionNumber', { count: sessionNumber }),
+    status === 'cancelled' ? contact.email : formatSessionNumber(sessionNumber),
     clientName !== contact.displayName && t('bookedAs', { name: clientName }),
   ];
   return (
@@ -40,6 +41,14 @@ export function AppointmentOverview({ appointment }: AppointmentProps): ReactNod
               onPress={() => void copyText(location)}
             />
           }
+        />
+      )}
+      {locationType === 'video' && location === '' && status === 'booked' && (
+        <Row
+          title={t('addVideoLink')}
+          subtitle={t('addVideoLinkSubtitle')}
+          leading={<IconTile icon="videocam-off-outline" tone="amber" />}
+          onPress={() => router.push(`/booking-type/${appointment.bookingTypeId}/edit`)}
         />
       )}
     </RowGroup>

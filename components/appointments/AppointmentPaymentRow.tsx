@@ -63,7 +63,7 @@ function CapturedPaymentRow({ payment, paidAt }: CapturedPaymentRowProps): React
         subtitle={details.filter(Boolean).join(' · ')}
         leading={<IconTile icon="card-outline" tone={isRefunded ? 'slate' : 'green'} />}
         onPress={() => router.push(`/payment/${payment.id}`)}
-        trailing={hasFailedRefund ? <Badge label={t('refundFailed')} tone="red" /> : undefined}
+        badge={hasFailedRefund && <Badge label={t('refundFailed')} tone="red" />}
         action={
           canRefund &&
           !hasFailedRefund && (

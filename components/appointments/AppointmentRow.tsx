@@ -11,6 +11,7 @@ import type { AppointmentSummary } from '@/services/api/generated';
 import { formatDay, formatTime, getLocalDay } from '@/utils/dates';
 import type { Tone } from '@/utils/theme';
 
+import { formatOtherYear } from './appointmentLabels';
 import { AppointmentStatusBadge } from './AppointmentStatusBadge';
 
 /** One of a contact's appointments, for a RowGroup. */
@@ -20,14 +21,17 @@ export function AppointmentRow({ appointment }: { appointment: AppointmentSummar
   const { id, name, startAt, status, color, paymentState } = appointment;
   const day = getLocalDay(startAt, timeZone);
   const tone = status === 'cancelled' ? 'slate' : color;
-  const details = [`${formatDay(day, 'EEE')} ${formatTime(startAt, timeZone)}`];
-  if (paymentState !== 'unpaid') details.push(t(`paymentState.${paymentState}`));
+  const details = [
+    `${formatDay(day, 'EEE')} ${formatTime(startAt, timeZone)}`,
+    formatOtherYear(startAt, timeZone),
+    paymentState !== 'unpaid' && t(`paymentState.${paymentState}`),
+  ];
   return (
     <Row
       title={name}
-      subtitle={details.join(' · ')}
+      subtitle={details.filter(Boolean).join(' · ')}
       leading={<DateTile day={day} tone={tone} />}
-      trailing={<AppointmentStatusBadge status={status} />}
+      badge={<AppointmentStatusBadge status={status} />}
       onPress={() => router.push(`/appointment/${id}`)}
     />
   );

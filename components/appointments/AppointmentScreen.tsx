@@ -13,6 +13,7 @@ import { AppointmentFooter } from './AppointmentFooter';
 import { AppointmentHeader } from './AppointmentHeader';
 import { AppointmentLoader, type AppointmentProps } from './AppointmentLoader';
 import { AppointmentOverview } from './AppointmentOverview';
+import { ClientLinkCard } from './ClientLinkCard';
 import { RemindersSection } from './RemindersSection';
 import { StatusNotice } from './StatusNotice';
 
@@ -34,6 +35,7 @@ export function AppointmentView({ appointment }: AppointmentProps): ReactNode {
         <AnswersSection appointment={appointment} />
         <RemindersSection appointment={appointment} />
         <NoteSection appointment={appointment} />
+        {appointment.status === 'booked' && <ClientLinkCard appointment={appointment} />}
       </ScreenScroll>
       <AppointmentFooter appointment={appointment} />
     </Screen>

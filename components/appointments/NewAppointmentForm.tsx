@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/common/Card';
 import { FormScreen } from '@/components/form/FormScreen';
-import { FormSection } from '@/components/form/FormSection';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { type AppointmentPreset, useAppointmentForm } from '@/hooks/useAppointmentForm';
@@ -13,10 +12,10 @@ import { listPublicSlotsOptions } from '@/services/api/generated/@tanstack/react
 import { flattenPages } from '@/services/api/paging';
 import type { PagedQuery } from '@/services/api/queryState';
 import { formatDateTime } from '@/utils/dates';
-import { getWeekRange } from '@/utils/weeks';
+import { getSlotRange } from '@/utils/slots';
 
 import { BookingTypeSection, ClientSection, PaymentMethodSection } from './NewAppointmentSections';
-import { StartTimeField } from './StartTimeField';
+import { StartTimeSection } from './StartTimeSection';
 
 interface NewAppointmentFormProps {
   bookingTypeQuery: PagedQuery<BookingTypeResponse>;
@@ -37,7 +36,7 @@ export function NewAppointmentForm({
   const slotQuery = useQuery(
     listPublicSlotsOptions({
       path: { booking_type_id: bookingTypeId },
-      query: getWeekRange(day, timeZone),
+      query: getSlotRange(day, timeZone),
     }),
   );
   const priceMinor =
@@ -54,14 +53,13 @@ export function NewAppointmentForm({
     >
       <ClientSection {...form.bindField('contactId')} contact={contact} />
       <BookingTypeSection {...form.bindField('bookingTypeId')} query={bookingTypeQuery} />
-      <FormSection title={t('when')}>
-        <StartTimeField
-          {...form.bindField('startAt')}
-          day={day}
-          onDayChange={setDay}
-          slotQuery={slotQuery}
-        />
-      </FormSection>
+      <StartTimeSection
+        {...form.bindField('startAt')}
+        title={t('when')}
+        day={day}
+        onDayChange={setDay}
+        slotQuery={slotQuery}
+      />
       {priceMinor > 0 && (
         <PaymentMethodSection
           {...form.bindField('paymentMethod')}

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoBookingTypes } from '@/components/bookingTypes/NoBookingTypes';
-import { parseDayParameter } from '@/components/calendar/dayParameter';
+import { parseDayParameter } from '@/components/calendar/routeParameters';
 import { StackHeader } from '@/components/common/Header';
 import { QueryScreen } from '@/components/common/QueryContent';
 import { Screen, ScreenScroll } from '@/components/common/Screen';

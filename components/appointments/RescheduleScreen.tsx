@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
 import { Notice } from '@/components/common/Notice';
+import { Section } from '@/components/common/Section';
 import { FormScreen } from '@/components/form/FormScreen';
-import { FormSection } from '@/components/form/FormSection';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useForm } from '@/hooks/useForm';
 import {
@@ -15,11 +15,11 @@ import {
 import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 import { formatDateTime, getLocalDay } from '@/utils/dates';
-import { getWeekRange } from '@/utils/weeks';
+import { getSlotRange } from '@/utils/slots';
 
 import { getClientName } from './appointmentLabels';
 import { AppointmentLoader, type AppointmentProps } from './AppointmentLoader';
-import { StartTimeField } from './StartTimeField';
+import { StartTimeSection } from './StartTimeSection';
 
 export function RescheduleScreen(): ReactNode {
   return (
@@ -35,7 +35,7 @@ function RescheduleForm({ appointment }: AppointmentProps): ReactNode {
   const path = { appointment_id: appointment.id };
   const [day, setDay] = useState(getLocalDay(appointment.startAt, timeZone));
   const slotQuery = useQuery(
-    listRescheduleSlotsOptions({ path, query: getWeekRange(day, timeZone) }),
+    listRescheduleSlotsOptions({ path, query: getSlotRange(day, timeZone) }),
   );
   const reschedule = useMutation(rescheduleAppointmentMutation());
   const form = useForm({
@@ -60,20 +60,21 @@ function RescheduleForm({ appointment }: AppointmentProps): ReactNode {
           : t('reschedule.title')
       }
     >
-      <Notice
-        tone={appointment.color}
-        icon="calendar-outline"
-        title={t('reschedule.current', { time: formatDateTime(appointment.startAt, timeZone) })}
-        message={t(`reschedule.${messageKey}`, { name: getClientName(appointment) })}
-      />
-      <FormSection title={t('reschedule.newTime')}>
-        <StartTimeField
-          {...form.bindField('startAt')}
-          day={day}
-          onDayChange={setDay}
-          slotQuery={slotQuery}
+      <Section title={t('reschedule.current')}>
+        <Notice
+          tone={appointment.color}
+          icon="calendar-outline"
+          title={formatDateTime(appointment.startAt, timeZone)}
+          message={t(`reschedule.${messageKey}`, { name: getClientName(appointment) })}
         />
-      </FormSection>
+      </Section>
+      <StartTimeSection
+        {...form.bindField('startAt')}
+        title={t('reschedule.newTime')}
+        day={day}
+        onDayChange={setDay}
+        slotQuery={slotQuery}
+      />
     </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { enUS } from 'date-fns/locale/en-US';
 import { getFixedT } from 'i18next';
 
 import type { AppointmentDetail, AppointmentSummary, Slot } from '@/services/api/generated';
@@ -15,6 +16,21 @@ const t = getFixedT(null, 'appointments');
 
 export function getClientName({ contact }: Pick<AppointmentSummary, 'contact'>): string {
   return contact.firstName || contact.displayName;
+}
+
+/** Returns "First session", then "2nd session" and so on. */
+export function formatSessionNumber(count: number): string {
+  return t('detail.sessionNumber', { count, position: enUS.localize.ordinalNumber(count) });
+}
+
+/** Returns the year of `startAt`, or null if it is the year of `now`. */
+export function formatOtherYear(
+  startAt: string,
+  timeZone: string,
+  now = new Date(),
+): string | null {
+  const year = formatDay(getLocalDay(startAt, timeZone), 'yyyy');
+  return getLocalDay(now, timeZone).startsWith(year) ? null : year;
 }
 
 /** Returns "10–11 AM", or "11:30 AM–12 PM" across noon. */

@@ -23,16 +23,13 @@ export function BlockedTimeSummary(): ReactNode {
   const calendars = useQuery(listExternalCalendarsOptions()).data?.items ?? [];
   const hasSyncFailure = calendars.some((calendar) => calendar.errorCode !== null);
   return (
-    <Section
-      title={t('hours.blockedTime')}
-      action={{ label: t('timeOff.add'), onPress: () => router.push('/time-off/new') }}
-    >
+    <Section title={t('hours.blockedTime')}>
       <RowGroup>
         <Row
           title={t('timeOff.title')}
           subtitle={
             nextTimeOff
-              ? `${nextTimeOff.label} · ${formatTimeOffRange(nextTimeOff, timeZone)}`
+              ? `${formatTimeOffRange(nextTimeOff, timeZone)} · ${nextTimeOff.label}`
               : t('timeOff.summary')
           }
           leading={<IconTile icon="sunny-outline" tone="amber" />}
@@ -42,9 +39,7 @@ export function BlockedTimeSummary(): ReactNode {
           title={t('calendars.title')}
           subtitle={calendars.map(({ name }) => name).join(', ') || t('calendars.summary')}
           leading={<IconTile icon="sync-outline" tone="blue" />}
-          trailing={
-            hasSyncFailure ? <Badge tone="red" label={t('calendars.failing')} /> : undefined
-          }
+          badge={hasSyncFailure && <Badge tone="red" label={t('calendars.failing')} />}
           onPress={() => router.push('/settings/calendars')}
         />
       </RowGroup>

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { parseDayParameter, parseTimeParameter } from '@/components/calendar/routeParameters';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useNow } from '@/hooks/useNow';
 import { createTimeOffMutation } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -16,7 +17,9 @@ export function NewTimeOffScreen(): ReactNode {
   const { t } = useTranslation('availability');
   const { timeZone } = useWorkspace();
   const today = getLocalDay(useNow(), timeZone);
-  const { day = today, time } = useLocalSearchParams<{ day?: string; time?: string }>();
+  const parameters = useLocalSearchParams<{ day?: string; time?: string }>();
+  const day = parseDayParameter(parameters.day) ?? today;
+  const time = parseTimeParameter(parameters.time);
   const [id] = useState(createId);
   const createTimeOff = useMutation(createTimeOffMutation());
   const values = time ? createOneHourValues(day, time, timeZone) : createAllDayValues(day);

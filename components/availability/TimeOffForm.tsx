@@ -1,3 +1,4 @@
+import { isPast } from 'date-fns/isPast';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +11,7 @@ import { FormSection } from '@/components/form/FormSection';
 import { TextField } from '@/components/form/TextField';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { type FieldBinding, useForm } from '@/hooks/useForm';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { TimeOffFields } from '@/services/api/generated';
 import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
@@ -23,16 +25,14 @@ interface TimeOffFormProps {
   title: string;
   initialValues: TimeOffValues & { label: string };
   headerActions?: ReactNode;
-  /** Leaving does not ask about unsaved changes. */
   isDeleting?: boolean;
   onSave: (fields: TimeOffFields) => Promise<unknown>;
 }
 
 export function TimeOffForm({
   initialValues,
-  isDeleting,
   onSave,
-  ...header
+  ...screenProps
 }: TimeOffFormProps): ReactNode {
   const { t } = useTranslation(['availability', 'common']);
   const { timeZone } = useWorkspace();
@@ -40,7 +40,9 @@ export function TimeOffForm({
     initialValues,
     validate: (values) => {
       const { startAt, endAt } = buildTimeOffRange(values, timeZone);
-      return startAt < endAt ? {} : { endDay: t('errors.end_not_after_start') };
+      if (endAt <= startAt) return { endDay: t('errors.end_not_after_start') };
+      // The list omits time off that has ended, so saving it would appear to do nothing.
+      return isPast(endAt) ? { endDay: t('timeOff.endIsPast') } : {};
     },
     onSubmit: async (values) => {
       await onSave({
@@ -61,8 +63,8 @@ export function TimeOffForm({
 
   return (
     <FormScreen
-      {...header}
-      form={{ ...form, dirty: form.dirty && !isDeleting }}
+      {...screenProps}
+      form={form}
       subtitle={formatTimeZone(timeZone)}
       submitLabel={t('common:actions.save')}
     >
@@ -107,15 +109,16 @@ interface BoundaryFieldProps {
 
 function BoundaryField({ boundary, day: { error, ...day }, time }: BoundaryFieldProps): ReactNode {
   const { t } = useTranslation('availability', { keyPrefix: 'timeOff' });
+  const isNarrow = useIsNarrowScreen();
   return (
-    <Field label={t(`${boundary}.label`)} error={error}>
-      <View className="flex-row gap-2">
+    <Field label={t(`${boundary}.${time ? 'label' : 'dayLabel'}`)} error={error}>
+      <View className={isNarrow ? 'gap-2' : 'flex-row gap-2'}>
         <DateTimeField
           {...day}
           mode="date"
           label={t(`${boundary}.day`)}
           isLabelHidden
-          className="flex-[3]"
+          className={isNarrow ? '' : 'flex-[3]'}
         />
         {time && (
           <DateTimeField
@@ -123,7 +126,7 @@ function BoundaryField({ boundary, day: { error, ...day }, time }: BoundaryField
             mode="time"
             label={t(`${boundary}.time`)}
             isLabelHidden
-            className="flex-[2]"
+            className={isNarrow ? '' : 'flex-[2]'}
           />
         )}
       </View>

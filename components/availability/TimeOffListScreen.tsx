@@ -37,7 +37,7 @@ export function TimeOffListScreen(): ReactNode {
             tone="amber"
             title={t('emptyTitle')}
             message={t('emptyMessage')}
-            action={addAction}
+            action={{ ...addAction, icon: 'add' }}
           />
         }
         renderItem={(timeOff) => (

@@ -35,7 +35,7 @@ export function BookingTypeCard({ bookingType }: { bookingType: BookingTypeRespo
         <View className="flex-row items-center py-0.5 pl-3.5 pr-1">
           <OpenDays bookingType={bookingType} />
           <IconButton
-            icon="copy-outline"
+            icon="link-outline"
             color="blue"
             label={t('copyType', { name })}
             onPress={() => void copyText(bookingUrl)}

@@ -20,13 +20,13 @@ import {
 } from './bookingTypeLabels';
 import { SlotPreview } from './SlotPreview';
 
-export function BookingTypeDetails({
-  bookingType,
-}: {
+interface BookingTypeProps {
   bookingType: BookingTypeResponse;
-}): ReactNode {
+}
+
+export function BookingTypeDetails({ bookingType }: BookingTypeProps): ReactNode {
   const { t } = useTranslation('availability');
-  const { id, description, location, locationType, formId, reminderOffsetsMin } = bookingType;
+  const { id } = bookingType;
   return (
     <>
       <Section
@@ -38,57 +38,60 @@ export function BookingTypeDetails({
         </Card>
       </Section>
       {bookingType.archivedAt === null && <SlotPreview bookingTypeId={id} schedule={bookingType} />}
-      <Section title={t('sections.clients')}>
-        <RowGroup>
-          {description ? (
-            <LabeledValue label={t('fields.description')} value={description} />
-          ) : null}
-          <LabeledValue
-            label={t('fields.location')}
-            value={location || t(`locations.${locationType}.unset`)}
-          />
-          {formId ? <IntakeFormValue formId={formId} /> : null}
-          <LabeledValue
-            label={t('sections.reminders')}
-            value={reminderOffsetsMin.map(formatOffset).join(', ') || t('values.none')}
-          />
-          <LabeledValue
-            label={t('fields.cutoff')}
-            value={formatOffset(bookingType.cancellationCutoffMin)}
-          />
-          {bookingType.priceMinor > 0 && (
-            <LabeledValue
-              label={t('fields.refund')}
-              value={formatRefund(bookingType.refundPercent)}
-            />
-          )}
-        </RowGroup>
-      </Section>
-      <Section title={t('sections.limits')}>
-        <RowGroup>
-          <LabeledValue
-            label={t('fields.buffer')}
-            value={formatOptionalDuration(bookingType.bufferMin)}
-          />
-          <LabeledValue
-            label={t('fields.startInterval')}
-            value={formatStartInterval(bookingType.startIntervalMin)}
-          />
-          <LabeledValue
-            label={t('fields.notice')}
-            value={formatOptionalDuration(bookingType.minNoticeMin)}
-          />
-          <LabeledValue
-            label={t('fields.horizon')}
-            value={formatHorizon(bookingType.horizonDays)}
-          />
-          <LabeledValue
-            label={t('fields.dailyLimit')}
-            value={formatDailyLimit(bookingType.dailyLimit)}
-          />
-        </RowGroup>
-      </Section>
+      <ClientTermsSection bookingType={bookingType} />
+      <LimitsSection bookingType={bookingType} />
     </>
+  );
+}
+
+function ClientTermsSection({ bookingType }: BookingTypeProps): ReactNode {
+  const { t } = useTranslation('availability');
+  const { description, location, locationType, formId, reminderOffsetsMin } = bookingType;
+  return (
+    <Section title={t('sections.clients')}>
+      <RowGroup>
+        {description ? <LabeledValue label={t('fields.description')} value={description} /> : null}
+        <LabeledValue
+          label={t('fields.location')}
+          value={location.replace(/^https:\/\//, '') || t(`locations.${locationType}.unset`)}
+        />
+        {formId ? <IntakeFormValue formId={formId} /> : null}
+        <LabeledValue
+          label={t('sections.reminders')}
+          value={reminderOffsetsMin.map(formatOffset).join(', ') || t('values.none')}
+        />
+        <LabeledValue
+          label={t('fields.cutoff')}
+          value={formatOffset(bookingType.cancellationCutoffMin)}
+        />
+        {bookingType.priceMinor > 0 && (
+          <LabeledValue
+            label={t('fields.refund')}
+            value={formatRefund(bookingType.refundPercent)}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function LimitsSection({ bookingType }: BookingTypeProps): ReactNode {
+  const { t } = useTranslation('availability');
+  const limits = [
+    { label: t('fields.buffer'), value: formatOptionalDuration(bookingType.bufferMin) },
+    { label: t('fields.startInterval'), value: formatStartInterval(bookingType.startIntervalMin) },
+    { label: t('fields.notice'), value: formatOptionalDuration(bookingType.minNoticeMin) },
+    { label: t('fields.horizon'), value: formatHorizon(bookingType.horizonDays) },
+    { label: t('fields.dailyLimit'), value: formatDailyLimit(bookingType.dailyLimit) },
+  ];
+  return (
+    <Section title={t('sections.limits')}>
+      <RowGroup>
+        {limits.map((limit) => (
+          <LabeledValue key={limit.label} {...limit} />
+        ))}
+      </RowGroup>
+    </Section>
   );
 }
 

@@ -12,6 +12,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { MoreMenu } from '@/components/common/MoreMenu';
 import { Notice } from '@/components/common/Notice';
 import { Screen, ScreenScroll } from '@/components/common/Screen';
+import { DetailTitle } from '@/components/detail/DetailTitle';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { BookingTypeResponse } from '@/services/api/generated';
@@ -27,12 +28,12 @@ import { ShareBookingTypeSheet } from './ShareBookingTypeSheet';
 export function BookingTypeScreen(): ReactNode {
   return (
     <BookingTypeLoader>
-      {(bookingType) => <LoadedScreen bookingType={bookingType} />}
+      {(bookingType) => <BookingTypeView bookingType={bookingType} />}
     </BookingTypeLoader>
   );
 }
 
-function LoadedScreen({ bookingType }: { bookingType: BookingTypeResponse }): ReactNode {
+function BookingTypeView({ bookingType }: { bookingType: BookingTypeResponse }): ReactNode {
   const { t } = useTranslation(['availability', 'common']);
   const workspace = useWorkspace();
   const { sheet } = useLocalSearchParams<{ sheet?: 'share' }>();
@@ -76,8 +77,7 @@ function LoadedScreen({ bookingType }: { bookingType: BookingTypeResponse }): Re
   return (
     <Screen>
       <StackHeader
-        title={name}
-        subtitle={formatBookingTypeSummary(bookingType, workspace)}
+        title={t('detail.title')}
         actions={
           <>
             <IconButton
@@ -90,6 +90,7 @@ function LoadedScreen({ bookingType }: { bookingType: BookingTypeResponse }): Re
           </>
         }
       >
+        <DetailTitle title={name} subtitle={formatBookingTypeSummary(bookingType, workspace)} />
         {isActive && (
           <Button
             label={t('detail.share')}

@@ -10,9 +10,10 @@ import { RetryNotice } from '@/components/common/RetryNotice';
 import { Section } from '@/components/common/Section';
 import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { type BookingSchedule, type PreviewDay, useSlotPreview } from '@/hooks/useSlotPreview';
+import { type BookingSchedule, useSlotPreview } from '@/hooks/useSlotPreview';
 import { getErrorMessage } from '@/services/api/errors';
 import { formatDay, formatTime } from '@/utils/dates';
+import type { OpenDay } from '@/utils/slots';
 
 interface SlotPreviewProps {
   schedule: BookingSchedule;
@@ -37,7 +38,7 @@ export function SlotPreview({ schedule, bookingTypeId }: SlotPreviewProps): Reac
   );
 }
 
-function PreviewDays({ days }: { days: PreviewDay[] }): ReactNode {
+function PreviewDays({ days }: { days: OpenDay[] }): ReactNode {
   const { t } = useTranslation('availability');
   const { timeZone } = useWorkspace();
   const [selectedDay, setSelectedDay] = useState<string>();

@@ -4,22 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
-import { Notice } from '@/components/common/Notice';
 import { QueryContent } from '@/components/common/QueryContent';
 import { useContentBottomPadding } from '@/components/common/tabBarLayout';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { AgendaResponse } from '@/services/api/generated';
 import type { QueryState } from '@/services/api/queryState';
 import { getLocalDay, shiftDay } from '@/utils/dates';
 import { FLOATING_SHADOW } from '@/utils/theme';
 import { listWeekDays } from '@/utils/weeks';
 
-import { getFocusMinute, listSessions } from './agendaEntries';
-import { DayChips } from './DayChips';
-import { type AgendaView, GRID_SCALES } from './gridScale';
+import { AgendaGrid } from './AgendaGrid';
+import type { AgendaView } from './gridScale';
 import { SwipePager } from './SwipePager';
-import { TimeGrid, TimeGridSkeleton } from './TimeGrid';
-import { WeekColumnHeaders } from './WeekColumnHeaders';
+import { TimeGridSkeleton } from './TimeGrid';
+import { WeekList } from './WeekList';
 
 interface AgendaProps {
   view: AgendaView;
@@ -31,12 +30,10 @@ interface AgendaProps {
 
 export function Agenda({ view, query, day, now, onDayChange }: AgendaProps): ReactNode {
   const { t } = useTranslation('appointments', { keyPrefix: 'calendar' });
-  const { timeZone } = useWorkspace();
   const bottom = useContentBottomPadding();
-  const today = getLocalDay(now, timeZone);
+  const isWeekList = useIsNarrowScreen() && view === 'week';
+  const today = getLocalDay(now, useWorkspace().timeZone);
   const days = view === 'week' ? listWeekDays(day) : [day];
-  const sessions = listSessions(query.data?.appointments ?? [], days, timeZone);
-  const isPast = days.every((other) => other < today);
 
   function openDay(nextDay: string): void {
     onDayChange(nextDay);
@@ -50,33 +47,19 @@ export function Agenda({ view, query, day, now, onDayChange }: AgendaProps): Rea
         onSwipe={(direction) => onDayChange(shiftDay(day, direction * days.length))}
       >
         <QueryContent query={query} subject={t('subject')} skeleton={<TimeGridSkeleton />}>
-          {(agenda) => (
-            <>
-              {sessions.length === 0 && (
-                <View className="px-4 pb-1 pt-3">
-                  <Notice
-                    tone="blue"
-                    icon="sunny-outline"
-                    title={t('emptyTitle')}
-                    message={t(isPast ? 'emptyPastMessage' : 'emptyMessage')}
-                  />
-                </View>
-              )}
-              {view === 'day' ? (
-                <DayChips agenda={agenda} day={day} now={now} />
-              ) : (
-                <WeekColumnHeaders days={days} today={today} onSelect={openDay} />
-              )}
-              <TimeGrid
+          {(agenda) =>
+            isWeekList ? (
+              <WeekList
                 key={days.join()}
                 agenda={agenda}
                 days={days}
-                scale={GRID_SCALES[view]}
                 now={now}
-                focusMinute={getFocusMinute(sessions, days, now, timeZone)}
+                onOpenDay={openDay}
               />
-            </>
-          )}
+            ) : (
+              <AgendaGrid view={view} agenda={agenda} days={days} now={now} onOpenDay={openDay} />
+            )
+          }
         </QueryContent>
       </SwipePager>
       {!days.includes(today) && (

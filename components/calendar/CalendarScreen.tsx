@@ -14,13 +14,14 @@ import { DateTimePrompt } from '@/components/form/DateTimePrompt';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useAgenda } from '@/hooks/useAgenda';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useNow } from '@/hooks/useNow';
 import { formatDay, formatTimeZone, getLocalDay } from '@/utils/dates';
 import { listWeekDays } from '@/utils/weeks';
 
 import { Agenda } from './Agenda';
 import { listSessions } from './agendaEntries';
-import { parseDayParameter } from './dayParameter';
+import { parseDayParameter } from './routeParameters';
 import { type DayMarker, WeekStrip } from './WeekStrip';
 import { WeekSwitcher } from './WeekSwitcher';
 
@@ -36,6 +37,7 @@ export function CalendarScreen(): ReactNode {
   const today = getLocalDay(now, timeZone);
   const day = parseDayParameter(parameters.day) ?? today;
   const agenda = useAgenda(day);
+  const isNarrow = useIsNarrowScreen();
   const datePrompt = useDisclosure();
   const bookingPath = `/appointment/new?day=${day < today ? today : day}`;
   const addPaths = {
@@ -88,7 +90,13 @@ export function CalendarScreen(): ReactNode {
         }
       >
         {view === 'day' && (
-          <WeekStrip day={day} onChange={selectDay} getMarker={(other) => describeDays([other])} />
+          <View className={isNarrow ? '-mx-2.5' : ''}>
+            <WeekStrip
+              day={day}
+              onChange={selectDay}
+              getMarker={(other) => describeDays([other])}
+            />
+          </View>
         )}
         {view === 'week' && (
           <View className="min-h-[62px] justify-center">

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getClientName } from '@/components/appointments/appointmentLabels';
-import { Chip, ChipGroup } from '@/components/common/Chip';
+import { Chip, ChipBar } from '@/components/common/Chip';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { AgendaResponse } from '@/services/api/generated';
 import { formatTime, getLocalDay, MINUTES_PER_DAY } from '@/utils/dates';
@@ -30,8 +30,8 @@ export function DayChips({ agenda, day, now }: DayChipsProps): ReactNode {
   );
   if (allDayBlocks.length + cancelled.length === 0) return null;
   return (
-    <View className="border-b border-border px-4 py-1">
-      <ChipGroup>
+    <View className="-mt-1 border-b border-border pb-1">
+      <ChipBar>
         {allDayBlocks.map(({ entry }) => {
           const { title, href } = getEntryAppearance(entry, now, timeZone);
           return (
@@ -54,7 +54,7 @@ export function DayChips({ agenda, day, now }: DayChipsProps): ReactNode {
             onPress={() => router.push(`/appointment/${appointment.id}`)}
           />
         ))}
-      </ChipGroup>
+      </ChipBar>
     </View>
   );
 }

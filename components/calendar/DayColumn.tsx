@@ -7,20 +7,28 @@ import { Touchable } from '@/components/common/Touchable';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { playImpactHaptic } from '@/services/haptics';
 import { formatDay, formatWallTime, getLocalDay, getZonedInstant } from '@/utils/dates';
-import { formatMinuteOfDay, getMinuteOfDay, layOutDay, listFreeMinutes } from '@/utils/timeGrid';
+import {
+  formatMinuteOfDay,
+  getMinuteOfDay,
+  layOutDay,
+  listFreeMinutes,
+  groupOverlappingBlocks,
+} from '@/utils/timeGrid';
 
 import type { AgendaEntry } from './agendaEntries';
-import { EntryBlock } from './EntryBlock';
-import { getGridOffset, type GridScale } from './gridScale';
+import { EntryCard } from './EntryCard';
+import { getGridOffset, type GridScale, canFitTwoLines, getBlockStyle } from './gridScale';
+import { WeekBlockGroup } from './WeekBlockGroup';
 
 interface DayColumnProps {
   day: string;
   entries: AgendaEntry[];
   scale: GridScale;
   now: Date;
+  onOpenDay: (day: string) => void;
 }
 
-export function DayColumn({ day, entries, scale, now }: DayColumnProps): ReactNode {
+export function DayColumn({ day, entries, scale, now, onOpenDay }: DayColumnProps): ReactNode {
   const { timeZone } = useWorkspace();
   const blocks = useMemo(() => layOutDay(entries, day, timeZone), [day, entries, timeZone]);
   const today = getLocalDay(now, timeZone);
@@ -30,9 +38,25 @@ export function DayColumn({ day, entries, scale, now }: DayColumnProps): ReactNo
   );
   return (
     <View className={`flex-1 ${scale.isCompact ? 'border-l border-border' : ''}`}>
-      {blocks.map((block) => (
-        <EntryBlock key={block.entry.id} block={block} scale={scale} now={now} />
-      ))}
+      {scale.isCompact
+        ? groupOverlappingBlocks(blocks).map((group) => (
+            <WeekBlockGroup
+              key={group[0]?.entry.id}
+              blocks={group}
+              now={now}
+              onOpenDay={() => onOpenDay(day)}
+            />
+          ))
+        : blocks.map((block) => (
+            <EntryCard
+              key={block.entry.id}
+              entry={block.entry}
+              now={now}
+              hasSubtitle={canFitTwoLines(block)}
+              sharesWidth={block.laneCount > 1}
+              style={getBlockStyle(block)}
+            />
+          ))}
       {freeMinutes.map((minute) => (
         <FreeCell key={minute} day={day} minute={minute} scale={scale} />
       ))}
@@ -40,7 +64,7 @@ export function DayColumn({ day, entries, scale, now }: DayColumnProps): ReactNo
         <View
           className="absolute left-0 h-0.5 justify-center bg-red"
           style={{
-            top: getGridOffset(nowMinute, scale) - 1,
+            top: getGridOffset(nowMinute) - 1,
             right: -scale.rightInset,
             pointerEvents: 'none',
           }}
@@ -78,7 +102,7 @@ function FreeCell({
       onPress={openBookingForm}
       onLongPress={openTimeOffForm}
       className="absolute inset-x-0 rounded-badge bg-transparent active:bg-blue-tint"
-      style={{ top: getGridOffset(minute, scale), height: getGridOffset(scale.cellMinutes, scale) }}
+      style={{ top: getGridOffset(minute), height: getGridOffset(scale.cellMinutes) }}
     />
   );
 }

@@ -26,9 +26,17 @@ interface TimeGridProps {
   now: Date;
   /** The grid mounts scrolled to the hour of this minute. */
   focusMinute: number;
+  onOpenDay: (day: string) => void;
 }
 
-export function TimeGrid({ agenda, days, scale, now, focusMinute }: TimeGridProps): ReactNode {
+export function TimeGrid({
+  agenda,
+  days,
+  scale,
+  now,
+  focusMinute,
+  onOpenDay,
+}: TimeGridProps): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   const hasScrolled = useRef(false);
   const pullToRefresh = usePullToRefresh();
@@ -38,13 +46,14 @@ export function TimeGrid({ agenda, days, scale, now, focusMinute }: TimeGridProp
   function scrollToFocusOnce(): void {
     if (hasScrolled.current) return;
     hasScrolled.current = true;
-    const y = getGridOffset(focusMinute - (focusMinute % MINUTES_PER_HOUR), scale);
+    const y = getGridOffset(focusMinute - (focusMinute % MINUTES_PER_HOUR));
     scrollView.current?.scrollTo({ y, animated: false });
   }
 
   return (
     <ScrollView
       ref={scrollView}
+      tabIndex={0}
       onContentSizeChange={scrollToFocusOnce}
       showsVerticalScrollIndicator={false}
       refreshControl={<RefreshControl {...pullToRefresh} />}
@@ -53,7 +62,7 @@ export function TimeGrid({ agenda, days, scale, now, focusMinute }: TimeGridProp
       <View
         className="flex-row"
         style={{
-          height: getGridOffset(MINUTES_PER_DAY, scale),
+          height: getGridOffset(MINUTES_PER_DAY),
           paddingLeft: scale.gutterWidth,
           paddingRight: scale.rightInset,
         }}
@@ -63,7 +72,7 @@ export function TimeGrid({ agenda, days, scale, now, focusMinute }: TimeGridProp
             key={minute}
             aria-hidden
             className="absolute inset-x-0 -mt-2.5 h-5 flex-row items-center"
-            style={{ top: getGridOffset(minute, scale) }}
+            style={{ top: getGridOffset(minute) }}
           >
             <View style={{ width: scale.gutterWidth }}>
               <AppText
@@ -79,7 +88,14 @@ export function TimeGrid({ agenda, days, scale, now, focusMinute }: TimeGridProp
           </View>
         ))}
         {days.map((day) => (
-          <DayColumn key={day} day={day} entries={entries} scale={scale} now={now} />
+          <DayColumn
+            key={day}
+            day={day}
+            entries={entries}
+            scale={scale}
+            now={now}
+            onOpenDay={onOpenDay}
+          />
         ))}
       </View>
     </ScrollView>

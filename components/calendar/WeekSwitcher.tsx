@@ -14,10 +14,16 @@ interface WeekSwitcherProps {
   day: string;
   onChange: (day: string) => void;
   subtitle?: string;
+  isFirstWeek?: boolean;
 }
 
 /** Steps by a week. Its title opens a date picker. */
-export function WeekSwitcher({ day, onChange, subtitle }: WeekSwitcherProps): ReactNode {
+export function WeekSwitcher({
+  day,
+  onChange,
+  subtitle,
+  isFirstWeek,
+}: WeekSwitcherProps): ReactNode {
   const { t } = useTranslation('appointments', { keyPrefix: 'calendar' });
   const datePrompt = useDisclosure();
   return (
@@ -25,6 +31,7 @@ export function WeekSwitcher({ day, onChange, subtitle }: WeekSwitcherProps): Re
       <IconButton
         icon="chevron-back"
         label={t('previousWeek')}
+        isDisabled={isFirstWeek}
         onPress={() => onChange(shiftDay(day, -DAYS_PER_WEEK))}
       />
       <Touchable

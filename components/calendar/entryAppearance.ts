@@ -21,8 +21,8 @@ export interface EntryAppearance {
   shortTitle: string;
   /** The second line, where the block is tall enough. */
   subtitle: string;
-  tag?: { label: string; icon?: IconName };
-  /** Takes the place of a missing tag where there is no second line. */
+  tag?: { label: string; shortLabel?: string; icon?: IconName };
+  /** Replaces a missing tag where there is no second line. */
   category?: string;
   href: string;
 }
@@ -36,6 +36,11 @@ export function getEntryAppearance(
   return isAppointment(entry)
     ? getAppointmentAppearance(entry, timeRange, now)
     : getBusyAppearance(entry, timeRange, timeZone);
+}
+
+/** Returns the accessible name of an entry. */
+export function describeEntry({ title, subtitle, tag }: EntryAppearance): string {
+  return [title, subtitle, tag?.label].filter(Boolean).join(', ');
 }
 
 function getAppointmentAppearance(
@@ -57,7 +62,11 @@ function getAppointmentAppearance(
       ...appearance,
       tone: 'amber',
       subtitle: formatHoldRemainder(holdExpiresAt, now),
-      tag: { label: t('status.pending_payment'), icon: 'hourglass-outline' },
+      tag: {
+        label: t('status.pending_payment'),
+        shortLabel: t('paymentState.unpaid'),
+        icon: 'hourglass-outline',
+      },
     };
   if (status === 'no_show')
     return {

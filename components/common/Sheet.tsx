@@ -16,7 +16,7 @@ import { RADII } from '@/utils/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { ScreenFooter } from './Screen';
+import { ScreenFooter, type ScrollViewRef } from './Screen';
 import { useBottomInset } from './tabBarLayout';
 import { useSynchronousContent } from './useSynchronousContent';
 
@@ -38,6 +38,8 @@ interface SheetProps extends SheetControl, PropsWithChildren {
   isTall?: boolean;
   /** A row of buttons that stays below the scrolling content. */
   footer?: ReactNode;
+  /** Pass it to a SortableList as `scrollableRef`, so that a drag scrolls the sheet. */
+  scrollRef?: ScrollViewRef;
 }
 
 /** A bottom sheet. Its children mount on opening, outside the screen's own React contexts. */
@@ -56,6 +58,7 @@ function SheetModal({
   isTitleHidden = false,
   isTall = false,
   footer,
+  scrollRef,
   children,
 }: SheetProps): ReactNode {
   const modal = useRef<BottomSheetModal>(null);
@@ -89,6 +92,7 @@ function SheetModal({
       className="flex-1"
     >
       <BottomSheetScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           gap: 12,

@@ -4,17 +4,21 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { IconButton } from '@/components/common/IconButton';
-import { useDisclosure } from '@/hooks/useDisclosure';
+import type { Disclosure } from '@/hooks/useDisclosure';
 import type { CouponResponse } from '@/services/api/generated';
 import { deleteCouponMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { copyText } from '@/services/clipboard';
 import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 
+interface CouponActionsProps {
+  coupon: CouponResponse;
+  deleteSheet: Disclosure;
+}
+
 /** The header buttons of a saved coupon. */
-export function CouponActions({ coupon }: { coupon: CouponResponse }): ReactNode {
+export function CouponActions({ coupon, deleteSheet }: CouponActionsProps): ReactNode {
   const { t } = useTranslation('payments', { keyPrefix: 'couponForm' });
-  const deleteSheet = useDisclosure();
   const deleteCoupon = useMutation({
     ...deleteCouponMutation(),
     onSuccess: () => {

@@ -11,6 +11,7 @@ import { FormSection } from '@/components/form/FormSection';
 import { MoneyField } from '@/components/form/MoneyField';
 import { TextField } from '@/components/form/TextField';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useDisclosure } from '@/hooks/useDisclosure';
 import { useForm } from '@/hooks/useForm';
 import type { CouponResponse } from '@/services/api/generated';
 import {
@@ -46,6 +47,7 @@ function CouponForm({ coupon }: { coupon?: CouponResponse }): ReactNode {
   const { t } = useTranslation('payments', { keyPrefix: 'couponForm' });
   const workspace = useWorkspace();
   const [id] = useState(createId);
+  const deleteSheet = useDisclosure();
   const createCoupon = useMutation(createCouponMutation());
   const updateCoupon = useMutation(updateCouponMutation());
   const form = useForm({
@@ -64,7 +66,8 @@ function CouponForm({ coupon }: { coupon?: CouponResponse }): ReactNode {
     <FormScreen
       form={form}
       title={t(coupon ? 'editTitle' : 'newTitle')}
-      headerActions={coupon && <CouponActions coupon={coupon} />}
+      headerActions={coupon && <CouponActions coupon={coupon} deleteSheet={deleteSheet} />}
+      isDeleting={deleteSheet.isOpen}
       submitLabel={t('save')}
     >
       <FormSection title={t('discount')}>

@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, RefObject } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/common/Button';
 import { StackHeader } from '@/components/common/Header';
@@ -14,6 +15,9 @@ interface FormScreenProps extends PropsWithChildren {
   subtitle?: string;
   headerActions?: ReactNode;
   submitLabel: string;
+  scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
+  /** The record is being deleted, so leaving does not ask about unsaved changes. */
+  isDeleting?: boolean;
 }
 
 /** A pushed form with a fixed submit button. It asks before discarding changes. */
@@ -23,19 +27,22 @@ export function FormScreen({
   subtitle,
   headerActions,
   submitLabel,
+  scrollRef,
+  isDeleting = false,
   children,
 }: FormScreenProps): ReactNode {
   return (
     <Screen>
       <StackHeader title={title} subtitle={subtitle} actions={headerActions} />
       <FormScroll
+        scrollRef={scrollRef}
         footer={
           <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submitForm} />
         }
       >
         {children}
       </FormScroll>
-      <DiscardGuard isEnabled={form.dirty && !form.isSubmitting} />
+      <DiscardGuard isEnabled={form.dirty && !form.isSubmitting && !isDeleting} />
     </Screen>
   );
 }

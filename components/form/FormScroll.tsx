@@ -1,4 +1,11 @@
-import { type PropsWithChildren, type ReactNode, useMemo, useRef, useState } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useMemo,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -15,12 +22,16 @@ import { type FormLayout, FormLayoutContext } from './FormLayoutContext';
 const FIELD_CLEARANCE = 40;
 const FOOTER_PADDING = 12;
 
+interface FormScrollProps extends PropsWithChildren {
+  footer: ReactNode;
+  /** Pass it to a SortableList as `scrollableRef`, so that a drag scrolls the form. */
+  scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
+}
+
 /** Scrolling fields with a footer. Both stay above the keyboard. */
-export function FormScroll({
-  footer,
-  children,
-}: PropsWithChildren<{ footer: ReactNode }>): ReactNode {
-  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+export function FormScroll({ footer, scrollRef, children }: FormScrollProps): ReactNode {
+  const defaultScrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollView = scrollRef ?? defaultScrollRef;
   const content = useRef<View>(null);
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -35,7 +46,7 @@ export function FormScroll({
         );
       },
     }),
-    [],
+    [scrollView],
   );
 
   return (

@@ -15,10 +15,15 @@ import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 
 import { createField, FIELD_TYPES, MAX_FIELD_COUNT } from './formFields';
 import { FormPreview } from './FormPreview';
-import { QuestionList } from './QuestionList';
+import { QuestionList, type ScrollableRef } from './QuestionList';
 import { QuestionSheet } from './QuestionSheet';
 
-export function FormBuilder({ editor }: { editor: Form<FormUpdate> }): ReactNode {
+interface FormBuilderProps {
+  editor: Form<FormUpdate>;
+  scrollView: ScrollableRef;
+}
+
+export function FormBuilder({ editor, scrollView }: FormBuilderProps): ReactNode {
   const { t } = useTranslation('forms');
   const { value: fields, onChange: setFields, ...fieldsStatus } = editor.bindField('fields');
   const [editedKey, setEditedKey] = useState<string>();
@@ -59,6 +64,7 @@ export function FormBuilder({ editor }: { editor: Form<FormUpdate> }): ReactNode
           <QuestionList
             fields={fields}
             showsErrors={editor.submitCount > 0}
+            scrollView={scrollView}
             onReorder={setFields}
             onEdit={editField}
           />

@@ -2,14 +2,15 @@ import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
 import { StackHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { QueryScreen } from '@/components/common/QueryContent';
-import { Screen, ScreenScroll } from '@/components/common/Screen';
+import { Screen } from '@/components/common/Screen';
 import { UnderlineTabs } from '@/components/common/UnderlineTabs';
+import { DetailTitle } from '@/components/detail/DetailTitle';
+import { FormScroll } from '@/components/form/FormScroll';
 import { getFormOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 
 import { FormEntryList } from './FormEntryList';
@@ -21,6 +22,7 @@ export function FormDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(getFormOptions({ path: { form_id: id } }));
   const [tab, setTab] = useState<'entries' | 'preview'>('entries');
+  const openEditor = (): void => router.push(`/forms/${id}/edit`);
   return (
     <QueryScreen query={query} title={t('detail.title')} subject={t('detail.subject')}>
       {(form) => (
@@ -33,18 +35,16 @@ export function FormDetailScreen(): ReactNode {
                   icon="create-outline"
                   label={t('editForm')}
                   variant="outlined"
-                  onPress={() => router.push(`/forms/${id}/edit`)}
+                  onPress={openEditor}
                 />
                 <FormMenu form={form} />
               </>
             }
           >
-            <View className="gap-0.5">
-              <AppText variant="title" role="heading" numberOfLines={3}>
-                {form.name}
-              </AppText>
-              <AppText variant="secondary">{`${t('entryCount', { count: form.entryCount })} · ${t('questionCount', { count: form.fields.length })}`}</AppText>
-            </View>
+            <DetailTitle
+              title={form.name}
+              subtitle={`${t('entryCount', { count: form.entryCount })} · ${t('questionCount', { count: form.fields.length })}`}
+            />
           </StackHeader>
           <UnderlineTabs
             value={tab}
@@ -57,9 +57,11 @@ export function FormDetailScreen(): ReactNode {
           {tab === 'entries' ? (
             <FormEntryList form={form} />
           ) : (
-            <ScreenScroll>
+            <FormScroll
+              footer={<Button label={t('preview.edit')} variant="secondary" onPress={openEditor} />}
+            >
               <FormPreview fields={form.fields} />
-            </ScreenScroll>
+            </FormScroll>
           )}
         </Screen>
       )}

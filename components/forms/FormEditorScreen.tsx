@@ -2,6 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useAnimatedRef } from 'react-native-reanimated';
 
 import { QueryScreen } from '@/components/common/QueryContent';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -43,10 +45,17 @@ interface FormEditorProps extends Omit<FormEditorOptions, 'onSaved'> {
 
 function FormEditor({ title, subtitle, ...options }: FormEditorProps): ReactNode {
   const { t } = useTranslation('forms');
+  const scrollView = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const editor = useFormEditor({ ...options, onSaved: closeScreen });
   return (
-    <FormScreen form={editor} title={title} subtitle={subtitle} submitLabel={t('editor.save')}>
-      <FormBuilder editor={editor} />
+    <FormScreen
+      scrollRef={scrollView}
+      form={editor}
+      title={title}
+      subtitle={subtitle}
+      submitLabel={t('editor.save')}
+    >
+      <FormBuilder editor={editor} scrollView={scrollView} />
     </FormScreen>
   );
 }

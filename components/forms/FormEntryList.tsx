@@ -45,6 +45,10 @@ export function FormEntryList({ form }: { form: FormResponse }): ReactNode {
               variant: 'tinted',
               onPress: () => router.push('/funnels'),
             }}
+            secondaryAction={{
+              label: t('openBookingTypes'),
+              onPress: () => router.dismissTo('/calendar?view=types'),
+            }}
           />
         }
       />
@@ -73,7 +77,7 @@ function EntryCard({ entry }: { entry: FormEntryResponse }): ReactNode {
     <RowGroup>
       <Row
         title={contact.displayName}
-        subtitle={source ? `${submittedAt} · ${source}` : submittedAt}
+        subtitle={source ? `${submittedAt}\n${source}` : submittedAt}
         leading={<Avatar name={contact.displayName} />}
         onPress={() => router.push(`/contact/${contact.id}`)}
       />

@@ -83,7 +83,7 @@ function FormCard({ form }: { form: FormResponse }): ReactNode {
         title={form.name}
         subtitle={details.filter(Boolean).join(' · ')}
         leading={<IconTile icon="document-text-outline" tone="sky" />}
-        trailing={
+        badge={
           <Badge
             label={t('entryCount', { count: form.entryCount })}
             tone={form.entryCount > 0 ? 'sky' : 'slate'}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { Button } from '@/components/common/Button';
 import { Sheet, type SheetControl } from '@/components/common/Sheet';
@@ -20,9 +21,11 @@ export function NewFormSheet({
   onSaved,
 }: NewFormSheetProps): ReactNode {
   const { t } = useTranslation('forms');
+  const scrollView = useAnimatedRef<Animated.ScrollView>();
   const editor = useFormEditor({ initialValues: buildFormTemplate(templateName), onSaved });
   return (
     <Sheet
+      scrollRef={scrollView}
       isOpen={isOpen}
       onClose={onClose}
       title={t('newForm')}
@@ -35,7 +38,7 @@ export function NewFormSheet({
         />
       }
     >
-      <FormBuilder editor={editor} />
+      <FormBuilder editor={editor} scrollView={scrollView} />
     </Sheet>
   );
 }

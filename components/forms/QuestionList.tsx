@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { SortableGridProps } from 'react-native-sortables';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
@@ -10,9 +11,13 @@ import type { FormField } from '@/services/api/generated';
 
 import { FIELD_TYPES, findFieldError, getFieldTitle } from './formFields';
 
+/** The scroll view that a drag near its edge scrolls. */
+export type ScrollableRef = SortableGridProps<FormField>['scrollableRef'];
+
 interface QuestionListProps {
   fields: FormField[];
   showsErrors: boolean;
+  scrollView: ScrollableRef;
   onReorder: (fields: FormField[]) => void;
   onEdit: (field: FormField) => void;
 }
@@ -20,6 +25,7 @@ interface QuestionListProps {
 export function QuestionList({
   fields,
   showsErrors,
+  scrollView,
   onReorder,
   onEdit,
 }: QuestionListProps): ReactNode {
@@ -27,6 +33,7 @@ export function QuestionList({
     <SortableList
       items={fields}
       getKey={(field) => field.key}
+      scrollableRef={scrollView}
       onReorder={onReorder}
       renderItem={(field) => (
         <QuestionCard
@@ -49,10 +56,10 @@ function QuestionCard({ field, error, onPress }: QuestionCardProps): ReactNode {
   const { t } = useTranslation('forms');
   const { icon, tone } = FIELD_TYPES[field.type];
   const title = getFieldTitle(field);
+  const isMapped = Boolean(field.contactField ?? field.customFieldId);
   const details = [
-    t(`types.${field.type}`),
+    t(isMapped ? 'question.isMapped' : `types.${field.type}`),
     field.required && t('question.required'),
-    (field.contactField ?? field.customFieldId) && t('question.isMapped'),
   ];
   return (
     <Card>

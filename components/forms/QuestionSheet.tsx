@@ -9,10 +9,10 @@ import { Sheet, type SheetControl } from '@/components/common/Sheet';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { TextField } from '@/components/form/TextField';
 import type { FormField } from '@/services/api/generated';
+import { moveItem } from '@/utils/moveItem';
 
 import { ChoiceOptionsField } from './ChoiceOptionsField';
 import { ContactMappingField } from './ContactMappingField';
-import { moveField } from './formFields';
 
 interface QuestionSheetProps extends SheetControl {
   fields: FormField[];
@@ -73,6 +73,7 @@ function QuestionSettings({
         placeholder={t(`placeholders.${field.type}`)}
         value={field.label}
         onChange={(label) => updateField({ label })}
+        autoFocus={field.label === ''}
         multiline
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
@@ -103,13 +104,13 @@ function QuestionSettings({
                 icon="arrow-up"
                 label={t('moveUp')}
                 isDisabled={index === 0}
-                onPress={() => onChange(moveField(fields, field, index - 1))}
+                onPress={() => onChange(moveItem(fields, index, index - 1))}
               />
               <IconButton
                 icon="arrow-down"
                 label={t('moveDown')}
                 isDisabled={index === fields.length - 1}
-                onPress={() => onChange(moveField(fields, field, index + 1))}
+                onPress={() => onChange(moveItem(fields, index, index + 1))}
               />
             </>
           }

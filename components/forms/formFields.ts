@@ -54,8 +54,3 @@ export function findFieldError(field: FormField): string | undefined {
 export function getFieldTitle(field: FormField): string {
   return field.label.trim() || t('forms:question.untitled');
 }
-
-export function moveField(fields: FormField[], field: FormField, toIndex: number): FormField[] {
-  const others = fields.filter((other) => other !== field);
-  return [...others.slice(0, toIndex), field, ...others.slice(toIndex)];
-}

@@ -2,9 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { EmptyState } from '@/components/common/EmptyState';
 import { StackHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
@@ -12,6 +10,7 @@ import { Notice } from '@/components/common/Notice';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
+import { DetailTitle } from '@/components/detail/DetailTitle';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { PackageResponse } from '@/services/api/generated';
@@ -36,9 +35,11 @@ function PackageDetail({ offer }: { offer: PackageResponse }): ReactNode {
   const purchasesQuery = usePagedQuery(
     listPackagePurchasesOptions({ query: { packageId: offer.id } }),
   );
+  const contents = t('contents', { sessionCount: offer.sessionCount, name: offer.bookingTypeName });
   return (
     <Screen>
       <StackHeader
+        title={t('title')}
         actions={
           <>
             <ArchiveButton offer={offer} />
@@ -51,15 +52,10 @@ function PackageDetail({ offer }: { offer: PackageResponse }): ReactNode {
           </>
         }
       >
-        <View className="gap-0.5">
-          <AppText variant="title" role="heading" numberOfLines={2}>
-            {offer.name}
-          </AppText>
-          <AppText color="secondary" numberOfLines={2}>
-            {formatMinorAmount(offer.priceMinor, workspace)} ·{' '}
-            {t('contents', { sessionCount: offer.sessionCount, name: offer.bookingTypeName })}
-          </AppText>
-        </View>
+        <DetailTitle
+          title={offer.name}
+          subtitle={`${formatMinorAmount(offer.priceMinor, workspace)} · ${contents}`}
+        />
       </StackHeader>
       <PagedList
         query={purchasesQuery}

@@ -5,3 +5,8 @@ import { parseISO } from 'date-fns/parseISO';
 export function parseDayParameter(parameter = ''): string | null {
   return /^20\d\d-\d\d-\d\d$/.test(parameter) && isValid(parseISO(parameter)) ? parameter : null;
 }
+
+/** Returns the route parameter if it is an "HH:mm" time, and null otherwise. */
+export function parseTimeParameter(parameter = ''): string | null {
+  return /^([01]\d|2[0-3]):[0-5]\d$/.test(parameter) ? parameter : null;
+}
