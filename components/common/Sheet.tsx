@@ -5,7 +5,14 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -93,6 +100,8 @@ function SheetModal({
     >
       <BottomSheetScrollView
         ref={scrollRef}
+        // The default, useEffect, unregisters the scroll view after its node is already detached.
+        focusHook={useLayoutEffect}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           gap: 12,
