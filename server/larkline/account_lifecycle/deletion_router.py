@@ -9,11 +9,12 @@ from larkline.account_lifecycle.schemas import (
     WorkspaceDeletionPreview,
 )
 from larkline.auth.dependencies import CurrentUser, CurrentUserId
+from larkline.contacts.counts import count_filtered_contacts
+from larkline.contacts.filters import ContactFilterQuery
 from larkline.core.errors import InvalidInputError
 from larkline.core.search_text import normalize_search_text
 from larkline.models.base import WorkspaceRecord
 from larkline.models.bookings import Appointment, AppointmentStatus
-from larkline.models.contacts import Contact
 from larkline.models.funnels import Funnel, FunnelStatus
 from larkline.models.workspaces import Membership
 from larkline.runtime.dependencies import DatabaseSession, Now
@@ -32,7 +33,7 @@ def preview_workspace_deletion(
         return session.scalars(statement).one()
 
     return WorkspaceDeletionPreview(
-        contact_count=count_rows(Contact, Contact.deleted_at.is_(None)),
+        contact_count=count_filtered_contacts(session, workspace, ContactFilterQuery(), now),
         upcoming_appointment_count=count_rows(
             Appointment, Appointment.status == AppointmentStatus.BOOKED, Appointment.start_at > now
         ),

@@ -117,6 +117,16 @@ def build_blocking_filter(workspace_id: UUID, now: datetime) -> ColumnElement[bo
     )
 
 
+def build_overlap_filter(range_start: datetime, range_end: datetime) -> ColumnElement[bool]:
+    """Match the appointments that overlap [range_start, range_end)."""
+    return and_(
+        # Without a lower bound on start_at, the index scan reads every past appointment.
+        Appointment.start_at > range_start - QUERY_MARGIN,
+        Appointment.start_at < range_end,
+        Appointment.end_at > range_start,
+    )
+
+
 def _list_appointments(
     session: Session, workspace_id: UUID, window: Interval, now: datetime, ignored_id: UUID | None
 ) -> list[BlockingAppointment]:

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from larkline.availability.slots import build_blocking_filter
+from larkline.availability.slots import build_blocking_filter, build_overlap_filter
 from larkline.availability.time_off_schemas import (
     OverlappingAppointment,
     TimeOffCreate,
@@ -49,8 +49,7 @@ def list_overlapping_appointments(
         .options(joinedload(Appointment.contact))
         .where(
             build_blocking_filter(workspace.id, now),
-            Appointment.start_at < range_end,
-            Appointment.end_at > max(range_start, now),
+            build_overlap_filter(max(range_start, now), range_end),
         )
     )
     items, next_cursor = fetch_page(

@@ -2,15 +2,16 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Select, select
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm import joinedload
 
 from larkline.availability.slots import build_blocking_filter
 from larkline.models.bookings import Appointment, AppointmentStatus
+from larkline.models.payments import Payment
 
 SUMMARY_LOAD_OPTIONS = (
-    selectinload(Appointment.booking_type),
-    selectinload(Appointment.contact),
-    selectinload(Appointment.payment),
+    joinedload(Appointment.booking_type),
+    joinedload(Appointment.contact),
+    joinedload(Appointment.payment).lazyload(Payment.refunds),
 )
 
 

@@ -4,6 +4,7 @@ from fastapi import APIRouter, Query
 
 from larkline.availability.busy_time import list_busy_times
 from larkline.availability.slot_router import SlotRange
+from larkline.availability.slots import build_overlap_filter
 from larkline.bookings import appointment_router, public_router, template_router
 from larkline.bookings.owner_booking import book_for_contact
 from larkline.bookings.queries import (
@@ -46,7 +47,7 @@ def get_agenda(
     """Return the appointments, holds and busy time that overlap the range."""
     appointments = session.scalars(
         select_visible_appointments(workspace.id, now)
-        .where(Appointment.start_at < time_range.end_at, Appointment.end_at > time_range.start_at)
+        .where(build_overlap_filter(*time_range))
         .order_by(Appointment.start_at)
     ).all()
     return AgendaResponse(

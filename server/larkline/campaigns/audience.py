@@ -4,7 +4,7 @@ from collections import Counter
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Subquery, case, func, insert, literal, select
+from sqlalchemy import Subquery, case, false, func, insert, literal, select
 from sqlalchemy.orm import Session
 
 from larkline.campaigns.schemas import CampaignAudience
@@ -71,11 +71,14 @@ def _match_segment(
 
 def _select_audience(channel: Channel, condition: Condition) -> Subquery:
     address, is_opted_out = ADDRESS_AND_OPT_OUT_COLUMNS[channel]
-    # Contacts can share a phone number. The oldest of them gets the text.
-    address_rank = func.row_number().over(partition_by=address, order_by=Contact.created_at)
+    # Contacts can share a phone number, but not an email. The oldest of them gets the text. The
+    # collation makes PostgreSQL sort, which is faster than fetching every row through the index.
+    phone_rank = func.row_number().over(
+        partition_by=Contact.phone.collate("C"), order_by=Contact.created_at
+    )
     skip_reason = case(
         (address.is_(None), SkipReason.NO_ADDRESS.value),
         (is_opted_out, SkipReason.OPTED_OUT.value),
-        (address_rank > 1, SkipReason.DUPLICATE_ADDRESS.value),
+        (phone_rank > 1 if channel == Channel.SMS else false(), SkipReason.DUPLICATE_ADDRESS.value),
     )
     return select(Contact.id, skip_reason.label("skip_reason")).where(condition).subquery()

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 from sqlalchemy import select
 from sqlalchemy.orm import contains_eager, selectinload
 
-from larkline.campaigns.outcomes import OUTCOME_CONDITIONS
+from larkline.campaigns.outcomes import match_outcome
 from larkline.campaigns.records import LockedCampaign, PathCampaign, require_status, save_draft
 from larkline.campaigns.schemas import (
     CampaignCreate,
@@ -93,7 +93,7 @@ def list_campaign_recipients(
     statement = (
         select(CampaignRecipient)
         .outerjoin(CampaignRecipient.message)
-        .where(CampaignRecipient.campaign_id == campaign.id, OUTCOME_CONDITIONS[outcome])
+        .where(match_outcome(campaign.id, outcome))
         .options(
             contains_eager(CampaignRecipient.message).load_only(Message.error_code),
             selectinload(CampaignRecipient.contact),

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, or_, select
+from sqlalchemy import ColumnElement, and_, func, literal, select, true, union_all
 from sqlalchemy.orm import Session
 
 from larkline.campaigns.queueing import IS_UNPROCESSED
@@ -19,34 +19,63 @@ IS_UNCONFIRMED = and_(IS_FAILED, Message.error_code == DELIVERY_UNKNOWN_CODE)
 IS_RETRYABLE = and_(
     IS_FAILED, Message.error_code.not_in([DELIVERY_UNKNOWN_CODE, INVALID_ADDRESS_CODE])
 )
-OUTCOME_CONDITIONS: dict[str, ColumnElement[bool]] = {
-    RecipientOutcome.PENDING: or_(IS_UNPROCESSED, Message.status == MessageStatus.QUEUED),
-    RecipientOutcome.SENT: Message.status.in_([MessageStatus.SENT, MessageStatus.DELIVERED]),
-    RecipientOutcome.FAILED: IS_FAILED,
-    RecipientOutcome.SKIPPED: or_(
-        CampaignRecipient.skip_reason.is_not(None), Message.status == MessageStatus.SKIPPED
-    ),
-    RecipientOutcome.CLICKED: CampaignRecipient.clicked_at.is_not(None),
-    RecipientOutcome.UNSUBSCRIBED: CampaignRecipient.unsubscribed_at.is_not(None),
+IS_SENT = Message.status.in_([MessageStatus.SENT, MessageStatus.DELIVERED])
+# The conditions of one outcome exclude one another, and each has a partial index. Together they
+# avoid a read of the sent messages, which are nearly all.
+CONDITIONS_BY_OUTCOME: dict[str, list[ColumnElement[bool]]] = {
+    RecipientOutcome.PENDING: [IS_UNPROCESSED, Message.status == MessageStatus.QUEUED],
+    RecipientOutcome.FAILED: [IS_FAILED],
+    RecipientOutcome.SKIPPED: [
+        CampaignRecipient.skip_reason.is_not(None),
+        Message.status == MessageStatus.SKIPPED,
+    ],
+    RecipientOutcome.CLICKED: [CampaignRecipient.clicked_at.is_not(None)],
+    RecipientOutcome.UNSUBSCRIBED: [CampaignRecipient.unsubscribed_at.is_not(None)],
 }
-ZERO_COUNTS = CampaignCounts.model_validate(dict.fromkeys(CampaignCounts.model_fields, 0))
+CONDITIONS_BY_COUNT_NAME: dict[str, list[ColumnElement[bool]]] = {
+    **{f"{outcome}_count": conditions for outcome, conditions in CONDITIONS_BY_OUTCOME.items()},
+    "retryable_count": [IS_RETRYABLE],
+    "unconfirmed_count": [IS_UNCONFIRMED],
+    "recipient_count": [true()],
+}
+
+
+def match_outcome(campaign_id: UUID, outcome: RecipientOutcome) -> ColumnElement[bool]:
+    """Match rows of CampaignRecipient that are joined to their message."""
+    is_recipient = CampaignRecipient.campaign_id == campaign_id
+    if outcome == RecipientOutcome.SENT:
+        return and_(is_recipient, IS_SENT)
+    contact_ids = union_all(
+        *(
+            select(CampaignRecipient.contact_id)
+            .outerjoin(CampaignRecipient.message)
+            .where(is_recipient, condition)
+            for condition in CONDITIONS_BY_OUTCOME[outcome]
+        )
+    ).subquery()
+    return and_(is_recipient, CampaignRecipient.contact_id.in_(select(contact_ids)))
 
 
 def count_outcomes(session: Session, campaign_ids: Collection[UUID]) -> dict[UUID, CampaignCounts]:
-    conditions = OUTCOME_CONDITIONS | {"retryable": IS_RETRYABLE, "unconfirmed": IS_UNCONFIRMED}
-    counts = [
-        func.count().filter(condition).label(f"{name}_count")
-        for name, condition in conditions.items()
-    ]
-    rows = session.execute(
-        select(CampaignRecipient.campaign_id, *counts)
-        .outerjoin(CampaignRecipient.message)
-        .where(CampaignRecipient.campaign_id.in_(campaign_ids))
-        .group_by(CampaignRecipient.campaign_id)
+    statement = union_all(
+        *(
+            select(CampaignRecipient.campaign_id, literal(count_name), func.count())
+            .outerjoin(CampaignRecipient.message)
+            .where(CampaignRecipient.campaign_id.in_(campaign_ids), condition)
+            .group_by(CampaignRecipient.campaign_id)
+            for count_name, conditions in CONDITIONS_BY_COUNT_NAME.items()
+            for condition in conditions
+        )
     )
-    return dict.fromkeys(campaign_ids, ZERO_COUNTS) | {
-        row.campaign_id: CampaignCounts.model_validate(row) for row in rows
-    }
+    counts_by_id = {key: dict.fromkeys(CONDITIONS_BY_COUNT_NAME, 0) for key in campaign_ids}
+    for campaign_id, count_name, count in session.execute(statement):
+        counts_by_id[campaign_id][count_name] += count
+    return {key: _build_counts(**counts) for key, counts in counts_by_id.items()}
+
+
+def _build_counts(recipient_count: int, **counts: int) -> CampaignCounts:
+    unsent_count = counts["pending_count"] + counts["failed_count"] + counts["skipped_count"]
+    return CampaignCounts(sent_count=recipient_count - unsent_count, **counts)
 
 
 def resend_messages(

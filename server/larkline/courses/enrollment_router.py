@@ -38,7 +38,7 @@ def list_enrollments(
         select(Enrollment)
         .join(Contact)
         .options(contains_eager(Enrollment.contact))
-        .where(match_live_contacts(workspace.id))
+        .where(Enrollment.workspace_id == workspace.id, match_live_contacts(workspace.id))
     )
     if query.course_id is not None:
         course = get_workspace_record(session, Course, workspace.id, query.course_id)

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from larkline.contacts.live_references import match_live_contact_id
 from larkline.courses.lesson_schemas import LessonRecord, LessonResponse
 from larkline.courses.links import build_course_url, build_cover_url, build_portal_url
 from larkline.courses.schemas import CourseResponse, EnrollmentFields, EnrollmentResponse
@@ -14,16 +15,17 @@ from larkline.enrollments.progress import (
     load_completed_lesson_ids,
 )
 from larkline.media.storage import build_signed_media_url
-from larkline.models.contacts import Contact
 from larkline.models.courses import Course, Enrollment, Lesson
 from larkline.runtime.context import get_settings
 
 
-def serialize_courses(session: Session, courses: Sequence[Course]) -> list[CourseResponse]:
+def serialize_courses(
+    session: Session, workspace_id: UUID, courses: Sequence[Course]
+) -> list[CourseResponse]:
     settings = get_settings(session)
     course_ids = [course.id for course in courses]
     lesson_counts = count_published_lessons(session, course_ids)
-    member_counts = _count_members(session, course_ids)
+    member_counts = _count_members(session, workspace_id, course_ids)
     return [
         CourseResponse(
             id=course.id,
@@ -74,14 +76,13 @@ def serialize_enrollments(
     ]
 
 
-def _count_members(session: Session, course_ids: list[UUID]) -> dict[UUID, int]:
+def _count_members(session: Session, workspace_id: UUID, course_ids: list[UUID]) -> dict[UUID, int]:
     rows = session.execute(
         select(Enrollment.course_id, func.count())
-        .join(Contact)
         .where(
             Enrollment.course_id.in_(course_ids),
             Enrollment.revoked_at.is_(None),
-            Contact.deleted_at.is_(None),
+            match_live_contact_id(Enrollment.contact_id, workspace_id),
         )
         .group_by(Enrollment.course_id)
     )

@@ -3,11 +3,12 @@ from datetime import date
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from larkline.contacts.live_references import match_live_contact_id
 from larkline.core.schemas import ApiModel
-from larkline.dashboard.figures import IS_LIVE_CONTACT, compute_recent_revenue, count_records
+from larkline.dashboard.figures import compute_recent_revenue, count_records
 from larkline.models.automations import Automation
 from larkline.models.campaigns import Campaign, CampaignStatus
-from larkline.models.courses import Enrollment
+from larkline.models.courses import Course, Enrollment
 from larkline.models.forms import Form
 from larkline.models.funnels import Funnel, FunnelStatus
 from larkline.models.workspaces import Workspace
@@ -43,12 +44,14 @@ def build_marketing_summary(
 
 def count_members(session: Session, workspace: Workspace) -> int:
     """Count the contacts that are enrolled in at least one course."""
-    return session.scalars(
-        select(func.count(Enrollment.contact_id.distinct()))
-        .join(Enrollment.contact)
+    member_ids = (
+        select(Enrollment.contact_id)
+        .join(Enrollment.course)
         .where(
-            Enrollment.workspace_id == workspace.id,
+            Course.workspace_id == workspace.id,
             Enrollment.revoked_at.is_(None),
-            IS_LIVE_CONTACT,
+            match_live_contact_id(Enrollment.contact_id, workspace.id),
         )
-    ).one()
+        .distinct()
+    )
+    return session.scalars(select(func.count()).select_from(member_ids.subquery())).one()

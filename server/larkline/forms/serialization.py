@@ -1,23 +1,28 @@
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from larkline.contacts.live_references import match_live_contact_id
 from larkline.contacts.summary import ContactSummary
 from larkline.forms.answers import list_labeled_answers
 from larkline.forms.fields import parse_fields
 from larkline.forms.schemas import FormEntryResponse, FormResponse
 from larkline.models.availability import BookingType
-from larkline.models.contacts import Contact
 from larkline.models.forms import Form, FormEntry
 
 
-def serialize_forms(session: Session, forms: Sequence[Form]) -> list[FormResponse]:
+def serialize_forms(
+    session: Session, workspace_id: UUID, forms: Sequence[Form]
+) -> list[FormResponse]:
     form_ids = [form.id for form in forms]
     entry_totals = session.execute(
         select(FormEntry.form_id, func.count(), func.max(FormEntry.created_at))
-        .join(Contact)
-        .where(FormEntry.form_id.in_(form_ids), Contact.deleted_at.is_(None))
+        .where(
+            FormEntry.form_id.in_(form_ids),
+            match_live_contact_id(FormEntry.contact_id, workspace_id),
+        )
         .group_by(FormEntry.form_id)
     ).all()
     entry_counts = {form_id: count for form_id, count, _ in entry_totals}

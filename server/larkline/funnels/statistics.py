@@ -1,11 +1,11 @@
 """Per-step figures. A lead belongs to the step on which the contact first converted."""
 
 from collections.abc import Sequence
-from datetime import date
+from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Subquery, func, select, union_all
+from sqlalchemy import Select, Subquery, func, literal, select, union_all
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
@@ -33,7 +33,6 @@ def compute_statistics(session: Session, funnel: Funnel, start_day: date) -> Fun
     start_at = get_day_start(start_day, funnel.workspace.time_zone)
     page_ids = [page.id for page in funnel.pages]
     conversions = _select_conversions(funnel.workspace_id, page_ids)
-    leads = _select_first_conversions(conversions)
     contact_count = func.count(conversions.c.contact_id.distinct())
 
     visit_counts = _aggregate_by_page(
@@ -46,21 +45,21 @@ def compute_statistics(session: Session, funnel: Funnel, start_day: date) -> Fun
         session,
         select(conversions.c.page_id, contact_count).where(conversions.c.created_at >= start_at),
     )
-    booking_counts = _aggregate_by_page(
-        session,
-        select(leads.c.page_id, func.count())
-        .join(Appointment, Appointment.contact_id == leads.c.contact_id)
-        .where(
-            Appointment.status != AppointmentStatus.CANCELLED,
-            Appointment.booked_at >= func.greatest(leads.c.created_at, start_at),
-        ),
+    bookings = select(
+        Appointment.id, Appointment.contact_id, Appointment.booked_at, literal(1)
+    ).where(
+        Appointment.workspace_id == funnel.workspace_id,
+        Appointment.status != AppointmentStatus.CANCELLED,
+        Appointment.booked_at >= start_at,
     )
-    revenues = _aggregate_by_page(
-        session,
-        select(leads.c.page_id, func.sum(Payment.amount_minor - Payment.refunded_minor))
-        .join(Payment, Payment.contact_id == leads.c.contact_id)
-        .where(Payment.succeeded_at >= func.greatest(leads.c.created_at, start_at)),
-    )
+    payments = select(
+        Payment.id,
+        Payment.contact_id,
+        Payment.succeeded_at,
+        Payment.amount_minor - Payment.refunded_minor,
+    ).where(Payment.workspace_id == funnel.workspace_id, Payment.succeeded_at >= start_at)
+    booking_counts = _aggregate_by_page(session, _select_attributed_sum(conversions, bookings))
+    revenues = _aggregate_by_page(session, _select_attributed_sum(conversions, payments))
     total = FunnelFigures(
         visit_count=sum(visit_counts.values()),
         # A contact who converts on two steps is one lead of the funnel.
@@ -102,13 +101,22 @@ def _select_conversions(workspace_id: UUID, page_ids: Sequence[UUID]) -> Subquer
     return union_all(submissions, bookings).subquery()
 
 
-def _select_first_conversions(conversions: Subquery) -> Subquery:
-    return (
-        select(conversions)
-        .ext(distinct_on(conversions.c.contact_id))
-        .order_by(conversions.c.contact_id, conversions.c.created_at)
+def _select_attributed_sum(
+    conversions: Subquery, outcomes: Select[UUID, Any, datetime | None, int]
+) -> Select[Any, int]:
+    """Sum each outcome under the page of its contact's first conversion, if that came before it.
+
+    outcomes selects an id, a contact id, a time and an amount.
+    """
+    outcome_id, contact_id, occurred_at, amount = outcomes.subquery().columns
+    attributed = (
+        select(conversions.c.page_id, amount.label("amount"))
+        .where(conversions.c.contact_id == contact_id, conversions.c.created_at <= occurred_at)
+        .ext(distinct_on(outcome_id))
+        .order_by(outcome_id, conversions.c.created_at)
         .subquery()
     )
+    return select(attributed.c.page_id, func.sum(attributed.c.amount))
 
 
 def _aggregate_by_page(session: Session, statement: Select[Any, int]) -> dict[UUID, int]:

@@ -2,14 +2,21 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, or_, select, union_all
-from sqlalchemy.orm import Session, contains_eager, defer, joinedload, selectinload
+from sqlalchemy.orm import (
+    InstrumentedAttribute,
+    Session,
+    contains_eager,
+    defer,
+    joinedload,
+    selectinload,
+)
 
 from larkline.contacts.records import get_live_contact
 from larkline.inbox.schemas import InboxFilter
 from larkline.messaging.conversations import select_listed_conversations
 from larkline.models.messaging import Channel, Conversation, Message, MessageStatus
 from larkline.models.workspaces import Membership
-from larkline.segments.search import match_search
+from larkline.segments.search import TRIGRAM_LENGTH, match_search
 from larkline.workspaces.scoping import get_workspace_record
 
 MESSAGE_LOAD_OPTIONS = (
@@ -98,9 +105,14 @@ def _build_search_condition(workspace_id: UUID, search: str) -> ColumnElement[bo
     ids_by_text = select(Message.conversation_id).where(
         Message.workspace_id == workspace_id,
         Message.conversation_id.is_not(None),
-        or_(
-            Message.body.icontains(search, autoescape=True),
-            Message.subject.icontains(search, autoescape=True),
-        ),
+        or_(_match_text(Message.body, search), _match_text(Message.subject, search)),
     )
     return Conversation.id.in_(union_all(ids_by_contact, ids_by_text))
+
+
+def _match_text(column: InstrumentedAttribute[str | None], search: str) -> ColumnElement[bool]:
+    # The trigram index serves a shorter term only at the start of a word. Scripts other than Latin
+    # may have no spaces between words.
+    if len(search) < TRIGRAM_LENGTH and search.isascii() and search.isalnum():
+        return or_(column.istartswith(search), column.icontains(f" {search}"))
+    return column.icontains(search, autoescape=True)

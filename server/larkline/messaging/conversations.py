@@ -4,6 +4,7 @@ from sqlalchemy import Select, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from larkline.contacts.live_references import match_live_contact_id
 from larkline.models.contacts import Contact
 from larkline.models.messaging import Channel, Conversation, Message
 
@@ -22,8 +23,14 @@ def select_listed_conversations(workspace_id: UUID) -> Select[Conversation]:
 
 
 def count_unread_conversations(session: Session, workspace_id: UUID) -> int:
-    unread = select_listed_conversations(workspace_id).where(Conversation.unread_count > 0)
-    return session.scalars(select(func.count()).select_from(unread.subquery())).one()
+    return session.scalars(
+        select(func.count()).where(
+            Conversation.workspace_id == workspace_id,
+            Conversation.unread_count > 0,
+            Conversation.last_at.is_not(None),
+            match_live_contact_id(Conversation.contact_id, workspace_id),
+        )
+    ).one()
 
 
 def get_or_create_conversation(

@@ -96,7 +96,9 @@ class AutomationRun(WorkspaceRecord):
             unique=True,
             postgresql_where=text("status IN ('running', 'waiting')"),
         ),
+        Index(None, "workspace_id", "started_at", "id"),
         Index(None, "automation_id", "started_at", "id"),
+        Index(None, "automation_id", "status", "step_id"),
         Index(None, "resume_at", postgresql_where=text("resume_at IS NOT NULL")),
         Index(None, "message_id", postgresql_where=text("message_id IS NOT NULL")),
     )

@@ -80,6 +80,15 @@ class CampaignRecipient(Base):
             postgresql_where=text("message_id IS NULL AND skip_reason IS NULL"),
         ),
         Index(None, "message_id", unique=True, postgresql_where=text("message_id IS NOT NULL")),
+        *(
+            Index(
+                f"ix_campaign_recipients_{column_name}",
+                "campaign_id",
+                "contact_id",
+                postgresql_where=text(f"{column_name} IS NOT NULL"),
+            )
+            for column_name in ("skip_reason", "clicked_at", "unsubscribed_at")
+        ),
     )
 
     campaign_id: Mapped[UUID] = mapped_column(

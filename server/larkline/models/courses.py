@@ -102,7 +102,9 @@ class Enrollment(WorkspaceRecord):
     __table_args__ = (
         UniqueConstraint("contact_id", "course_id"),
         CheckConstraint("(cardinality(sources) = 0) = (revoked_at IS NOT NULL)", name="sources"),
+        Index(None, "workspace_id", "granted_at", "id"),
         Index(None, "course_id", "granted_at", "id"),
+        Index(None, "course_id", "contact_id", postgresql_where=text("revoked_at IS NULL")),
         Index(
             None,
             "course_id",

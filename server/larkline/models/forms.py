@@ -23,7 +23,7 @@ class Form(WorkspaceRecord):
 
 class FormEntry(WorkspaceRecord):
     __tablename__ = "form_entries"
-    __table_args__ = (Index(None, "form_id", "created_at", "id"),)
+    __table_args__ = (Index(None, "form_id", "created_at", "id", "contact_id"),)
     invalidation_topic = Topic.FORMS
 
     form_id: Mapped[UUID] = mapped_column(ForeignKey("forms.id", ondelete="CASCADE"))

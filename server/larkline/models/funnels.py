@@ -78,11 +78,10 @@ class FunnelConversion(WorkspaceRecord):
     """A contact submitted a form or started a checkout on a page."""
 
     __tablename__ = "funnel_conversions"
+    __table_args__ = (Index(None, "page_id", "created_at", "contact_id"),)
     invalidation_topic = Topic.FUNNELS
 
-    page_id: Mapped[UUID] = mapped_column(
-        ForeignKey("funnel_pages.id", ondelete="CASCADE"), index=True
-    )
+    page_id: Mapped[UUID] = mapped_column(ForeignKey("funnel_pages.id", ondelete="CASCADE"))
     contact_id: Mapped[UUID] = mapped_column(
         ForeignKey("contacts.id", ondelete="CASCADE"), index=True
     )

@@ -51,7 +51,15 @@ class Conversation(WorkspaceRecord):
     __table_args__ = (
         UniqueConstraint("contact_id", "channel"),
         Index(None, "workspace_id", "last_at", "id"),
-        Index("ix_conversations_unread", "workspace_id", postgresql_where=text("unread_count > 0")),
+        Index(None, "workspace_id", "channel", "last_at", "id"),
+        Index(
+            "ix_conversations_unread",
+            "workspace_id",
+            "last_at",
+            "id",
+            "contact_id",
+            postgresql_where=text("unread_count > 0"),
+        ),
     )
     invalidation_topic = Topic.INBOX
 
@@ -98,6 +106,13 @@ class Message(WorkspaceRecord):
             postgresql_using="gin",
             postgresql_ops={"body": "gin_trgm_ops", "subject": "gin_trgm_ops"},
             postgresql_where=text("conversation_id IS NOT NULL"),
+        ),
+        Index(
+            "ix_messages_undelivered",
+            "status",
+            "id",
+            "error_code",
+            postgresql_where=text("status IN ('failed', 'skipped')"),
         ),
         Index(None, "author_id", postgresql_where=text("author_id IS NOT NULL")),
         Index(

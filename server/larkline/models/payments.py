@@ -106,6 +106,7 @@ class PaymentAttempt(Base):
 class Refund(WorkspaceRecord):
     __tablename__ = "refunds"
     __table_args__ = (
+        Index("ix_refunds_failed", "payment_id", postgresql_where=text("status = 'failed'")),
         Index(None, "workspace_id", "succeeded_at"),
         Index(None, "next_sync_at", postgresql_where=text("status = 'pending'")),
     )

@@ -2,9 +2,9 @@ from datetime import datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, func, select, true
 from sqlalchemy.dialects.postgresql import distinct_on
-from sqlalchemy.orm import Session, contains_eager, joinedload, selectinload
+from sqlalchemy.orm import Session, aliased, contains_eager, joinedload, selectinload
 
 from larkline.models.bookings import Appointment, AppointmentStatus
 from larkline.models.contacts import Contact
@@ -70,25 +70,29 @@ def list_recent_messages(
 
     Read ones are included, so that the app knows them if the user marks them unread.
     """
-    latest_inbound_id = (
-        select(Message.id)
-        .where(Message.conversation_id == Conversation.id, Message.direction == MessageDirection.IN)
+    latest_inbound = aliased(
+        Message,
+        select(Message)
+        .where(
+            Message.conversation_id == Conversation.id,
+            Message.direction == MessageDirection.IN,
+            Message.sent_at > now - RECENT_PERIOD,
+        )
         .order_by(Message.sent_at.desc(), Message.id)
         .limit(1)
-        .correlate(Conversation)
-        .scalar_subquery()
+        # PostgreSQL expects one lateral row per conversation, so it stops at MAX_ITEM_COUNT.
+        .lateral(),
     )
     rows = session.execute(
-        select(Conversation, Message)
+        select(Conversation, latest_inbound)
         .join(Conversation.contact)
-        .join(Message, Message.id == latest_inbound_id)
+        .join(latest_inbound, true())
         .where(
             Conversation.workspace_id == membership.workspace_id,
             Conversation.last_at > now - RECENT_PERIOD,
-            Message.sent_at > now - RECENT_PERIOD,
             Contact.deleted_at.is_(None),
         )
-        .options(contains_eager(Conversation.contact), selectinload(Message.attachments))
+        .options(contains_eager(Conversation.contact), selectinload(latest_inbound.attachments))
         .order_by(Conversation.last_at.desc())
         .limit(MAX_ITEM_COUNT)
     )

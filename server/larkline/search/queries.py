@@ -2,18 +2,18 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, func, or_, select
+from sqlalchemy import func, select, union_all
 from sqlalchemy.orm import Session
 
 from larkline.bookings.queries import select_visible_appointments
+from larkline.contacts.live_references import match_live_contact_id
 from larkline.core.search_text import normalize_search_text
 from larkline.models.availability import BookingType
 from larkline.models.bookings import Appointment
-from larkline.models.contacts import Contact
 from larkline.models.courses import Course
 from larkline.models.funnels import Funnel
 from larkline.search.schemas import CourseMatch, FunnelMatch
-from larkline.segments.search import match_search
+from larkline.segments.search import match_search, split_search_terms
 
 MAX_MATCH_COUNT = 50
 
@@ -25,17 +25,22 @@ def search_appointments(
     booking_types = session.execute(
         select(BookingType.id, BookingType.name).where(BookingType.workspace_id == workspace_id)
     ).all()
-    word_conditions = []
-    for word in search.split():
-        type_ids = [type_id for type_id, name in booking_types if _has_every_word(name, word)]
-        word_conditions.append(or_(match_search(word), Appointment.booking_type_id.in_(type_ids)))
+    term_conditions = []
+    for term in split_search_terms(search):
+        type_ids = [type_id for type_id, name in booking_types if _has_every_word(name, term)]
+        appointment_ids = (
+            select(Appointment.id).filter_by(workspace_id=workspace_id).correlate(None)
+        )
+        # A union lets each side use its index. An OR reads every contact.
+        matching_ids = union_all(
+            appointment_ids.join(Appointment.contact).where(match_search(term)),
+            appointment_ids.where(Appointment.booking_type_id.in_(type_ids)),
+        )
+        term_conditions.append(Appointment.id.in_(matching_ids))
     seconds_from_now = func.abs(func.extract("epoch", Appointment.start_at - now))
     return session.scalars(
         select_visible_appointments(workspace_id, now)
-        .join(Appointment.contact)
-        .where(Contact.workspace_id == workspace_id, Contact.deleted_at.is_(None))
-        # A phone number with spaces matches only as a whole.
-        .where(or_(match_search(search), and_(*word_conditions)))
+        .where(match_live_contact_id(Appointment.contact_id, workspace_id), *term_conditions)
         .order_by(Appointment.end_at <= now, seconds_from_now, Appointment.id)
         .limit(MAX_MATCH_COUNT)
     ).all()

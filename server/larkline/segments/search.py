@@ -13,9 +13,13 @@ NON_DIGITS = re.compile(r"\D")
 
 def match_search(search: str) -> Condition:
     """Match the contacts that have every word of search, in any order."""
+    return and_(true(), *(_match_term(term) for term in split_search_terms(search)))
+
+
+def split_search_terms(search: str) -> list[str]:
+    """Return the normalized words of search. A phone number with spaces is one term."""
     text = normalize_search_text(search).strip()
-    terms = [text] if PHONE_NUMBER.fullmatch(text) else text.split()
-    return and_(true(), *(_match_term(term) for term in terms))
+    return [text] if PHONE_NUMBER.fullmatch(text) else text.split()
 
 
 def _match_term(term: str) -> Condition:

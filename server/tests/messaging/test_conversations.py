@@ -119,7 +119,8 @@ def test_member_of_another_workspace_cannot_be_assigned(client, session, convers
 
 
 @pytest.mark.parametrize(
-    ("search", "expected_count"), [("ann", 1), ("HELLO", 1), ("555-0143", 1), ("%", 0)]
+    ("search", "expected_count"),
+    [("ann", 1), ("HELLO", 1), ("555-0143", 1), ("%", 0), ("he", 1), ("ll", 0)],
 )
 def test_search_matches_contact_or_text_of_done_conversations(
     client, conversation_url, list_inbox, search, expected_count
