@@ -49,7 +49,8 @@ export function ThemedDropdown<Value>({
   );
   return (
     <Dropdown
-      ref={ref}
+      // The library's ref type predates React 19, where `current` includes null.
+      ref={ref as RefObject<IDropdownRef>}
       accessibilityLabel={label}
       flatListProps={{
         role: 'group',
@@ -60,7 +61,7 @@ export function ThemedDropdown<Value>({
       labelField="label"
       valueField="id"
       value={items.find((item) => item.value === value) ?? null}
-      onChange={(option: Option<Value>) => onChange(option.value)}
+      onChange={(option: (typeof items)[number]) => onChange(option.value)}
       placeholder={placeholder}
       // The search slot is Dropdown's only fixed area, so it also holds the title.
       search={isDialog}

@@ -1,18 +1,12 @@
-import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
-import { Lora_500Medium } from '@expo-google-fonts/lora/500Medium';
-import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
-import { PlayfairDisplay_600SemiBold } from '@expo-google-fonts/playfair-display/600SemiBold';
-import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
-
 import type { FontPair } from '@/services/api/generated';
 import { FONTS } from '@/utils/theme';
 
 export const PAGE_FONT_ASSETS = {
-  Fraunces_600SemiBold,
-  Lora_500Medium,
-  Nunito_800ExtraBold,
-  PlayfairDisplay_600SemiBold,
-  SpaceGrotesk_700Bold,
+  Fraunces_600SemiBold: require('@/assets/fonts/Fraunces_600SemiBold.ttf'),
+  Lora_500Medium: require('@/assets/fonts/Lora_500Medium.ttf'),
+  Nunito_800ExtraBold: require('@/assets/fonts/Nunito_800ExtraBold.ttf'),
+  PlayfairDisplay_600SemiBold: require('@/assets/fonts/PlayfairDisplay_600SemiBold.ttf'),
+  SpaceGrotesk_700Bold: require('@/assets/fonts/SpaceGrotesk_700Bold.ttf'),
 };
 
 /** The app ships one weight of each family, so Inter replaces Nunito in body text. */

@@ -1,8 +1,4 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
@@ -17,11 +13,12 @@ import { useSession } from '@/context/SessionContext';
 import { AppStack } from './AppStack';
 import { ToastHost } from './ToastHost';
 
+// scripts/subsetFonts.ts generates assets/fonts/.
 const FONT_ASSETS = {
-  Inter_500Medium,
-  Inter_600SemiBold,
-  Inter_700Bold,
-  Inter_800ExtraBold,
+  Inter_500Medium: require('@/assets/fonts/Inter_500Medium.ttf'),
+  Inter_600SemiBold: require('@/assets/fonts/Inter_600SemiBold.ttf'),
+  Inter_700Bold: require('@/assets/fonts/Inter_700Bold.ttf'),
+  Inter_800ExtraBold: require('@/assets/fonts/Inter_800ExtraBold.ttf'),
   ...Ionicons.font,
 };
 
