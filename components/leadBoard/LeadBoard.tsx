@@ -16,7 +16,6 @@ import { STAGES } from '@/utils/stages';
 import {
   BOARD_GUTTER,
   COLUMN_GAP,
-  getColumnIndex,
   getColumnStride,
   getColumnWidth,
 } from './boardGeometry';
@@ -24,6 +23,7 @@ import { DraggedCard } from './DraggedCard';
 import { LeadColumn } from './LeadColumn';
 import { StageChips } from './StageChips';
 import { useBoardDrag } from './useBoardDrag';
+import { useCenteredColumn } from './useCenteredColumn';
 
 export function LeadBoard({ search }: { search: string }): ReactNode {
   const totalCounts = useStageCounts('');
@@ -41,7 +41,7 @@ function LeadColumns({ search }: { search: string }): ReactNode {
   const { width } = useWindowDimensions();
   const marginBottom = useContentBottomPadding();
   const board = useAnimatedRef<Animated.ScrollView>();
-  const [centeredIndex, setCenteredIndex] = useState(0);
+  const centeredIndex = useCenteredColumn(board, width);
   const [menuContact, setMenuContact] = useState<ContactResponse | null>(null);
   const menu = useDisclosure();
   const counts = useStageCounts(search);
@@ -73,9 +73,6 @@ function LeadColumns({ search }: { search: string }): ReactNode {
           decelerationRate="fast"
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          onScroll={({ nativeEvent }) =>
-            setCenteredIndex(getColumnIndex(nativeEvent.contentOffset.x + width / 2, width))
-          }
           contentContainerStyle={{ gap: COLUMN_GAP, paddingHorizontal: BOARD_GUTTER }}
         >
           {STAGES.map((stage) => (
