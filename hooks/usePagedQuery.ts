@@ -6,7 +6,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-import type { Page } from '@/services/api/paging';
+import { type Page, shareItemsById } from '@/services/api/paging';
 
 type ListQueryKey = [{ query?: object }];
 
@@ -37,6 +37,7 @@ export function usePagedQuery<PageData extends Page<unknown>, Key extends ListQu
     initialPageParam: null as string | null,
     getNextPageParam: (page: PageData) => page.nextCursor,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    structuralSharing: shareItemsById,
     enabled,
   });
 }

@@ -18,7 +18,7 @@ import type { Adapters } from '@/services/device/adapters';
 
 import { createTestSession, TEST_WORKSPACE_ID } from './testSession';
 
-const TEST_WORKSPACE: WorkspaceResponse = {
+export const TEST_WORKSPACE: WorkspaceResponse = {
   id: TEST_WORKSPACE_ID,
   name: 'Northlight Coaching',
   timeZone: 'America/New_York',
@@ -42,8 +42,6 @@ interface RenderOptions {
 
 /** Renders `element` in an open workspace. Navigating away shows the text "route: <path>". */
 export async function renderScreen(element: ReactElement, options: RenderOptions = {}) {
-  const { sessionStore, server } = await createTestSession();
-  options.mockApi?.(server);
   const queryClient = createQueryClient();
   const workspace = { ...TEST_WORKSPACE, ...options.workspace };
 
@@ -64,20 +62,30 @@ export async function renderScreen(element: ReactElement, options: RenderOptions
     );
   }
 
-  const routes = createRouteContext({
+  const routes = {
     './_layout.tsx': TestLayout,
     './index.tsx': () => element,
     './[...path].tsx': OtherRoute,
-  });
+  };
+  return { ...(await renderRoutes(routes, options)), queryClient };
+}
+
+/** Renders `routes`, which are keyed by file path, for a signed-in user. */
+export async function renderRoutes(
+  routes: Record<string, ComponentType>,
+  { mockApi, adapters }: Omit<RenderOptions, 'workspace'>,
+) {
+  const { sessionStore, server } = await createTestSession();
+  mockApi?.(server);
   await renderAsync(
     <AppProviders
-      adapters={{ ...browserAdapters, apiUrl: '', ...options.adapters }}
+      adapters={{ ...browserAdapters, apiUrl: '', ...adapters }}
       sessionStore={sessionStore}
     >
-      <ExpoRoot context={routes} location="/" />
+      <ExpoRoot context={createRouteContext(routes)} location="/" />
     </AppProviders>,
   );
-  return { server, sessionStore, queryClient };
+  return { server, sessionStore };
 }
 
 function OtherRoute() {

@@ -1,11 +1,16 @@
 import '@/services/i18n';
+import '@testing-library/react-native/dont-cleanup-after-each';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
+);
+// Metro compiles it from source. In the CommonJS build, its gesture callbacks are not worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -37,6 +42,13 @@ timeoutManager.setTimeoutProvider({
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(async () => {
+  // The test renderer has no native views, and a bottom sheet needs its scroll view's handle.
+  jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
+});
+
+afterEach(async () => {
+  // The automatic cleanup first yields to the event loop, where pending updates run outside act().
+  await cleanupAsync();
 });

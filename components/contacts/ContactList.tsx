@@ -89,7 +89,7 @@ export function ContactList({
 function EmptyListState({ view }: { view: ContactsView }): ReactNode {
   const { t } = useTranslation('segments');
   if (view.criteria.search)
-    return <NoSearchResults search={view.criteria.search} onClear={() => view.setSearchText('')} />;
+    return <NoSearchResults search={view.criteria.search} onClear={() => view.setSearch('')} />;
   if (isFilterEmpty(view.filter)) return <NoContactsState />;
   return <NoMatchesState title={t('list.noMatchesTitle')} view={view} />;
 }

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SheetAction } from '@/components/common/ActionSheet';
+import { DebouncedSearchBar } from '@/components/common/DebouncedSearchBar';
 import { TabHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { MoreMenu } from '@/components/common/MoreMenu';
-import { SearchBar } from '@/components/common/SearchBar';
 import { useContactCount } from '@/hooks/useContactCount';
 import { useContactExport } from '@/hooks/useContactExport';
 
@@ -78,9 +78,9 @@ export function ContactsHeader({
       }
     >
       {isListShown && (
-        <SearchBar
-          value={view.searchText}
-          onChange={view.setSearchText}
+        <DebouncedSearchBar
+          value={view.criteria.search}
+          onChange={view.setSearch}
           placeholder={t('list.search')}
           action={
             <IconButton

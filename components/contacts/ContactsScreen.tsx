@@ -25,7 +25,7 @@ export function ContactsScreen(): ReactNode {
   const filterSheet = useDisclosure();
 
   function replaceCriteria(filter: Partial<ListFilter>): void {
-    view.setSearchText('');
+    view.setSearch('');
     view.setFilter({ ...EMPTY_FILTER, ...filter });
   }
 

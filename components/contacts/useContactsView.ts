@@ -10,7 +10,6 @@ import {
   parseFilterParams,
 } from '@/components/filter/listFilter';
 import { useContactCount } from '@/hooks/useContactCount';
-import { useDebouncedSearch } from '@/hooks/useDebouncedSearch';
 import { useStableValue } from '@/hooks/useStableValue';
 import type { ContactSort } from '@/services/api/generated';
 
@@ -21,14 +20,13 @@ type ViewName = (typeof VIEW_NAMES)[number];
 export interface ContactsView {
   name: ViewName;
   setName: (name: ViewName) => void;
-  searchText: string;
-  setSearchText: (text: string) => void;
+  setSearch: (search: string) => void;
   filter: ListFilter;
   /** Also switches to the list. */
   setFilter: (filter: ListFilter) => void;
   sort: ContactSort;
   setSort: (sort: ContactSort) => void;
-  /** The filter and the debounced search. It keeps its identity until either changes. */
+  /** The filter and the search. It keeps its identity until either changes. */
   criteria: ListFilter & { search: string };
   hasCriteria: boolean;
   matchCount: number | undefined;
@@ -37,9 +35,8 @@ export interface ContactsView {
 /** What the Contacts tab shows. The view and filter are route params, so a link can set them. */
 export function useContactsView(): ContactsView {
   const params = useLocalSearchParams<FilterParams & { view?: string }>();
-  const [searchText, setSearchText] = useState('');
+  const [search, setSearch] = useState('');
   const [sort, setSort] = useState(DEFAULT_SORT);
-  const search = useDebouncedSearch(searchText);
   const filter = parseFilterParams(params);
   const criteria = useStableValue({ ...filter, search });
   const hasCriteria = search !== '' || !isFilterEmpty(filter);
@@ -48,11 +45,10 @@ export function useContactsView(): ContactsView {
   return {
     name: VIEW_NAMES.find((name) => name === params.view) ?? 'all',
     setName: (view) => {
-      setSearchText('');
+      setSearch('');
       router.setParams({ view });
     },
-    searchText,
-    setSearchText,
+    setSearch,
     filter,
     setFilter: (changedFilter) =>
       router.setParams({ view: 'all', ...buildFilterParams(changedFilter) }),

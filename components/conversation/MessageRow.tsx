@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,7 +17,10 @@ interface MessageRowProps {
   previous?: MessageResponse;
 }
 
-export function MessageRow({ message, previous }: MessageRowProps): ReactNode {
+export const MessageRow = memo(function MessageRow({
+  message,
+  previous,
+}: MessageRowProps): ReactNode {
   const { timeZone } = useWorkspace();
   const startsDay =
     !previous || getLocalDay(previous.sentAt, timeZone) !== getLocalDay(message.sentAt, timeZone);
@@ -27,7 +30,7 @@ export function MessageRow({ message, previous }: MessageRowProps): ReactNode {
       <MessageContent message={message} />
     </View>
   );
-}
+});
 
 function MessageContent({ message }: { message: MessageResponse }): ReactNode {
   if (message.channel === 'call') return <CallCard call={message} />;

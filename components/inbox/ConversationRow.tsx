@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,7 +23,10 @@ interface ConversationRowProps {
   now: Date;
 }
 
-export function ConversationRow({ conversation, now }: ConversationRowProps): ReactNode {
+export const ConversationRow = memo(function ConversationRow({
+  conversation,
+  now,
+}: ConversationRowProps): ReactNode {
   const { t } = useTranslation('inbox');
   const { timeZone } = useWorkspace();
   const actions = useConversationActions(conversation);
@@ -71,4 +74,4 @@ export function ConversationRow({ conversation, now }: ConversationRowProps): Re
       </Touchable>
     </SwipeActions>
   );
-}
+});

@@ -6,15 +6,14 @@ import { CHANNELS } from '@/components/channels/channelStyles';
 import { RowGroup } from '@/components/common/Card';
 import { ChipBar, RemovableChip, ToggleChip } from '@/components/common/Chip';
 import { ChoiceRow } from '@/components/common/ChoiceRow';
+import { DebouncedSearchBar } from '@/components/common/DebouncedSearchBar';
 import { NoSearchResults } from '@/components/common/EmptyState';
 import { TabHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
-import { SearchBar } from '@/components/common/SearchBar';
 import { Sheet } from '@/components/common/Sheet';
 import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
-import { useDebouncedSearch } from '@/hooks/useDebouncedSearch';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useNow } from '@/hooks/useNow';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -36,8 +35,7 @@ export function InboxScreen(): ReactNode {
   const parameters = useLocalSearchParams<{ filter?: string }>();
   const filter = FILTERS.find((name) => name === parameters.filter) ?? 'open';
   const [channel, setChannel] = useState<Channel>();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedSearch(searchText);
+  const [search, setSearch] = useState('');
   const unreadCount = useUnreadCount();
   const now = useNow();
   const filterSheet = useDisclosure();
@@ -70,9 +68,9 @@ export function InboxScreen(): ReactNode {
           />
         }
       >
-        <SearchBar
-          value={searchText}
-          onChange={setSearchText}
+        <DebouncedSearchBar
+          value={search}
+          onChange={setSearch}
           placeholder={t('list.search')}
           action={
             <IconButton
@@ -115,7 +113,7 @@ export function InboxScreen(): ReactNode {
         renderItem={(conversation) => <ConversationRow conversation={conversation} now={now} />}
         empty={
           search ? (
-            <NoSearchResults search={search} onClear={() => setSearchText('')} />
+            <NoSearchResults search={search} onClear={() => setSearch('')} />
           ) : (
             <EmptyInbox
               filter={filter}

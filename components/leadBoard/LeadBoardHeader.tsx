@@ -1,20 +1,20 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DebouncedSearchBar } from '@/components/common/DebouncedSearchBar';
 import { TabHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
-import { SearchBar } from '@/components/common/SearchBar';
 import { AddContactButton } from '@/components/contacts/AddContactButton';
 import type { ContactsView } from '@/components/contacts/useContactsView';
 import { useStageCounts } from '@/hooks/useStageCounts';
 
 export function LeadBoardHeader({ view }: { view: ContactsView }): ReactNode {
   const { t } = useTranslation(['segments', 'common']);
-  const [isSearching, setIsSearching] = useState(view.searchText !== '');
+  const [isSearching, setIsSearching] = useState(view.criteria.search !== '');
   const counts = useStageCounts(view.criteria.search);
 
   function toggleSearch(): void {
-    view.setSearchText('');
+    view.setSearch('');
     setIsSearching(!isSearching);
   }
 
@@ -37,9 +37,9 @@ export function LeadBoardHeader({ view }: { view: ContactsView }): ReactNode {
       }
     >
       {isSearching && (
-        <SearchBar
-          value={view.searchText}
-          onChange={view.setSearchText}
+        <DebouncedSearchBar
+          value={view.criteria.search}
+          onChange={view.setSearch}
           placeholder={t('list.search')}
           autoFocus
         />

@@ -1,24 +1,16 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { PAGE_THEME } from '@/jest/records';
 import { renderScreen } from '@/jest/renderScreen';
 
 import { type Block, BLOCK_TILES, type BlockType, createBlock } from '../blocks';
 import { PageEditorScreen } from '../PageEditorScreen';
 
-const COLORS = { background: '#FFFFFF', text: '#000000', muted: '#555555', accent: '#9A3F1E' };
-const THEME = {
-  id: 'brand',
-  fontPair: 'warm',
-  cardRadius: 12,
-  buttonRadius: 12,
-  surfaces: { page: COLORS, card: COLORS, tint: COLORS, accent: COLORS, inverse: COLORS },
-};
-
 function renderEditor(blocks: Block[]) {
   const content = { title: 'Offer', slug: 'offer', themeId: 'brand', blocks };
   return renderScreen(<PageEditorScreen />, {
     mockApi: (server) => {
-      server.onGet('/page-themes').reply(200, [THEME]);
+      server.onGet('/page-themes').reply(200, [PAGE_THEME]);
       server.onGet(/^\/pages\//).reply(200, { content, updatedAt: '2027-01-01T00:00:00Z' });
     },
   });
