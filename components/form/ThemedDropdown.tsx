@@ -17,6 +17,8 @@ const MIN_SEARCHABLE_OPTION_COUNT = 25;
 const DIALOG_HEIGHT = 440;
 const DIALOG_MARGIN = 16;
 
+type DropdownItem<Value> = Option<Value> & { id: string };
+
 interface ThemedDropdownProps<Value> extends FieldBinding<Value> {
   ref: RefObject<IDropdownRef | null>;
   label: string;
@@ -61,7 +63,7 @@ export function ThemedDropdown<Value>({
       labelField="label"
       valueField="id"
       value={items.find((item) => item.value === value) ?? null}
-      onChange={(option: (typeof items)[number]) => onChange(option.value)}
+      onChange={(option: DropdownItem<Value>) => onChange(option.value)}
       placeholder={placeholder}
       // The search slot is Dropdown's only fixed area, so it also holds the title.
       search={isDialog}
@@ -104,7 +106,7 @@ export function ThemedDropdown<Value>({
       selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE }}
       placeholderStyle={[TEXT_STYLES.body, { color: colors.muted }]}
       renderRightIcon={() => <Icon name="chevron-down" size={18} color="muted" />}
-      renderItem={(option: Option<Value>, isSelected = false) => (
+      renderItem={(option: DropdownItem<Value>, isSelected = false) => (
         <DropdownOption label={option.label} isSelected={isSelected} />
       )}
     />

@@ -13,12 +13,7 @@ import { useStageCounts } from '@/hooks/useStageCounts';
 import type { ContactResponse, Stage } from '@/services/api/generated';
 import { STAGES } from '@/utils/stages';
 
-import {
-  BOARD_GUTTER,
-  COLUMN_GAP,
-  getColumnStride,
-  getColumnWidth,
-} from './boardGeometry';
+import { BOARD_GUTTER, COLUMN_GAP, getColumnStride, getColumnWidth } from './boardGeometry';
 import { DraggedCard } from './DraggedCard';
 import { LeadColumn } from './LeadColumn';
 import { StageChips } from './StageChips';
