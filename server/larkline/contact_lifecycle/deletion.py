@@ -13,6 +13,7 @@ from larkline.contact_lifecycle.schemas import ContactDeletionPreview
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.models.bookings import Appointment
 from larkline.models.contacts import Contact
+from larkline.tags.assignments import set_tags_counted
 
 
 def build_deletion_preview(
@@ -44,6 +45,7 @@ def soft_delete_contacts(
         )
         .values(deleted_at=now)
     )
+    set_tags_counted(session, contact_ids, is_counted=False)
     invalidate_topics(session, workspace_id, *Topic)
 
 

@@ -9,6 +9,7 @@ from larkline.contacts.matching import find_matching_contact, lock_contact_addre
 from larkline.core.errors import NotFoundError
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.models.contacts import Contact
+from larkline.tags.assignments import set_tags_counted
 
 RETENTION_PERIOD = timedelta(days=30)
 
@@ -30,6 +31,7 @@ def restore_deleted_contact(session: Session, contact: Contact, now: datetime) -
         merge_into_contact(session, contact, email_owner, now)
         return email_owner
     contact.deleted_at = None
+    set_tags_counted(session, [contact.id], is_counted=True)
     invalidate_topics(session, contact.workspace_id, *Topic)
     return contact
 
@@ -48,6 +50,7 @@ def restore_deleted_contacts(
         .values(deleted_at=None)
         .returning(Contact.id)
     ).all()
+    set_tags_counted(session, restored_ids, is_counted=True)
     remaining_contacts = session.scalars(
         select(Contact).where(condition).order_by(Contact.deleted_at.desc()).with_for_update()
     ).all()

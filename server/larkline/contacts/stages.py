@@ -2,7 +2,7 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, literal, update
+from sqlalchemy import ARRAY, Uuid, any_, func, literal, update
 from sqlalchemy.orm import Session
 
 from larkline.core.invalidation import Topic, invalidate_topics
@@ -22,7 +22,12 @@ def change_stage(
             Contact.id == any_(literal(list(contact_ids), ARRAY(Uuid))),
             Contact.stage != stage,
         )
-        .values(stage=stage, stage_changed_at=now)
+        # With last_activity_at set here, record_events does not write each row a second time.
+        .values(
+            stage=stage,
+            stage_changed_at=now,
+            last_activity_at=func.greatest(Contact.last_activity_at, now),
+        )
         .returning(Contact.id)
     ).all()
     record_events(

@@ -34,7 +34,7 @@ class ContactCountDelta(CountDelta):
 
 
 class TagCountDelta(CountDelta):
-    """A change in the number of contacts with one tag, deleted contacts included."""
+    """A change in the number of live contacts with one tag."""
 
     __tablename__ = "tag_count_deltas"
 

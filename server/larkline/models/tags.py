@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from larkline.core.invalidation import Topic
@@ -29,3 +29,5 @@ class ContactTag(Base):
     )
     # The import that added the tag, so that its undo can remove it.
     import_id: Mapped[UUID | None]
+    # False while the contact is deleted, which takes it out of the tag's count in models.counts.
+    is_counted: Mapped[bool] = mapped_column(server_default=true())

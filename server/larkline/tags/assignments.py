@@ -4,7 +4,7 @@ from collections.abc import Collection, Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, Uuid, any_, delete, func, literal, select
+from sqlalchemy import ARRAY, Text, Uuid, any_, delete, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -32,9 +32,12 @@ def add_tags(
     """Add tags to contact_ids. A contact that already has a tag gets no event for it."""
     id_array = literal(list(contact_ids), ARRAY(Uuid))
     for tag in tags:
+        rows = select(Contact.id, literal(tag.id), Contact.deleted_at.is_(None)).where(
+            Contact.id == any_(id_array)
+        )
         tagged_ids = session.scalars(
             insert(ContactTag)
-            .from_select(["contact_id", "tag_id"], select(func.unnest(id_array), literal(tag.id)))
+            .from_select(["contact_id", "tag_id", "is_counted"], rows)
             .on_conflict_do_nothing()
             .returning(ContactTag.contact_id)
         ).all()
@@ -64,6 +67,16 @@ def transfer_tags(session: Session, source_contact_id: UUID, target_contact_id: 
         insert(ContactTag).from_select(["contact_id", "tag_id"], rows).on_conflict_do_nothing()
     )
     session.execute(delete(ContactTag).where(is_source_row))
+
+
+def set_tags_counted(session: Session, contact_ids: Collection[UUID], *, is_counted: bool) -> None:
+    """Take deleted contacts out of the counts of their tags, or put restored ones back."""
+    session.execute(
+        update(ContactTag)
+        .where(ContactTag.contact_id == any_(literal(list(contact_ids), ARRAY(Uuid))))
+        .values(is_counted=is_counted)
+        .execution_options(synchronize_session=False)
+    )
 
 
 def _record_change(

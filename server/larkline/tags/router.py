@@ -30,7 +30,7 @@ def list_tags(
         Tag.normalized_name.contains(normalize_tag_name(search), autoescape=True),
     )
     tags, next_cursor = fetch_page(session, statement, [Tag.normalized_name], cursor)
-    return Page(items=serialize_tags(session, workspace.id, tags), next_cursor=next_cursor)
+    return Page(items=serialize_tags(session, tags), next_cursor=next_cursor)
 
 
 @router.post("", status_code=201)
@@ -39,7 +39,7 @@ def create_tag(
 ) -> TagResponse:
     """Create a tag, or return the one that already has the name."""
     tags = get_or_create_tags(session, workspace.id, [body.name])
-    return serialize_tags(session, workspace.id, tags)[0]
+    return serialize_tags(session, tags)[0]
 
 
 @router.patch("/{tag_id}")
@@ -48,7 +48,7 @@ def rename_tag(
 ) -> TagResponse:
     tag = get_workspace_record(session, Tag, workspace.id, tag_id)
     set_tag_name(session, tag, body.name)
-    return serialize_tags(session, workspace.id, [tag])[0]
+    return serialize_tags(session, [tag])[0]
 
 
 @router.delete("/{tag_id}", status_code=204)

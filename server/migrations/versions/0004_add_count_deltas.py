@@ -36,9 +36,23 @@ CREATE FUNCTION count_changed_contact_tags() RETURNS trigger LANGUAGE plpgsql AS
 BEGIN
     INSERT INTO tag_count_deltas (tag_id, delta)
     SELECT tag_id, CASE TG_OP WHEN 'INSERT' THEN count(*) ELSE -count(*) END
-    FROM changed_rows
+    FROM changed_rows WHERE is_counted
     GROUP BY tag_id
     HAVING EXISTS (SELECT FROM tags WHERE tags.id = tag_id);
+    RETURN NULL;
+END $$;
+
+CREATE FUNCTION count_updated_contact_tags() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO tag_count_deltas (tag_id, delta)
+    SELECT tag_id, sum(delta)
+    FROM (
+        SELECT tag_id, 1 AS delta FROM new_rows WHERE is_counted
+        UNION ALL
+        SELECT tag_id, -1 FROM old_rows WHERE is_counted
+    ) AS changes
+    GROUP BY tag_id
+    HAVING sum(delta) <> 0;
     RETURN NULL;
 END $$;
 
@@ -53,18 +67,30 @@ CREATE TRIGGER count_inserts AFTER INSERT ON contact_tags REFERENCING NEW TABLE 
     FOR EACH STATEMENT EXECUTE FUNCTION count_changed_contact_tags();
 CREATE TRIGGER count_deletes AFTER DELETE ON contact_tags REFERENCING OLD TABLE AS changed_rows
     FOR EACH STATEMENT EXECUTE FUNCTION count_changed_contact_tags();
+CREATE TRIGGER count_updates AFTER UPDATE ON contact_tags
+    REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows
+    FOR EACH STATEMENT EXECUTE FUNCTION count_updated_contact_tags();
 """
 COUNT_EXISTING_ROWS = """
 INSERT INTO contact_count_deltas (workspace_id, stage, source, delta)
 SELECT workspace_id, stage, source, count(*) FROM contacts WHERE deleted_at IS NULL
 GROUP BY workspace_id, stage, source;
 
+UPDATE contact_tags SET is_counted = false
+WHERE contact_id IN (SELECT id FROM contacts WHERE deleted_at IS NOT NULL);
+
 INSERT INTO tag_count_deltas (tag_id, delta)
-SELECT tag_id, count(*) FROM contact_tags GROUP BY tag_id;
+SELECT tag_id, count(*) FROM contact_tags WHERE is_counted GROUP BY tag_id;
 """
 
 
 def upgrade() -> None:
+    # A write between the counting and the triggers' creation would be missed.
+    op.execute("LOCK contacts, contact_tags")
+    op.add_column(
+        "contact_tags",
+        sa.Column("is_counted", sa.Boolean(), nullable=False, server_default=sa.true()),
+    )
     op.create_table(
         "contact_count_deltas",
         sa.Column("id", sa.BigInteger(), sa.Identity(), primary_key=True),
@@ -81,6 +107,5 @@ def upgrade() -> None:
         sa.Column("delta", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["tag_id"], ["tags.id"], ondelete="CASCADE"),
     )
-    # Creating a trigger blocks writes until the commit, so no row is missed or counted twice.
-    op.execute(CREATE_TRIGGERS)
     op.execute(COUNT_EXISTING_ROWS)
+    op.execute(CREATE_TRIGGERS)

@@ -4,6 +4,9 @@ from sqlalchemy import delete, select, update
 from larkline.contacts.tasks import compact_counts
 from larkline.models.contacts import Contact, Stage
 from larkline.models.counts import ContactCountDelta, TagCountDelta
+from larkline.tags.assignments import add_tags
+from larkline.tags.names import get_or_create_tags
+from tests.clock import NOW
 from tests.factories.contacts import create_contact
 
 
@@ -33,6 +36,23 @@ def test_counts_include_a_restored_contact(client, contacts):
     client.post(f"/contacts/{contacts[0].id}/restore")
 
     assert get_counts(client) == {"total": 3, "vip": 3}
+
+
+def test_counts_include_contacts_restored_together(client, contacts):
+    client.post("/contact-deletions", json={"selection": {"filter": {}}})
+
+    client.post("/contact-restorations", json={"deletedAt": None})
+
+    assert get_counts(client) == {"total": 3, "vip": 3}
+
+
+def test_a_tag_added_to_a_deleted_contact_is_not_counted(client, session, workspace):
+    contact = create_contact(session, workspace, deleted_at=NOW)
+
+    add_tags(session, [contact.id], get_or_create_tags(session, workspace.id, ["vip"]), NOW)
+    session.commit()
+
+    assert get_counts(client) == {"total": 0, "vip": 0}
 
 
 def test_a_purged_contact_is_not_subtracted_twice(client, session, contacts):
