@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { BULK_REQUEST_OPTIONS } from '@/services/api/createRetryingInstance';
 import { restoreContactsMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { showToast } from '@/services/toast';
 
@@ -13,7 +14,7 @@ interface ContactRestoration {
 export function useRestoreContacts(): ContactRestoration {
   const { t } = useTranslation('contacts');
   const { mutate, isPending } = useMutation({
-    ...restoreContactsMutation(),
+    ...restoreContactsMutation(BULK_REQUEST_OPTIONS),
     onSuccess: ({ count }) => showToast({ message: t('deleted.restored', { count }) }),
   });
   return {

@@ -8,6 +8,7 @@ import type { SheetControl } from '@/components/common/Sheet';
 import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
 import { useDeletionPreview } from '@/hooks/useContactPreviews';
 import { useRestoreContacts } from '@/hooks/useRestoreContacts';
+import { BULK_REQUEST_OPTIONS } from '@/services/api/createRetryingInstance';
 import type { ContactSelection } from '@/services/api/generated';
 import { deleteContactsMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { showToast } from '@/services/toast';
@@ -31,7 +32,7 @@ export function DeleteContactsSheet({
   const { restoreContacts } = useRestoreContacts();
   const preview = useDeletionPreview(selection, isOpen);
   const deletion = useMutation({
-    ...deleteContactsMutation(),
+    ...deleteContactsMutation(BULK_REQUEST_OPTIONS),
     onSuccess: ({ count, deletedAt }) => {
       closeSheet();
       onDeleted();

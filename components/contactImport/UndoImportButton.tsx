@@ -9,6 +9,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { useImportCacheWriter } from '@/hooks/useContactImport';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { BULK_REQUEST_OPTIONS } from '@/services/api/createRetryingInstance';
 import { undoContactImportMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 
 const EFFECTS = [
@@ -21,7 +22,7 @@ export function UndoImportButton({ importId }: { importId: string }): ReactNode 
   const { t } = useTranslation('imports', { keyPrefix: 'undo' });
   const confirmation = useDisclosure();
   const undoImport = useMutation({
-    ...undoContactImportMutation(),
+    ...undoContactImportMutation(BULK_REQUEST_OPTIONS),
     onSuccess: useImportCacheWriter(),
     onSettled: confirmation.onClose,
   });

@@ -8,6 +8,7 @@ import { DeleteContactsSheet } from '@/components/contactDetail/DeleteContactsSh
 import { TagPickerSheet } from '@/components/tags/TagPickerSheet';
 import { useContactExport } from '@/hooks/useContactExport';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { BULK_REQUEST_OPTIONS } from '@/services/api/createRetryingInstance';
 import {
   changeStageInBulkMutation,
   changeTagsInBulkMutation,
@@ -43,7 +44,7 @@ function useTagAction(
   const sheet = useDisclosure();
   const isAdding = operation === 'add';
   const change = useMutation({
-    ...changeTagsInBulkMutation(),
+    ...changeTagsInBulkMutation(BULK_REQUEST_OPTIONS),
     onSuccess: (result) => {
       showToast({ message: t(`bulk.${operation}Tags.done`, { count: result.count }) });
       stopSelecting();
@@ -76,7 +77,7 @@ function useStageAction({ body, count, stopSelecting }: SelectionControl): BulkA
   const { t } = useTranslation(['segments', 'contacts']);
   const sheet = useDisclosure();
   const change = useMutation({
-    ...changeStageInBulkMutation(),
+    ...changeStageInBulkMutation(BULK_REQUEST_OPTIONS),
     onSuccess: (result, request) => {
       const stage = t(`contacts:stages.${request.body.stage}`);
       showToast({ message: t('bulk.stage.done', { count: result.count, stage }) });

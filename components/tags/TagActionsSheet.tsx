@@ -6,6 +6,7 @@ import { ActionSheet } from '@/components/common/ActionSheet';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import type { SheetControl } from '@/components/common/Sheet';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { BULK_REQUEST_OPTIONS } from '@/services/api/createRetryingInstance';
 import type { TagResponse } from '@/services/api/generated';
 import { deleteTagMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { showToast } from '@/services/toast';
@@ -27,7 +28,7 @@ export function TagActionsSheet({
   const renameSheet = useDisclosure();
   const deleteSheet = useDisclosure();
   const deletion = useMutation({
-    ...deleteTagMutation(),
+    ...deleteTagMutation(BULK_REQUEST_OPTIONS),
     onSuccess: () => {
       deleteSheet.onClose();
       showToast({ message: t('tags.deleted') });
