@@ -22,10 +22,11 @@ from sqlalchemy.orm import Session
 
 from larkline.automations.batch_queries import build_batch_limit, match_batch_ids
 from larkline.automations.definition import AutomationDefinition
-from larkline.automations.run_log import StepResult, log_result, match_ids
+from larkline.automations.run_log import StepResult, log_result
 from larkline.automations.starting import start_runs
 from larkline.automations.storage import load_definitions
 from larkline.automations.triggers import LessonTrigger, TagTrigger, Trigger
+from larkline.core.id_arrays import match_ids
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.models.automations import Automation, AutomationRun, RunOutcome
 from larkline.models.contacts import Contact

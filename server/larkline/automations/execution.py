@@ -10,12 +10,13 @@ from sqlalchemy.orm import Session
 
 from larkline.automations.message_steps import collect_message_results
 from larkline.automations.run_batches import RunState, claim_due_runs
-from larkline.automations.run_log import StepResult, build_failure, match_ids
+from larkline.automations.run_log import StepResult, build_failure
 from larkline.automations.step_effects import StepError, find_matching_ids, perform_step
 from larkline.automations.steps import EmailStep, Step, WaitStep
 from larkline.automations.stopping import CancellationReason
 from larkline.automations.storage import load_definition, load_flows
 from larkline.automations.transitions import apply_results
+from larkline.core.id_arrays import match_ids
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.events.recording import set_causing_automations
 from larkline.models.automations import Automation, RunOutcome, RunStatus

@@ -9,9 +9,10 @@ from uuid import UUID
 from sqlalchemy import or_, select, update
 from sqlalchemy.orm import Session, defer
 
-from larkline.automations.run_log import StepResult, build_failure, match_ids
+from larkline.automations.run_log import StepResult, build_failure
 from larkline.campaigns.content import EmailContent, TextMessageContent, build_message_parts
 from larkline.campaigns.marketing_messages import queue_marketing_messages
+from larkline.core.id_arrays import match_ids
 from larkline.models.automations import AutomationRun, RunOutcome, RunStatus
 from larkline.models.contacts import Contact
 from larkline.models.messaging import Message, MessageStatus

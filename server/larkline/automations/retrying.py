@@ -6,9 +6,10 @@ from sqlalchemy import exists, or_, select, tuple_, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session, aliased
 
-from larkline.automations.run_log import StepResult, log_result, match_ids
+from larkline.automations.run_log import StepResult, log_result
 from larkline.contacts.records import get_live_contact
 from larkline.core.errors import ConflictError
+from larkline.core.id_arrays import match_ids
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.messaging.leases import requeue_failed_messages
 from larkline.models.automations import (

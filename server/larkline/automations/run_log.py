@@ -4,11 +4,6 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
-    ColumnElement,
-    SQLColumnExpression,
-    Uuid,
-    any_,
     insert,
     literal,
     select,
@@ -35,11 +30,6 @@ def build_failure(reason: str | None, attempt_number: int, now: datetime) -> Ste
     has_retry = attempt_number <= len(RETRY_DELAYS)
     resume_at = now + RETRY_DELAYS[attempt_number - 1] if has_retry else None
     return StepResult(RunOutcome.FAILED, reason, resume_at, attempt_number)
-
-
-def match_ids(column: SQLColumnExpression[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:
-    """As `in_`, but with one array parameter for any number of ids."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
 def log_result(

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from larkline.automations.message_steps import queue_step_messages
-from larkline.automations.run_log import StepResult, match_ids
+from larkline.automations.run_log import StepResult
 from larkline.automations.steps import (
     BranchStep,
     CourseStep,
@@ -19,6 +19,7 @@ from larkline.automations.steps import (
     WaitStep,
 )
 from larkline.contacts.stages import change_stage
+from larkline.core.id_arrays import match_ids
 from larkline.enrollments.access import grant_course
 from larkline.models.automations import RunOutcome
 from larkline.models.contacts import Contact

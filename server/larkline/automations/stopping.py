@@ -5,7 +5,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, func, select, update
 from sqlalchemy.orm import Session
 
-from larkline.automations.run_log import StepResult, log_result, match_ids
+from larkline.automations.run_log import StepResult, log_result
+from larkline.core.id_arrays import match_ids
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.messaging.leases import skip_unsent_messages
 from larkline.models.automations import (

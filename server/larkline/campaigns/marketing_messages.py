@@ -5,11 +5,12 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Uuid, func, insert, literal, select
+from sqlalchemy import func, insert, literal, select
 from sqlalchemy.orm import Session
 
 from larkline.campaigns.click_tracking import MESSAGE_ID_FIELD
 from larkline.campaigns.content import MessageParts, get_merge_values, personalize_message
+from larkline.core.id_arrays import build_id_array
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.inbox.restrictions import get_contact_address
 from larkline.models.campaigns import SkipReason
@@ -82,8 +83,8 @@ def _insert_timeline_events(
     session: Session, workspace_id: UUID, message_rows: list[dict[str, Any]], now: datetime
 ) -> None:
     """Unlike record_events, this does not make a whole audience recently active."""
-    contact_ids = literal([row["contact_id"] for row in message_rows], ARRAY(Uuid))
-    message_ids = literal([row["id"] for row in message_rows], ARRAY(Uuid))
+    contact_ids = build_id_array(row["contact_id"] for row in message_rows)
+    message_ids = build_id_array(row["id"] for row in message_rows)
     events = select(
         func.unnest(contact_ids).label("contact_id"),
         func.unnest(message_ids).label("subject_id"),

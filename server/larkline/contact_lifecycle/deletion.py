@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, literal, update
+from sqlalchemy import update
 from sqlalchemy.orm import Session, selectinload
 
 from larkline.automations.stopping import cancel_contact_runs, count_contact_runs
@@ -10,6 +10,7 @@ from larkline.bookings.cancellation import cancel_appointment
 from larkline.bookings.locking import lock_calendar
 from larkline.bookings.queries import select_upcoming_appointments
 from larkline.contact_lifecycle.schemas import ContactDeletionPreview
+from larkline.core.id_arrays import match_ids
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.models.bookings import Appointment
 from larkline.models.contacts import Contact
@@ -41,7 +42,7 @@ def soft_delete_contacts(
         update(Contact)
         .where(
             Contact.workspace_id == workspace_id,
-            Contact.id == any_(literal(contact_ids, ARRAY(Uuid))),
+            match_ids(Contact.id, contact_ids),
         )
         .values(deleted_at=now)
     )
@@ -54,7 +55,7 @@ def _list_future_appointments(
 ) -> Sequence[Appointment]:
     return session.scalars(
         select_upcoming_appointments(workspace_id, now)
-        .where(Appointment.contact_id == any_(literal(contact_ids, ARRAY(Uuid))))
+        .where(match_ids(Appointment.contact_id, contact_ids))
         .options(selectinload(Appointment.payment))
     ).all()
 

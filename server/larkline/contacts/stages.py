@@ -2,9 +2,10 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, func, literal, update
+from sqlalchemy import func, update
 from sqlalchemy.orm import Session
 
+from larkline.core.id_arrays import match_ids
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.events.recording import record_events
 from larkline.models.contacts import Contact, Stage
@@ -19,7 +20,7 @@ def change_stage(
         update(Contact)
         .where(
             Contact.workspace_id == workspace_id,
-            Contact.id == any_(literal(list(contact_ids), ARRAY(Uuid))),
+            match_ids(Contact.id, contact_ids),
             Contact.stage != stage,
         )
         # With last_activity_at set here, record_events does not write each row a second time.

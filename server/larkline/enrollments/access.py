@@ -4,10 +4,11 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, Uuid, any_, func, literal, select, update
+from sqlalchemy import Text, any_, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from larkline.core.id_arrays import build_id_array, match_ids
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.events.recording import record_events
 from larkline.models.courses import Course, Enrollment, EnrollmentSource
@@ -29,7 +30,7 @@ def grant_course(
     Only a contact that had no access gets an event and an invitation.
     """
     session.flush()
-    id_array = literal(list(contact_ids), ARRAY(Uuid))
+    id_array = build_id_array(contact_ids)
     values = {
         "workspace_id": course.workspace_id,
         "course_id": course.id,
@@ -87,7 +88,7 @@ def revoke_course(
     removed_sources = [item.value for item in EnrollmentSource if source in (None, item)]
     statement = update(Enrollment).where(
         Enrollment.course_id == course.id,
-        Enrollment.contact_id == any_(literal(list(contact_ids), ARRAY(Uuid))),
+        match_ids(Enrollment.contact_id, contact_ids),
         Enrollment.sources.overlap(removed_sources),
     )
     revoked_ids = session.scalars(

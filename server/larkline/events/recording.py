@@ -4,9 +4,10 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_jsonable_python
-from sqlalchemy import ARRAY, Uuid, any_, func, insert, literal, select, update
+from sqlalchemy import any_, func, insert, literal, select, update
 from sqlalchemy.orm import Session
 
+from larkline.core.id_arrays import build_id_array
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.models.contacts import Contact
 from larkline.models.events import Event, EventType
@@ -40,7 +41,7 @@ def record_events(
     if not contact_ids:
         return
     session.flush()
-    id_array = literal(list(contact_ids), ARRAY(Uuid))
+    id_array = build_id_array(contact_ids)
     shared_values = {
         "workspace_id": workspace_id,
         "type": event_type,

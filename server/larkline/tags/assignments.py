@@ -4,10 +4,11 @@ from collections.abc import Collection, Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, Uuid, any_, delete, func, literal, select, update
+from sqlalchemy import ARRAY, Text, any_, delete, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from larkline.core.id_arrays import build_id_array, match_ids
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.enrollments.tag_access import grant_tag_courses, revoke_tag_courses
 from larkline.events.recording import record_events
@@ -30,7 +31,7 @@ def add_tags(
     session: Session, contact_ids: Collection[UUID], tags: Iterable[Tag], now: datetime
 ) -> None:
     """Add tags to contact_ids. A contact that already has a tag gets no event for it."""
-    id_array = literal(list(contact_ids), ARRAY(Uuid))
+    id_array = build_id_array(contact_ids)
     for tag in tags:
         rows = select(Contact.id, literal(tag.id), Contact.deleted_at.is_(None)).where(
             Contact.id == any_(id_array)
@@ -48,7 +49,7 @@ def add_tags(
 def remove_tags(
     session: Session, contact_ids: Collection[UUID], tags: Iterable[Tag], now: datetime
 ) -> None:
-    id_array = literal(list(contact_ids), ARRAY(Uuid))
+    id_array = build_id_array(contact_ids)
     for tag in tags:
         untagged_ids = session.scalars(
             delete(ContactTag)
@@ -73,7 +74,7 @@ def set_tags_counted(session: Session, contact_ids: Collection[UUID], *, is_coun
     """Take deleted contacts out of the counts of their tags, or put restored ones back."""
     session.execute(
         update(ContactTag)
-        .where(ContactTag.contact_id == any_(literal(list(contact_ids), ARRAY(Uuid))))
+        .where(match_ids(ContactTag.contact_id, contact_ids))
         .values(is_counted=is_counted)
         .execution_options(synchronize_session=False)
     )

@@ -87,25 +87,20 @@ def test_email_of_another_contact_is_rejected(client, session, workspace, contac
     assert patch_contact(client, contact.id, email=other.email)["code"] == "duplicate_email"
 
 
-def patch_stage(client, contact, stage, edited_at):
-    body = {"stage": stage, "updatedAt": edited_at.isoformat()}
-    return client.patch(f"/contacts/{contact.id}", json=body).json()
-
-
 def test_stage_edit_older_than_an_automatic_move_conflicts(client, session, contact, clock):
     clock.advance_time(hours=2)
     change_stage(session, contact.workspace_id, [contact.id], Stage.CUSTOMER, clock.time)
     session.commit()
 
-    result = patch_stage(client, contact, "contacted", NOW + timedelta(hours=1))
+    result = patch_contact(client, contact.id, NOW + timedelta(hours=1), stage="contacted")
 
     assert (result["conflict"], result["record"]["stage"]) == (True, "customer")
 
 
 def test_second_queued_stage_edit_applies(client, contact, clock):
     clock.advance_time(hours=3)
-    patch_stage(client, contact, "contacted", NOW + timedelta(hours=1))
+    patch_contact(client, contact.id, NOW + timedelta(hours=1), stage="contacted")
 
-    result = patch_stage(client, contact, "qualified", NOW + timedelta(hours=2))
+    result = patch_contact(client, contact.id, NOW + timedelta(hours=2), stage="qualified")
 
     assert result["record"]["stage"] == "qualified"

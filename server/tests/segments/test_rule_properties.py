@@ -40,6 +40,7 @@ POSITIVE_RULES = st.one_of(
         ["is", "before", "after", "is_set"],
         st.dates(NOW.date() - timedelta(days=12), NOW.date()).map(str),
     ),
+    build_rule_strategy(["search"], ["contains"], st.sampled_from(["ann lee", "re", "555-01"])),
     build_rule_strategy(DATE_FIELDS, ["in_last_days"], st.integers(1, 12)),
     build_rule_strategy(["followUpDue", "emailOptOut", "hasBooked", "hasPaid"], ["is"], st.none()),
 )
