@@ -15,7 +15,8 @@ import { STAGE_TONES } from '@/utils/stages';
 
 import { StatusLine } from './StatusLine';
 
-const MAX_SHOWN_TAG_COUNT = 2;
+// Two tags are shown if their names fit the card together, and otherwise one.
+const MAX_TAG_PAIR_LENGTH = 22;
 
 interface ContactCardProps {
   contact: LocalContact;
@@ -74,10 +75,11 @@ export function ContactCard({
 }
 
 function TagBadges({ tags }: { tags: string[] }): ReactNode {
-  const hiddenCount = tags.length - MAX_SHOWN_TAG_COUNT;
+  const shownCount = tags.slice(0, 2).join('').length <= MAX_TAG_PAIR_LENGTH ? 2 : 1;
+  const hiddenCount = tags.length - shownCount;
   return (
     <View className="mt-1.5 flex-row gap-1">
-      {tags.slice(0, MAX_SHOWN_TAG_COUNT).map((tag) => (
+      {tags.slice(0, shownCount).map((tag) => (
         <View key={tag} className="shrink">
           <Badge label={tag} />
         </View>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipBar, RemovableChip } from '@/components/common/Chip';
+import { useContactCount } from '@/hooks/useContactCount';
 import { toggleItem } from '@/utils/arrays';
 
 import { isFilterEmpty, type ListFilter } from './listFilter';
@@ -20,11 +21,13 @@ export function FilterBar({ filter, onChange, onOpenSheet }: FilterBarProps): Re
   const { t } = useTranslation(['segments', 'contacts']);
   const { segmentId, stages, tags, followUpDue } = filter;
   const segments = useSegmentChoices();
+  const contactCount = useContactCount();
 
   function updateFilter(changes: Partial<ListFilter>): void {
     onChange({ ...filter, ...changes });
   }
 
+  if (isFilterEmpty(filter) && contactCount === 0) return null;
   if (isFilterEmpty(filter))
     return (
       <ChipBar key="segments">

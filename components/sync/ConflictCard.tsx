@@ -16,6 +16,9 @@ import type { LoggedEdit } from '@/services/offline/editLog';
 import { useEditDescriptions } from './useEditDescriptions';
 import { useResubmission } from './useResubmission';
 
+// The two values stack if one needs more than half of the row.
+const VALUE_CLASS_NAME = 'min-w-[48%] max-w-full grow rounded-input p-3';
+
 interface ConflictCardProps {
   entry: LoggedEdit;
   changes: ContactUpdate;
@@ -43,14 +46,14 @@ export function ConflictCard({ entry, changes, serverContact }: ConflictCardProp
             <AppText variant="label" color="secondary">
               {label}
             </AppText>
-            <View className="flex-row gap-2">
-              <View className="flex-1 rounded-input bg-input p-3">
+            <View className="flex-row flex-wrap gap-2">
+              <View className={`${VALUE_CLASS_NAME} bg-input`}>
                 <AppText variant="caption">{t('conflict.saved')}</AppText>
                 <AppText variant="row">
                   {savedFields.find((field) => field.key === key)?.text || t('blank')}
                 </AppText>
               </View>
-              <View className="flex-1 rounded-input bg-blue-tint p-3">
+              <View className={`${VALUE_CLASS_NAME} bg-blue-tint`}>
                 <AppText variant="caption" color="blue">
                   {t('conflict.yours')}
                 </AppText>

@@ -52,15 +52,15 @@ export function RejectedEditCard({
           <IconButton
             icon="copy-outline"
             label={t('rejected.copy')}
-            onPress={() => void copyText(edits.map(describeEdit).join('\n'))}
+            onPress={() => void copyText([name, ...edits.map(describeEdit)].join('\n'))}
           />
         }
       />
       <View className="gap-3 px-3.5 pb-3.5">
         {laterEdits.map((laterEdit, index) => (
-          <AppText key={index} variant="secondary" numberOfLines={3}>
-            {describeEdit(laterEdit)}
-          </AppText>
+          <View key={index} className="rounded-input bg-input p-3">
+            <AppText numberOfLines={3}>{describeEdit(laterEdit)}</AppText>
+          </View>
         ))}
         <Notice
           tone="red"

@@ -66,7 +66,7 @@ export function useEditDescriptions(): EditDescriptions {
         return [
           t('edits.create'),
           ...describeFields(edit.body)
-            .filter(({ key }) => key !== 'stage')
+            .filter(({ key }) => !['firstName', 'lastName', 'stage'].includes(key))
             .map(({ text }) => text),
           ...(edit.body.tags ?? []),
         ]

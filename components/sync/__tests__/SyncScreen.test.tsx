@@ -23,3 +23,24 @@ it('opens the page of a conflicting draft', async () => {
 
   expect(await screen.findByText('route: /page/page-1')).toBeOnTheScreen();
 });
+
+it('asks before discarding a rejected edit', async () => {
+  const edit = {
+    type: 'note',
+    contact: { id: 'ann', displayName: 'Ann' },
+    body: { body: 'Hello' },
+  };
+  const entry = {
+    formatVersion: 1,
+    sequenceNumber: 1,
+    status: 'rejected',
+    errorCode: 'not_found',
+    edit,
+  };
+  await AsyncStorage.setItem('test/edit/000000001', JSON.stringify(entry));
+  await renderScreen(<SyncScreen />);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+
+  expect(await screen.findByText('Discard this change?')).toBeOnTheScreen();
+});
