@@ -7,7 +7,6 @@ from sqlalchemy.orm import Session
 from larkline.availability.booking_types import build_booking_index_url, build_booking_url
 from larkline.availability.schemas import (
     BookingPageResponse,
-    BookingTypeArchiveUpdate,
     BookingTypeCreate,
     BookingTypeFields,
     BookingTypeResponse,
@@ -18,6 +17,7 @@ from larkline.forms.records import get_live_form
 from larkline.models.availability import BookingType
 from larkline.runtime.context import get_settings
 from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession, Now
+from larkline.workspaces.archiving import ArchiveUpdate, build_archive_filter
 from larkline.workspaces.dependencies import CurrentWorkspace
 from larkline.workspaces.scoping import find_repeated_create, get_workspace_record
 
@@ -38,7 +38,7 @@ def list_booking_types(
 ) -> Page[BookingTypeResponse]:
     statement = select(BookingType).where(
         BookingType.workspace_id == workspace.id,
-        BookingType.archived_at.is_not(None) if archived else BookingType.archived_at.is_(None),
+        build_archive_filter(BookingType.archived_at, archived),
     )
     booking_types, next_cursor = fetch_page(
         session, statement, [BookingType.created_at, BookingType.id], cursor
@@ -85,14 +85,14 @@ def update_booking_type(
 @router.put("/booking-types/{booking_type_id}/archived")
 def set_booking_type_archived(
     booking_type_id: UUID,
-    body: BookingTypeArchiveUpdate,
+    body: ArchiveUpdate,
     workspace: CurrentWorkspace,
     session: DatabaseSession,
     now: Now,
 ) -> BookingTypeResponse:
     """Close or reopen the public page. Existing appointments are not changed."""
     booking_type = get_workspace_record(session, BookingType, workspace.id, booking_type_id)
-    booking_type.archived_at = now if body.is_archived else None
+    booking_type.archived_at = body.get_archived_at(now)
     return _serialize_booking_type(session, booking_type)
 
 

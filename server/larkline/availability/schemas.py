@@ -84,10 +84,6 @@ class BookingTypeResponse(BookingTypeFields):
     booking_url: str
 
 
-class BookingTypeArchiveUpdate(ApiModel):
-    is_archived: bool
-
-
 class BookingPageResponse(ApiModel):
     url: str
 

@@ -11,13 +11,13 @@ from larkline.booking_pages.texts import TEXT_BY_ERROR_CODE, describe_change_pol
 from larkline.bookings.visitor_details import find_intake_form
 from larkline.branding.brand import build_brand
 from larkline.branding.pages import render_page
-from larkline.core.errors import NotFoundError
 from larkline.forms.fields import parse_fields
 from larkline.models.availability import BookingType
 from larkline.models.workspaces import Workspace
 from larkline.packages.links import build_purchase_url, get_purchase_by_token
 from larkline.payments.checkouts import can_take_payments
 from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession, Now
+from larkline.workspaces.scoping import get_public_record
 
 router = APIRouter()
 
@@ -31,9 +31,7 @@ def show_booking_page(
     package_token: Annotated[str, Query(alias="package")] = "",
     referrer: Annotated[str, Query(alias="ref")] = "",
 ) -> Response:
-    booking_type = session.get(BookingType, booking_type_id)
-    if booking_type is None:
-        raise NotFoundError(f"BookingType id={booking_type_id} does not exist")
+    booking_type = get_public_record(session, BookingType, booking_type_id)
     workspace = session.get_one(Workspace, booking_type.workspace_id)
     brand = build_brand(runtime.settings, workspace)
 

@@ -10,13 +10,14 @@ from sqlalchemy.orm import selectinload
 from larkline.availability.feed_router import FEED_TOKEN_PURPOSE
 from larkline.booking_pages.client_pages import LinkedAppointment
 from larkline.bookings.calendar_files import build_client_calendar, build_owner_calendar
-from larkline.bookings.formatting import describe_location
+from larkline.bookings.formatting import describe_location_with_link
 from larkline.core.errors import NotFoundError
 from larkline.core.signed_ids import verify_signed_id
 from larkline.models.availability import AppointmentFeed
 from larkline.models.bookings import Appointment, AppointmentStatus
 from larkline.models.workspaces import Workspace
 from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession, Now
+from larkline.workspaces.scoping import get_public_record
 
 FEED_PAST_RANGE = timedelta(days=90)
 
@@ -29,7 +30,7 @@ def build_google_calendar_url(appointment: Appointment) -> str:
         "action": "TEMPLATE",
         "text": f"{appointment.name} with {appointment.workspace.name}",
         "dates": "/".join(f"{instant.astimezone(UTC):%Y%m%dT%H%M%SZ}" for instant in instants),
-        "location": describe_location(appointment),
+        "location": describe_location_with_link(appointment),
     }
     return f"https://calendar.google.com/calendar/render?{urlencode(parameters)}"
 
@@ -39,9 +40,7 @@ def download_appointment_feed(
     token: str, session: DatabaseSession, runtime: CurrentRuntime, now: Now
 ) -> Response:
     feed_id = verify_signed_id(runtime.settings, FEED_TOKEN_PURPOSE, token)
-    feed = session.get(AppointmentFeed, feed_id)
-    if feed is None:
-        raise NotFoundError(f"AppointmentFeed id={feed_id} was revoked")
+    feed = get_public_record(session, AppointmentFeed, feed_id)
     appointments = session.scalars(
         select(Appointment)
         .options(selectinload(Appointment.booking_type))

@@ -10,9 +10,9 @@ from larkline.booking_pages.client_pages import (
 )
 from larkline.bookings.locking import lock_appointment
 from larkline.bookings.self_service import (
-    calculate_client_refund,
     can_client_change,
     cancel_as_client,
+    compute_client_refund,
 )
 from larkline.models.bookings import AppointmentStatus
 from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession, Now
@@ -28,7 +28,7 @@ def show_cancel_page(appointment: LinkedAppointment, runtime: CurrentRuntime, no
         "booking_pages/cancel.html",
         runtime.settings,
         appointment,
-        refund_minor=calculate_client_refund(appointment),
+        refund_minor=compute_client_refund(appointment),
     )
 
 

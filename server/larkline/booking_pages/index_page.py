@@ -8,11 +8,11 @@ from sqlalchemy import select
 
 from larkline.branding.brand import build_brand
 from larkline.branding.pages import render_page
-from larkline.core.errors import NotFoundError
 from larkline.models.availability import BookingType
 from larkline.models.packages import Package
 from larkline.models.workspaces import Workspace
 from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession
+from larkline.workspaces.scoping import get_public_record
 
 router = APIRouter()
 
@@ -21,9 +21,7 @@ router = APIRouter()
 def show_index_page(
     workspace_id: UUID, session: DatabaseSession, runtime: CurrentRuntime
 ) -> HTMLResponse:
-    workspace = session.get(Workspace, workspace_id)
-    if workspace is None:
-        raise NotFoundError(f"Workspace id={workspace_id} does not exist")
+    workspace = get_public_record(session, Workspace, workspace_id)
     booking_types = session.scalars(
         select(BookingType)
         .where(BookingType.workspace_id == workspace_id, BookingType.archived_at.is_(None))

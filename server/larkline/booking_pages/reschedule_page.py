@@ -6,7 +6,6 @@ from sqlalchemy.orm import Session
 
 from larkline.availability.schemas import SlotList
 from larkline.availability.slot_router import SlotRange
-from larkline.availability.slots import list_available_slots
 from larkline.booking_pages.client_pages import (
     LinkedAppointment,
     redirect_to_appointment,
@@ -16,6 +15,7 @@ from larkline.booking_pages.slot_picker import build_slot_picker
 from larkline.booking_pages.texts import TEXT_BY_ERROR_CODE
 from larkline.bookings.checks import SlotUnavailableError
 from larkline.bookings.locking import lock_appointment
+from larkline.bookings.rescheduling import list_alternative_slots
 from larkline.bookings.self_service import can_client_change, reschedule_as_client
 from larkline.core.schemas import BoundedInstant
 from larkline.core.time_zones import TimeZoneName
@@ -30,11 +30,7 @@ router = APIRouter(prefix="/booking/{token}")
 def list_reschedule_slots(
     appointment: LinkedAppointment, slot_range: SlotRange, session: DatabaseSession, now: Now
 ) -> SlotList:
-    workspace, booking_type = appointment.workspace, appointment.booking_type
-    slots = list_available_slots(
-        session, workspace, booking_type, *slot_range, now, moved_appointment=appointment
-    )
-    return SlotList(items=[slot for slot in slots if slot.start_at != appointment.start_at])
+    return SlotList(items=list_alternative_slots(session, appointment, slot_range, now))
 
 
 @router.get("/reschedule")

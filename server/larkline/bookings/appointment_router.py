@@ -5,11 +5,10 @@ from fastapi import APIRouter, Depends
 
 from larkline.availability.schemas import SlotList
 from larkline.availability.slot_router import SlotRange
-from larkline.availability.slots import list_available_slots
 from larkline.bookings import cancellation
 from larkline.bookings.attendance import mark_no_show, undo_no_show
 from larkline.bookings.locking import lock_appointment
-from larkline.bookings.rescheduling import move_appointment
+from larkline.bookings.rescheduling import list_alternative_slots, move_appointment
 from larkline.bookings.schemas import (
     AppointmentCancellation,
     AppointmentDetail,
@@ -45,16 +44,7 @@ def get_appointment(appointment: PathAppointment, session: DatabaseSession) -> A
 def list_reschedule_slots(
     appointment: PathAppointment, slot_range: SlotRange, session: DatabaseSession, now: Now
 ) -> SlotList:
-    """Return the slots of the appointment's type as if the appointment did not exist."""
-    slots = list_available_slots(
-        session,
-        appointment.workspace,
-        appointment.booking_type,
-        *slot_range,
-        now,
-        moved_appointment=appointment,
-    )
-    return SlotList(items=slots)
+    return SlotList(items=list_alternative_slots(session, appointment, slot_range, now))
 
 
 @router.post("/reschedule")

@@ -6,7 +6,7 @@ from datetime import UTC, datetime
 from icalendar import Calendar, Event, vText
 
 from larkline.availability.feed_parsing import APPOINTMENT_UID_SUFFIX
-from larkline.bookings.formatting import describe_location
+from larkline.bookings.formatting import describe_location_with_link
 from larkline.bookings.links import build_manage_url
 from larkline.core.settings import Settings
 from larkline.models.bookings import Appointment, AppointmentStatus
@@ -57,7 +57,7 @@ def _build_event(appointment: Appointment, other_party_name: str, timestamp: dat
     event.add("dtstart", appointment.start_at.astimezone(UTC))
     event.add("dtend", appointment.end_at.astimezone(UTC))
     event.add("summary", f"{appointment.name} with {other_party_name}")
-    event.add("location", describe_location(appointment))
+    event.add("location", describe_location_with_link(appointment))
     event.add("status", "CANCELLED" if is_cancelled else "CONFIRMED")
     return event
 

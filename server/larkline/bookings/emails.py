@@ -6,10 +6,11 @@ from datetime import datetime
 from sqlalchemy.orm import Session
 
 from larkline.bookings.calendar_files import build_invitation
-from larkline.bookings.formatting import describe_location, format_appointment_time, get_video_url
+from larkline.bookings.formatting import describe_location, format_local_instant, get_video_url
 from larkline.bookings.links import build_manage_url
 from larkline.bookings.message_templates import MessageText, render_message_text
 from larkline.branding.brand import build_brand
+from larkline.core.durations import format_duration
 from larkline.core.settings import Settings
 from larkline.core.templates import render_email
 from larkline.messaging.outbox import queue_email
@@ -92,9 +93,9 @@ def queue_owner_emails(
 
 
 def _list_details(appointment: Appointment, time_zone: str) -> LabeledValues:
-    details = [("When", format_appointment_time(appointment, time_zone))]
-    # The video link and the address are disclosed only once the session is booked.
-    if appointment.status == AppointmentStatus.BOOKED:
+    details = [("When", format_local_instant(appointment.start_at, time_zone))]
+    if appointment.status != AppointmentStatus.CANCELLED:
+        details.append(("Length", format_duration(appointment.duration_min)))
         details.append(("Where", describe_location(appointment)))
     return details
 

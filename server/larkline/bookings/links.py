@@ -4,11 +4,11 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from larkline.core.errors import NotFoundError
 from larkline.core.settings import Settings
 from larkline.core.signed_ids import sign_id, verify_signed_id
 from larkline.models.bookings import Appointment
 from larkline.runtime.context import get_settings
+from larkline.workspaces.scoping import get_public_record
 
 TOKEN_PURPOSE = "appointment"
 
@@ -19,7 +19,4 @@ def build_manage_url(settings: Settings, appointment_id: UUID) -> str:
 
 def get_appointment_by_token(session: Session, token: str) -> Appointment:
     appointment_id = verify_signed_id(get_settings(session), TOKEN_PURPOSE, token)
-    appointment = session.get(Appointment, appointment_id)
-    if appointment is None:
-        raise NotFoundError(f"Appointment id={appointment_id} does not exist")
-    return appointment
+    return get_public_record(session, Appointment, appointment_id)

@@ -7,7 +7,11 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from larkline.bookings.formatting import describe_location, format_local_date, format_local_time
+from larkline.bookings.formatting import (
+    describe_location_with_link,
+    format_local_date,
+    format_local_time,
+)
 from larkline.bookings.links import build_manage_url
 from larkline.core.merge_fields import substitute_merge_fields
 from larkline.core.settings import Settings
@@ -74,7 +78,7 @@ def render_message_text(
         BookingMergeField.SESSION: appointment.name,
         BookingMergeField.DATE: format_local_date(start_at, time_zone),
         BookingMergeField.TIME: format_local_time(start_at, time_zone),
-        BookingMergeField.LOCATION: describe_location(appointment),
+        BookingMergeField.LOCATION: describe_location_with_link(appointment),
         BookingMergeField.BUSINESS: appointment.workspace.name,
         BookingMergeField.LINK: build_manage_url(settings, appointment.id),
     }

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 from larkline.bookings.emails import LabeledValues, queue_client_email, queue_owner_emails
 from larkline.bookings.formatting import format_local_instant
 from larkline.bookings.message_templates import MessageText, get_template
+from larkline.core.addresses import format_phone_number
 from larkline.core.money import format_minor_amount
 from larkline.forms.answers import list_labeled_answers
 from larkline.models.bookings import Appointment, BookingMessageKind
@@ -44,7 +45,9 @@ def queue_payment_request(
 
 
 def notify_owners_of_booking(session: Session, appointment: Appointment, now: datetime) -> None:
-    details = [("Email", appointment.contact.email), ("Phone", appointment.client_phone)]
+    details = [("Email", appointment.contact.email)]
+    if appointment.client_phone:
+        details.append(("Phone", format_phone_number(appointment.client_phone)))
     if payment := appointment.payment:
         details.append(("Paid", format_minor_amount(payment.amount_minor, payment.currency)))
     if entry := appointment.form_entry:
@@ -72,6 +75,10 @@ def notify_owners_of_cancellation(
     text = MessageText(
         f"Cancelled: {appointment.name} with {name}", f"{name} cancelled. The time is open again."
     )
+    payment = appointment.payment
+    if payment and payment.is_paid_elsewhere and payment.refundable_minor > 0:
+        amount = format_minor_amount(payment.refundable_minor, payment.currency)
+        details = [*details, ("Paid elsewhere", f"{amount}. Any refund is up to you.")]
     queue_owner_emails(session, appointment, text, now, details)
 
 

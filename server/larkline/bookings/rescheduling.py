@@ -2,6 +2,8 @@ from datetime import UTC, datetime
 
 from sqlalchemy.orm import Session
 
+from larkline.availability.intervals import Interval
+from larkline.availability.slots import list_available_slots
 from larkline.bookings.checks import (
     SlotUnavailableError,
     is_time_free,
@@ -13,6 +15,17 @@ from larkline.bookings.locking import lock_appointment
 from larkline.bookings.notifications import queue_invitation
 from larkline.models.bookings import Appointment, AppointmentStatus, BookingMessageKind
 from larkline.models.events import EventType
+
+
+def list_alternative_slots(
+    session: Session, appointment: Appointment, slot_range: Interval, now: datetime
+) -> list[Interval]:
+    """Return the slots to which appointment can move. They can overlap its current time."""
+    workspace, booking_type = appointment.workspace, appointment.booking_type
+    slots = list_available_slots(
+        session, workspace, booking_type, *slot_range, now, moved_appointment=appointment
+    )
+    return [slot for slot in slots if slot.start_at != appointment.start_at]
 
 
 def move_appointment(

@@ -23,10 +23,11 @@ def can_client_change(appointment: Appointment, now: datetime) -> bool:
     return appointment.status == AppointmentStatus.BOOKED and now < get_change_deadline(appointment)
 
 
-def calculate_client_refund(appointment: Appointment) -> int:
+def compute_client_refund(appointment: Appointment) -> int:
     """Return refund_percent of the payment, rounded half up, less what was already refunded."""
     payment = appointment.payment
-    if payment is None:
+    # Only the owner can return money that was paid elsewhere.
+    if payment is None or payment.is_paid_elsewhere:
         return 0
     policy_minor = (payment.amount_minor * appointment.refund_percent + 50) // 100
     retained_minor = payment.amount_minor - policy_minor
@@ -64,7 +65,7 @@ def cancel_as_client(session: Session, appointment: Appointment, now: datetime) 
         appointment,
         now,
         cause=CancellationCause.CLIENT,
-        refund_minor=calculate_client_refund(appointment),
+        refund_minor=compute_client_refund(appointment),
     )
 
 

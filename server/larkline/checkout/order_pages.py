@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from larkline.branding.brand import build_brand
 from larkline.branding.pages import render_page
 from larkline.checkout.orders import TOKEN_PURPOSE, build_order_url
-from larkline.core.errors import AppError, NotFoundError
+from larkline.core.errors import AppError
 from larkline.core.signed_ids import verify_signed_id
 from larkline.courses.links import build_portal_url
 from larkline.models.payments import Order, PaymentStatus
@@ -19,6 +19,7 @@ from larkline.payments.checkouts import CHECKOUT_ERROR_TEXTS, resume_checkout
 from larkline.runtime.context import get_settings
 from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession, Now
 from larkline.runtime.rate_limits import enforce_rate_limit
+from larkline.workspaces.scoping import get_public_record
 
 router = APIRouter(prefix="/checkout/orders")
 
@@ -47,10 +48,7 @@ def resume_order_checkout(
 
 def _get_order(session: Session, token: str) -> Order:
     order_id = verify_signed_id(get_settings(session), TOKEN_PURPOSE, token)
-    order = session.get(Order, order_id)
-    if order is None:
-        raise NotFoundError(f"Order id={order_id} does not exist")
-    return order
+    return get_public_record(session, Order, order_id)
 
 
 def _get_state(order: Order, now: datetime) -> str:

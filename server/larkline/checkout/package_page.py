@@ -11,7 +11,6 @@ from larkline.branding.brand import build_brand
 from larkline.branding.pages import render_page
 from larkline.checkout.buyer_form import BuyerForm, submit_buyer_form
 from larkline.checkout.orders import ORDER_ERROR_TEXTS, Offer
-from larkline.core.errors import NotFoundError
 from larkline.models.packages import Package
 from larkline.models.workspaces import Workspace
 from larkline.packages.links import build_package_url
@@ -19,6 +18,7 @@ from larkline.payments.checkouts import can_take_payments
 from larkline.runtime.context import Runtime
 from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession, Now
 from larkline.runtime.rate_limits import ClientAddress
+from larkline.workspaces.scoping import get_public_record
 
 router = APIRouter(prefix="/packages/{package_id}/buy")
 
@@ -54,9 +54,7 @@ def buy_package(
 
 
 def _get_package(session: Session, package_id: UUID) -> tuple[Workspace, Package]:
-    package = session.get(Package, package_id)
-    if package is None:
-        raise NotFoundError(f"Package id={package_id} does not exist")
+    package = get_public_record(session, Package, package_id)
     return session.get_one(Workspace, package.workspace_id), package
 
 

@@ -42,14 +42,15 @@ def _queue_statement(
         return
     workspace = session.get_one(Workspace, payment.workspace_id)
     today = get_local_date(now, workspace.time_zone)
+    date_text = f"{today:%B} {today.day}, {today.year}"
+    amount_texts = {
+        label: format_minor_amount(amount, payment.currency) for label, amount in amounts.items()
+    }
     lines = {
         "For": payment.description,
-        "Date": f"{today:%B} {today.day}, {today.year}",
+        "Date": date_text,
         "Receipt number": payment.receipt_number,
-        **{
-            label: format_minor_amount(amount, payment.currency)
-            for label, amount in amounts.items()
-        },
+        **amount_texts,
     }
     queue_email(
         session,
@@ -66,6 +67,8 @@ def _queue_statement(
             brand=build_brand(get_settings(session), workspace),
             heading=heading,
             introduction=introduction,
-            lines=lines,
+            payment=payment,
+            date_text=date_text,
+            amount_texts=amount_texts,
         ),
     )

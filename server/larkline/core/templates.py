@@ -1,6 +1,7 @@
 import css_inline
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
+from larkline.core.durations import format_duration
 from larkline.core.money import format_minor_amount
 from larkline.core.time_zones import format_time_zone
 
@@ -11,6 +12,7 @@ environment = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
+environment.filters["format_duration"] = format_duration
 environment.filters["format_minor_amount"] = format_minor_amount
 environment.filters["format_time_zone"] = format_time_zone
 

@@ -3,13 +3,14 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from larkline.core.errors import AppError, NotFoundError
+from larkline.core.errors import AppError
 from larkline.core.money import MinorAmount, format_minor_amount
 from larkline.core.schemas import ApiModel, ShortText
 from larkline.coupons.quotes import COUPON_ERROR_TEXTS, Quote, quote_price
 from larkline.models.workspaces import Workspace
 from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession, Now
 from larkline.runtime.rate_limits import ClientAddress, enforce_rate_limit
+from larkline.workspaces.scoping import get_public_record
 
 router = APIRouter()
 
@@ -38,9 +39,7 @@ def get_coupon_quote(
 ) -> CouponQuoteResponse:
     """Preview a discount for display. A purchase computes its own price."""
     enforce_rate_limit(runtime, "20 per minute", "coupon_quote", str(workspace_id), client_address)
-    workspace = session.get(Workspace, workspace_id)
-    if workspace is None:
-        raise NotFoundError(f"Workspace id={workspace_id} does not exist")
+    workspace = get_public_record(session, Workspace, workspace_id)
     error_text = None
     try:
         quote = quote_price(session, workspace, query.price_minor, query.code, now)

@@ -2,7 +2,7 @@
 
 from collections.abc import Mapping, Sequence
 
-from larkline.core.addresses import normalize_email, normalize_phone_number
+from larkline.core.addresses import format_phone_number, normalize_email, normalize_phone_number
 from larkline.core.errors import InvalidInputError
 from larkline.core.schemas import ApiModel
 from larkline.forms.fields import FormField, FormFieldType, parse_fields
@@ -80,7 +80,7 @@ def get_visitor_error_texts(error: InvalidInputError) -> dict[str, str]:
 def list_labeled_answers(entry: FormEntry) -> list[LabeledAnswer]:
     """Return the answered questions of entry, worded as they were at submission."""
     return [
-        LabeledAnswer(label=field.label, value=format_answer(entry.answers[field.key]))
+        LabeledAnswer(label=field.label, value=_format_for_display(field, entry.answers[field.key]))
         for field in parse_fields(entry)
         if field.key in entry.answers
     ]
@@ -90,6 +90,11 @@ def format_answer(answer: str | bool) -> str:
     if isinstance(answer, bool):
         return "Yes" if answer else "No"
     return answer
+
+
+def _format_for_display(field: FormField, answer: str | bool) -> str:
+    text = format_answer(answer)
+    return format_phone_number(text) if field.type == FormFieldType.PHONE else text
 
 
 def _validate_answer(field: FormField, answer: object, country: str) -> str | bool:

@@ -117,6 +117,10 @@ class Appointment(WorkspaceRecord):
     def duration(self) -> timedelta:
         return self.end_at - self.start_at
 
+    @property
+    def duration_min(self) -> int:
+        return self.duration // timedelta(minutes=1)
+
 
 class SentReminder(WorkspaceRecord):
     """Links an appointment to one queued reminder message, whose status the app shows."""

@@ -10,13 +10,13 @@ from larkline.models.availability import BookingType
 from larkline.models.packages import Package
 from larkline.packages.links import build_package_url
 from larkline.packages.schemas import (
-    PackageArchiveUpdate,
     PackageCreate,
     PackageFields,
     PackageResponse,
 )
 from larkline.runtime.context import get_settings
 from larkline.runtime.dependencies import DatabaseSession, Now
+from larkline.workspaces.archiving import ArchiveUpdate, build_archive_filter
 from larkline.workspaces.dependencies import CurrentWorkspace
 from larkline.workspaces.scoping import find_repeated_create, get_workspace_record
 
@@ -32,7 +32,7 @@ def list_packages(
 ) -> Page[PackageResponse]:
     statement = select(Package).where(
         Package.workspace_id == workspace.id,
-        Package.archived_at.is_not(None) if archived else Package.archived_at.is_(None),
+        build_archive_filter(Package.archived_at, archived),
     )
     packages, next_cursor = fetch_page(
         session, statement, [Package.created_at, Package.id], cursor, descending=True
@@ -76,13 +76,13 @@ def update_package(
 @router.put("/{package_id}/archived")
 def set_package_archived(
     package_id: UUID,
-    body: PackageArchiveUpdate,
+    body: ArchiveUpdate,
     workspace: CurrentWorkspace,
     session: DatabaseSession,
     now: Now,
 ) -> PackageResponse:
     package = get_workspace_record(session, Package, workspace.id, package_id)
-    package.archived_at = now if body.is_archived else None
+    package.archived_at = body.get_archived_at(now)
     return _serialize_package(session, package)
 
 

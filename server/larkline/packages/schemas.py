@@ -22,10 +22,6 @@ class PackageCreate(PackageFields):
     id: UUID = Field(default_factory=uuid4)
 
 
-class PackageArchiveUpdate(ApiModel):
-    is_archived: bool
-
-
 class PackageResponse(PackageFields):
     id: UUID
     archived_at: datetime | None

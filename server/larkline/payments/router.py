@@ -9,12 +9,14 @@ from sqlalchemy.orm import selectinload
 from larkline.core.invalidation import Topic
 from larkline.core.pagination import Page, fetch_page
 from larkline.core.time_zones import get_local_date
+from larkline.models.bookings import Appointment
 from larkline.models.payments import Payment, Refund
 from larkline.payments import account_router
 from larkline.payments.filters import FILTER_CONDITIONS, HAS_RETRYABLE_REFUND
 from larkline.payments.refunds import request_refund, retry_failed_refund
 from larkline.payments.revenue import sum_by_day
 from larkline.payments.schemas import (
+    PaymentDetail,
     PaymentListQuery,
     PaymentSummary,
     PaymentWithContact,
@@ -76,9 +78,12 @@ def get_payment_summary(
 @router.get("/payments/{payment_id}", tags=[Topic.CONTACTS])
 def get_payment(
     payment_id: UUID, workspace: CurrentWorkspace, session: DatabaseSession
-) -> PaymentWithContact:
+) -> PaymentDetail:
     payment = get_workspace_record(session, Payment, workspace.id, payment_id)
-    return PaymentWithContact.model_validate(payment)
+    return PaymentDetail(
+        **dict(PaymentWithContact.model_validate(payment)),
+        appointment_id=session.scalar(select(Appointment.id).filter_by(payment_id=payment.id)),
+    )
 
 
 @router.post("/payments/{payment_id}/refunds", status_code=201)

@@ -44,6 +44,10 @@ class PaymentWithContact(PaymentResponse):
     receipt_number: str
 
 
+class PaymentDetail(PaymentWithContact):
+    appointment_id: UUID | None
+
+
 class PaymentFilter(StrEnum):
     PAID = "paid"
     UNPAID = "unpaid"

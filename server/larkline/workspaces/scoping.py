@@ -4,9 +4,10 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from larkline.core.errors import NotFoundError
-from larkline.models.base import WorkspaceRecord
+from larkline.models.base import Record, WorkspaceRecord
 
 RecordT = TypeVar("RecordT", bound=WorkspaceRecord)
+PublicRecordT = TypeVar("PublicRecordT", bound=Record)
 
 
 def get_workspace_record(
@@ -25,6 +26,16 @@ def get_workspace_record(
         model, record_id, with_for_update=for_update or None, populate_existing=for_update
     )
     if record is None or record.workspace_id != workspace_id:
+        raise NotFoundError(f"{model.__name__} id={record_id} does not exist")
+    return record
+
+
+def get_public_record(
+    session: Session, model: type[PublicRecordT], record_id: UUID
+) -> PublicRecordT:
+    """Return the row that a public or signed link names, whichever workspace it is in."""
+    record = session.get(model, record_id)
+    if record is None:
         raise NotFoundError(f"{model.__name__} id={record_id} does not exist")
     return record
 

@@ -62,7 +62,7 @@ def build_window(time_zone, day):
     return Interval(start_at, start_at + timedelta(minutes=WINDOW_MINUTES))
 
 
-def do_overlap(first, second):
+def has_overlap(first, second):
     return first.start_at < second.end_at and second.start_at < first.end_at
 
 
@@ -72,7 +72,7 @@ def add_buffer(interval, buffer_min):
 
 @given(st.lists(intervals, max_size=20), intervals)
 def test_interval_set_agrees_with_pairwise_comparison(members, candidate):
-    expected = any(do_overlap(member, candidate) for member in members)
+    expected = any(has_overlap(member, candidate) for member in members)
 
     assert IntervalSet(members).has_overlap(*candidate) is expected
 
@@ -132,8 +132,8 @@ def test_exactly_the_slots_that_overlap_nothing_are_listed(
     assert slots == [
         slot
         for slot in all_slots
-        if not do_overlap(add_buffer(slot, booking_type.buffer_min), occupied)
-        and not do_overlap(slot, time_off)
+        if not has_overlap(add_buffer(slot, booking_type.buffer_min), occupied)
+        and not has_overlap(slot, time_off)
     ]
 
 

@@ -123,3 +123,8 @@ def test_policy_text_states_the_cutoff_and_refund(cutoff_min, refund_percent, ex
     booking_type = BookingType(cancellation_cutoff_min=cutoff_min, refund_percent=refund_percent)
 
     assert describe_change_policy(booking_type, is_paid=True) == expected
+
+
+@pytest.mark.parametrize(("duration_min", "expected"), [(150, "150 min"), (480, "8 hours")])
+def test_whole_hours_are_shown_as_hours(open_page, duration_min, expected):
+    assert expected in open_page(duration_min=duration_min).text

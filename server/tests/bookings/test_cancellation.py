@@ -6,7 +6,13 @@ from larkline.core.errors import ConflictError
 from larkline.models.payments import Refund
 from larkline.payments.refunds import request_refund
 from tests.clock import NOW
-from tests.factories.appointments import create_appointment, post_public_booking, submit_checkout
+from tests.factories.appointments import (
+    START_AT,
+    create_appointment,
+    post_public_booking,
+    submit_checkout,
+)
+from tests.factories.workspaces import get_owner
 
 
 def post_cancellation(client, appointment, **body):
@@ -87,3 +93,32 @@ def test_client_cancels_under_the_policy_that_she_booked_with(anonymous_client, 
     anonymous_client.post(f"{hold['manageUrl']}/cancel")
 
     assert list_refund_amounts(session) == [7_500]
+
+
+@pytest.fixture
+def cash_booking(client, paid_type, contact):
+    body = {
+        "bookingTypeId": str(paid_type.id),
+        "contactId": str(contact.id),
+        "startAt": START_AT.isoformat(),
+        "paymentMethod": "paid_elsewhere",
+    }
+    return client.post("/appointments", json=body).json()
+
+
+def test_client_cancellation_records_no_refund_of_an_external_payment(
+    anonymous_client, session, cash_booking
+):
+    page = anonymous_client.post(f"{cash_booking['manageUrl']}/cancel")
+
+    assert "This booking is cancelled" in page.text
+    assert list_refund_amounts(session) == []
+
+
+def test_owner_is_told_that_an_external_payment_was_not_refunded(
+    anonymous_client, session, workspace, cash_booking, deliver_messages
+):
+    anonymous_client.post(f"{cash_booking['manageUrl']}/cancel")
+
+    [email] = deliver_messages(get_owner(session, workspace).email)
+    assert "Paid elsewhere: $150" in email.body

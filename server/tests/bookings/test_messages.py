@@ -6,7 +6,7 @@ from icalendar import Calendar
 
 from tests.factories.appointments import START_AT, post_public_booking, post_reschedule
 from tests.factories.booking_types import create_booking_type
-from tests.factories.forms import create_form
+from tests.factories.forms import build_field, create_form
 from tests.factories.workspaces import create_workspace, get_owner
 
 
@@ -88,3 +88,13 @@ def test_edited_wording_is_sent(client, free_type, deliver_messages):
 )
 def test_invalid_wording_is_refused(client, kind, text, expected):
     assert client.put(f"/booking-messages/{kind}", json=text).json()["fields"] == expected
+
+
+def test_owner_email_formats_phone_numbers(client, session, workspace, deliver_messages):
+    form = create_form(session, workspace, fields=[build_field(type="phone")])
+    booking_type = create_booking_type(session, workspace, form_id=form.id, location_type="phone")
+
+    post_public_booking(client, booking_type, phone="2025550143", answers={"goal": "2025550143"})
+
+    [email] = deliver_messages(get_owner(session, workspace).email)
+    assert email.body.count("+1 202-555-0143") == 3

@@ -70,7 +70,6 @@ def test_payment_link_requires_an_email_address(post_booking, session, workspace
 
 
 def test_package_booking_takes_a_credit(post_booking, session, purchase):
-
     post_booking(paymentMethod="package")
 
     session.refresh(purchase)
@@ -96,3 +95,15 @@ def test_contact_of_another_workspace_is_not_found(post_booking, session):
     contact = create_contact(session, create_workspace(session))
 
     assert post_booking(contactId=str(contact.id)).status_code == 404
+
+
+def test_location_field_of_a_payment_request_omits_the_video_link(
+    client, session, paid_type, post_booking, deliver_messages
+):
+    paid_type.location = "https://meet.example.com/a"
+    session.commit()
+    client.put("/booking-messages/payment_request", json={"subject": "{location}", "body": "Pay"})
+
+    post_booking(paymentMethod="payment_link")
+
+    assert deliver_messages()[0].subject == "Video call"

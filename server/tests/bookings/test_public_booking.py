@@ -93,16 +93,27 @@ def test_failed_checkout_creation_leaves_no_hold(
     assert (response.status_code, session.scalar(select(Appointment))) == (503, None)
 
 
-def test_released_hold_sends_nothing_and_keeps_the_lead(
-    anonymous_client, runtime, session, paid_type, clock
-):
+@pytest.fixture
+def expired_hold(anonymous_client, paid_type, clock):
     post_public_booking(anonymous_client, paid_type)
     clock.advance_time(minutes=15)
 
+
+def test_job_releases_an_expired_hold(runtime, session, expired_hold):
     release_expired_holds(runtime)
 
     assert session.scalar(select(Appointment.status)) == "cancelled"
+
+
+def test_released_hold_sends_nothing(runtime, session, expired_hold):
+    release_expired_holds(runtime)
+
     assert session.scalar(select(Message)) is None
+
+
+def test_released_hold_keeps_the_lead(runtime, session, expired_hold):
+    release_expired_holds(runtime)
+
     assert session.scalar(select(Contact.email)) == "ann@example.com"
 
 

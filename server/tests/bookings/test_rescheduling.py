@@ -79,3 +79,11 @@ def test_client_reschedule_notifies_the_owner(session, workspace, appointment, d
 
     [email] = deliver_messages(get_owner(session, workspace).email)
     assert "Was: Tuesday, January 12 at 10:00 AM New York time" in email.body
+
+
+def test_reschedule_slots_omit_the_current_start(client, appointment):
+    params = {"from": START_AT.isoformat(), "to": (START_AT + timedelta(hours=2)).isoformat()}
+
+    slots = client.get(f"/appointments/{appointment.id}/slots", params=params).json()["items"]
+
+    assert [slot["startAt"] for slot in slots] == ["2027-01-12T16:00:00Z"]

@@ -81,3 +81,7 @@ def test_late_payment_page_explains_the_refund(anonymous_client, session, displa
     settle_hold(session, displaced_hold, clock.time)
 
     assert "being refunded in full" in anonymous_client.get(displaced_hold["manageUrl"]).text
+
+
+def test_payment_names_its_appointment(client, hold):
+    assert client.get(f"/payments/{hold['paymentId']}").json()["appointmentId"] == hold["id"]

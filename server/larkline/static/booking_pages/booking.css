@@ -30,21 +30,23 @@
   gap: 5px;
 }
 .offer-link {
-  display: flex;
-  align-items: center;
-  gap: 12px;
+  display: grid;
+  gap: 6px;
   font-weight: inherit;
   text-decoration: none;
 }
 .offer-link:hover {
   border-color: var(--accent-text);
 }
-.offer-link div {
-  display: grid;
-  flex: 1;
-  gap: 6px;
+.offer-link h3 .icon {
+  color: var(--accent-text);
+  font-size: 16px;
 }
 .offer-link h3 {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
   color: var(--text);
   font:
     600 20px/1.25 var(--heading-font),
@@ -77,7 +79,6 @@
 .status {
   gap: 10px;
   margin: 8px auto 4px;
-  text-wrap: balance;
 }
 .status h1 {
   font-size: clamp(28px, 7vw, 34px);
@@ -89,6 +90,10 @@
 .appointment p {
   display: flex;
   gap: 10px;
+}
+.appointment .cancelled {
+  color: var(--muted-text);
+  text-decoration: line-through;
 }
 .appointment .icon {
   margin-top: 3px;
@@ -106,9 +111,14 @@
   font-size: 15px;
 }
 .button-group .button {
-  padding-inline: 8px;
+  padding-inline: 12px;
   font-size: 15px;
-  text-align: center;
+  white-space: nowrap;
+}
+@media (max-width: 359px) {
+  .chosen-time .icon {
+    display: none;
+  }
 }
 @media (min-width: 1000px) {
   body.booking {

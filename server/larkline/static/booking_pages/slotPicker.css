@@ -138,6 +138,18 @@
 .action-bar .text-button {
   margin-block: -8px;
 }
+/* Seven 44-pixel days fit a small phone only without the gutter. */
+@media (max-width: 373px) {
+  .month {
+    margin-inline: -20px;
+    padding-inline: 6px;
+    border-inline: 0;
+    border-radius: 0;
+  }
+  .month-header h2 {
+    padding-left: 14px;
+  }
+}
 @media (max-width: 999px) {
   html {
     scroll-padding-bottom: 190px;

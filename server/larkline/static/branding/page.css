@@ -93,6 +93,9 @@ textarea {
   margin-bottom: 16px;
   font-weight: 650;
 }
+body:not(.wide):has(.notice) .brand {
+  justify-content: center;
+}
 .brand-logo {
   max-width: 140px;
   height: 36px;
@@ -180,7 +183,11 @@ textarea {
   border-radius: 12px;
   background: #fff;
 }
+.input:focus-visible {
+  outline-offset: -1px;
+}
 .input[aria-invalid='true'] {
+  outline-color: #b91c1c;
   border-color: #b91c1c;
 }
 .option {

@@ -67,12 +67,13 @@
 .credits {
   display: flex;
   flex-wrap: wrap;
-  gap: 8px;
+  gap: 6px;
 }
 .credit {
   display: grid;
-  width: 44px;
-  height: 44px;
+  width: 34px;
+  height: 34px;
+  font-size: 14px;
   place-items: center;
   border-radius: 50%;
   background: var(--accent);

@@ -1,13 +1,13 @@
 // Previews the discount. The server computes the price again when the form is submitted.
-const input = document.getElementById('coupon_code');
+const input = document.getElementById('coupon-code');
 
 function showError(text) {
-  document.getElementById('coupon_code-error').textContent = text ?? '';
+  document.getElementById('coupon-error').textContent = text ?? '';
   input.setAttribute('aria-invalid', String(Boolean(text)));
 }
 
 async function previewCoupon() {
-  const url = `${input.form.dataset.quoteUrl}&code=${encodeURIComponent(input.value)}`;
+  const url = `${input.dataset.quoteUrl}&code=${encodeURIComponent(input.value)}`;
   const response = await fetch(url).catch(() => null);
   if (!response?.ok) return showError('We couldn’t check that code. Try again in a minute.');
   const quote = await response.json();
@@ -18,6 +18,12 @@ async function previewCoupon() {
 }
 
 document.getElementById('apply-coupon').addEventListener('click', previewCoupon);
+// Enter would otherwise submit the form before the buyer has seen the discount.
+input.addEventListener('keydown', (event) => {
+  if (event.key !== 'Enter' || !input.value) return;
+  event.preventDefault();
+  previewCoupon();
+});
 
 // An edited code no longer matches the total on screen.
 const undiscountedTotal = document.getElementById('total').textContent;

@@ -21,7 +21,7 @@
   <p class="banner error" role="alert">{{ error_text }}</p>
   <form class="stack" method="post" action="{{ manage_path }}/pay">
     <button class="button">{{ "Try another card" if state == "declined" else "Pay " ~ appointment.price_minor | format_minor_amount(appointment.workspace.currency) }}</button>
-    <button class="text-button" formaction="{{ manage_path }}/release">Release this time and pick another</button>
+    <button class="text-button" formaction="{{ manage_path }}/release">Pick another time instead</button>
   </form>
   {% if state == "held" %}<p class="footnote">Already paid? <a class="text-button" href="{{ manage_path }}">Check again</a></p>{% endif %}
   <script type="module" src="/static/booking_pages/holdCountdown.js"></script>
@@ -40,7 +40,7 @@
     <p class="muted small">You can do this until {{ deadline_text }}.</p>
   </section>
   {% else %}
-  <p class="banner">{{ render_icon("lock") }}It’s too close to the start to reschedule or cancel online. Please contact {{ brand.name }} if your plans have changed.</p>
+  <p class="banner">{{ render_icon("lock") }}It’s too close to the start to reschedule or cancel online. If your plans have changed, reply to your confirmation email.</p>
   {% endif %}
   {% else %}
   <a class="button" href="{{ rebooking_url }}">{{ "Book again" if state == "ended" else "Pick a new time" }}</a>

@@ -1,17 +1,19 @@
 {% from "branding/icons.html" import render_icon %}
-{% from "booking_pages/macros.html" import LOCATION_ICONS, LOCATION_NAMES %}
-{% set location_type = appointment.booking_type.location_type %}
+{% from "booking_pages/macros.html" import LOCATION_ICONS %}
 {% set payment = appointment.payment %}
 <section class="card appointment">
   <h2>{{ appointment.name }}</h2>
-  <p>{{ render_icon("calendar") }}{{ date_text }}</p>
-  <p>{{ render_icon("clock") }}{{ time_text }} · {{ ((appointment.end_at - appointment.start_at).total_seconds() // 60) | int }} min</p>
-  <p>{{ render_icon(LOCATION_ICONS[location_type]) }}{{ LOCATION_NAMES.video if location_type == "video" else location_text }}</p>
+  <p{% if appointment.status == "cancelled" %} class="cancelled"{% endif %}>{{ render_icon("calendar") }}<span>{{ date_text }}<br>{{ time_text }}</span></p>
+  <p>{{ render_icon("clock") }}{{ appointment.duration_min | format_duration }}</p>
+  <p>{{ render_icon(LOCATION_ICONS[appointment.booking_type.location_type]) }}{{ location_text }}</p>
   {% if payment and payment.succeeded_at %}
   {% set returned_minor = payment.amount_minor - payment.refundable_minor %}
   <p>
-    {{ render_icon("card") }}{{ payment.amount_minor | format_minor_amount(payment.currency) }} paid
-    {% if returned_minor %}· {{ returned_minor | format_minor_amount(payment.currency) }} {{ "refunded" if returned_minor == payment.refunded_minor else "refund on its way" }}{% endif %}
+    {{ render_icon("card") }}
+    <span>
+      {{ payment.amount_minor | format_minor_amount(payment.currency) }} paid
+      {% if returned_minor %}<br>{{ returned_minor | format_minor_amount(payment.currency) }} {{ "refunded" if returned_minor == payment.refunded_minor else "refund on its way" }}{% endif %}
+    </span>
   </p>
   {% elif appointment.package_purchase_id %}
   <p>{{ render_icon("ticket") }}Booked with your package</p>

@@ -1,4 +1,5 @@
 {% from "branding/icons.html" import render_icon %}
+{% from "checkout/coupon.html" import render_coupon_and_total %}
 {% from "forms/fields.html" import render_form_fields %}
 {% set contact = purchase.contact if purchase else none %}
 {% set is_phone_call = booking_type.location_type == "phone" %}
@@ -14,7 +15,7 @@
 </div>
 {% endmacro %}
 
-<form id="details" class="details stack" action="/public/booking-types/{{ booking_type.id }}/appointments" data-error-texts="{{ error_texts | tojson | forceescape }}" data-quote-url="/public/workspaces/{{ workspace.id }}/coupon-quote?priceMinor={{ booking_type.price_minor }}" novalidate hidden>
+<form id="details" class="details stack" action="/public/booking-types/{{ booking_type.id }}/appointments" data-error-texts="{{ error_texts | tojson | forceescape }}" novalidate hidden>
   <div class="banner chosen-time">
     {{ render_icon("calendar") }}
     <p id="chosen-time" class="multiline"></p>
@@ -33,19 +34,7 @@
     {% endif %}
     {{ render_form_fields(fields | rejectattr("contact_field")) }}
     {% if is_paid %}
-    <div class="field">
-      <label class="field-label" for="coupon_code">Coupon code <span class="muted">(optional)</span></label>
-      <div class="coupon-entry">
-        <input class="input" id="coupon_code" name="couponCode" maxlength="200" autocomplete="off" autocapitalize="characters" aria-describedby="coupon_code-error">
-        <button class="button secondary" type="button" id="apply-coupon">Apply</button>
-      </div>
-      <p class="field-error" id="coupon_code-error" role="alert"></p>
-    </div>
-    <div class="totals" aria-live="polite">
-      <p class="amount-line muted" id="discount-line" hidden><span>Coupon</span><span id="discount"></span></p>
-      <p class="amount-line"><strong>Total</strong><strong id="total">{{ booking_type.price_minor | format_minor_amount(workspace.currency) }}</strong></p>
-    </div>
-    <script type="module" src="/static/checkout/coupon.js"></script>
+    {{ render_coupon_and_total(workspace, booking_type.price_minor, "couponCode") }}
     {% endif %}
     {% if purchase %}<input type="hidden" name="packageToken" value="{{ package_token }}">{% endif %}
     {% if referrer_page_id %}<input type="hidden" name="referrerPageId" value="{{ referrer_page_id }}">{% endif %}

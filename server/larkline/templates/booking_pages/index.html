@@ -4,12 +4,9 @@
 
 {% macro render_offer(offer, url) %}
 <a class="card offer-link" href="{{ url }}">
-  <div>
-    <h3>{{ offer.name }}</h3>
-    {{ caller() }}
-    {% if offer.description %}<p class="muted small">{{ offer.description | truncate(160) }}</p>{% endif %}
-  </div>
-  {{ render_icon("chevron-right") }}
+  <h3>{{ offer.name }}{{ render_icon("chevron-right") }}</h3>
+  {{ caller() }}
+  {% if offer.description %}<p class="muted small">{{ offer.description | truncate(160) }}</p>{% endif %}
 </a>
 {% endmacro %}
 

@@ -4,7 +4,7 @@
 
 {% macro render_type_facts(booking_type, currency, shows_price=true) %}
 <ul class="facts">
-  <li>{{ render_icon("clock") }}{{ booking_type.duration_min }} min</li>
+  <li>{{ render_icon("clock") }}{{ booking_type.duration_min | format_duration }}</li>
   <li>{{ render_icon(LOCATION_ICONS[booking_type.location_type]) }}{{ LOCATION_NAMES[booking_type.location_type] }}</li>
   {% if shows_price %}
   <li>{{ render_icon("card") }}{{ booking_type.price_minor | format_minor_amount(currency) if booking_type.price_minor else "Free" }}</li>

@@ -1,7 +1,9 @@
 {% extends "branding/email.html" %}
 {% block content %}
 <h1>{{ title }}</h1>
-<p class="multiline">{{ body }}</p>
+{% for paragraph in body.split("\n\n") %}
+<p class="multiline">{{ paragraph }}</p>
+{% endfor %}
 <div class="panel">
   {% for label, value in details %}
   <div class="muted"{% if not loop.first %} style="margin-top: 12px"{% endif %}>{{ label }}</div>

@@ -1,5 +1,6 @@
 {% extends "branding/page.html" %}
 {% from "branding/icons.html" import render_icon %}
+{% from "checkout/coupon.html" import render_coupon_and_total %}
 {% set price_text = price_minor | format_minor_amount(workspace.currency) if price_minor else "Free" %}
 
 {% macro render_input(name) %}
@@ -12,7 +13,6 @@
 {% block body_class %}wide{% endblock %}
 {% block head %}
 <link rel="stylesheet" href="/static/checkout/checkout.css">
-{% if price_minor and not unavailable_text %}<script type="module" src="/static/checkout/coupon.js"></script>{% endif %}
 {% endblock %}
 {% block content %}
 <div class="offer">
@@ -20,7 +20,7 @@
   {% if unavailable_text %}
   <p class="banner">{{ render_icon("alert") }}{{ unavailable_text }}</p>
   {% else %}
-  <form class="card stack" method="post" data-quote-url="/public/workspaces/{{ workspace.id }}/coupon-quote?priceMinor={{ price_minor }}">
+  <form class="card stack" method="post">
     {% if "form" in errors %}<p class="banner error" role="alert">{{ render_icon("alert") }}{{ errors.form }}</p>{% endif %}
     <div class="field">
       <label class="field-label" for="name">Your name</label>
@@ -33,18 +33,7 @@
       {{ render_error("email") }}
     </div>
     {% if price_minor %}
-    <div class="field">
-      <label class="field-label" for="coupon_code">Coupon code <span class="muted">(optional)</span></label>
-      <div class="coupon-entry">
-        {{ render_input("coupon_code", autocomplete="off", autocapitalize="characters") }}
-        <button class="button secondary" type="button" id="apply-coupon">Apply</button>
-      </div>
-      {{ render_error("coupon_code") }}
-    </div>
-    <div class="totals" aria-live="polite">
-      <p class="amount-line muted" id="discount-line" hidden><span>Coupon</span><span id="discount"></span></p>
-      <p class="amount-line"><strong>Total</strong><strong id="total">{{ price_text }}</strong></p>
-    </div>
+    {{ render_coupon_and_total(workspace, price_minor, "coupon_code", form.coupon_code, errors.get("coupon_code", "")) }}
     <button class="button">Continue</button>
     <p class="footnote">{{ render_icon("lock") }}You pay on a secure page.</p>
     {% else %}

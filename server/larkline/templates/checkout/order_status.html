@@ -8,7 +8,7 @@
 }[state] %}
 {% block head %}
 <meta name="robots" content="noindex">
-{% if state == "processing" %}<meta http-equiv="refresh" content="5">{% endif %}
+{% if state == "processing" %}<script type="module" src="/static/checkout/orderStatus.js"></script>{% endif %}
 <link rel="stylesheet" href="/static/checkout/checkout.css">
 {% endblock %}
 {% block actions %}
@@ -25,7 +25,7 @@
 {% elif state == "declined" %}
   <form method="post"><button class="button">Try again</button></form>
 {% elif state == "processing" %}
-  <form method="post"><button class="button secondary">Back to the payment page</button></form>
+  <form method="post"><button class="button">Back to the payment page</button></form>
 {% elif state == "expired" %}
   <a class="button" href="{{ order.offer_url }}">Start again</a>
 {% endif %}

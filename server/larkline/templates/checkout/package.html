@@ -11,7 +11,7 @@
 {% if package.description %}<p class="multiline">{{ package.description }}</p>{% endif %}
 <ul class="offer-facts">
   <li>{{ render_icon("ticket") }}{{ package.session_count }} × {{ package.booking_type.name }}</li>
-  <li>{{ render_icon("clock") }}{{ package.booking_type.duration_min }} minutes each</li>
+  <li>{{ render_icon("clock") }}{{ package.booking_type.duration_min | format_duration }} each</li>
   <li>{{ render_icon("calendar") }}Book each one when it suits you</li>
 </ul>
 {% endblock %}

@@ -10,7 +10,7 @@
 <div class="stack">
   <h1>{{ purchase.name }}</h1>
   <ul class="offer-facts">
-    <li>{{ render_icon("clock") }}{{ booking_type.name }} · {{ booking_type.duration_min }} min</li>
+    <li>{{ render_icon("clock") }}{{ booking_type.name }} · {{ booking_type.duration_min | format_duration }}</li>
   </ul>
   <section class="card stack">
     <p><span class="figure">{{ purchase.remaining_count }}</span> <span class="muted">of {{ purchase.session_count }} session{{ "s" if purchase.session_count > 1 }} left</span></p>
