@@ -26,7 +26,7 @@ test('a client buys a package with a coupon after a declined card', async ({ pag
 
   await fillPackageOrder(page, email);
   await page.getByLabel('Coupon code').fill('save');
-  await getButton(page, 'Apply').click();
+  await page.keyboard.press('Enter');
   await page.getByText('$600').waitFor();
   await getButton(page, 'Continue').click();
   await getButton(page, 'Decline the card').click();
@@ -49,7 +49,7 @@ test('the owner refunds part of a payment', async ({ page, account }) => {
   await getTextbox(page, 'Amount to refund').fill('49,50');
   await getButton(page, 'Refund $49.50').click();
 
-  await expect(getVisibleText(page, 'Part refund')).toBeVisible();
+  await expect(getVisibleText(page, 'Partly refunded')).toBeVisible();
 });
 
 test('the owner creates a package and gives it to a contact', async ({ page, account }) => {
@@ -80,4 +80,16 @@ test('the owner creates a fixed-amount coupon', async ({ page, account }) => {
   await getButton(page, 'Save coupon').click();
 
   await expect(getButton(page, /FRIEND \$19.99 off/)).toBeVisible();
+});
+
+test('deleting an edited coupon does not ask about the edit', async ({ page, account }) => {
+  await account.api.post('/coupons', { code: 'SAVE', percentOff: 25 });
+  await openApp(page, account, '/payments?tab=coupons');
+  await getButton(page, /SAVE/).click();
+  await getTextbox(page, 'Total uses').fill('20');
+
+  await getButton(page, 'Delete coupon').click();
+  await getButton(page, 'Delete').click();
+
+  await expect(getButton(page, 'Create a coupon')).toBeVisible();
 });

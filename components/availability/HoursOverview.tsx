@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { BookingTypeTile } from '@/components/bookingTypes/BookingTypeTile';
 import { NoBookingTypes } from '@/components/bookingTypes/NoBookingTypes';
-import { AppText } from '@/components/common/AppText';
 import { RowGroup } from '@/components/common/Card';
+import { ListHeading } from '@/components/common/ListHeading';
 import { PagedList } from '@/components/common/PagedList';
 import { Row } from '@/components/common/Row';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -24,9 +24,7 @@ export function HoursOverview(): ReactNode {
       header={
         <>
           <BlockedTimeSummary />
-          <AppText variant="section" role="heading" className="px-0.5 pt-2">
-            {t('title')}
-          </AppText>
+          <ListHeading title={t('title')} />
         </>
       }
       empty={<NoBookingTypes />}

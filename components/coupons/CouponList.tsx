@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
+import { CardFooter } from '@/components/common/CardFooter';
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconTile } from '@/components/common/IconTile';
 import { PagedList } from '@/components/common/PagedList';
@@ -61,10 +61,10 @@ function CouponCard({ coupon }: { coupon: CouponResponse }): ReactNode {
         trailing={<Badge label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} />}
         onPress={() => router.push(`/coupon/${coupon.id}`)}
       />
-      <View className="mx-3.5 flex-row flex-wrap justify-between gap-x-3 border-t border-border py-2.5">
+      <CardFooter>
         <AppText variant="caption">{uses}</AppText>
         <AppText variant="caption">{expiry}</AppText>
-      </View>
+      </CardFooter>
     </Card>
   );
 }

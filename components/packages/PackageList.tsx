@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { CardFooter } from '@/components/common/CardFooter';
 import { EmptyState } from '@/components/common/EmptyState';
 import { FilterChips } from '@/components/common/FilterChips';
 import { IconTile } from '@/components/common/IconTile';
@@ -63,16 +63,15 @@ function PackageCard({ offer }: { offer: PackageResponse }): ReactNode {
         title={offer.name}
         subtitle={t('contents', { sessionCount: offer.sessionCount, name: offer.bookingTypeName })}
         leading={<IconTile icon="albums-outline" tone={offer.isOnSale ? 'violet' : 'slate'} />}
-        trailing={
-          <View className="items-end gap-0.5">
-            <AppText variant="row">{formatMinorAmount(offer.priceMinor, workspace)}</AppText>
-            <AppText variant="caption">
-              {t('each', { amount: formatMinorAmount(sessionPriceMinor, workspace) })}
-            </AppText>
-          </View>
-        }
+
         onPress={() => router.push(`/package/${offer.id}`)}
       />
+      <CardFooter>
+        <AppText variant="row">{formatMinorAmount(offer.priceMinor, workspace)}</AppText>
+        <AppText variant="caption">
+          {t('each', { amount: formatMinorAmount(sessionPriceMinor, workspace) })}
+        </AppText>
+      </CardFooter>
     </Card>
   );
 }

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,30 +5,27 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/common/EmptyState';
 import { StackHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
+import { ListHeading } from '@/components/common/ListHeading';
 import { Notice } from '@/components/common/Notice';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
-import { Section } from '@/components/common/Section';
 import { DetailTitle } from '@/components/detail/DetailTitle';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { PackageResponse } from '@/services/api/generated';
-import {
-  listPackagePurchasesOptions,
-  setPackageArchivedMutation,
-} from '@/services/api/generated/@tanstack/react-query.gen';
-import { showToast } from '@/services/toast';
+import { listPackagePurchasesOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { formatMinorAmount } from '@/utils/money';
 
 import { PackageFooter } from './PackageFooter';
 import { PackageLoader } from './PackageLoader';
+import { PackageMenu } from './PackageMenu';
 import { PurchaseCard } from './PurchaseCard';
 
 export function PackageScreen(): ReactNode {
-  return <PackageLoader>{(offer) => <PackageDetail offer={offer} />}</PackageLoader>;
+  return <PackageLoader>{(offer) => <PackageView offer={offer} />}</PackageLoader>;
 }
 
-function PackageDetail({ offer }: { offer: PackageResponse }): ReactNode {
+function PackageView({ offer }: { offer: PackageResponse }): ReactNode {
   const { t } = useTranslation('payments', { keyPrefix: 'packages' });
   const workspace = useWorkspace();
   const purchasesQuery = usePagedQuery(
@@ -42,13 +38,13 @@ function PackageDetail({ offer }: { offer: PackageResponse }): ReactNode {
         title={t('title')}
         actions={
           <>
-            <ArchiveButton offer={offer} />
             <IconButton
               icon="create-outline"
               label={t('edit')}
               variant="outlined"
               onPress={() => router.push(`/package/${offer.id}/edit`)}
             />
+            <PackageMenu offer={offer} />
           </>
         }
       >
@@ -63,7 +59,7 @@ function PackageDetail({ offer }: { offer: PackageResponse }): ReactNode {
         header={
           <>
             <SaleNotice offer={offer} />
-            <Section title={t('clients')} />
+            <ListHeading title={t('clients')} />
           </>
         }
         renderItem={(purchase) => <PurchaseCard purchase={purchase} showsContact />}
@@ -78,27 +74,6 @@ function PackageDetail({ offer }: { offer: PackageResponse }): ReactNode {
       />
       <PackageFooter offer={offer} />
     </Screen>
-  );
-}
-
-function ArchiveButton({ offer }: { offer: PackageResponse }): ReactNode {
-  const { t } = useTranslation('payments', { keyPrefix: 'packages' });
-  const isArchived = offer.archivedAt !== null;
-  const setArchived = useMutation({
-    ...setPackageArchivedMutation(),
-    onSuccess: ({ archivedAt }) =>
-      showToast({ message: t(archivedAt ? 'archivedToast' : 'restoredToast') }),
-  });
-  return (
-    <IconButton
-      icon={isArchived ? 'arrow-undo-outline' : 'archive-outline'}
-      label={t(isArchived ? 'restore' : 'archive')}
-      variant="outlined"
-      isDisabled={setArchived.isPending}
-      onPress={() =>
-        setArchived.mutate({ path: { package_id: offer.id }, body: { isArchived: !isArchived } })
-      }
-    />
   );
 }
 

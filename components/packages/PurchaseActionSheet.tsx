@@ -22,14 +22,18 @@ export function PurchaseActionSheet({
   purchase,
   showsContact,
 }: PurchaseActionSheetProps): ReactNode {
-  const { t } = useTranslation('payments', { keyPrefix: 'purchase' });
+  const { t } = useTranslation(['payments', 'common']);
   const shareSheet = useDisclosure();
   const { contact, paymentId } = purchase;
   const updatePurchase = useMutation({
     ...updatePackagePurchaseMutation(),
     onSuccess: ({ id, revokedAt }) => {
-      const undo = { label: t('undo'), onPress: () => setRevoked(id, false) };
-      showToast(revokedAt ? { message: t('revoked'), action: undo } : { message: t('restored') });
+      const undo = { label: t('common:actions.undo'), onPress: () => setRevoked(id, false) };
+      showToast(
+        revokedAt
+          ? { message: t('purchase.revoked'), action: undo }
+          : { message: t('purchase.restored') },
+      );
     },
   });
 
@@ -38,32 +42,43 @@ export function PurchaseActionSheet({
   }
 
   const actions: SheetAction[] = [
-    { label: t('share'), icon: 'link-outline', tone: 'blue', onPress: shareSheet.onOpen },
+    { label: t('purchase.share'), icon: 'link-outline', tone: 'blue', onPress: shareSheet.onOpen },
   ];
+  if (purchase.remainingCount > 0)
+    actions.push({
+      label: t('purchase.book'),
+      icon: 'calendar-outline',
+      tone: 'violet',
+      onPress: () =>
+        router.push({
+          pathname: '/appointment/new',
+          params: { contactId: contact.id, bookingTypeId: purchase.bookingTypeId },
+        }),
+    });
   if (showsContact)
     actions.push({
-      label: t('openContact'),
+      label: t('purchase.openContact'),
       icon: 'person-outline',
-      tone: 'violet',
+      tone: 'sky',
       onPress: () => router.push(`/contact/${contact.id}`),
     });
   if (paymentId)
     actions.push({
-      label: t('openPayment'),
+      label: t('purchase.openPayment'),
       icon: 'card-outline',
       tone: 'green',
       onPress: () => router.push(`/payment/${paymentId}`),
     });
   if (purchase.revokedAt)
     actions.push({
-      label: t('restore'),
+      label: t('purchase.restore'),
       icon: 'arrow-undo-outline',
       tone: 'sky',
       onPress: () => setRevoked(purchase.id, false),
     });
   if (purchase.remainingCount > 0)
     actions.push({
-      label: t('revoke'),
+      label: t('purchase.revoke'),
       icon: 'close-circle-outline',
       tone: 'red',
       onPress: () => setRevoked(purchase.id, true),
@@ -79,8 +94,8 @@ export function PurchaseActionSheet({
       />
       <ShareLinkSheet
         {...shareSheet}
-        title={t('shareTitle')}
-        message={t('shareMessage', { name: contact.displayName })}
+        title={t('purchase.shareTitle')}
+        message={t('purchase.shareMessage', { name: contact.displayName })}
         url={purchase.url}
       />
     </>

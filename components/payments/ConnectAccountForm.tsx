@@ -5,10 +5,14 @@ import { View } from 'react-native';
 import { object, string } from 'yup';
 
 import { Button } from '@/components/common/Button';
+import { FormScroll } from '@/components/form/FormScroll';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/hooks/useForm';
 import { connectPaymentAccountMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { showToast } from '@/services/toast';
+
+import { AccountCard } from './AccountCard';
+import { PaymentFeatures } from './PaymentFeatures';
 
 export function ConnectAccountForm(): ReactNode {
   const { t } = useTranslation('payments', { keyPrefix: 'account' });
@@ -22,16 +26,24 @@ export function ConnectAccountForm(): ReactNode {
     },
   });
   return (
-    <View className="gap-3.5 p-3.5">
-      <TextField
-        {...form.bindField('accountId')}
-        label={t('profileId')}
-        hint={t('profileIdHint')}
-        autoCapitalize="none"
-        autoCorrect={false}
-        onSubmitEditing={form.submitForm}
-      />
-      <Button label={t('connect')} isLoading={form.isSubmitting} onPress={form.submitForm} />
-    </View>
+    <FormScroll
+      footer={
+        <Button label={t('connect')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+      }
+    >
+      <AccountCard isConnected={false}>
+        <View className="p-3.5">
+          <TextField
+            {...form.bindField('accountId')}
+            label={t('profileId')}
+            hint={t('profileIdHint')}
+            autoCapitalize="none"
+            autoCorrect={false}
+            onSubmitEditing={form.submitForm}
+          />
+        </View>
+      </AccountCard>
+      <PaymentFeatures />
+    </FormScroll>
   );
 }

@@ -26,6 +26,7 @@ export function PaymentList({ initialFilter }: { initialFilter?: string }): Reac
     listPaymentsOptions({ query: { filter: filter === 'all' ? undefined : filter } }),
   );
   const failedRefundCount = useQuery(getPaymentSummaryOptions()).data?.failedRefundCount ?? 0;
+  const hasPayments = filter !== 'all' || query.data?.pages[0]?.items.length !== 0;
   const visibleFilters = FILTERS.filter(
     (value) => value !== 'refund_failed' || value === filter || failedRefundCount > 0,
   );
@@ -48,12 +49,14 @@ export function PaymentList({ initialFilter }: { initialFilter?: string }): Reac
   );
   return (
     <>
-      <FilterChips
-        values={visibleFilters}
-        value={filter}
-        onChange={setFilter}
-        getLabel={(value) => t(`filters.${value}`)}
-      />
+      {hasPayments && (
+        <FilterChips
+          values={visibleFilters}
+          value={filter}
+          onChange={setFilter}
+          getLabel={(value) => t(`filters.${value}`)}
+        />
+      )}
       <PagedList
         query={query}
         subject={t('subject')}

@@ -7,9 +7,10 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
-import { Card, RowGroup } from '@/components/common/Card';
+import { RowGroup } from '@/components/common/Card';
 import { StackHeader } from '@/components/common/Header';
 import { Icon } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
 import { Notice } from '@/components/common/Notice';
 import { QueryScreen } from '@/components/common/QueryContent';
 import { Row } from '@/components/common/Row';
@@ -18,7 +19,7 @@ import { Section } from '@/components/common/Section';
 import { LabeledValue } from '@/components/detail/LabeledValue';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import type { PaymentWithContact } from '@/services/api/generated';
+import type { PaymentDetail } from '@/services/api/generated';
 import { getPaymentOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { copyText } from '@/services/clipboard';
 import { formatDate, formatTime } from '@/utils/dates';
@@ -35,16 +36,16 @@ export function PaymentScreen(): ReactNode {
   const query = useQuery(getPaymentOptions({ path: { payment_id: id } }));
   return (
     <QueryScreen query={query} title={t('title')} subject={t('subject')}>
-      {(payment) => <PaymentDetail payment={payment} />}
+      {(payment) => <PaymentView payment={payment} />}
     </QueryScreen>
   );
 }
 
-function PaymentDetail({ payment }: { payment: PaymentWithContact }): ReactNode {
+function PaymentView({ payment }: { payment: PaymentDetail }): ReactNode {
   const { t } = useTranslation('payments');
   const workspace = useWorkspace();
   const refundSheet = useDisclosure();
-  const { contact, status } = payment;
+  const { contact, status, appointmentId } = payment;
   const contactName = contact?.displayName ?? t('deletedContact');
   return (
     <Screen>
@@ -60,14 +61,21 @@ function PaymentDetail({ payment }: { payment: PaymentWithContact }): ReactNode 
         {(status === 'pending' || status === 'failed') && (
           <Notice tone="amber" icon="information-circle-outline" message={t(`detail.${status}`)} />
         )}
-        <Card>
+        <RowGroup>
           <Row
             title={contactName}
             subtitle={contact?.email ?? undefined}
             leading={<Avatar name={contactName} />}
             onPress={contact ? () => router.push(`/contact/${contact.id}`) : undefined}
           />
-        </Card>
+          {appointmentId ? (
+            <Row
+              title={t('detail.appointment')}
+              leading={<IconTile icon="calendar-outline" tone="violet" />}
+              onPress={() => router.push(`/appointment/${appointmentId}`)}
+            />
+          ) : null}
+        </RowGroup>
         {payment.refunds.length > 0 && (
           <Section title={t('detail.refunds')}>
             <RowGroup>
@@ -97,7 +105,7 @@ function PaymentDetail({ payment }: { payment: PaymentWithContact }): ReactNode 
   );
 }
 
-function PaymentFacts({ payment }: { payment: PaymentWithContact }): ReactNode {
+function PaymentFacts({ payment }: { payment: PaymentDetail }): ReactNode {
   const { t } = useTranslation('payments', { keyPrefix: 'detail' });
   const { timeZone } = useWorkspace();
   const { providerRef, succeededAt } = payment;

@@ -2,17 +2,12 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
-import { RowGroup } from '@/components/common/Card';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { StackHeader } from '@/components/common/Header';
-import { IconTile } from '@/components/common/IconTile';
 import { Notice } from '@/components/common/Notice';
 import { QueryContent } from '@/components/common/QueryContent';
-import { Row } from '@/components/common/Row';
 import { Screen, ScreenScroll } from '@/components/common/Screen';
-import { Section } from '@/components/common/Section';
 import { LabeledValue } from '@/components/detail/LabeledValue';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useDisclosure } from '@/hooks/useDisclosure';
@@ -23,22 +18,25 @@ import {
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import { showToast } from '@/services/toast';
 
+import { AccountCard } from './AccountCard';
 import { ConnectAccountForm } from './ConnectAccountForm';
-
-const FEATURES = [
-  { name: 'sell', icon: 'calendar-outline', tone: 'violet' },
-  { name: 'receipts', icon: 'receipt-outline', tone: 'sky' },
-  { name: 'security', icon: 'lock-closed-outline', tone: 'green' },
-] as const;
+import { PaymentFeatures } from './PaymentFeatures';
 
 export function PaymentSettingsScreen(): ReactNode {
   const { t } = useTranslation('payments', { keyPrefix: 'account' });
+  const isOwner = useWorkspace().role === 'owner';
   const query = useQuery(getPaymentAccountOptions());
   return (
     <Screen>
       <StackHeader title={t('title')} />
       <QueryContent query={query} subject={t('subject')}>
-        {(account) => <AccountDetail account={account} />}
+        {(account) =>
+          isOwner && account.isGatewayConfigured && !account.accountId ? (
+            <ConnectAccountForm />
+          ) : (
+            <AccountDetail account={account} />
+          )
+        }
       </QueryContent>
     </Screen>
   );
@@ -46,22 +44,13 @@ export function PaymentSettingsScreen(): ReactNode {
 
 function AccountDetail({ account }: { account: PaymentAccountResponse }): ReactNode {
   const { t } = useTranslation('payments', { keyPrefix: 'account' });
-  const { role, currency } = useWorkspace();
+  const isOwner = useWorkspace().role === 'owner';
   const accountId = account.isGatewayConfigured ? account.accountId : null;
-  const canEdit = account.isGatewayConfigured && role === 'owner';
-  const tone = accountId ? 'green' : 'slate';
   return (
     <ScreenScroll>
-      <RowGroup>
-        <Row
-          title={t('cardPayments')}
-          subtitle={t('provider', { currency })}
-          leading={<IconTile icon="card-outline" tone={tone} />}
-          trailing={<Badge label={t(accountId ? 'connected' : 'notConnected')} tone={tone} />}
-        />
+      <AccountCard isConnected={accountId !== null}>
         {accountId && <LabeledValue label={t('profileId')} value={accountId} />}
-        {canEdit && !accountId && <ConnectAccountForm />}
-      </RowGroup>
+      </AccountCard>
       {!account.isGatewayConfigured && (
         <Notice
           tone="amber"
@@ -70,20 +59,9 @@ function AccountDetail({ account }: { account: PaymentAccountResponse }): ReactN
           message={t('noGatewayMessage')}
         />
       )}
-      {role !== 'owner' && <Notice tone="blue" icon="people-outline" message={t('teamLimits')} />}
-      <Section title={t('featuresTitle')}>
-        <RowGroup>
-          {FEATURES.map(({ name, ...tile }) => (
-            <Row
-              key={name}
-              title={t(`features.${name}.title`)}
-              subtitle={t(`features.${name}.message`)}
-              leading={<IconTile {...tile} />}
-            />
-          ))}
-        </RowGroup>
-      </Section>
-      {canEdit && accountId ? <DisconnectButton /> : null}
+      {!isOwner && <Notice tone="blue" icon="people-outline" message={t('teamLimits')} />}
+      <PaymentFeatures />
+      {isOwner && accountId ? <DisconnectButton /> : null}
     </ScreenScroll>
   );
 }

@@ -74,7 +74,9 @@ function RefundForm({ payment, onClose }: Omit<RefundSheetProps, 'isOpen'>): Rea
           onPress={() => partialField.onChange(true)}
         />
       </RowGroup>
-      {partialField.value && <MoneyField {...form.bindField('amount')} label={t('amount')} />}
+      {partialField.value && (
+        <MoneyField {...form.bindField('amount')} label={t('amount')} autoFocus />
+      )}
       <AppText variant="secondary">
         {t(payment.isPaidElsewhere ? 'elsewhereConsequence' : 'consequence')}
       </AppText>

@@ -7,6 +7,7 @@ import {
   getWorkspaceDay,
   getWorkspaceInstant,
 } from '../support/appointments';
+import { createBookingType } from '../support/booking';
 import { test } from '../support/fixtures';
 import {
   capturePublicPage,
@@ -132,4 +133,36 @@ test('booking messages', async ({ page, demoAccount }) => {
   await getButton(page, /^Text reminder/).click();
   await getTextbox(page, 'Message').waitFor();
   await captureScreen(page, 'appointments/message-text');
+});
+
+test('crowded agenda', async ({ page, account }) => {
+  await createHold((await createBookingType(account)).id);
+  await account.api.post('/time-off', {
+    label: 'Writing retreat',
+    startAt: getWorkspaceInstant(1, '00:00'),
+    endAt: getWorkspaceInstant(2, '00:00'),
+  });
+  await openApp(page, account, `/calendar?view=week&day=${getWorkspaceDay(1)}`);
+  await getButton(page, /Amara/).waitFor();
+  await captureScreen(page, 'appointments/week-overlap');
+  await getButton(page, /Amara/).click();
+  await getButton(page, /All day/).waitFor();
+  await captureScreen(page, 'appointments/day-overlap');
+  await getButton(page, /^Amara/).click();
+  await getButton(page, /^Add a video link/).waitFor();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'appointments/detail-offline');
+});
+
+test('bookings of a contact', async ({ page, demoAccount }) => {
+  const { data } = await demoAccount.api.get('/contacts', { params: { search: 'amara' } });
+  await openApp(page, demoAccount, `/contact/${data.items[0].id}`);
+  await page.getByRole('tab', { name: 'Bookings' }).click();
+  await captureScreen(page, 'appointments/contact');
+});
+
+test('missing appointment', async ({ page, account }) => {
+  await openApp(page, account, `/appointment/${crypto.randomUUID()}`);
+  await getButton(page, 'Go back').waitFor();
+  await captureScreen(page, 'appointments/not-found');
 });

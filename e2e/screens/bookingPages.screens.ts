@@ -1,3 +1,4 @@
+import { createUniqueEmail, waitForOutboxItem } from '../support/api';
 import { getButton, getTextbox } from '../support/app';
 import {
   bookByApi,
@@ -7,6 +8,7 @@ import {
   payAtCheckout,
   selectFirstTime,
   submitClientDetails,
+  listSlotStarts,
 } from '../support/booking';
 import { test } from '../support/fixtures';
 import { connectPayments } from '../support/payments';
@@ -66,6 +68,8 @@ test('closed states', async ({ page, account }) => {
   await capturePublicPage(page, 'bookingPages/past-cutoff');
   await page.goto((await createBookingType(account, { weeklyHours: [] })).bookingUrl);
   await capturePublicPage(page, 'bookingPages/fully-booked');
+  await page.goto((await createBookingType(account, { priceMinor: 15_000 })).bookingUrl);
+  await capturePublicPage(page, 'bookingPages/not-connected');
 });
 
 test('expired hold', async ({ page, account, advanceClock }) => {
@@ -77,4 +81,19 @@ test('expired hold', async ({ page, account, advanceClock }) => {
   await page.reload();
   await advanceClock(-15 * 60);
   await capturePublicPage(page, 'bookingPages/expired');
+});
+
+test('booking emails', async ({ page, account }) => {
+  await connectPayments(account);
+  const { id: bookingTypeId } = await createBookingType(account, { priceMinor: 15_000 });
+  const email = createUniqueEmail();
+  const { data: contact } = await account.api.post('/contacts', { firstName: 'Amara', email });
+  const [startAt] = await listSlotStarts(bookingTypeId);
+  const body = { bookingTypeId, contactId: contact.id, startAt, paymentMethod: 'payment_link' };
+  await account.api.post('/appointments', body);
+  await page.setContent((await waitForOutboxItem(email, /Payment needed/)).htmlBody!);
+  await capturePublicPage(page, 'bookingPages/payment-request-email');
+  await bookByApi((await createBookingType(account)).id, { phone: '2025550143' });
+  await page.setContent((await waitForOutboxItem(account.email, /New booking/)).htmlBody!);
+  await capturePublicPage(page, 'bookingPages/owner-email');
 });

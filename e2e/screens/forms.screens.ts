@@ -39,6 +39,13 @@ test('new form', async ({ page, account }) => {
   await getButton(page, 'Save form').click();
   await getVisibleText(page, 'Add at least one option.').waitFor();
   await captureScreen(page, 'forms/invalid');
+  await getButton(page, /^Which of these/).click();
+  await getButton(page, 'Remove').click();
+  await getButton(page, 'Save form').click();
+  await getButton(page, /^Session intake/).click();
+  await captureScreen(page, 'forms/entries-empty');
+  await getButton(page, 'Open your booking types').click();
+  await getButton(page, 'Create a booking type').waitFor();
 });
 
 test('form picker', async ({ page, demoAccount }) => {

@@ -1,8 +1,15 @@
 import { createUniqueEmail, waitForOutboxItem } from '../support/api';
 import { getButton, getTextbox, openApp } from '../support/app';
+import { createPaidAppointment, createPaidSessionType } from '../support/appointments';
 import { test } from '../support/fixtures';
 import { connectPayments, createPackage, fillPackageOrder } from '../support/payments';
-import { capturePublicPage, captureScreen, failRequests } from '../support/screenshots';
+import {
+  capturePublicPage,
+  captureScreen,
+  failRequests,
+  stallRequests,
+} from '../support/screenshots';
+import { addTeamMember } from '../support/team';
 
 test('payments', async ({ page, demoAccount }) => {
   await openApp(page, demoAccount, '/payments');
@@ -48,6 +55,7 @@ test('coupons', async ({ page, demoAccount }) => {
   await captureScreen(page, 'payments/coupons');
   await getButton(page, /FRIEND50/).click();
   await captureScreen(page, 'payments/coupon-form');
+
   await getButton(page, 'Delete coupon').click();
   await captureScreen(page, 'payments/coupon-delete');
 });
@@ -63,6 +71,8 @@ test('payment account', async ({ page, account }) => {
   await getButton(page, 'Connect').click();
   await getButton(page, 'Disconnect account').waitFor();
   await captureScreen(page, 'payments/account-connected');
+  await getButton(page, 'Disconnect account').click();
+  await captureScreen(page, 'payments/account-disconnect');
 });
 
 test('server without a payment gateway', async ({ page, account }) => {
@@ -105,9 +115,55 @@ test('long payment content', async ({ page, account }) => {
   await openApp(page, account, '/payments');
   await getButton(page, /Maximiliana/).waitFor();
   await captureScreen(page, 'payments/long-list');
+  await page.getByRole('radio', { name: 'Refunded' }).click();
+  await captureScreen(page, 'payments/no-results');
   await page.getByRole('tab', { name: 'Packages' }).click();
   await getButton(page, /The complete/).click();
   await captureScreen(page, 'payments/long-package');
+});
+
+test('payment for an appointment', async ({ page, account }) => {
+  await account.api.post('/coupons', { code: 'WELCOME20', percentOff: 20 });
+  const { id } = await createPaidSessionType(account);
+  const { paymentId } = await createPaidAppointment(id, { couponCode: 'WELCOME20' });
+  await account.api.post(`/payments/${paymentId}/refunds`, { amountMinor: 6000 });
+  await openApp(page, account, `/payment/${paymentId}`);
+  await page.getByText('Partly refunded').waitFor();
+  await captureScreen(page, 'payments/detail-appointment');
+});
+
+test('payment account for a team member', async ({ page, account }) => {
+  await openApp(page, await addTeamMember(account), '/settings/payments');
+  await page.getByText('Not connected').waitFor();
+  await captureScreen(page, 'payments/account-team');
+});
+
+test('first coupon', async ({ page, account }) => {
+  await openApp(page, account, '/payments?tab=coupons');
+  await getButton(page, 'Create a coupon').waitFor();
+  await captureScreen(page, 'payments/coupons-empty');
+  await getButton(page, 'Create a coupon').click();
+  await getButton(page, 'Save coupon').click();
+  await captureScreen(page, 'payments/coupon-invalid');
+  await getTextbox(page, 'Code').fill('SPRING');
+  await getTextbox(page, 'Percent off').fill('15');
+  await stallRequests(page, '/coupons');
+  await getButton(page, 'Save coupon').click();
+  await captureScreen(page, 'payments/coupon-saving');
+});
+
+test('payment confirmed after the return', async ({ page, account }) => {
+  await connectPayments(account);
+  await page.goto((await createPackage(account)).url);
+  await fillPackageOrder(page, createUniqueEmail());
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Pay').waitFor();
+  const checkoutUrl = page.url();
+  await page.getByRole('link', { name: /Back to/ }).click();
+  await capturePublicPage(page, 'checkout/processing');
+  await page.request.post(checkoutUrl, { form: { status: 'succeeded' } });
+  await page.getByRole('heading', { name: 'You’re all set' }).waitFor();
+  await capturePublicPage(page, 'checkout/paid');
 });
 
 test('package checkout', async ({ page, account }) => {
@@ -125,15 +181,15 @@ test('package checkout', async ({ page, account }) => {
   await getButton(page, 'Pay').waitFor();
   await capturePublicPage(page, 'checkout/fake');
   await page.getByRole('link', { name: /Back to/ }).click();
-  await capturePublicPage(page, 'checkout/processing');
   await getButton(page, 'Back to the payment page').click();
   await getButton(page, 'Decline the card').click();
   await capturePublicPage(page, 'checkout/declined');
   await getButton(page, 'Try again').click();
   await getButton(page, 'Pay').click();
-  await capturePublicPage(page, 'checkout/paid');
   await page.getByRole('link', { name: 'Book your sessions' }).click();
   await capturePublicPage(page, 'checkout/balance');
   await page.setContent((await waitForOutboxItem(email, /Your receipt/)).htmlBody!);
   await capturePublicPage(page, 'checkout/receipt');
+  await page.setContent((await waitForOutboxItem(email, /ready to book/)).htmlBody!);
+  await capturePublicPage(page, 'checkout/package-email');
 });

@@ -2,16 +2,15 @@ import type { Page } from '@playwright/test';
 
 import type { Account } from './api';
 import { getButton } from './app';
+import { createBookingType } from './booking';
 
 export async function connectPayments({ api }: Account) {
   await api.put('/payment-account', { accountId: 'pro_northlight' });
 }
 
 /** Creates the $150 booking type that a package needs. */
-export async function createPaidBookingType({ api }: Account) {
-  const weeklyHours = [1, 2, 3, 4, 5, 6, 7].map((day) => ({ day, start: '09:00', end: '17:00' }));
-  const body = { name: 'Strategy session', durationMin: 60, priceMinor: 15_000, weeklyHours };
-  return (await api.post('/booking-types', body)).data;
+export function createPaidBookingType(account: Account) {
+  return createBookingType(account, { priceMinor: 15_000 });
 }
 
 export async function createPackage(account: Account, overrides: object = {}) {
