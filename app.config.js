@@ -105,5 +105,6 @@ module.exports = {
     [withAsyncStorageSize, { megabytes: 200 }],
     ...(hasFirebase ? firebasePlugins : []),
   ],
+  experiments: { typedRoutes: true },
   extra: { apiUrl, hasFirebase },
 };

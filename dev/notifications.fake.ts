@@ -4,14 +4,15 @@ import type {
   Notifications,
   ScheduledNotification,
 } from '@/services/device/notifications';
+import type { RoutePath } from '@/services/navigation';
 
 export class FakeNotifications implements Notifications {
   permission: NotificationPermission = 'undetermined';
   scheduled: ScheduledNotification[] = [];
   shown: LocalNotification[] = [];
   /** The route of the notification whose tap launched the app. */
-  launchHref: string | null = null;
-  private readonly tapListeners = new Set<(href: string) => void>();
+  launchHref: RoutePath | null = null;
+  private readonly tapListeners = new Set<(href: RoutePath) => void>();
 
   constructor(private readonly promptResult: NotificationPermission = 'granted') {}
 
@@ -36,14 +37,14 @@ export class FakeNotifications implements Notifications {
     this.shown = [];
   }
 
-  addTapListener(listener: (href: string) => void): () => void {
+  addTapListener(listener: (href: RoutePath) => void): () => void {
     if (this.launchHref) listener(this.launchHref);
     this.launchHref = null;
     this.tapListeners.add(listener);
     return () => this.tapListeners.delete(listener);
   }
 
-  simulateTap(href: string): void {
+  simulateTap(href: RoutePath): void {
     this.tapListeners.forEach((listener) => listener(href));
   }
 }

@@ -6,6 +6,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useStoragePrefix } from '@/context/WorkspaceContext';
 import { getNotificationFeedOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import type { RoutePath } from '@/services/navigation';
 import { DUE_FOLLOW_UPS_HREF } from '@/services/notifications/content';
 import { applyFeed } from '@/services/notifications/notifier';
 
@@ -23,7 +24,7 @@ export function useNotifications(): void {
   const { disabledKinds } = useNotificationPreferences();
   const { data: feed } = useQuery({ ...getNotificationFeedOptions(), enabled: isGranted });
 
-  const openRoute = useEffectEvent((href: string) => {
+  const openRoute = useEffectEvent((href: RoutePath) => {
     if (href === pathname) return;
     // Sheets are drawn above the stack, so an open one would cover the new screen.
     sheets.dismissAll();

@@ -39,13 +39,13 @@ export function CalendarScreen(): ReactNode {
   const agenda = useAgenda(day);
   const isNarrow = useIsNarrowScreen();
   const datePrompt = useDisclosure();
-  const bookingPath = `/appointment/new?day=${day < today ? today : day}`;
+  const bookingPath = `/appointment/new?day=${day < today ? today : day}` as const;
   const addPaths = {
     day: bookingPath,
     week: bookingPath,
     types: '/booking-type/new',
     hours: '/time-off/new',
-  };
+  } as const;
 
   function selectDay(nextDay: string): void {
     // Without the parameter, the screen follows today across midnight.

@@ -7,6 +7,7 @@ import {
 } from '@/components/appointments/appointmentLabels';
 import type { IconName } from '@/components/common/Icon';
 import type { AppointmentSummary, BusyTime } from '@/services/api/generated';
+import type { RoutePath } from '@/services/navigation';
 import { formatDateTime, getLocalDay } from '@/utils/dates';
 import type { Tone } from '@/utils/theme';
 
@@ -14,7 +15,7 @@ import { type AgendaEntry, isAppointment } from './agendaEntries';
 
 const t = getFixedT(null, 'appointments');
 
-export interface EntryAppearance {
+interface EntryAppearance {
   tone: Tone;
   title: string;
   /** For the narrow columns of the week view. */
@@ -24,7 +25,7 @@ export interface EntryAppearance {
   tag?: { label: string; shortLabel?: string; icon?: IconName };
   /** Replaces a missing tag where there is no second line. */
   category?: string;
-  href: string;
+  href: RoutePath;
 }
 
 export function getEntryAppearance(

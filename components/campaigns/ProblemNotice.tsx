@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { findErrorText } from '@/services/api/errors';
 import type { CampaignProblem } from '@/services/api/generated';
+import type { RoutePath } from '@/services/navigation';
 import { closeScreen } from '@/services/navigation';
 
-const SETTINGS_PATHS: Partial<Record<CampaignProblem, string>> = {
+const SETTINGS_PATHS: Partial<Record<CampaignProblem, RoutePath>> = {
   postal_address_missing: '/settings/workspace',
   sending_number_missing: '/settings/channels',
 };

@@ -18,7 +18,7 @@ import { showToast } from '@/services/toast';
 import { StageSheet } from './StageSheet';
 import type { SelectionControl } from './useContactSelection';
 
-export interface BulkAction extends SheetAction {
+interface BulkAction extends SheetAction {
   isLoading?: boolean;
   /** The sheet that `onPress` opens. */
   sheet?: ReactNode;

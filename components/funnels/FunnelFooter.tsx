@@ -15,9 +15,13 @@ export function FunnelFooter({ funnel }: { funnel: FunnelResponse }): ReactNode 
   const shareSheet = useDisclosure();
   const isLive = funnel.status === 'published';
   const canPublish = !isLive || funnel.hasUnpublishedChanges;
-  const publishing = usePublishing(funnel.id, funnel.steps, ({ pageId, code, block }) =>
-    router.push({ pathname: `/page/${pageId}`, params: { problemCode: code, blockId: block?.id } }),
-  );
+  const publishing = usePublishing(funnel.id, funnel.steps, ({ pageId, code, block }) => {
+    if (!pageId) return;
+    router.push({
+      pathname: '/page/[id]',
+      params: { id: pageId, problemCode: code, blockId: block?.id },
+    });
+  });
   return (
     <ScreenFooter>
       {isLive && (

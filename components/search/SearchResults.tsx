@@ -10,6 +10,7 @@ import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
 import { isNetworkError } from '@/services/api/errors';
+import type { RoutePath } from '@/services/navigation';
 
 import { SEARCH_KINDS, type SearchScope } from './searchKinds';
 import { useSearchRows } from './useSearchRows';
@@ -21,7 +22,7 @@ interface SearchResultsProps {
   search: string;
   scope: SearchScope;
   onScopeChange: (scope: SearchScope) => void;
-  onOpen: (href: string) => void;
+  onOpen: (href: RoutePath) => void;
   onClear: () => void;
 }
 

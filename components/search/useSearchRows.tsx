@@ -11,6 +11,7 @@ import { useWorkspace } from '@/context/WorkspaceContext';
 import { useContactList } from '@/hooks/useContactList';
 import { searchWorkspaceOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { flattenPages } from '@/services/api/paging';
+import type { RoutePath } from '@/services/navigation';
 import { formatContactSubtitle } from '@/utils/contactAddresses';
 import { formatDateTime } from '@/utils/dates';
 import { STAGE_TONES } from '@/utils/stages';
@@ -18,7 +19,7 @@ import { STAGE_TONES } from '@/utils/stages';
 import type { SearchKind } from './searchKinds';
 
 interface SearchRow {
-  href: string;
+  href: RoutePath;
   title: string;
   subtitle?: string;
   leading: ReactNode;

@@ -1,4 +1,5 @@
 import type { IconName } from '@/components/common/Icon';
+import type { RoutePath } from '@/services/navigation';
 import type { Tone } from '@/utils/theme';
 
 /** What a timeline row shows for one event. */
@@ -11,5 +12,5 @@ export interface EventSummary {
   status?: string;
   badge?: { label: string; tone: Tone };
   /** The screen of the event's subject. */
-  href?: string;
+  href?: RoutePath;
 }

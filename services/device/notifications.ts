@@ -1,3 +1,5 @@
+import type { RoutePath } from '@/services/navigation';
+
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface LocalNotification {
@@ -5,7 +7,7 @@ export interface LocalNotification {
   title: string;
   body: string;
   /** The route that a tap opens. */
-  href: string;
+  href: RoutePath;
 }
 
 export interface ScheduledNotification extends LocalNotification {
@@ -21,5 +23,5 @@ export interface Notifications {
   showNotification(notification: LocalNotification): Promise<void>;
   dismissAll(): Promise<void>;
   /** Reports each tap, including the one that launched the app. Returns the unsubscribe function. */
-  addTapListener(listener: (href: string) => void): () => void;
+  addTapListener(listener: (href: RoutePath) => void): () => void;
 }

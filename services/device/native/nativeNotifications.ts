@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { Platform } from 'react-native';
 
 import type { LocalNotification, Notifications } from '@/services/device/notifications';
+import type { RoutePath } from '@/services/navigation';
 
 const CHANNEL_ID = 'default';
 // iOS keeps only the 64 soonest scheduled notifications.
@@ -77,7 +78,7 @@ export const nativeNotifications: Notifications = {
       const href = response?.notification.request.content.data?.href;
       if (typeof href !== 'string') return;
       ExpoNotifications.clearLastNotificationResponse();
-      listener(href);
+      listener(href as RoutePath);
     }
     handleResponse(ExpoNotifications.getLastNotificationResponse());
     const subscription = ExpoNotifications.addNotificationResponseReceivedListener(handleResponse);
