@@ -74,7 +74,7 @@ test('an email written in the editor arrives personalized, and its click is repo
     maxRedirects: 0,
     validateStatus: (status) => status === 302,
   });
-  await expect(getButton(page, 'Clicked 100% 1')).toBeVisible();
+  await expect(getButton(page, 'Clicked 1 person 100%')).toBeVisible();
 });
 
 test('the review links to the workspace settings when the postal address is missing', async ({

@@ -18,11 +18,32 @@ export function ActiveCallControls({
   onEnd,
 }: ActiveCallControlsProps): ReactNode {
   const { t } = useTranslation('calls', { keyPrefix: 'controls' });
+  const keypadToggle = (
+    <CallToggle
+      icon="keypad"
+      label={t('keypad')}
+      isOn={controls.isKeypadOpen}
+      isDisabled={!isAnswered}
+      onPress={controls.toggleKeypad}
+    />
+  );
+  const endButton = <HandsetButton action="end" label={t('end')} onPress={onEnd} />;
+
+  // A second row below the keypad would push End call off a small phone.
+  if (controls.isKeypadOpen)
+    return (
+      <View className="w-full max-w-80 gap-4 self-center">
+        <Keypad sentTones={controls.sentTones} onPress={controls.sendTone} />
+        <View className="flex-row gap-2">
+          <View className="flex-1" />
+          <View className="flex-1">{endButton}</View>
+          {keypadToggle}
+        </View>
+      </View>
+    );
+
   return (
     <View className="w-full max-w-80 gap-6 self-center">
-      {controls.isKeypadOpen && (
-        <Keypad sentTones={controls.sentTones} onPress={controls.sendTone} />
-      )}
       <View className="flex-row gap-2">
         <CallToggle
           icon="mic-off"
@@ -31,13 +52,7 @@ export function ActiveCallControls({
           isDisabled={!isAnswered}
           onPress={controls.toggleMute}
         />
-        <CallToggle
-          icon="keypad"
-          label={t('keypad')}
-          isOn={controls.isKeypadOpen}
-          isDisabled={!isAnswered}
-          onPress={controls.toggleKeypad}
-        />
+        {keypadToggle}
         <CallToggle
           icon="volume-high"
           label={t('speaker')}
@@ -45,7 +60,7 @@ export function ActiveCallControls({
           onPress={controls.toggleSpeaker}
         />
       </View>
-      <HandsetButton action="end" label={t('end')} onPress={onEnd} />
+      {endButton}
     </View>
   );
 }

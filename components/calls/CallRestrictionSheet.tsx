@@ -31,6 +31,7 @@ export function CallRestrictionSheet({
 }: CallRestrictionSheetProps): ReactNode {
   const { t } = useTranslation('calls');
   const isOwner = useWorkspace().role === 'owner';
+  const canConnect = isOwner && restriction === 'notConnected';
 
   function closeAndRun(action: () => unknown): void {
     onClose();
@@ -43,7 +44,9 @@ export function CallRestrictionSheet({
       onClose={onClose}
       {...RESTRICTION_STYLES[restriction]}
       title={t(`restriction.${restriction}.title`)}
-      message={t(`restriction.${restriction}.message`)}
+      message={t(
+        canConnect ? 'restriction.notConnected.connectHint' : `restriction.${restriction}.message`,
+      )}
       confirmLabel={t('useDialer')}
       onConfirm={() => closeAndRun(() => openDialer(phone))}
     >
@@ -55,7 +58,7 @@ export function CallRestrictionSheet({
           onPress={() => closeAndRun(openSettings)}
         />
       )}
-      {restriction === 'notConnected' && isOwner && (
+      {canConnect && (
         <Button
           label={t('restriction.notConnected.connect')}
           variant="tinted"

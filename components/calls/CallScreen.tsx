@@ -43,7 +43,7 @@ export function CallScreen({
     >
       <ColorScope colors={HEADER_COLORS} className="flex-1 overflow-hidden">
         <View className="flex-1 bg-header px-4" style={{ paddingTop }}>
-          <View className="absolute -right-28 -top-28 h-96 w-96 rounded-full bg-header-circle" />
+          <View className="absolute -right-24 -top-24 h-72 w-72 rounded-full bg-header-circle" />
           <View className="flex-row items-center gap-3 pr-14">
             <IconButton
               icon={hasEnded ? 'close' : 'chevron-down'}

@@ -6,6 +6,8 @@ import { Touchable } from '@/components/common/Touchable';
 
 const ROWS = ['123', '456', '789', '*0#'];
 const LETTERS_BY_TONE: Record<string, string> = {
+  // A blank line aligns this digit with the others in its row.
+  1: '\u00A0',
   2: 'ABC',
   3: 'DEF',
   4: 'GHI',
@@ -39,7 +41,7 @@ export function Keypad({ sentTones, onPress }: KeypadProps): ReactNode {
               key={tone}
               aria-label={tone}
               onPress={() => onPress(tone)}
-              className="min-h-14 flex-1 items-center justify-center rounded-card bg-card"
+              className="min-h-14 flex-1 items-center justify-center rounded-card bg-card py-1"
             >
               <AppText variant="title">{tone}</AppText>
               {tone in LETTERS_BY_TONE && (

@@ -11,7 +11,7 @@ import { Section } from '@/components/common/Section';
 import { StatTile } from '@/components/common/StatTile';
 import { Touchable } from '@/components/common/Touchable';
 import type { RecipientOutcome } from '@/services/api/generated';
-import { formatCount, formatShortCount } from '@/utils/numbers';
+import { formatShortCount } from '@/utils/numbers';
 
 import type { CampaignProps } from './campaignValues';
 
@@ -66,8 +66,8 @@ export function CampaignResults({ campaign }: CampaignProps): ReactNode {
                 <AppText variant="row" className="flex-1">
                   {t(`outcomes.${outcome}`)}
                 </AppText>
-                <AppText variant="secondary">{PERCENT_FORMAT.format(fraction)}</AppText>
-                <AppText variant="section">{formatCount(count)}</AppText>
+                <AppText variant="secondary">{t('people', { count })}</AppText>
+                <AppText variant="section">{PERCENT_FORMAT.format(fraction)}</AppText>
                 <Icon name="chevron-forward" size={18} color="muted" />
               </View>
               <View aria-hidden>

@@ -86,7 +86,7 @@ function ChannelDetails({ channel, connection }: ChannelDetailsProps): ReactNode
       {status !== 'unavailable' && (
         <ScreenFooter>
           <Button
-            label={t(`action.${status}`)}
+            label={t(status === 'connected' ? `${channel}.change` : `action.${status}`)}
             variant={status === 'connected' ? 'secondary' : 'primary'}
             onPress={() => router.push(`/settings/channels/${channel}/connect`)}
           />

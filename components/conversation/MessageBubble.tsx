@@ -1,12 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
 import type { MessageResponse } from '@/services/api/generated';
-import { retryMessageMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { ColorName } from '@/utils/theme';
 
 import { AttachmentPreview } from './AttachmentPreview';
@@ -37,7 +34,6 @@ export function MessageBubble({ message }: { message: MessageResponse }): ReactN
         </View>
       )}
       <DeliveryStatus message={message} />
-      {message.status === 'failed' && <RetryButton messageId={message.id} />}
     </View>
   );
 }
@@ -51,19 +47,4 @@ function getBubbleStyle({ direction, status }: MessageResponse): {
   if (status === 'failed')
     return { surface: 'rounded-br-[6px] border-red bg-red-tint', color: 'primary' };
   return { surface: 'rounded-br-[6px] border-accent bg-accent', color: 'on-accent' };
-}
-
-function RetryButton({ messageId }: { messageId: string }): ReactNode {
-  const { t } = useTranslation('inbox', { keyPrefix: 'thread' });
-  const retry = useMutation(retryMessageMutation());
-  return (
-    <Button
-      label={t('retry')}
-      icon="refresh"
-      variant="danger"
-      size="small"
-      isLoading={retry.isPending}
-      onPress={() => retry.mutate({ path: { message_id: messageId } })}
-    />
-  );
 }

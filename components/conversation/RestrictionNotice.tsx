@@ -30,13 +30,14 @@ export function RestrictionNotice({
 }: RestrictionNoticeProps): ReactNode {
   const { t } = useTranslation('inbox');
   const isOwner = useWorkspace().role === 'owner';
+  const canConnect = isOwner && restriction === 'channel_not_connected';
   const values = {
     name: contact.firstName || contact.displayName,
     channel: t(`channel.${channel}`),
   };
 
   function findAction(): ButtonProps | undefined {
-    if (restriction === 'channel_not_connected' && isOwner)
+    if (canConnect)
       return {
         label: t('restriction.connect'),
         onPress: () => router.push(`/settings/channels/${channel}`),
@@ -60,7 +61,11 @@ export function RestrictionNotice({
         tone="amber"
         icon={RESTRICTION_ICONS[restriction]}
         title={t(`restriction.${restriction}.title`, values)}
-        message={t(`restriction.${restriction}.message`, values)}
+        message={
+          canConnect
+            ? t('restriction.connectHint', values)
+            : t(`restriction.${restriction}.message`, values)
+        }
       />
       {action && <Button {...action} variant="tinted" />}
     </>

@@ -32,10 +32,17 @@ export function isFailedReply({ status, channel }: MessageResponse): boolean {
   return status === 'failed' && channel !== 'call';
 }
 
+/** Returns null for a received message. */
+export function describeStatus({ status, errorCode }: MessageResponse): string | null {
+  if (status === 'received') return null;
+  if (status === 'queued' && errorCode) return t('inbox:status.retrying');
+  return t(`inbox:status.${errorCode === 'delivery_unknown' ? 'unconfirmed' : status}`);
+}
+
 /** Returns the one line that stands for `message` in the Inbox. */
 export function formatPreview(message: MessageResponse): string {
   if (message.channel === 'call') return describeCall(message);
-  if (isFailedReply(message)) return t('inbox:preview.failed');
+  if (isFailedReply(message)) return t('inbox:preview.failed', { status: describeStatus(message) });
   const text =
     message.body ||
     message.subject ||

@@ -1,26 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { renderScreen } from '@/jest/renderScreen';
-import type { AutomationResponse } from '@/services/api/generated';
+import { buildAutomation } from '@/jest/testAutomation';
 
 import { EnabledSwitch } from '../EnabledSwitch';
-import { createTrigger } from '../triggerTypes';
 
 async function pressEnabledSwitch(activeCount: number) {
-  const automation: AutomationResponse = {
-    id: 'automation-1',
-    workspaceId: 'workspace-1',
-    name: 'Welcome',
-    enabled: true,
-    createdAt: '2027-01-11T14:00:00Z',
-    trigger: createTrigger('form_submitted'),
-    steps: [],
-    problems: [],
-    recordNames: {},
-    runCounts: { started: activeCount, active: activeCount, done: 0, failed: 0 },
-    activeCounts: {},
-    sentCounts: {},
-  };
+  const automation = buildAutomation({ active: activeCount });
   const { server } = await renderScreen(<EnabledSwitch automation={automation} />, {
     mockApi: (mock) => mock.onPatch().reply(200, automation),
   });

@@ -2,40 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { renderScreen } from '@/jest/renderScreen';
+import { DRAFT_CAMPAIGN } from '@/jest/testCampaign';
 import type { CampaignResponse } from '@/services/api/generated';
 
 import { CampaignEditor } from '../CampaignEditor';
 import { getDraftValues } from '../campaignValues';
 
-const DRAFT: CampaignResponse = {
-  id: 'campaign-1',
-  workspaceId: 'workspace-1',
-  name: 'Doors open Friday',
-  channel: 'sms',
-  status: 'draft',
-  segmentId: null,
-  segmentName: null,
-  isForAllContacts: false,
-  subject: '',
-  body: '',
-  startErrorCode: null,
-  updatedAt: '2027-01-11T14:00:00Z',
-  scheduledAt: null,
-  startedAt: null,
-  isOverdue: false,
-  pendingCount: 0,
-  sentCount: 0,
-  failedCount: 0,
-  skippedCount: 0,
-  clickedCount: 0,
-  unsubscribedCount: 0,
-  retryableCount: 0,
-  unconfirmedCount: 0,
-};
-
 function renderEditor(overrides: Partial<CampaignResponse> = {}) {
-  return renderScreen(<CampaignEditor campaign={{ ...DRAFT, ...overrides }} />, {
-    mockApi: (mock) => mock.onPut().reply(200, DRAFT),
+  return renderScreen(<CampaignEditor campaign={{ ...DRAFT_CAMPAIGN, ...overrides }} />, {
+    mockApi: (mock) => mock.onPut().reply(200, DRAFT_CAMPAIGN),
   });
 }
 
@@ -74,10 +49,18 @@ it('saves the HTML of the native editor as a fragment', async () => {
 });
 
 it('saves an edit that an earlier session left on the device', async () => {
-  const values = { ...getDraftValues(DRAFT), body: 'Written offline' };
-  await AsyncStorage.setItem(`test/campaignDraft/${DRAFT.id}`, JSON.stringify(values));
+  const values = { ...getDraftValues(DRAFT_CAMPAIGN), body: 'Written offline' };
+  await AsyncStorage.setItem(`test/campaignDraft/${DRAFT_CAMPAIGN.id}`, JSON.stringify(values));
 
   const editor = await renderEditor();
 
   expect(await waitForSavedBody(editor)).toBe('Written offline');
+});
+
+it('names a merge field that does not exist', async () => {
+  await renderEditor({ isForAllContacts: true, body: 'Hi {nickname}' });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Review and send' }));
+
+  expect(await screen.findByText(/can’t fill in \{nickname\}/)).toBeOnTheScreen();
 });

@@ -5,13 +5,13 @@ from sqlalchemy.orm import Session
 from dev.demo.people import get_demo_contact
 from larkline.calls.records import record_call
 from larkline.calls.schemas import CallReport
-from larkline.channels.accounts import save_calling_number
-from larkline.models.messaging import MessageDirection
+from larkline.channels.accounts import save_phone_number
+from larkline.models.messaging import Channel, MessageDirection
 from larkline.models.workspaces import Workspace
 
 
 def seed_calls(session: Session, workspace: Workspace, now: datetime) -> None:
-    save_calling_number(session, workspace, "+12025550100", now - timedelta(days=30))
+    save_phone_number(session, workspace, Channel.CALL, "+12025550100", now - timedelta(days=30))
     contact = get_demo_contact(session, workspace, "Daniel")
     report = CallReport(
         call_id="demo-incoming-call",

@@ -8,7 +8,7 @@ from dev.demo.people import get_demo_contact
 from dev.demo.workspace import DEMO_OWNER_EMAIL
 from dev.fake_mail import build_fake_mail_account
 from dev.sample_files import draw_sample_image, synthesize_voicemail
-from larkline.channels.accounts import save_mail_account, save_sending_number, save_social_account
+from larkline.channels.accounts import save_mail_account, save_phone_number, save_social_account
 from larkline.inbox.restrictions import get_contact_address
 from larkline.messaging.recording import ReceivedFile, record_message, store_attachments
 from larkline.models.auth import User
@@ -42,7 +42,7 @@ def _connect_channels(session: Session, workspace: Workspace, connected_at: date
     save_mail_account(
         session, workspace, mailbox, MailboxPosition(uid_validity=1, last_uid=0), connected_at
     )
-    save_sending_number(session, workspace, "+12025550100", connected_at)
+    save_phone_number(session, workspace, Channel.SMS, "+12025550100", connected_at)
     instagram = SocialAccount(network="ig", account_id="demo", access_token="demo")
     save_social_account(session, workspace, instagram, "@northlightcoaching", connected_at)
     facebook = SocialAccount(network="fb", account_id="demo", access_token="demo")

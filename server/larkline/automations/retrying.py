@@ -27,13 +27,8 @@ def retry_run(session: Session, run: AutomationRun, now: datetime) -> None:
     """Retry the locked run, or raise if it cannot continue."""
     if run.status != RunStatus.FAILED:
         raise ConflictError("run_not_failed", f"AutomationRun id={run.id} has status={run.status}")
-    contact_id = get_live_contact(session, run.workspace_id, run.contact_id).id
-    try:
-        _restart_failed_steps(session, run.workspace_id, [run.id], now)
-    except IntegrityError as error:
-        raise ConflictError(
-            "run_already_active", f"Contact id={contact_id} has another active run"
-        ) from error
+    get_live_contact(session, run.workspace_id, run.contact_id)
+    _restart_failed_steps(session, run.workspace_id, [run.id], now)
 
 
 def retry_failed_runs(session: Session, automation: Automation, now: datetime) -> int:
@@ -67,11 +62,15 @@ def _restart_failed_steps(
 ) -> None:
     """Give the step at which each of run_ids failed a new set of attempts."""
     is_retried = match_ids(AutomationRun.id, run_ids)
-    session.execute(
-        update(AutomationRun)
-        .where(is_retried)
-        .values(status=RunStatus.RUNNING, resume_at=now, attempt_count=0)
-    )
+    try:
+        session.execute(
+            update(AutomationRun)
+            .where(is_retried)
+            .values(status=RunStatus.RUNNING, resume_at=now, attempt_count=0)
+        )
+    except IntegrityError as error:
+        message = "a contact of run_ids has another active run"
+        raise ConflictError("run_already_active", message) from error
     log_result(session, run_ids, StepResult(RunOutcome.RETRIED), now)
     message_ids = select(AutomationRun.message_id).where(is_retried)
     requeue_failed_messages(session, workspace_id, Message.id.in_(message_ids), now)

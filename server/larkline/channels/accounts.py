@@ -57,20 +57,10 @@ def save_social_account(
     return connection
 
 
-def save_sending_number(
-    session: Session, workspace: Workspace, number: str, now: datetime
+def save_phone_number(
+    session: Session, workspace: Workspace, channel: Channel, number: str, now: datetime
 ) -> ChannelConnection:
-    return save_connection(
-        session, workspace, Channel.SMS, now, account_id=number, account_name=number
-    )
-
-
-def save_calling_number(
-    session: Session, workspace: Workspace, number: str, now: datetime
-) -> ChannelConnection:
-    return save_connection(
-        session, workspace, Channel.CALL, now, account_id=number, account_name=number
-    )
+    return save_connection(session, workspace, channel, now, account_id=number, account_name=number)
 
 
 def list_unassigned_numbers(

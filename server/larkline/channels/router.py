@@ -2,9 +2,8 @@ from fastapi import APIRouter, Depends
 
 from larkline.channels.accounts import (
     list_unassigned_numbers,
-    save_calling_number,
     save_mail_account,
-    save_sending_number,
+    save_phone_number,
     save_social_account,
 )
 from larkline.channels.checks import check_connection
@@ -107,9 +106,8 @@ def connect_sending_number(
     runtime: CurrentRuntime,
     now: Now,
 ) -> ChannelResponse:
-    if body.number not in require_sms_gateway(runtime.providers).list_numbers():
-        raise InvalidInputError("number_not_offered", f"number={body.number} is not routed here")
-    connection = save_sending_number(session, workspace, body.number, now)
+    _require_routed_number(body.number, require_sms_gateway(runtime.providers).list_numbers())
+    connection = save_phone_number(session, workspace, Channel.SMS, body.number, now)
     return build_channel_response(runtime, Channel.SMS, connection)
 
 
@@ -131,11 +129,10 @@ def connect_calling_number(
     now: Now,
 ) -> ChannelResponse:
     gateway = require_telephony_gateway(runtime.providers)
-    if body.number not in gateway.list_numbers():
-        raise InvalidInputError("number_not_offered", f"number={body.number} is not routed here")
+    _require_routed_number(body.number, gateway.list_numbers())
     with report_refusal_on_field("number"):
         gateway.check_login(body.number, now)
-    connection = save_calling_number(session, workspace, body.number, now)
+    connection = save_phone_number(session, workspace, Channel.CALL, body.number, now)
     return build_channel_response(runtime, Channel.CALL, connection)
 
 
@@ -180,3 +177,8 @@ def disconnect_channel(
     channel: Channel, workspace: OwnedWorkspace, session: DatabaseSession
 ) -> None:
     delete_connection(session, workspace, channel)
+
+
+def _require_routed_number(number: str, routed_numbers: list[str]) -> None:
+    if number not in routed_numbers:
+        raise InvalidInputError("number_not_offered", f"number={number} is not in routed_numbers")

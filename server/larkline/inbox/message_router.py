@@ -5,8 +5,9 @@ from fastapi import APIRouter
 from larkline.core.invalidation import Topic
 from larkline.core.pagination import Page, fetch_page
 from larkline.inbox.queries import get_live_conversation, select_thread_messages
-from larkline.inbox.replies import queue_reply, retry_reply
+from larkline.inbox.replies import queue_reply
 from larkline.inbox.responses import build_message_response
+from larkline.inbox.retrying import resend_message
 from larkline.inbox.schemas import MessageCreate, MessageResponse
 from larkline.models.messaging import Message
 from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession, Now
@@ -61,5 +62,5 @@ def retry_message(
     now: Now,
 ) -> MessageResponse:
     message = get_workspace_record(session, Message, workspace.id, message_id, for_update=True)
-    retry_reply(session, workspace, message, now)
+    resend_message(session, workspace, message, now)
     return build_message_response(runtime.settings, message, now)

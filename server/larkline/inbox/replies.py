@@ -3,13 +3,10 @@ from datetime import datetime
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from larkline.core.errors import ConflictError
-from larkline.inbox.queries import get_live_conversation
 from larkline.inbox.restrictions import get_contact_address, require_body_length, require_sendable
 from larkline.inbox.schemas import MessageCreate
-from larkline.messaging.leases import requeue_failed_messages
 from larkline.messaging.outbox import queue_message
-from larkline.models.messaging import Channel, Conversation, Message, MessageStatus
+from larkline.models.messaging import Channel, Conversation, Message
 from larkline.models.workspaces import Membership, Workspace
 
 
@@ -40,19 +37,6 @@ def queue_reply(
     conversation.unread_count = 0
     conversation.is_done = False
     return queue_message(session, message, now)
-
-
-def retry_reply(session: Session, workspace: Workspace, message: Message, now: datetime) -> None:
-    """Queue a failed reply again, to the contact's current address."""
-    if message.status != MessageStatus.FAILED or message.conversation_id is None:
-        raise ConflictError(
-            "message_not_retryable", f"Message id={message.id} is not a failed reply"
-        )
-    conversation = get_live_conversation(session, workspace.id, message.conversation_id)
-    require_sendable(session, workspace, conversation, now)
-    message.address = get_contact_address(conversation.contact, conversation.channel)
-    conversation.last_at = now
-    requeue_failed_messages(session, workspace.id, Message.id == message.id, now)
 
 
 def find_parent_email(session: Session, conversation: Conversation) -> Message | None:

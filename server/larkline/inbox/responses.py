@@ -6,6 +6,7 @@ from larkline.contacts.summary import ContactSummary
 from larkline.core.settings import Settings
 from larkline.inbox.replies import build_reply_subject, find_parent_email
 from larkline.inbox.restrictions import find_send_restriction
+from larkline.inbox.retrying import is_retryable
 from larkline.inbox.schemas import (
     Assignee,
     ConversationDetail,
@@ -47,6 +48,7 @@ def build_message_response(settings: Settings, message: Message, now: datetime) 
         direction=message.direction,
         status=message.status,
         error_code=message.error_code,
+        is_retryable=is_retryable(message),
         subject=message.subject,
         body=message.body,
         author_name=_get_user_name(message.author) if message.author else None,

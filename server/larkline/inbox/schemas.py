@@ -70,6 +70,7 @@ class MessageResponse(ApiModel):
     direction: MessageDirection
     status: MessageStatus
     error_code: str | None
+    is_retryable: bool
     subject: str | None
     body: str
     author_name: str | None

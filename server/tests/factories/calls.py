@@ -1,5 +1,6 @@
-from larkline.channels.accounts import save_calling_number
+from larkline.channels.accounts import save_phone_number
 from larkline.integrations.kamailio import KamailioGateway, SipSettings
+from larkline.models.messaging import Channel
 from tests.clock import NOW
 from tests.factories.messaging import CONTACT_NUMBER
 
@@ -23,7 +24,7 @@ def create_kamailio_gateway(**overrides):
 
 
 def connect_calling_number(session, workspace):
-    save_calling_number(session, workspace, BUSINESS_NUMBER, NOW)
+    save_phone_number(session, workspace, Channel.CALL, BUSINESS_NUMBER, NOW)
     session.commit()
 
 

@@ -2,7 +2,7 @@ from email.message import EmailMessage
 from uuid import uuid4
 
 from dev.fake_mail import build_fake_mail_account
-from larkline.channels.accounts import save_mail_account, save_sending_number, save_social_account
+from larkline.channels.accounts import save_mail_account, save_phone_number, save_social_account
 from larkline.messaging.leases import lease_messages, reserve_messages
 from larkline.messaging.outbox import queue_email, queue_text
 from larkline.messaging.recording import record_message
@@ -28,7 +28,7 @@ def connect_mailbox(session, workspace, password="app-password"):
 
 
 def connect_number(session, workspace):
-    connection = save_sending_number(session, workspace, SENDING_NUMBER, NOW)
+    connection = save_phone_number(session, workspace, Channel.SMS, SENDING_NUMBER, NOW)
     session.commit()
     return connection
 

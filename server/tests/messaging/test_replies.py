@@ -3,9 +3,10 @@ from uuid import uuid4
 
 import pytest
 
+from dev.fake_mail import UNKNOWN_RECIPIENT
 from dev.fake_sms import REFUSED_RECIPIENT
 from larkline.messaging.tasks import send_due_messages
-from larkline.models.messaging import Channel
+from larkline.models.messaging import Channel, MessagePriority
 from tests.clock import NOW
 from tests.factories.messaging import (
     CONTACT_NUMBER,
@@ -13,6 +14,7 @@ from tests.factories.messaging import (
     connect_number,
     connect_social_account,
     create_inbound_message,
+    create_queued_email,
 )
 
 
@@ -166,3 +168,32 @@ def test_second_retry_request_is_refused(client, failed_text):
         client.post(f"/messages/{failed_text['id']}/retry").json()["code"]
         == "message_not_retryable"
     )
+
+
+def test_failed_confirmation_is_retried_to_the_current_address(
+    runtime, client, session, workspace, contact, outbox
+):
+    message = create_queued_email(
+        session, workspace, contact_id=contact.id, recipient=UNKNOWN_RECIPIENT
+    )
+    send_due_messages(runtime)
+
+    client.post(f"/messages/{message.id}/retry")
+    send_due_messages(runtime)
+
+    assert [item.to for item in outbox.list_items()] == [contact.email]
+
+
+def test_failed_marketing_message_is_not_retryable(runtime, client, session, workspace, contact):
+    message = create_queued_email(
+        session,
+        workspace,
+        contact_id=contact.id,
+        recipient=UNKNOWN_RECIPIENT,
+        priority=MessagePriority.MARKETING,
+    )
+    send_due_messages(runtime)
+
+    response = client.post(f"/messages/{message.id}/retry")
+
+    assert response.json()["code"] == "message_not_retryable"

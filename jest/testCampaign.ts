@@ -1,0 +1,27 @@
+import type { CampaignResponse } from '@/services/api/generated';
+
+export const DRAFT_CAMPAIGN: CampaignResponse = {
+  id: 'campaign-1',
+  workspaceId: 'workspace-1',
+  name: 'Doors open Friday',
+  channel: 'sms',
+  status: 'draft',
+  segmentId: null,
+  segmentName: null,
+  isForAllContacts: false,
+  subject: '',
+  body: '',
+  startErrorCode: null,
+  updatedAt: '2027-01-11T14:00:00Z',
+  scheduledAt: null,
+  startedAt: null,
+  isOverdue: false,
+  pendingCount: 0,
+  sentCount: 0,
+  failedCount: 0,
+  skippedCount: 0,
+  clickedCount: 0,
+  unsubscribedCount: 0,
+  retryableCount: 0,
+  unconfirmedCount: 0,
+};
