@@ -88,10 +88,7 @@ test('a trigger that would make a loop is refused', async ({ page, account }) =>
   await expect(page.getByRole('alert')).toContainText('That would make a loop');
 });
 
-test('a step moves by dragging and from its menu, which also deletes it', async ({
-  page,
-  account,
-}) => {
+test('a step moves by dragging', async ({ page, account }) => {
   const { id } = await createAutomation(account, [WAIT_ONE_DAY, SEND_EMAIL]);
   await openApp(page, account, `/automations/${id}`);
   await getButton(page, /^Send email/).hover();
@@ -100,17 +97,30 @@ test('a step moves by dragging and from its menu, which also deletes it', async 
   await holdAndMove(page, getButton(page, /^Wait 1 day/), target.y + target.height);
   await page.mouse.up();
   await expect.poll(() => listStepTypes(account, id)).toEqual(['send_email', 'wait']);
+});
 
-  await getButton(page, /^Wait 1 day/).click();
+async function openStepMenu(page: Page, account: Account) {
+  const { id } = await createAutomation(account, [{ ...WAIT_ONE_DAY, id: 'wait' }, SEND_EMAIL]);
+  await openApp(page, account, `/automations/${id}/step?stepId=wait`);
   await getButton(page, 'Move or delete').click();
-  await chooseTile(page, 'Move up');
-  await expect.poll(() => listStepTypes(account, id)).toEqual(['wait', 'send_email']);
+  return id;
+}
 
-  await page.getByRole('dialog').waitFor({ state: 'hidden' });
-  await getButton(page, 'Move or delete').click();
+test('a step moves from its menu', async ({ page, account }) => {
+  const id = await openStepMenu(page, account);
+
+  await chooseTile(page, 'Move down');
+
+  await expect.poll(() => listStepTypes(account, id)).toEqual(['send_email', 'wait']);
+});
+
+test('a step is deleted from its menu', async ({ page, account }) => {
+  const id = await openStepMenu(page, account);
+
   await chooseTile(page, 'Delete');
   await getButton(page, 'Delete step').click();
-  await expect(getButton(page, /^(Wait 1 day|Send email)/)).toHaveText([/Send email/]);
+
+  await expect.poll(() => listStepTypes(account, id)).toEqual(['send_email']);
 });
 
 test('a contact is added by hand, and the run is stopped', async ({ page, account }) => {

@@ -11,6 +11,9 @@ import { Sheet } from '@/components/common/Sheet';
 import { SheetRows } from '@/components/common/SheetRows';
 import { useSegmentChoices } from '@/components/filter/useSegmentChoices';
 import { Field } from '@/components/form/Field';
+import { summarizeRuleSet } from '@/components/segments/ruleSummary';
+import { useRuleFields } from '@/components/segments/useRuleFields';
+import { useColors } from '@/context/ThemeContext';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { FieldBinding } from '@/hooks/useForm';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -31,6 +34,8 @@ export function AudienceField({
 }: AudienceFieldProps): ReactNode {
   const { t } = useTranslation('campaigns', { keyPrefix: 'audience' });
   const { segmentId, isForAllContacts } = value;
+  const colors = useColors();
+  const { getDefinition } = useRuleFields();
   const sheet = useDisclosure();
   const segments = usePagedQuery(listSegmentsOptions(), { enabled: sheet.isOpen });
   const segment = useSegmentChoices().find(({ id }) => id === segmentId);
@@ -43,7 +48,7 @@ export function AudienceField({
 
   return (
     <Field {...field} label={t('title')} isLabelHidden className="mt-1">
-      <Card>
+      <Card style={field.error ? { borderColor: colors.red } : undefined}>
         <Row
           title={isForAllContacts ? t('all') : (segment?.name ?? t('title'))}
           subtitle={description}
@@ -55,6 +60,7 @@ export function AudienceField({
         <Card>
           <ChoiceRow
             title={t('all')}
+            subtitle={t('allHint')}
             isSelected={isForAllContacts}
             onPress={() => selectSegment(null)}
           />
@@ -62,10 +68,11 @@ export function AudienceField({
         <SheetRows
           query={segments}
           subject={t('subject')}
-          renderRow={({ id, name }) => (
+          renderRow={({ id, name, match, rules }) => (
             <ChoiceRow
               key={id}
               title={name}
+              subtitle={summarizeRuleSet({ match, rules }, getDefinition)}
               isSelected={id === segmentId}
               onPress={() => selectSegment(id)}
             />

@@ -2,11 +2,11 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { StackHeader } from '@/components/common/Header';
 import { Notice } from '@/components/common/Notice';
 import { Screen, ScreenFooter, ScreenScroll } from '@/components/common/Screen';
+import { Footnote } from '@/components/common/Section';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { scheduleCampaign, sendCampaign } from '@/services/api/generated';
 import {
@@ -55,9 +55,7 @@ function CampaignReview({ campaign }: CampaignProps): ReactNode {
         ))}
         <CampaignSummary campaign={campaign} />
         <MessageSection campaign={campaign} />
-        <AppText variant="caption" className="px-0.5">
-          {t(`consent.${campaign.channel}`)}
-        </AppText>
+        <Footnote>{t(`consent.${campaign.channel}`)}</Footnote>
       </ScreenScroll>
       <ScreenFooter>
         <Button

@@ -13,6 +13,7 @@ import { Field } from '@/components/form/Field';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { FieldBinding } from '@/hooks/useForm';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import {
   formatDateTime,
   formatTimeZone,
@@ -32,6 +33,7 @@ export function SendTimeSection({
 }: FieldBinding<string | null>): ReactNode {
   const { t } = useTranslation('campaigns', { keyPrefix: 'sendTime' });
   const { timeZone } = useWorkspace();
+  const isNarrow = useIsNarrowScreen();
 
   function selectSchedule(): void {
     const tomorrow = shiftDay(getLocalDay(new Date(), timeZone), 1);
@@ -48,7 +50,7 @@ export function SendTimeSection({
       >
         <RowGroup>
           <ChoiceRow title={t('now')} isSelected={value === null} onPress={() => onChange(null)} />
-          <View className="flex-row flex-wrap items-center">
+          <View className={isNarrow ? '' : 'flex-row flex-wrap items-center'}>
             <View className="min-w-36 grow">
               <ChoiceRow
                 title={t('schedule')}
@@ -56,7 +58,11 @@ export function SendTimeSection({
                 onPress={selectSchedule}
               />
             </View>
-            {value !== null && <SendTimeChip value={value} onChange={onChange} />}
+            {value !== null && (
+              <View className={isNarrow ? '-mt-1 items-start pb-2.5 pl-12' : 'px-3.5 py-1'}>
+                <SendTimeChip value={value} onChange={onChange} />
+              </View>
+            )}
           </View>
         </RowGroup>
       </Field>
@@ -76,7 +82,7 @@ function SendTimeChip({ value, onChange }: FieldBinding<string>): ReactNode {
   }
 
   return (
-    <View className="px-3.5 py-1">
+    <>
       <Chip label={formatDateTime(value, timeZone)} variant="tinted" onPress={sheet.onOpen} />
       <Sheet {...sheet} title={t('sendTime.sheetTitle')}>
         <DateTimeField
@@ -94,6 +100,6 @@ function SendTimeChip({ value, onChange }: FieldBinding<string>): ReactNode {
         />
         <Button label={t('common:actions.done')} onPress={sheet.onClose} />
       </Sheet>
-    </View>
+    </>
   );
 }

@@ -3,15 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { measureSmsLength } from '@/utils/smsLength';
 
 export function SmsCounter({ text }: { text: string }): ReactNode {
   const { t } = useTranslation('inbox', { keyPrefix: 'composer' });
+  const isNarrow = useIsNarrowScreen();
   const { characterCount, segmentCount, ucs2Character } = measureSmsLength(text);
   return (
     <View className="max-w-full items-end">
-      <View className="flex-row flex-wrap justify-end gap-x-1">
-        <AppText variant="caption">{t('characters', { count: characterCount })} ·</AppText>
+      <View className={isNarrow ? 'items-end' : 'flex-row flex-wrap justify-end gap-x-1'}>
+        <AppText variant="caption">{t('characters', { count: characterCount })}</AppText>
+        {!isNarrow && <AppText variant="caption">·</AppText>}
         <AppText variant="badge" color={segmentCount > 1 ? 'amber' : 'muted'}>
           {t('segments', { count: segmentCount })}
         </AppText>

@@ -15,6 +15,8 @@ import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { ConversationDetail } from '@/services/api/generated';
 import { formatPhoneNumber, isSamePhoneNumber } from '@/utils/phoneNumbers';
 
+import { ThreadMenu } from './ThreadMenu';
+
 export function ThreadHeader({ conversation }: { conversation: ConversationDetail }): ReactNode {
   const { t } = useTranslation('inbox');
   const { assignee, isDone, lastAt } = conversation;

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/common/EmptyState';
+import { NoFilterResults } from '@/components/common/NoFilterResults';
 import type { Channel, InboxFilter } from '@/services/api/generated';
 import { listChannelsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 
@@ -25,14 +26,13 @@ export function EmptyInbox({
 
   if (channel || filter !== 'open')
     return (
-      <EmptyState
-        icon="funnel-outline"
-        tone="slate"
+      <NoFilterResults
         title={t(`filter.${filter}.empty`)}
         message={
           channel ? t('empty.inChannel', { channel: t(`channel.${channel}`) }) : t('empty.filtered')
         }
-        action={{ label: t('empty.clearFilters'), variant: 'tinted', onPress: onClearFilters }}
+        clearLabel={t('empty.clearFilters')}
+        onClear={onClearFilters}
       />
     );
   if (connections?.every(({ connectedAt }) => !connectedAt))

@@ -22,9 +22,9 @@ import { MAX_SHORT_TEXT_LENGTH } from '@/utils/limits';
 export function SavedReplyForm({ reply }: { reply?: SavedReplyResponse }): ReactNode {
   const { t } = useTranslation('inbox', { keyPrefix: 'savedReplies' });
   const [id] = useState(() => reply?.id ?? createId());
-  const create = useMutation(createSavedReplyMutation());
+  const creation = useMutation(createSavedReplyMutation());
   const update = useMutation(updateSavedReplyMutation());
-  const remove = useMutation(deleteSavedReplyMutation());
+  const deletion = useMutation(deleteSavedReplyMutation());
   const form = useForm({
     initialValues: { title: reply?.title ?? '', body: reply?.body ?? '' },
     validationSchema: object({
@@ -33,7 +33,7 @@ export function SavedReplyForm({ reply }: { reply?: SavedReplyResponse }): React
     }),
     onSubmit: async (body) => {
       if (reply) await update.mutateAsync({ path: { reply_id: id }, body });
-      else await create.mutateAsync({ body: { id, ...body } });
+      else await creation.mutateAsync({ body: { id, ...body } });
       showToast({ message: t('saved') });
       closeScreen();
     },
@@ -41,13 +41,13 @@ export function SavedReplyForm({ reply }: { reply?: SavedReplyResponse }): React
 
   function deleteReply(deleted: SavedReplyResponse): void {
     form.resetForm({ values: form.values });
-    remove.mutate(
+    deletion.mutate(
       { path: { reply_id: id } },
       {
         onSuccess: () => {
           showToast({
             message: t('deleted'),
-            action: { label: t('undo'), onPress: () => create.mutate({ body: deleted }) },
+            action: { label: t('undo'), onPress: () => creation.mutate({ body: deleted }) },
           });
           closeScreen();
         },
@@ -66,7 +66,7 @@ export function SavedReplyForm({ reply }: { reply?: SavedReplyResponse }): React
             icon="trash-outline"
             label={t('delete')}
             variant="outlined"
-            isDisabled={remove.isPending}
+            isDisabled={deletion.isPending}
             onPress={() => deleteReply(reply)}
           />
         )

@@ -18,6 +18,8 @@ import { MergeFieldText } from './MergeFieldText';
 import { OptOutHint } from './OptOutHint';
 import { PersonalizeButton } from './PersonalizeButton';
 
+const MIN_INPUT_HEIGHT = 136;
+
 /** The body of a marketing text, with merge fields and a live segment count. */
 export function TextMessageEditor({ body }: { body: FieldBinding<string> }): ReactNode {
   const { t } = useTranslation('campaigns', { keyPrefix: 'messageEditor' });
@@ -47,27 +49,34 @@ export function TextMessageEditor({ body }: { body: FieldBinding<string> }): Rea
             </>
           }
         >
-          <View className="flex-row overflow-hidden">
-            <AppTextInput
-              multiline
-              aria-label={t('body')}
-              placeholder={t('textPlaceholder')}
-              maxLength={MAX_BODY_LENGTHS.sms}
-              value={body.value}
-              onChangeText={body.onChange}
-              onSelectionChange={onSelectionChange}
-              onFocus={() => setIsFocused(true)}
-              onBlur={() => setIsFocused(false)}
-              style={{
-                minHeight: 136,
-                padding: 14,
-                paddingTop: 14,
-                lineHeight: TEXT_STYLES.body.lineHeight,
-                textAlignVertical: 'top',
-              }}
-            />
+          <View>
+            <View className={`flex-row ${showsFieldLabels ? 'absolute inset-0' : 'relative'}`}>
+              <AppTextInput
+                multiline
+                aria-label={t('body')}
+                placeholder={t('textPlaceholder')}
+                maxLength={MAX_BODY_LENGTHS.sms}
+                value={body.value}
+                onChangeText={body.onChange}
+                onSelectionChange={onSelectionChange}
+                onFocus={() => setIsFocused(true)}
+                onBlur={() => setIsFocused(false)}
+                style={{
+                  minHeight: MIN_INPUT_HEIGHT,
+                  padding: 14,
+                  paddingTop: 14,
+                  lineHeight: TEXT_STYLES.body.lineHeight,
+                  textAlignVertical: 'top',
+                }}
+              />
+            </View>
+            {/* The labels cover the input, which still takes the press. */}
             {showsFieldLabels && (
-              <View aria-hidden className="pointer-events-none absolute inset-0 bg-card p-3.5">
+              <View
+                aria-hidden
+                className="pointer-events-none bg-card p-3.5"
+                style={{ minHeight: MIN_INPUT_HEIGHT }}
+              >
                 <MergeFieldText text={body.value} />
               </View>
             )}

@@ -106,3 +106,27 @@ test('loading and error states', async ({ page, account }) => {
   await getButton(page, 'Try again').waitFor();
   await captureScreen(page, 'automations/list-error');
 });
+
+test('menu and confirmations', async ({ page, demoAccount }) => {
+  await openApp(page, demoAccount, '/automations');
+  await getButton(page, /^Welcome new leads/).click();
+  await pressAndCapture(page, 'More actions', 'menu');
+  await pressAndCapture(page, 'Delete', 'delete');
+  await getButton(page, 'Cancel').click();
+  await page.getByRole('tab', { name: 'Run log' }).click();
+  await pressAndCapture(page, 'Retry all', 'retry-all');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, /^Sofia/).click();
+  await pressAndCapture(page, 'Stop for this contact', 'run-stop');
+});
+
+test('offline step', async ({ page, account }) => {
+  const { id } = await createAutomation(account, [WAIT_ONE_DAY]);
+  await openApp(page, account, `/automations/${id}`);
+  await getButton(page, /^Wait 1 day/).click();
+  await page.getByRole('radio', { name: '3 days' }).click();
+  await page.context().setOffline(true);
+  await getButton(page, 'Save step').click();
+  await getVisibleText(page, /needs a connection/).waitFor();
+  await captureScreen(page, 'automations/step-offline');
+});

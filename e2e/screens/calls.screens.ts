@@ -64,7 +64,6 @@ test('incoming call and refused microphone', async ({ page, account }) => {
 
 test('calls channel', async ({ page, account }) => {
   await openClient(page, account);
-  await captureScreen(page, 'calls/contact');
   await getButton(page, 'Call').click();
   await captureScreen(page, 'calls/not-connected');
   await getButton(page, 'Connect a business number').click();
@@ -81,4 +80,15 @@ test('voicemail', async ({ page, account }) => {
   await openApp(page, account, path);
   await getButton(page, 'Play voicemail').click();
   await captureScreen(page, 'calls/voicemail');
+});
+
+test('withheld number and offline', async ({ page, account }) => {
+  await connectCallingNumber(account);
+  await openClient(page, account);
+  await receiveCall(page, null);
+  await captureScreen(page, 'calls/incoming-withheld');
+  await getButton(page, 'Decline').click();
+  await page.context().setOffline(true);
+  await getButton(page, 'Call').click();
+  await captureScreen(page, 'calls/offline');
 });

@@ -1,10 +1,20 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
+import { createUniqueEmail, waitForOutboxItem } from '../support/api';
 import { getButton, getTextbox, getVisibleText, openApp } from '../support/app';
-import { createCampaign, getRichTextEditor } from '../support/campaigns';
+import { createCampaign, getRichTextEditor, setPostalAddress } from '../support/campaigns';
 import { API_URL } from '../support/environment';
 import { test } from '../support/fixtures';
-import { captureScreen, failRequests } from '../support/screenshots';
+import { connectSendingNumber } from '../support/inbox';
+import { capturePublicPage, captureScreen, failRequests } from '../support/screenshots';
+
+const RETREAT_EMAIL = {
+  channel: 'email',
+  subject: 'Three days by the sea',
+  body: '<h2>Come away with us</h2><p>Hi {first_name|there},</p><br><p>I’m taking <b>eight clients</b> to the coast.</p><ul><li>Plan your year</li><li>Set your prices</li></ul><p><a href="https://example.com">Save me a room</a></p>',
+};
 
 /** Changes the campaign at `path` in responses, for states that are too brief or slow to reach. */
 function overrideCampaign(page: Page, path: string, overrides: object) {
@@ -34,11 +44,7 @@ test('demo campaigns', async ({ page, demoAccount }) => {
 
 test('email editor', async ({ page, account }) => {
   await account.api.post('/contacts', { firstName: 'Amara', email: 'amara@example.com' });
-  const path = await createCampaign(account, {
-    channel: 'email',
-    subject: 'Three days by the sea',
-    body: '<h2>Come away with us</h2><p>Hi {first_name|there},</p><br><p>I’m taking <b>eight clients</b> to the coast.</p><ul><li>Plan your year</li><li>Set your prices</li></ul><p><a href="https://example.com">Save me a room</a></p>',
-  });
+  const path = await createCampaign(account, RETREAT_EMAIL);
   await openApp(page, account, path);
   await getRichTextEditor(page).getByText('eight clients').click();
   await captureScreen(page, 'campaigns/editor-email');
@@ -115,4 +121,64 @@ test('empty and error', async ({ page, account }) => {
   await captureScreen(page, 'campaigns/state-error');
   await getButton(page, 'New campaign').click();
   await captureScreen(page, 'campaigns/new');
+});
+
+test('failed messages', async ({ page, account }) => {
+  const path = await createCampaign(account, { body: 'Doors open Friday. Reply STOP to opt out.' });
+  await overrideCampaign(page, path, {
+    status: 'sent',
+    startedAt: new Date().toISOString(),
+    sentCount: 1_204_310,
+    unsubscribedCount: 12_480,
+    failedCount: 19,
+    retryableCount: 3,
+    unconfirmedCount: 16,
+  });
+  await openApp(page, account, path);
+  await getButton(page, 'Send again').waitFor();
+  await captureScreen(page, 'campaigns/resend');
+  await getButton(page, 'Send again').click();
+  await captureScreen(page, 'campaigns/resend-confirm');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, '0 Skipped').click();
+  await captureScreen(page, 'campaigns/recipients-empty');
+});
+
+test('offline, deletion and not found', async ({ page, account }) => {
+  await connectSendingNumber(account);
+  await account.api.post('/contacts', { firstName: 'Amara', phone: '+12025550141' });
+  const path = await createCampaign(account, { body: 'Doors open Friday at nine.' });
+  await openApp(page, account, path);
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Delete').click();
+  await captureScreen(page, 'campaigns/delete');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Review and send').click();
+  await getVisibleText(page, 'Northlight Coaching').waitFor();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'campaigns/review-offline');
+  await page.context().setOffline(false);
+  await page.goto(`/campaigns/${randomUUID()}`);
+  await getButton(page, 'Back').waitFor();
+  await captureScreen(page, 'campaigns/state-not-found');
+});
+
+test('email and unsubscribe page', async ({ page, account }) => {
+  const email = createUniqueEmail('amara');
+  await account.api.post('/contacts', { firstName: 'Amara', email });
+  await setPostalAddress(account);
+  await account.api.post(`${await createCampaign(account, RETREAT_EMAIL)}/send`);
+  await page.setContent((await waitForOutboxItem(email, /Three days/)).htmlBody!);
+  await capturePublicPage(page, 'campaigns/email');
+  await page.getByRole('link', { name: 'Unsubscribe' }).click();
+  await getButton(page, 'Unsubscribe').waitFor();
+  await capturePublicPage(page, 'campaigns/unsubscribe');
+  await getButton(page, 'Unsubscribe').click();
+  await getButton(page, 'Subscribe again').waitFor();
+  await capturePublicPage(page, 'campaigns/unsubscribed');
+  await getButton(page, 'Subscribe again').click();
+  await page.getByText('Welcome back').waitFor();
+  await capturePublicPage(page, 'campaigns/resubscribed');
+  await page.goto(`${API_URL}/unsubscribe/expired`);
+  await capturePublicPage(page, 'campaigns/unsubscribe-invalid');
 });

@@ -1,9 +1,9 @@
-import { randomInt } from 'node:crypto';
 
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { Account } from './api';
 import { getButton, openApp } from './app';
+import { connectPhoneNumber } from './inbox';
 import type { FakeVoice } from '../../dev/voice.fake';
 
 declare global {
@@ -12,12 +12,8 @@ declare global {
 
 export const CLIENT_PHONE = '+12025550143';
 
-export async function connectCallingNumber({ api }: Account) {
-  // A parallel test can take the same number first.
-  await expect(async () => {
-    const { items } = (await api.get('/channels/call/numbers')).data;
-    await api.put('/channels/call', { number: items[randomInt(items.length)] });
-  }).toPass();
+export function connectCallingNumber(account: Account) {
+  return connectPhoneNumber(account, 'call');
 }
 
 /** Creates a contact that has CLIENT_PHONE, and opens its screen. */

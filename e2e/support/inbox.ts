@@ -18,11 +18,15 @@ export async function receiveMessage({ api, workspaceId }: Account, message: Sim
   return `/conversation/${(await api.get('/conversations')).data.items[0].id}`;
 }
 
-export async function connectSendingNumber({ api }: Account) {
+export function connectSendingNumber(account: Account) {
+  return connectPhoneNumber(account, 'sms');
+}
+
+export async function connectPhoneNumber({ api }: Account, channel: 'sms' | 'call') {
   // A parallel test can take the same number first.
   await expect(async () => {
-    const { items } = (await api.get('/channels/sms/numbers')).data;
-    await api.put('/channels/sms', { number: items[randomInt(items.length)] });
+    const { items } = (await api.get(`/channels/${channel}/numbers`)).data;
+    await api.put(`/channels/${channel}`, { number: items[randomInt(items.length)] });
   }).toPass();
 }
 

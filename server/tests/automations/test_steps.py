@@ -87,13 +87,13 @@ def test_send_step_is_skipped_and_the_run_continues(
     assert list_outcomes(client, automation) == [("skipped", expected_reason), ("completed", None)]
 
 
-def test_add_tag_step(client, contact):
+def test_add_tag_step_adds_its_tag(client, contact):
     run_steps(client, contact, ADD_TAG)
 
     assert get_contact(client, contact)["tags"] == ["welcomed"]
 
 
-def test_remove_tag_step(client, session, workspace):
+def test_remove_tag_step_ignores_letter_case(client, session, workspace):
     contact = create_contact(session, workspace, tags=["lead", "vip"])
 
     run_steps(client, contact, build_step("remove_tag", tag="Lead"))
@@ -101,13 +101,13 @@ def test_remove_tag_step(client, session, workspace):
     assert get_contact(client, contact)["tags"] == ["vip"]
 
 
-def test_move_stage_step(client, contact):
+def test_move_stage_step_sets_its_stage(client, contact):
     run_steps(client, contact, build_step("move_stage", stage="qualified"))
 
     assert get_contact(client, contact)["stage"] == "qualified"
 
 
-def test_grant_course_step(client, session, workspace, contact):
+def test_grant_course_step_enrolls_the_contact(client, session, workspace, contact):
     course = create_course(session, workspace)
 
     run_steps(client, contact, build_step("grant_course", courseId=str(course.id)))
