@@ -47,7 +47,7 @@ test('an opened conversation can be marked unread again', async ({ page, account
     .toBe(0);
 
   await getButton(page, 'More actions').click();
-  await getButton(page, 'Unread').click();
+  await getButton(page, 'Mark unread').click();
 
   await expect(getButton(page, /1 unread, Is Friday free/)).toBeVisible();
 });

@@ -1,8 +1,11 @@
 import type {
+  AutomationResponse,
+  CampaignResponse,
   ContactResponse,
   ConversationDetail,
   ConversationListItem,
   MessageResponse,
+  RunCounts,
 } from '@/services/api/generated';
 import { buildLocalContact } from '@/services/offline/localContacts';
 
@@ -32,6 +35,7 @@ export function buildMessage(index: number): MessageResponse {
     direction: 'in',
     status: 'received',
     errorCode: null,
+    isRetryable: false,
     subject: null,
     body: `Message ${index}`,
     authorName: null,
@@ -58,5 +62,48 @@ export function buildConversation(index: number): ConversationDetail & Conversat
     assignee: null,
     sendRestriction: null,
     replySubject: null,
+  };
+}
+
+export const DRAFT_CAMPAIGN: CampaignResponse = {
+  id: 'campaign-1',
+  workspaceId: 'workspace-1',
+  name: 'Doors open Friday',
+  channel: 'sms',
+  status: 'draft',
+  segmentId: null,
+  segmentName: null,
+  isForAllContacts: false,
+  subject: '',
+  body: '',
+  startErrorCode: null,
+  updatedAt: '2027-01-11T14:00:00Z',
+  scheduledAt: null,
+  startedAt: null,
+  isOverdue: false,
+  pendingCount: 0,
+  sentCount: 0,
+  failedCount: 0,
+  skippedCount: 0,
+  clickedCount: 0,
+  unsubscribedCount: 0,
+  retryableCount: 0,
+  unconfirmedCount: 0,
+};
+
+export function buildAutomation(runCounts: Partial<RunCounts>): AutomationResponse {
+  return {
+    id: 'automation-1',
+    workspaceId: 'workspace-1',
+    name: 'Welcome',
+    enabled: true,
+    createdAt: '2027-01-11T14:00:00Z',
+    trigger: { type: 'form_submitted', filter: { formId: null } },
+    steps: [],
+    problems: [],
+    recordNames: {},
+    runCounts: { started: 0, active: 0, done: 0, failed: 0, ...runCounts },
+    activeCounts: {},
+    sentCounts: {},
   };
 }

@@ -23,7 +23,7 @@ export function VoicemailPlayer({
   const isStarted = status === 'playing' || status === 'loading';
   return (
     <View className="gap-2">
-      <View className="flex-row items-center gap-3 rounded-card bg-input p-2">
+      <View className="flex-row items-center gap-3 border-t border-border pt-3">
         <IconButton
           icon={isStarted ? 'pause' : 'play'}
           label={t(isStarted ? 'pause' : 'play')}

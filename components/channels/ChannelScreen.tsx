@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { Card, RowGroup } from '@/components/common/Card';
+import { RowGroup } from '@/components/common/Card';
 import { StackHeader } from '@/components/common/Header';
 import { Icon } from '@/components/common/Icon';
 import { Notice } from '@/components/common/Notice';
@@ -18,8 +18,8 @@ import type { Channel, ChannelResponse } from '@/services/api/generated';
 import { getChannelOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { formatDateTime } from '@/utils/dates';
 
+import { ChannelCard } from './ChannelCard';
 import { CHANNEL_STYLES } from './channelStyles';
-import { ChannelSummary } from './ChannelSummary';
 import { ConnectionActions } from './ConnectionActions';
 import { describeDeliveryError } from './deliveryErrors';
 
@@ -55,9 +55,7 @@ function ChannelDetails({ channel, connection }: ChannelDetailsProps): ReactNode
   return (
     <>
       <ScreenScroll>
-        <Card className="flex-row p-3.5">
-          <ChannelSummary connection={connection} />
-        </Card>
+        <ChannelCard connection={connection} />
         {status === 'unavailable' && (
           <Notice tone="amber" icon="construct-outline" message={t('unavailable')} />
         )}

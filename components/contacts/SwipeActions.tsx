@@ -45,7 +45,7 @@ export function SwipeActions({
               style={{ backgroundColor: colors[`${tone}-tint`] }}
             >
               <Icon name={icon} color={tone} />
-              <AppText variant="badge" color={tone}>
+              <AppText variant="badge" color={tone} className="px-1 text-center">
                 {label}
               </AppText>
             </Touchable>

@@ -10,10 +10,12 @@ import { Badge } from '@/components/common/Badge';
 import { BackButton, HeaderSurface } from '@/components/common/Header';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
+import { ColorScope } from '@/context/ThemeContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { ConversationDetail } from '@/services/api/generated';
 import { formatPhoneNumber, isSamePhoneNumber } from '@/utils/phoneNumbers';
+import { COLORS_BY_SCHEME } from '@/utils/theme';
 
 import { ThreadMenu } from './ThreadMenu';
 
@@ -55,7 +57,11 @@ function ContactTitle({ conversation }: { conversation: ConversationDetail }): R
       onPress={() => router.push(`/contact/${contact.id}`)}
       className="min-h-11 flex-1 flex-row items-center gap-2.5"
     >
-      {!isNarrow && <Avatar name={contact.displayName} />}
+      {!isNarrow && (
+        <ColorScope colors={COLORS_BY_SCHEME.light} className="shrink-0">
+          <Avatar name={contact.displayName} />
+        </ColorScope>
+      )}
       <View className="flex-1">
         <AppText variant={isNarrow ? 'section' : 'heading'} numberOfLines={1}>
           {contact.displayName}

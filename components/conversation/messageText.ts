@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
 import type { MessageAttachment, MessageResponse } from '@/services/api/generated';
+import { joinDetails } from '@/utils/details';
 
 const SECONDS_PER_MINUTE = 60;
 
@@ -18,10 +19,16 @@ export function formatSeconds(seconds: number): string {
   return `${Math.floor(seconds / SECONDS_PER_MINUTE)}:${remainder}`;
 }
 
-/** Returns "Voicemail · 0:42" or "Missed call". */
+/** Returns "Voicemail · 0:42", "Incoming call · 5 min" or "Missed call". */
 export function describeCall(call: MessageResponse): string {
-  const label = t(`inbox:call.${getCallKind(call)}`);
-  return call.durationSec ? `${label} · ${formatSeconds(call.durationSec)}` : label;
+  const kind = getCallKind(call);
+  const durationSec = call.durationSec ?? 0;
+  // "5:18" would read as a time of day.
+  const duration =
+    durationSec < SECONDS_PER_MINUTE
+      ? formatSeconds(durationSec)
+      : t('inbox:call.minutes', { count: Math.round(durationSec / SECONDS_PER_MINUTE) });
+  return joinDetails([t(`inbox:call.${kind}`), durationSec > 0 && duration]);
 }
 
 export function isImage({ contentType }: MessageAttachment): boolean {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
 import type { Account } from '../support/api';
@@ -11,6 +13,7 @@ import {
   failRequests,
   stallRequests,
 } from '../support/screenshots';
+import { addTeamMember } from '../support/team';
 
 async function openDemoThread(page: Page, account: Account, search: string) {
   // Opening a thread would mark the shared demo conversation as read.
@@ -140,7 +143,7 @@ test('channel set-up', async ({ page, account }) => {
   await getButton(page, 'Disconnect').click();
   await captureScreen(page, 'inbox/channels-disconnect');
   await getButton(page, 'Cancel').click();
-  await getButton(page, 'Change').click();
+  await getButton(page, 'Change mailbox').click();
   await page.getByLabel('App password').fill('wrong');
   await getButton(page, 'Test and connect').click();
   await captureScreen(page, 'inbox/channels-email-refused');
@@ -159,6 +162,60 @@ test('channel error', async ({ page, demoAccount }) => {
   await openApp(page, demoAccount, '/settings/channels/ig');
   await getButton(page, 'Reconnect').waitFor();
   await captureScreen(page, 'inbox/channels-error');
+});
+
+test('swipe, no results and failing channel', async ({ page, demoAccount }) => {
+  await page.route(`${API_URL}/channels`, async (route) =>
+    route.fulfill({
+      response: await route.fetch(),
+      json: { items: [{ channel: 'ig', status: 'error' }] },
+    }),
+  );
+  await openApp(page, demoAccount, '/inbox');
+  await getButton(page, 'Not now').click();
+  await getButton(page, /^Priya/).hover();
+  const { y, height } = (await getButton(page, /^Priya/).boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(20, y + height / 2, { steps: 10 });
+  await captureScreen(page, 'inbox/list-swipe');
+  await page.reload();
+  await page.getByRole('searchbox').fill('zebra');
+  await getVisibleText(page, /zebra/).waitFor();
+  await captureScreen(page, 'inbox/list-no-results');
+});
+
+test('assigned, loading and missing thread', async ({ page, account }) => {
+  await connectSendingNumber(account);
+  const path = await receiveMessage(account, {
+    channel: 'sms',
+    from: '+12025550171',
+    body: 'Is Friday free?',
+  });
+  const [assignee] = (await account.api.get('/conversations/assignees')).data.items;
+  const apiPath = path.replace('conversation', 'conversations');
+  await account.api.patch(apiPath, { assigneeId: assignee.id, isDone: true });
+  await stallRequests(page, `${apiPath}/messages`);
+  await openApp(page, account, path);
+  await getVisibleText(page, /^Assigned to/).waitFor();
+  await captureScreen(page, 'inbox/thread-loading', { isLoading: true });
+  await page.goto(`/conversation/${randomUUID()}`);
+  await getButton(page, 'Back').waitFor();
+  await captureScreen(page, 'inbox/thread-not-found');
+});
+
+test('empty and invalid saved replies', async ({ page, account }) => {
+  await openApp(page, account, '/settings/saved-replies');
+  await getButton(page, 'Add a saved reply').waitFor();
+  await captureScreen(page, 'inbox/replies-empty');
+  await getButton(page, 'Add a saved reply').click();
+  await getButton(page, 'Save reply').click();
+  await captureScreen(page, 'inbox/replies-invalid');
+});
+
+test('channels of a team member', async ({ page, account }) => {
+  await openApp(page, await addTeamMember(account), '/settings/channels');
+  await getVisibleText(page, /^Only an owner/).waitFor();
+  await captureScreen(page, 'inbox/channels-team-member');
 });
 
 test('inbound simulator', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { buildAutomation } from '@/jest/records';
 import { renderScreen } from '@/jest/renderScreen';
-import { buildAutomation } from '@/jest/testAutomation';
 
 import { FailedRunsNotice } from '../FailedRunsNotice';
 

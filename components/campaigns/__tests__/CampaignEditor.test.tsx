@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { DRAFT_CAMPAIGN } from '@/jest/records';
 import { renderScreen } from '@/jest/renderScreen';
-import { DRAFT_CAMPAIGN } from '@/jest/testCampaign';
 import type { CampaignResponse } from '@/services/api/generated';
 
 import { CampaignEditor } from '../CampaignEditor';
@@ -40,7 +40,8 @@ it('inserts a merge field with its fallback at the cursor', async () => {
 
 it('saves the HTML of the native editor as a fragment', async () => {
   const editor = await renderEditor({ channel: 'email' });
-  const input = await screen.findByLabelText('Message');
+  // The group around the input has the same label.
+  const input = (await screen.findAllByLabelText('Message')).at(-1)!;
   fireEvent(input, 'inputFocus', { nativeEvent: {} });
 
   fireEvent(input, 'changeHtml', { nativeEvent: { value: '<html>\n<p>Hi</p>\n</html>' } });

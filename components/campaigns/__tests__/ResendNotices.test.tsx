@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { DRAFT_CAMPAIGN } from '@/jest/records';
 import { renderScreen } from '@/jest/renderScreen';
-import { DRAFT_CAMPAIGN } from '@/jest/testCampaign';
 
 import { ResendNotices } from '../ResendNotices';
 

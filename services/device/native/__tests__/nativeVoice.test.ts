@@ -9,6 +9,7 @@ import type { VoiceCall } from '@/services/device/voice';
 
 import { nativeVoice } from '../nativeVoice';
 
+jest.mock('expo-audio', () => ({}));
 jest.mock('react-native-incall-manager');
 jest.mock('react-native-webrtc', () => ({ registerGlobals: jest.fn() }));
 jest.mock('jssip', () => ({ ...jest.requireActual('jssip'), UA: jest.fn() }));

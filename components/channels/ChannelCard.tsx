@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
+import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
+import { Row } from '@/components/common/Row';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { ChannelResponse, ChannelStatus } from '@/services/api/generated';
 import { formatPhoneNumber } from '@/utils/phoneNumbers';
@@ -19,7 +19,12 @@ const STATUS_TONES: Record<ChannelStatus, Tone> = {
   error: 'red',
 };
 
-export function ChannelSummary({ connection }: { connection: ChannelResponse }): ReactNode {
+interface ChannelCardProps {
+  connection: ChannelResponse;
+  onPress?: () => void;
+}
+
+export function ChannelCard({ connection, onPress }: ChannelCardProps): ReactNode {
   const { t } = useTranslation('inbox');
   const { country } = useWorkspace();
   const { channel, status, accountName } = connection;
@@ -27,17 +32,14 @@ export function ChannelSummary({ connection }: { connection: ChannelResponse }):
   const account =
     hasPhoneNumber && accountName ? formatPhoneNumber(accountName, country) : accountName;
   return (
-    <View className="flex-1 flex-row items-center gap-3">
-      <IconTile {...CHANNEL_STYLES[channel]} />
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <AppText variant="row">{t(`channel.${channel}`)}</AppText>
-          <Badge label={t(`channels.status.${status}`)} tone={STATUS_TONES[status]} />
-        </View>
-        <AppText variant="secondary" numberOfLines={2}>
-          {account ?? t(`channels.${channel}.summary`)}
-        </AppText>
-      </View>
-    </View>
+    <Card>
+      <Row
+        title={t(`channel.${channel}`)}
+        subtitle={account ?? t(`channels.${channel}.summary`)}
+        leading={<IconTile {...CHANNEL_STYLES[channel]} />}
+        badge={<Badge label={t(`channels.status.${status}`)} tone={STATUS_TONES[status]} />}
+        onPress={onPress}
+      />
+    </Card>
   );
 }
