@@ -24,7 +24,7 @@ from larkline.contact_lifecycle.router import router as contact_lifecycle_router
 from larkline.contacts.list_router import router as contact_list_router
 from larkline.contacts.router import router as contacts_router
 from larkline.core.error_handlers import register_error_handlers
-from larkline.core.request_bodies import refuse_nul_characters
+from larkline.core.request_bodies import check_json_body
 from larkline.core.schemas import ErrorResponse
 from larkline.coupons.router import router as coupons_router
 from larkline.courses.router import router as courses_router
@@ -110,7 +110,7 @@ def create_app(runtime: Runtime, extra_routers: Sequence[APIRouter] = ()) -> Fas
         redoc_url=None,
         generate_unique_id_function=_get_operation_id,
         max_body_size=MAX_BODY_BYTE_COUNT,
-        dependencies=[Depends(refuse_nul_characters)],
+        dependencies=[Depends(check_json_body)],
         responses={"4XX": {"model": ErrorResponse}, 503: {"model": ErrorResponse}},
     )
     app.state.runtime = runtime

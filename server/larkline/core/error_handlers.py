@@ -13,6 +13,8 @@ from larkline.core.schemas import ErrorResponse
 
 logger = structlog.get_logger()
 
+MAX_REPORTED_ERROR_COUNT = 500
+
 
 def build_error_response(error: AppError) -> JSONResponse:
     body = ErrorResponse(code=error.code, message=error.message, fields=error.fields)
@@ -31,7 +33,10 @@ def register_error_handlers(app: FastAPI, render_error_page: Callable[[int], Res
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
         # The first element of "loc" is the request part: body, query, path or header.
-        details = {".".join(map(str, detail["loc"][1:])): detail for detail in error.errors()}
+        details = {
+            ".".join(map(str, detail["loc"][1:])): detail
+            for detail in error.errors()[:MAX_REPORTED_ERROR_COUNT]
+        }
         message = "; ".join(f"{field}: {detail['msg']}" for field, detail in details.items())
         fields = {field: detail["type"] for field, detail in details.items()}
         return await handle_app_error(

@@ -9,7 +9,7 @@ from pydantic import ValidationError
 from redis.asyncio import Redis
 
 from larkline.auth.tokens import decode_session_token
-from larkline.core.errors import AppError
+from larkline.core.errors import AppError, InvalidInputError
 from larkline.core.invalidation import Topic, get_invalidation_channel
 from larkline.core.schemas import ApiModel
 from larkline.runtime.context import Runtime
@@ -37,7 +37,7 @@ async def stream_invalidations(websocket: WebSocket, runtime: CurrentRuntime) ->
     await websocket.accept()
     try:
         async with asyncio.timeout(SUBSCRIPTION_TIMEOUT_SECONDS):
-            subscription = Subscription.model_validate_json(await websocket.receive_text())
+            subscription = Subscription.model_validate_json(await _receive_text(websocket))
         now = runtime.providers.clock.get_time()
         claims = decode_session_token(runtime.settings, subscription.session_token, now)
         remaining_seconds = (claims.expires_at - now).total_seconds()
@@ -52,9 +52,16 @@ async def stream_invalidations(websocket: WebSocket, runtime: CurrentRuntime) ->
         pass
 
 
+async def _receive_text(websocket: WebSocket) -> str:
+    try:
+        return await websocket.receive_text()
+    except KeyError as error:
+        raise InvalidInputError("validation_failed", "frame is binary, expected text") from error
+
+
 async def _raise_on_disconnect(websocket: WebSocket) -> None:
     while True:
-        await websocket.receive_text()
+        await _receive_text(websocket)
 
 
 async def _forward_invalidations(

@@ -1,10 +1,12 @@
 """The PBX's webhooks for call records and voicemail."""
 
-from typing import Annotated, Literal
+from collections.abc import Callable, Coroutine
+from typing import Any, Literal
 from uuid import UUID
 
 import filetype
-from fastapi import APIRouter, Depends, Header, Request
+from fastapi import APIRouter, Request, Response
+from fastapi.routing import APIRoute
 from pydantic import Base64Bytes
 from sqlalchemy.orm import Session
 
@@ -13,7 +15,7 @@ from larkline.calls.schemas import CallReport, E164Number
 from larkline.channels.connections import find_connection_by_account
 from larkline.core.errors import InvalidInputError, NotFoundError, UnauthorizedError
 from larkline.models.messaging import Channel, MessageDirection
-from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession, Now
+from larkline.runtime.dependencies import DatabaseSession, Now, get_runtime
 
 MAX_VOICEMAIL_BODY_BYTE_COUNT = 16 * 1024**2
 
@@ -27,17 +29,27 @@ class PbxVoicemail(PbxCallRecord):
     audio: Base64Bytes
 
 
-async def require_signature(
-    request: Request,
-    runtime: CurrentRuntime,
-    signature: Annotated[str, Header(alias="X-Larkline-Signature")] = "",
-) -> None:
-    gateway = runtime.providers.telephony_gateway
+class SignedRoute(APIRoute):
+    """Checks the signature before FastAPI parses the body, which can take 25 times its size."""
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        handle_request = super().get_route_handler()
+
+        async def handle_signed_request(request: Request) -> Response:
+            await _require_signature(request)
+            return await handle_request(request)
+
+        return handle_signed_request
+
+
+async def _require_signature(request: Request) -> None:
+    gateway = (await get_runtime(request)).providers.telephony_gateway
+    signature = request.headers.get("X-Larkline-Signature", "")
     if gateway is None or not gateway.is_signature_valid(await request.body(), signature):
         raise UnauthorizedError("invalid_signature", "X-Larkline-Signature does not match the body")
 
 
-router = APIRouter(prefix="/webhooks/calls", dependencies=[Depends(require_signature)])
+router = APIRouter(prefix="/webhooks/calls", route_class=SignedRoute)
 
 
 @router.post("/records", status_code=204)

@@ -20,6 +20,8 @@ FINAL_STATUSES = {DELIVERED_STATUS, 2, 16}
 UCS2_CODING = 2
 UNKNOWN_COUNTRY = "ZZ"
 
+KannelInteger = Annotated[int, Field(gt=-(2**32), lt=2**32)]
+
 router = APIRouter(prefix="/webhooks/sms")
 
 
@@ -28,7 +30,7 @@ class InboundTextQuery(BaseModel):
     sender: str = Field(max_length=40)
     recipient: str = Field(max_length=40)
     body: str = Field("", max_length=40_000, pattern=r"^([0-9A-Fa-f]{2})*$")
-    coding: int = 0
+    coding: KannelInteger = 0
     time: int = Field(ge=0, lt=2**32)
 
 
@@ -61,7 +63,11 @@ def handle_inbound_text(
 
 @router.get("/reports/{token}/{submission_id}")
 def handle_delivery_report(
-    token: str, submission_id: int, status: int, session: DatabaseSession, now: Now
+    token: str,
+    submission_id: KannelInteger,
+    status: KannelInteger,
+    session: DatabaseSession,
+    now: Now,
 ) -> Response:
     if status in FINAL_STATUSES:
         apply_delivery_report(

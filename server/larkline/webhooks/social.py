@@ -1,11 +1,12 @@
 """The Graph API's webhook for Instagram and Facebook."""
 
+import re
 from datetime import datetime
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Header, Query, Request
 from fastapi.responses import PlainTextResponse
-from pydantic import BaseModel
+from pydantic import BaseModel, Field
 
 from larkline.core.errors import UnauthorizedError
 from larkline.core.schemas import BoundedInstant
@@ -17,25 +18,29 @@ from larkline.runtime.dependencies import CurrentRuntime, DatabaseSession, Now
 CHANNEL_BY_OBJECT = {"page": Channel.FACEBOOK, "instagram": Channel.INSTAGRAM}
 # The URL of any other type, such as a shared link, is chosen by the sender.
 HOSTED_ATTACHMENT_TYPES = {"audio", "file", "image", "video"}
+# PostgreSQL stores neither a NUL nor half of a surrogate pair.
+UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
+
+Identifier = Annotated[str, Field(max_length=1000, pattern=r"^[ -~]*$")]
 
 router = APIRouter(prefix="/webhooks/social")
 
 
 class Participant(BaseModel):
-    id: str
+    id: Identifier
 
 
 class AttachmentPayload(BaseModel):
-    url: str | None = None
+    url: str | None = Field(default=None, max_length=10_000)
 
 
 class Attachment(BaseModel):
-    type: str
+    type: Identifier
     payload: AttachmentPayload | None = None
 
 
 class MessageContent(BaseModel):
-    mid: str
+    mid: Identifier
     text: str = ""
     attachments: list[Attachment] = []
     is_echo: bool = False
@@ -51,12 +56,12 @@ class MessagingEvent(BaseModel):
 
 
 class Entry(BaseModel):
-    id: str
+    id: Identifier
     messaging: list[MessagingEvent] = []
 
 
 class Notification(BaseModel):
-    object: str
+    object: Identifier
     entry: list[Entry]
 
 
@@ -101,7 +106,7 @@ def _convert_event(channel: Channel, event: MessagingEvent, now: datetime) -> So
         channel=channel,
         provider_id=content.mid,
         scoped_id=event.recipient.id if content.is_echo else event.sender.id,
-        text=content.text.replace("\0", ""),
+        text=UNSTORABLE_CHARACTER.sub("", content.text),
         attachment_urls=[
             item.payload.url
             for item in content.attachments

@@ -1,3 +1,7 @@
+import json
+
+import pytest
+
 from larkline.application import MAX_BODY_BYTE_COUNT
 
 
@@ -7,6 +11,22 @@ def test_health_is_ok(anonymous_client):
 
 def test_nul_character_is_invalid_input(client):
     assert client.patch("/me", json={"displayName": "A\x00"}).status_code == 422
+
+
+@pytest.mark.parametrize(
+    ("content_type", "encoding"),
+    [
+        ("Application/JSON", "utf-8"),
+        ("application/ld+json", "utf-8"),
+        ("application/json", "utf-16"),
+    ],
+)
+def test_nul_character_is_found_in_every_form_of_json(client, content_type, encoding):
+    content = json.dumps({"displayName": "A\x00"}).encode(encoding)
+
+    response = client.patch("/me", content=content, headers={"Content-Type": content_type})
+
+    assert response.json()["message"] == "body contains a NUL character"
 
 
 def test_oversized_body_is_refused(client):

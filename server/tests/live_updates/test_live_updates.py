@@ -45,3 +45,11 @@ def test_removing_the_member_closes_the_subscription(subscribed_websocket, sessi
 
     with pytest.raises(WebSocketDisconnect):
         subscribed_websocket.receive_json()
+
+
+@pytest.mark.parametrize("frame", [{"text": "[]"}, {"text": "\x00"}, {"bytes": b"{}"}])
+def test_malformed_subscription_is_closed(websocket, frame):
+    websocket.send({"type": "websocket.receive", **frame})
+
+    with pytest.raises(WebSocketDisconnect):
+        websocket.receive_json()

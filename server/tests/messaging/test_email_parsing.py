@@ -56,3 +56,15 @@ def test_delay_report_is_not_a_bounce():
     assert (
         parse_email(build_delivery_report("<1@example.com>", "4.4.1", "delayed").encode()) is None
     )
+
+
+def test_text_is_cut_at_20000_characters():
+    assert len(parse_body("a" * 20_001)) == 20_000
+
+
+def test_attachments_after_the_tenth_are_dropped():
+    email = build_mime_email()
+    for index in range(11):
+        email.add_attachment("Notes", filename=f"{index}.txt")
+
+    assert len(parse_email(email.as_bytes()).files) == 10

@@ -1,6 +1,7 @@
 import json
 
 import pytest
+from sqlalchemy import select
 
 from dev.fake_social import VERIFY_TOKEN, sign_webhook_body
 from larkline.inbox.pending_social import import_social_messages
@@ -62,6 +63,12 @@ def test_unknown_sender_becomes_a_named_contact(receive_events, list_inbox):
     receive_events(build_event())
 
     assert [item["contact"]["displayName"] for item in list_inbox()] == ["Robin Vale"]
+
+
+def test_unstorable_characters_are_dropped_from_the_text(receive_events, session):
+    receive_events(build_event(text="He\x00llo\ud83d"))
+
+    assert session.scalars(select(Message.body)).all() == ["Hello"]
 
 
 def test_sender_is_matched_by_instagram_handle(receive_events, session, workspace, list_inbox):
