@@ -10,8 +10,13 @@ from uuid import uuid4
 
 from tests.factories.calls import SIP_DOMAIN, SIP_SECRET
 from tests.factories.messaging import CONTACT_NUMBER
-from tests.loopback_programs import TIMEOUT_SECONDS, is_port_open, run_program, wait_until
-from tests.smtp_server import find_free_port
+from tests.loopback_programs import (
+    TIMEOUT_SECONDS,
+    find_free_port,
+    is_port_open,
+    run_program,
+    wait_until,
+)
 
 REPOSITORY_DIRECTORY = Path(__file__).parents[2]
 MAX_DATAGRAM_BYTE_COUNT = 65535

@@ -7,8 +7,7 @@ from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 
-from tests.loopback_programs import is_port_open, run_program, wait_until
-from tests.smtp_server import find_free_port
+from tests.loopback_programs import find_free_port, is_port_open, run_program, wait_until
 
 PASSWORD = "sendsms-password"
 INBOUND_TOKEN = "integration-test-inbound-token"

@@ -2,10 +2,12 @@
 
 import socket
 import subprocess
+import sys
 import time
 from contextlib import contextmanager
 
 TIMEOUT_SECONDS = 30
+STARTUP_TIMEOUT_SECONDS = 120
 POLL_INTERVAL_SECONDS = 0.05
 
 
@@ -18,9 +20,19 @@ def wait_until(get_result, timeout_seconds=TIMEOUT_SECONDS):
     return result
 
 
+def find_free_port():
+    with socket.socket() as listener:
+        listener.bind(("127.0.0.1", 0))
+        return listener.getsockname()[1]
+
+
 def is_port_open(port):
     with socket.socket() as client:
         return client.connect_ex(("127.0.0.1", port)) == 0
+
+
+def build_api_command(port):
+    return [sys.executable, "-m", "uvicorn", "larkline.main:app", f"--port={port}"]
 
 
 @contextmanager

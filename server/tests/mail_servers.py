@@ -14,8 +14,8 @@ from aiosmtpd.controller import Controller
 
 from larkline.integrations.address_guard import AddressGuard, AddressGuardSettings
 from larkline.providers.email import MailServer
-from tests.loopback_programs import is_port_open, run_program, wait_until
-from tests.smtp_server import RecordingHandler, find_free_port
+from tests.loopback_programs import find_free_port, is_port_open, run_program, wait_until
+from tests.smtp_server import RecordingHandler
 
 MAIL_HOST = "mail.example.com"
 PASSWORD = "app-password"

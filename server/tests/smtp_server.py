@@ -1,7 +1,8 @@
-import socket
 from contextlib import contextmanager
 
 from aiosmtpd.controller import Controller
+
+from tests.loopback_programs import find_free_port
 
 REPLY_BY_RECIPIENT = {
     "unknown@example.com": "550 5.1.1 No such user",
@@ -20,12 +21,6 @@ class RecordingHandler:
     async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd hook)
         self.contents.append(envelope.content)
         return "250 OK"
-
-
-def find_free_port():
-    with socket.socket() as listener:
-        listener.bind(("127.0.0.1", 0))
-        return listener.getsockname()[1]
 
 
 @contextmanager

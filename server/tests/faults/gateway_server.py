@@ -14,21 +14,31 @@ class GatewayServer(ThreadingHTTPServer):
     def __init__(self):
         super().__init__(("127.0.0.1", 0), GatewayHandler)
         self.objects_by_path = {}
-        self.can_reply = threading.Event()
-        self.can_reply.set()
+        self._next_reply_gate = None
 
-    def list_objects(self, collection):
-        objects = self.objects_by_path.copy()
-        return [item for path, item in objects.items() if path.startswith(f"/{collection}/")]
+    def list_refunds(self, payment_ref):
+        return [
+            item
+            for item in self.objects_by_path.copy().values()
+            if "refund_id" in item and item["payment_id"] == payment_ref
+        ]
 
     @contextmanager
-    def withhold_replies(self):
-        """Apply each request, and send its reply only after the block."""
-        self.can_reply.clear()
+    def withhold_next_reply(self):
+        """Create the next object at once, and send the reply only after the block.
+
+        Yields a function that returns whether that request has arrived.
+        """
+        gate = self._next_reply_gate = threading.Event()
         try:
-            yield
+            yield lambda: self._next_reply_gate is not gate
         finally:
-            self.can_reply.set()
+            gate.set()
+
+    def wait_for_reply_gate(self):
+        gate, self._next_reply_gate = self._next_reply_gate, None
+        if gate is not None:
+            gate.wait()
 
 
 class GatewayHandler(BaseHTTPRequestHandler):
@@ -44,13 +54,13 @@ class GatewayHandler(BaseHTTPRequestHandler):
             body["status"] = "requires_payment_method"
             body["payment_link"] = {"link": f"https://pay.example.com{path}"}
         self.server.objects_by_path[path] = body
+        self.server.wait_for_reply_gate()
         self._send_reply(200, body)
 
     def do_GET(self):
         self._send_reply(200, self.server.objects_by_path[urlsplit(self.path).path])
 
     def _send_reply(self, status_code, body):
-        self.server.can_reply.wait()
         # The caller may have timed out or been killed.
         with suppress(ConnectionError):
             self.send_response(status_code)

@@ -4,42 +4,54 @@ import os
 import shutil
 import signal
 import subprocess
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-from tests.loopback_programs import TIMEOUT_SECONDS, is_port_open, wait_until
-
-STARTUP_TIMEOUT_SECONDS = 120
+from tests.loopback_programs import (
+    STARTUP_TIMEOUT_SECONDS,
+    TIMEOUT_SECONDS,
+    is_port_open,
+    wait_until,
+)
 
 
 class RestartableProgram:
-    def __init__(self, command, *, is_ready=lambda: True, kill_signal=signal.SIGKILL, **options):
+    def __init__(self, command, *, is_ready, kill_signal=signal.SIGKILL, **options):
         self._command = command
         self._is_ready = is_ready
         self._kill_signal = kill_signal
         self._options = options
 
-    @contextmanager
-    def run_process(self):
-        try:
-            self._start_process()
-            yield self
-        finally:
-            self._kill_process()
+    def start_process(self):
+        # In a process group of its own, so that a kill also reaches a worker's pool processes.
+        self._process = subprocess.Popen(self._command, process_group=0, **self._options)
 
-    def restart_process(self):
-        self._kill_process()
-        self._start_process()
-
-    def _start_process(self):
-        self._process = subprocess.Popen(self._command, **self._options)
+    def wait_until_ready(self):
         wait_until(lambda: self._process.poll() or self._is_ready(), STARTUP_TIMEOUT_SECONDS)
         assert self._process.returncode is None, f"command={self._command} exited"
 
-    def _kill_process(self):
-        self._process.send_signal(self._kill_signal)
-        self._process.wait(TIMEOUT_SECONDS)
+    def kill_process(self):
+        if self._process.poll() is None:
+            os.killpg(self._process.pid, self._kill_signal)
+            self._process.wait(TIMEOUT_SECONDS)
+
+    def restart_process(self):
+        self.kill_process()
+        self.start_process()
+        self.wait_until_ready()
+
+
+@contextmanager
+def run_programs(*programs):
+    """Start programs concurrently, and kill them after the block."""
+    with ExitStack() as exit_stack:
+        for program in programs:
+            program.start_process()
+            exit_stack.callback(program.kill_process)
+        for program in programs:
+            program.wait_until_ready()
+        yield
 
 
 @contextmanager
@@ -80,12 +92,12 @@ def run_postgresql(port):
             kill_signal=signal.SIGQUIT,
             **options,
         )
-        with program.run_process():
+        with run_programs(program):
             yield program
 
 
 def run_redis(port, directory):
     command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
-    return RestartableProgram(
-        command, is_ready=lambda: is_port_open(port), cwd=directory
-    ).run_process()
+    return run_programs(
+        RestartableProgram(command, is_ready=lambda: is_port_open(port), cwd=directory)
+    )

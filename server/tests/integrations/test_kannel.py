@@ -17,8 +17,7 @@ from tests.factories.messaging import (
     create_queued_text,
 )
 from tests.kannel_server import INBOUND_TOKEN, PASSWORD, run_kannel
-from tests.loopback_programs import wait_until
-from tests.smtp_server import find_free_port
+from tests.loopback_programs import find_free_port, wait_until
 
 pytestmark = pytest.mark.integration
 
