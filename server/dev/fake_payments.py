@@ -3,7 +3,7 @@
 import hmac
 from uuid import uuid4
 
-from pydantic import BaseModel, TypeAdapter
+from pydantic import BaseModel, TypeAdapter, ValidationError
 
 from dev.store import DevStore
 from larkline.providers.payments import (
@@ -67,7 +67,10 @@ class FakePaymentGateway:
     def parse_webhook(self, body: bytes, signature: str) -> GatewayEvent | None:
         if signature != sign_webhook(body):
             raise InvalidWebhookError("signature does not match the body")
-        return event_adapter.validate_json(body)
+        try:
+            return event_adapter.validate_json(body)
+        except ValidationError as error:
+            raise InvalidWebhookError("body is not a GatewayEvent") from error
 
     def find_checkout(self, payment_ref: str) -> FakeCheckout | None:
         stored_json = self._redis.hget(self._checkouts_key, payment_ref)

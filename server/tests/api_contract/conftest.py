@@ -24,6 +24,8 @@ def api(settings, dev_store):
     app = create_dev_app(runtime)
     other_workspace = seed_workspace(app)
     workspace = seed_workspace(app)
+    # Seeding leaves sent messages and rate limit counters.
+    dev_store.delete_all_keys()
     with runtime.engine.connect() as connection, TestClient(app) as client:
         connection.exec_driver_sql("ANALYZE")
         # A request's commit now releases a savepoint, which the client can still roll back.

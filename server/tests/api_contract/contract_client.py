@@ -1,12 +1,15 @@
 from contextlib import contextmanager
 from json import dumps
-from urllib.parse import quote
+from urllib.parse import quote, urlencode
 
 from sqlalchemy import event
 from sqlalchemy.orm import Session
 
+from dev.fake_payments import sign_webhook
+from dev.fake_social import sign_webhook_body
+from dev.fake_telephony import WEBHOOK_SIGNATURE
 from larkline.media.storage import get_workspace_directory
-from tests.api_contract.record_ids import RecordId
+from tests.api_contract.record_ids import RecordId, SeededValue
 from tests.api_contract.request_values import build_valid_request
 
 UPLOADED_FILE = ("contacts.csv", b"Email\nann@example.com")
@@ -42,22 +45,24 @@ class ContractClient:
         request = self.resolve_ids(request or build_valid_request(operation))
         headers = self.workspace.headers_by_caller[caller or operation.access]
         path_values = {name: quote(str(value), safe="") for name, value in request["path"].items()}
-        options = {"params": request["query"], "headers": headers}
+        options = {"params": request["query"], "headers": headers, "follow_redirects": False}
         if operation.is_upload:
             options["files"] = {"file": UPLOADED_FILE}
         elif "body" in request:
-            # The HTTP client's own encoder cannot write a lone surrogate.
-            options["content"] = dumps(request["body"])
-            options["headers"] = headers | {"Content-Type": "application/json"}
+            [content_type] = operation.body_content
+            content = options["content"] = _encode_body(operation, request["body"])
+            options["headers"] = headers | {"Content-Type": content_type} | _sign_body(content)
         return self.http_client.request(
             operation.method, operation.path.format(**path_values), **options
         )
 
     def resolve_ids(self, value):
-        """Return value with each RecordId replaced by an id in the caller's workspace."""
+        """Return value with each placeholder replaced by its value in the caller's workspace."""
         match value:
             case RecordId():
                 return self.load_id(value, self.workspace)
+            case SeededValue():
+                return self.workspace.values_by_name[value.name]
             case dict():
                 return {key: self.resolve_ids(item) for key, item in value.items()}
             case list():
@@ -96,3 +101,19 @@ class ContractClient:
             yield queries
         finally:
             event.remove(self.connection, "before_cursor_execute", append_query)
+
+
+def _encode_body(operation, body):
+    """Unlike the HTTP client's encoders, this accepts a lone surrogate and raw bytes."""
+    if isinstance(body, bytes):
+        return body
+    return (urlencode(body, errors="surrogatepass") if operation.is_form else dumps(body)).encode()
+
+
+def _sign_body(content):
+    """Return the signature header of every webhook. Other routes ignore them."""
+    return {
+        "X-Hub-Signature-256": sign_webhook_body(content),
+        "X-Larkline-Signature": WEBHOOK_SIGNATURE,
+        "X-Webhook-Signature-512": sign_webhook(content),
+    }

@@ -9,9 +9,9 @@ from tests.clock import NOW
 from tests.factories.booking_types import create_booking_type, create_time_off
 from tests.factories.contact_imports import create_draft, import_file
 from tests.factories.contacts import create_contact
+from tests.factories.courses import MP4_CONTENT
 from tests.factories.workspaces import create_member
 
-MP4_CONTENT = b"\x00\x00\x00\x18ftypmp42\x00\x00\x00\x00mp42isom"
 EMPTY_CALENDAR = {
     "url": "https://calendar.example.com/empty.ics",
     "content": "BEGIN:VCALENDAR\nVERSION:2.0\nEND:VCALENDAR\n",
@@ -22,7 +22,8 @@ def create_example_records(client, session, workspace, member):
     # The last owner of a team cannot delete her account.
     create_member(session, workspace, Role.OWNER)
     _create_files(client)
-    _create_course(client, member, "Seeded")
+    video = client.post("/media?isPrivate=true", files={"file": ("example.mp4", MP4_CONTENT)})
+    _create_course(client, member, "Seeded", videoMediaId=video.json()["id"])
     _create_course(client, member, "Second")
     _create_funnel(client)
     client.put("/dev/calendars", json=EMPTY_CALENDAR)
@@ -33,7 +34,6 @@ def create_example_records(client, session, workspace, member):
     for _ in range(2):
         client.delete(f"/contacts/{create_contact(session, workspace).id}").raise_for_status()
         _create_automation_run(client, member)
-    client.post("/workspace/exports").raise_for_status()
 
 
 def _post_record(client, path, **body):
@@ -47,7 +47,6 @@ def _create_files(client):
     import_file(client, "Email,Name\nimported@example.com,Ann\n,Bo\n,Cy")
     create_draft(client, "Email\ndraft@example.com")
     client.post("/media", files={"file": ("example.png", draw_sample_image())})
-    client.post("/media?isPrivate=true", files={"file": ("example.mp4", MP4_CONTENT)})
 
 
 def _create_funnel(client):
@@ -61,10 +60,12 @@ def _create_funnel(client):
     client.put(f"/pages/{page['id']}", json=draft).raise_for_status()
 
 
-def _create_course(client, member, title):
+def _create_course(client, member, title, **lesson_fields):
     course_id = _post_record(client, "/courses", title=title, access="free")
     module_id = _post_record(client, "/course-modules", title=title, courseId=course_id)
-    _post_record(client, "/lessons", title=title, moduleId=module_id, isPublished=True)
+    _post_record(
+        client, "/lessons", title=title, moduleId=module_id, isPublished=True, **lesson_fields
+    )
     client.put(f"/courses/{course_id}/published", json={"isPublished": True})
     _post_record(client, "/enrollments", courseId=course_id, contactId=str(member.id))
 

@@ -47,6 +47,9 @@ VALUES_BY_SCHEMA = {
 # Added to an object when a test sets the optional field "Schema.field".
 VALUES_BY_OPTIONAL_FIELD = {
     "ContactSelection.filter": {"ids": None},
+    "RawBody.couponCode": {"blockId": "checkout"},
+    "RawBody.email": {"blockId": "checkout"},
+    "RawBody.name": {"blockId": "checkout"},
     "SegmentRule.customFieldId": {"field": "customField"},
     "SegmentRule.value": {"op": "is"},
 }

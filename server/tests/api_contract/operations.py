@@ -1,4 +1,4 @@
-"""The operations in openapi.json, and who may call each of them."""
+"""The server's operations, and who may call each of them."""
 
 import json
 import re
@@ -7,8 +7,11 @@ from dataclasses import dataclass
 import pytest
 
 from dev.export_openapi import OUTPUT_PATH
+from tests.api_contract.unlisted_document import build_unlisted_document
 
 DOCUMENT = json.loads(OUTPUT_PATH.read_text())
+UNLISTED_DOCUMENT = build_unlisted_document()
+SCHEMAS = UNLISTED_DOCUMENT["components"]["schemas"] | DOCUMENT["components"]["schemas"]
 
 # The access policy, as patterns for "METHOD /path". An operation that matches none of the first
 # three is tested as a workspace route, so a route that lacks its access check fails.
@@ -35,10 +38,13 @@ PATTERNS_BY_ACCESS = {
 class Operation:
     method: str
     path: str
+    # False for a page, a download or a webhook, which openapi.json omits.
+    is_listed: bool = True
 
     @property
     def definition(self):
-        return DOCUMENT["paths"][self.path][self.method.lower()]
+        document = DOCUMENT if self.is_listed else UNLISTED_DOCUMENT
+        return document["paths"][self.path][self.method.lower()]
 
     @property
     def id(self):
@@ -46,6 +52,8 @@ class Operation:
 
     @property
     def access(self):
+        if not self.is_listed:
+            return "browser"
         for access, pattern in PATTERNS_BY_ACCESS.items():
             if pattern.match(f"{self.method} {self.path}"):
                 return access
@@ -60,11 +68,15 @@ class Operation:
         return "multipart/form-data" in self.body_content
 
     @property
+    def is_form(self):
+        return "application/x-www-form-urlencoded" in self.body_content
+
+    @property
     def request_schema(self):
-        """One JSON schema with the properties path, query and, for a JSON request, body."""
+        """One JSON schema with the properties path, query and, for JSON or a form, body."""
         parts = {part: self._build_parameter_schema(part) for part in ("path", "query")}
-        if "application/json" in self.body_content:
-            parts["body"] = self.body_content["application/json"]["schema"]
+        if self.body_content and not self.is_upload:
+            [parts["body"]] = [content["schema"] for content in self.body_content.values()]
         return {"type": "object", "properties": parts, "required": list(parts)}
 
     @property
@@ -85,12 +97,21 @@ class Operation:
 def resolve_reference(schema):
     if "$ref" not in schema:
         return schema
-    return DOCUMENT["components"]["schemas"][schema["$ref"].rpartition("/")[2]]
+    return SCHEMAS[schema["$ref"].rpartition("/")[2]]
 
 
 OPERATIONS = [
     Operation(method.upper(), path) for path, item in DOCUMENT["paths"].items() for method in item
 ]
+UNLISTED_OPERATIONS = [
+    Operation(method.upper(), path, is_listed=False)
+    for path, item in UNLISTED_DOCUMENT["paths"].items()
+    for method in item
+]
+
+
+def get_operation(operation_id):
+    return next(item for item in OPERATIONS + UNLISTED_OPERATIONS if item.id == operation_id)
 
 
 def list_operations(*accesses):

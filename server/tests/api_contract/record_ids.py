@@ -1,4 +1,4 @@
-"""Placeholders for the ids of seeded rows."""
+"""Placeholders for the ids and tokens of seeded rows."""
 
 from dataclasses import dataclass
 
@@ -65,6 +65,7 @@ QUERIES = {
     "most_submitted_form": select(Form.id).order_by(
         select(func.count()).where(FormEntry.form_id == Form.id).scalar_subquery().desc()
     ),
+    "linked_campaign": select(Campaign.id).where(func.cardinality(Campaign.link_urls) > 0),
     "sent_campaign": select(Campaign.id).where(Campaign.status == "sent"),
     "campaign": select(Campaign.id).where(Campaign.status == "draft"),
     "contact": select(Contact.id).where(Contact.email == "member@example.com"),
@@ -80,6 +81,13 @@ QUERIES = {
 }
 # These belong to the workspace's owner and not to the workspace.
 USER_KINDS = {"invitation", "passkey"}
+
+
+@dataclass(frozen=True)
+class SeededValue:
+    """A token or another value that linked_records.py returns under name."""
+
+    name: str
 
 
 @dataclass(frozen=True)

@@ -1,7 +1,9 @@
 """Builds valid requests from an operation's schema. A request is {"path", "query", "body"}."""
 
 from dataclasses import dataclass, replace
+from functools import cache
 
+import pytest
 from pydantic.alias_generators import to_snake
 
 from tests.api_contract.examples import (
@@ -11,8 +13,9 @@ from tests.api_contract.examples import (
     VALUES_BY_OPTIONAL_FIELD,
     VALUES_BY_SCHEMA,
 )
-from tests.api_contract.operations import resolve_reference
+from tests.api_contract.operations import OPERATIONS, UNLISTED_OPERATIONS, resolve_reference
 from tests.api_contract.record_ids import RecordId
+from tests.api_contract.unlisted_examples import UNLISTED_EXAMPLES
 
 
 @dataclass(frozen=True)
@@ -35,16 +38,17 @@ class RequestField:
         return value
 
     def build_request(self, value):
-        return _replace_value(self.example, self.location, value)
+        return replace_value(self.example, self.location, value)
 
 
 def build_valid_request(operation):
     """Return the required fields of operation, overridden by its entry in REQUEST_EXAMPLES."""
     request = _build_value(operation, operation.request_schema, name="")
-    example = REQUEST_EXAMPLES.get(operation.id, {})
+    example = (REQUEST_EXAMPLES if operation.is_listed else UNLISTED_EXAMPLES).get(operation.id, {})
     return {part: values | example.get(part, {}) for part, values in request.items()}
 
 
+@cache
 def list_request_fields(operation):
     """Return every scalar of operation, including optional and nested ones."""
     visited_references = set()
@@ -74,6 +78,21 @@ def list_request_fields(operation):
             yield RequestField((), schema, value)
 
     return list(visit_schema(operation.request_schema, "", build_valid_request(operation)))
+
+
+def parametrize_fields(is_selected, operations=(*OPERATIONS, *UNLISTED_OPERATIONS)):
+    """Parametrize a test by operation, with the list of its fields that is_selected accepts."""
+    cases = [
+        pytest.param(operation, fields, id=operation.id)
+        for operation in operations
+        if (fields := list(filter(is_selected, list_request_fields(operation))))
+    ]
+    return pytest.mark.parametrize(("operation", "fields"), cases)
+
+
+def is_free_text(field):
+    is_restricted = field.schema.keys() & {"enum", "const", "format"}
+    return field.schema.get("type") == "string" and not is_restricted
 
 
 def _list_options(schema):
@@ -110,10 +129,10 @@ def _build_value(operation, schema, name):
     return "Example"
 
 
-def _replace_value(container, location, value):
+def replace_value(container, location, value):
     if not location:
         return value
     key, *remaining_keys = location
     changed = container.copy()
-    changed[key] = _replace_value(container[key], remaining_keys, value)
+    changed[key] = replace_value(container[key], remaining_keys, value)
     return changed

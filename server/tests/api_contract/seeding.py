@@ -8,6 +8,7 @@ from sqlalchemy import delete, select, update
 
 from dev.demo.seed import seed_demo_workspace
 from dev.demo.workspace import DEMO_OWNER_EMAIL
+from larkline.messaging.tasks import send_due_messages
 from larkline.models.auth import User
 from larkline.models.channels import ChannelConnection
 from larkline.models.domains import Domain
@@ -16,6 +17,7 @@ from larkline.models.passkeys import Passkey
 from larkline.models.workspaces import Membership, Role
 from larkline.portal.sessions import issue_member_session
 from tests.api_contract.example_records import create_example_records
+from tests.api_contract.linked_records import create_linked_records
 from tests.clock import NOW
 from tests.factories.contacts import create_contact
 from tests.factories.workspaces import build_auth_headers, create_member, create_workspace
@@ -33,6 +35,7 @@ class SeededWorkspace:
     id: UUID
     owner_id: UUID
     headers_by_caller: dict
+    values_by_name: dict
 
 
 def seed_workspace(app):
@@ -54,7 +57,9 @@ def seed_workspace(app):
         _create_user_records(session, owner)
         client = TestClient(app, headers=headers_by_caller["owner"])
         create_example_records(client, session, workspace, member)
-    return SeededWorkspace(workspace.id, owner.id, headers_by_caller)
+        values_by_name = create_linked_records(client, session, workspace, member)
+    send_due_messages(runtime)
+    return SeededWorkspace(workspace.id, owner.id, headers_by_caller, values_by_name)
 
 
 def _create_callers(session, workspace, owner, member):
@@ -64,6 +69,7 @@ def _create_callers(session, workspace, owner, member):
     workspace_header = {"X-Workspace-Id": str(workspace.id)}
     return {
         "public": workspace_header,
+        "browser": {"Cookie": f"member_session={member_token}"},
         "portal": workspace_header | {"Authorization": f"Bearer {member_token}"},
         **{
             name: build_auth_headers(session, user, workspace)

@@ -1,11 +1,23 @@
 import pytest
 
 from tests.api_contract.examples import is_accepted
-from tests.api_contract.operations import OPERATIONS, list_operations, parametrize_operations
+from tests.api_contract.operations import (
+    OPERATIONS,
+    UNLISTED_OPERATIONS,
+    list_operations,
+    parametrize_operations,
+)
 
 pytestmark = pytest.mark.xdist_group("api_contract")
 
 WORKSPACE_OPERATIONS = list_operations("team", "owner")
+# These answer a valid request with an error status: a notice, or a feature that is not configured.
+ERROR_PAGE_CODES = {
+    "get_apple_association": 404,
+    "list_android_asset_links": 404,
+    "show_access_ended_page": 403,
+    "submit_member_code": 422,
+}
 
 
 def get_error(response):
@@ -21,6 +33,15 @@ def test_example_from_a_permitted_caller_is_accepted(api, operation):
     assert is_accepted(operation, response), (
         f"{response.text}\nFor a 403, update the access policy in operations.py. "
         f"Otherwise add valid values for {operation.id} to examples.py."
+    )
+
+
+@parametrize_operations(UNLISTED_OPERATIONS)
+def test_example_of_an_unlisted_operation_is_accepted(api, operation):
+    response = api.fetch_example_response(operation)
+
+    assert not response.is_error or response.status_code == ERROR_PAGE_CODES.get(operation.id), (
+        f"{response.text}\nAdd valid values for {operation.id} to unlisted_examples.py."
     )
 
 

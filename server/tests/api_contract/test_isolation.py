@@ -11,7 +11,7 @@ from tests.api_contract.examples import is_accepted
 from tests.api_contract.operations import list_operations, parametrize_operations
 from tests.api_contract.record_ids import MODELS, RecordId
 from tests.api_contract.request_values import list_request_fields
-from tests.api_contract.workspace_checksum import build_checksum_query
+from tests.api_contract.workspace_rows import build_checksum_query
 
 pytestmark = pytest.mark.xdist_group("api_contract")
 

@@ -65,11 +65,6 @@ def test_response_to_a_generated_request_matches_the_schema(api, schema, operati
         request = {"path": path_values, "query": case.query}
         if operation.body_content:
             request["body"] = case.body
-        print(
-            operation.id,
-            ascii(case.query),
-            ascii(request.get("body")),
-        )
         case.validate_response(api.call_operation(operation, request), checks=CHECKS)
 
     check_case()

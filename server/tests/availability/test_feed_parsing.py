@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from larkline.availability.feed_parsing import parse_busy_intervals
+from larkline.availability.feed_parsing import MAX_OCCURRENCE_COUNT, parse_busy_intervals
 from larkline.availability.intervals import Interval
 from larkline.providers.calendars import CalendarFeedError
 from tests.clock import NOW
@@ -57,3 +57,11 @@ def test_malformed_feed_is_refused(content):
 def test_sub_daily_recurrence_is_refused():
     with pytest.raises(CalendarFeedError, match="more than once a day"):
         parse_utc_ranges(build_feed(*TUESDAY_MORNING_EVENT, "RRULE:FREQ=SECONDLY"))
+
+
+def test_feed_with_too_many_occurrences_is_refused():
+    content = build_feed(*TUESDAY_MORNING_EVENT, "RRULE:FREQ=DAILY").encode()
+    window = Interval(NOW, NOW + timedelta(days=MAX_OCCURRENCE_COUNT + 2))
+
+    with pytest.raises(CalendarFeedError, match="occurrences"):
+        parse_busy_intervals(content, "UTC", window)

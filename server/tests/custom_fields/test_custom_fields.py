@@ -25,6 +25,7 @@ def patch_values(client, contact, custom_values):
         ("number", "12", 12),
         ("number", 0, 0),
         ("number", "-4.5", -4.5),
+        ("number", 10**15 + 1, None),
         ("number", "nan", None),
         ("number", "1e400", None),
         ("date", "2027-02-28", "2027-02-28"),

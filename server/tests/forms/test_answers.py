@@ -43,6 +43,7 @@ def test_valid_answer_is_normalized(field_type, answer, expected):
     [
         ("text", "  ", "required"),
         ("text", "x" * 201, "string_too_long"),
+        pytest.param("long_text", "x" * 5001, "string_too_long", id="long_text"),
         ("text", ["Launch"], "invalid_answer"),
         ("email", "ann@", "invalid_email"),
         ("phone", "555", "invalid_phone"),

@@ -7,7 +7,11 @@ import httpx
 import pytest
 
 from larkline.integrations.address_guard import AddressGuard, AddressGuardSettings
-from larkline.integrations.graph_api import GraphApiGateway, GraphApiSettings
+from larkline.integrations.graph_api import (
+    MAX_ATTACHMENT_BYTE_COUNT,
+    GraphApiGateway,
+    GraphApiSettings,
+)
 from larkline.providers.errors import DeliveryError
 from larkline.providers.social import SocialAccount
 
@@ -21,8 +25,8 @@ SETTINGS = GraphApiSettings(
 PAGE = SocialAccount(network="fb", account_id="900", access_token="token")
 
 
-def create_gateway(handle_request=None):
-    guard = AddressGuard(AddressGuardSettings(), lambda hostname: ["127.0.0.1"])
+def create_gateway(handle_request=None, **guard_settings):
+    guard = AddressGuard(AddressGuardSettings(**guard_settings), lambda hostname: ["127.0.0.1"])
     return GraphApiGateway(
         SETTINGS, guard, httpx.Client(transport=httpx.MockTransport(handle_request))
     )
@@ -98,4 +102,12 @@ def test_attachment_on_a_private_address_is_refused():
     gateway = create_gateway(lambda request: httpx.Response(200, content=b"image"))
 
     with pytest.raises(DeliveryError):
+        gateway.download_attachment("https://files.example.com/1")
+
+
+def test_oversized_attachment_is_refused():
+    response = httpx.Response(200, content=bytes(MAX_ATTACHMENT_BYTE_COUNT + 1))
+    gateway = create_gateway(lambda request: response, allowed_private_networks=["127.0.0.1/32"])
+
+    with pytest.raises(DeliveryError, match="attachment exceeds"):
         gateway.download_attachment("https://files.example.com/1")

@@ -178,6 +178,15 @@ def test_dispute_webhook_is_ignored():
     )
 
 
+@pytest.mark.parametrize(
+    "content",
+    [None, [], "text", {"type": 1}, {"type": "payment_details", "object": {"status": []}}],
+)
+def test_webhook_with_the_wrong_shape_is_refused(content):
+    with pytest.raises(InvalidWebhookError):
+        parse_signed_webhook(content)
+
+
 def test_wrong_signature_is_refused():
     gateway, _ = create_gateway()
 

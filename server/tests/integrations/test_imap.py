@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from larkline.integrations.imap import ImapMailboxReader
+from larkline.integrations.imap import MAX_EMAIL_BYTE_COUNT, ImapMailboxReader
 from larkline.providers.errors import ChannelError
 from tests.mail_servers import append_email, build_mail_server, create_loopback_guard, run_dovecot
 
@@ -70,3 +70,12 @@ def test_failed_connection_names_its_cause(server, change, expected_code):
         reader.fetch_end_position(dataclasses.replace(server, **change))
 
     assert raised.value.code == expected_code
+
+
+def test_oversized_email_is_truncated(server):
+    position = reader.fetch_end_position(server)
+    append_email(server, NEW_EMAIL + b"a" * MAX_EMAIL_BYTE_COUNT)
+
+    [content], _ = reader.fetch_emails(server, position)
+
+    assert len(content) == MAX_EMAIL_BYTE_COUNT

@@ -60,6 +60,12 @@ def test_line_break_in_sender_name_adds_no_header(smtp_server):
     assert parse_email(content)["Bcc"] is None
 
 
+def test_line_break_in_a_custom_header_adds_no_header(smtp_server):
+    content = send_email(smtp_server, headers={"In-Reply-To": "<1>\r\nBcc: other@example.com"})
+
+    assert parse_email(content)["Bcc"] is None
+
+
 def test_long_list_unsubscribe_header_is_not_encoded(smtp_server):
     value = f"<https://example.com/unsubscribe/{'a' * 100}>"
 

@@ -3,8 +3,8 @@ from sqlalchemy import func, literal, literal_column, or_, select, union_all
 from larkline.models.base import Base
 
 
-def build_checksum_query(workspace_id):
-    """Return a query for a checksum per table of every row that belongs to workspace_id."""
+def build_workspace_conditions(workspace_id):
+    """Return, by table, the condition that matches the rows of workspace_id."""
     conditions = {}
     for table in Base.metadata.sorted_tables:
         parent_conditions = [
@@ -18,6 +18,12 @@ def build_checksum_query(workspace_id):
             conditions[table] = table.c.workspace_id == workspace_id
         elif parent_conditions:
             conditions[table] = or_(*parent_conditions)
+    return conditions
+
+
+def build_checksum_query(workspace_id):
+    """Return a query for a checksum per table of every row that belongs to workspace_id."""
+    conditions = build_workspace_conditions(workspace_id)
     return union_all(
         *(
             select(
