@@ -64,6 +64,14 @@ class Contact(WorkspaceRecord):
         Index(
             None, "workspace_id", "follow_up_on", postgresql_where=text("follow_up_on IS NOT NULL")
         ),
+        Index(None, "workspace_id", "ig_id", postgresql_where=text("ig_id IS NOT NULL")),
+        Index(None, "workspace_id", "fb_id", postgresql_where=text("fb_id IS NOT NULL")),
+        Index(
+            "ix_contacts_ig_handle",
+            "workspace_id",
+            text("lower(ltrim(ig_handle, '@'))"),
+            postgresql_where=text("ig_handle IS NOT NULL"),
+        ),
         Index(
             None,
             "search_text",

@@ -25,6 +25,19 @@ def upgrade() -> None:
             ["campaign_id", "contact_id"],
             postgresql_where=sa.text(f"{column_name} IS NOT NULL"),
         )
+    for column_name in ("ig_id", "fb_id"):
+        op.create_index(
+            None,
+            "contacts",
+            ["workspace_id", column_name],
+            postgresql_where=sa.text(f"{column_name} IS NOT NULL"),
+        )
+    op.create_index(
+        "ix_contacts_ig_handle",
+        "contacts",
+        ["workspace_id", sa.text("lower(ltrim(ig_handle, '@'))")],
+        postgresql_where=sa.text("ig_handle IS NOT NULL"),
+    )
     op.create_index(
         "ix_conversations_unread",
         "conversations",
