@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
+import { t } from 'i18next';
 import { useState } from 'react';
 
-import { getErrorMessage } from '@/services/api/errors';
+import { getErrorCode, getErrorMessage } from '@/services/api/errors';
 import { type MediaResponse, uploadMedia } from '@/services/api/generated';
 import { buildUploadOptions } from '@/services/api/uploads';
 import type { PickedFile } from '@/services/device/files';
@@ -37,6 +38,10 @@ export function useMediaUpload(
     retryUpload: () => startUpload(mutation.variables ?? null),
     isUploading: mutation.isPending,
     progress,
-    errorMessage: mutation.error ? getErrorMessage(mutation.error) : undefined,
+    errorMessage: mutation.error ? describeFailure(mutation.error) : undefined,
   };
+}
+
+function describeFailure(error: Error): string {
+  return getErrorCode(error) === 'unknown' ? t('upload.failed') : getErrorMessage(error);
 }

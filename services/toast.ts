@@ -19,3 +19,7 @@ export function showToast(content: ToastContent): void {
     visibilityTime: content.action || content.isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

@@ -31,7 +31,12 @@ export function AccountSection(): ReactNode {
           leading={<IconTile icon="swap-horizontal" tone="slate" size={SMALL_TILE_SIZE} />}
           onPress={() => void sessionStore.selectWorkspace(null)}
         />
-        <DestructiveRow title={t('auth:signOut')} icon="log-out" onPress={requestSignOut} />
+        <Row
+          title={t('auth:signOut')}
+          leading={<IconTile icon="log-out" tone="slate" size={SMALL_TILE_SIZE} />}
+          trailing={null}
+          onPress={requestSignOut}
+        />
       </RowGroup>
       <RowGroup>
         {isOwner ? (

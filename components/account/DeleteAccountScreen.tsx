@@ -10,7 +10,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { Notice } from '@/components/common/Notice';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Row } from '@/components/common/Row';
-import { Screen, ScreenScroll } from '@/components/common/Screen';
+import { Screen, ScreenFooter, ScreenScroll } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { useSession, useSessionStore } from '@/context/SessionContext';
 import type { AccountDeletionPreview } from '@/services/api/generated';
@@ -71,26 +71,27 @@ function AccountDeletion({ email, workspaces }: AccountDeletionPreview): ReactNo
 
   if (blockingIds.length > 0)
     return (
-      <ScreenScroll>
-        <Notice
-          tone="amber"
-          icon="people-outline"
-          title={t('blockedTitle')}
-          message={t('blocked')}
-        />
-        {consequences}
-        {workspaceId !== null && blockingIds.includes(workspaceId) && (
-          <Button
-            label={t('chooseOwner')}
-            onPress={() => router.push('/settings/users')}
-            className="mt-1"
+      <>
+        <ScreenScroll>
+          <Notice
+            tone="amber"
+            icon="people-outline"
+            title={t('blockedTitle')}
+            message={t('blocked')}
           />
+          {consequences}
+        </ScreenScroll>
+        {workspaceId !== null && blockingIds.includes(workspaceId) && (
+          <ScreenFooter>
+            <Button label={t('chooseOwner')} onPress={() => router.push('/settings/users')} />
+          </ScreenFooter>
         )}
-      </ScreenScroll>
+      </>
     );
   return (
     <DeletionForm
       expectedText={email}
+      inputMode="email"
       submitLabel={t('submit')}
       onSubmit={async (body) => {
         await deletion.mutateAsync({ body });

@@ -12,6 +12,7 @@ import { useForm } from '@/hooks/useForm';
 interface DeletionFormProps extends PropsWithChildren {
   /** The text that the user must type. The server compares it. */
   expectedText: string;
+  inputMode?: 'email';
   submitLabel: string;
   onSubmit: (body: { confirmation: string }) => Promise<void>;
 }
@@ -19,6 +20,7 @@ interface DeletionFormProps extends PropsWithChildren {
 /** `children` state the consequences. */
 export function DeletionForm({
   expectedText,
+  inputMode,
   submitLabel,
   onSubmit,
   children,
@@ -54,6 +56,7 @@ export function DeletionForm({
         <TextField
           {...form.bindField('confirmation')}
           label={t('deletion.confirmation', { expectedText })}
+          inputMode={inputMode}
           autoCapitalize="none"
           autoCorrect={false}
         />

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
@@ -49,7 +48,6 @@ export function ExportStatusCard({
           title={t('buildingTitle')}
           subtitle={t('building')}
           leading={<IconTile icon="hourglass" tone="blue" />}
-          trailing={<Badge label={`${progressPercent}%`} tone="blue" />}
         />
         <View className="px-3.5 pb-3.5">
           <ProgressBar label={t('buildingTitle')} fraction={progressPercent / 100} />

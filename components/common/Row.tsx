@@ -36,8 +36,7 @@ export function Row({
   onPress,
 }: RowProps): ReactNode {
   const isNarrow = useIsNarrowScreen();
-  const hasBadgeAtEnd = Boolean(badge) && !isNarrow;
-  const hasChevron = onPress !== undefined && trailing === undefined && !action && !hasBadgeAtEnd;
+  const hasChevron = onPress !== undefined && trailing === undefined && !action && !badge;
   const content = (
     <>
       {leading}
@@ -56,7 +55,7 @@ export function Row({
         ) : null}
         {badge && isNarrow ? <View className="items-start pt-1">{badge}</View> : null}
       </View>
-      {hasBadgeAtEnd && badge}
+      {!isNarrow && badge}
       {hasChevron ? <Icon name="chevron-forward" size={18} color="muted" /> : trailing}
     </>
   );

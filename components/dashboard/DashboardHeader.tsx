@@ -18,7 +18,8 @@ import { getCurrentUserOptions } from '@/services/api/generated/@tanstack/react-
 import { formatDay, getLocalDay } from '@/utils/dates';
 import { formatCount } from '@/utils/numbers';
 
-// A longer name does not fit after "Good morning" beside the header's two buttons.
+// Beyond these limits, "Good morning" and the name do not fit beside the header's two buttons.
+const MIN_WIDTH_FOR_LONG_GREETING = 390;
 const MAX_NAME_LENGTH_FOR_LONG_GREETING = 5;
 
 function getPartOfDay(now: Date): 'morning' | 'afternoon' | 'evening' {
@@ -38,7 +39,10 @@ export function DashboardHeader({
   const now = useNow();
   const name = useQuery(getCurrentUserOptions()).data?.displayName.split(' ')[0] ?? '';
   const isEmpty = dashboard?.setup.hasContacts === false;
-  const fitsLongGreeting = !useIsNarrowScreen() && name.length <= MAX_NAME_LENGTH_FOR_LONG_GREETING;
+  const isNarrow = useIsNarrowScreen();
+  const fitsLongGreeting =
+    !useIsNarrowScreen(MIN_WIDTH_FOR_LONG_GREETING) &&
+    name.length <= MAX_NAME_LENGTH_FOR_LONG_GREETING;
   const dailyGreeting = fitsLongGreeting ? getPartOfDay(now) : 'short';
   const greeting = t(`greeting.${isEmpty ? 'welcome' : dailyGreeting}`);
   const today = formatDay(getLocalDay(now, workspace.timeZone), 'EEE, MMM d');
@@ -46,7 +50,7 @@ export function DashboardHeader({
   return (
     <TabHeader
       title={name ? t('greeting.withName', { greeting, name }) : greeting}
-      subtitle={isEmpty ? workspace.name : `${workspace.name} · ${today}`}
+      subtitle={isEmpty || isNarrow ? workspace.name : `${workspace.name} · ${today}`}
       actions={
         <>
           <IconButton
@@ -64,7 +68,7 @@ export function DashboardHeader({
         </>
       }
     >
-      {isLoading && <SkeletonBlock className="h-[84px]" />}
+      {isLoading && <FiguresSkeleton />}
       {dashboard &&
         (isEmpty ? (
           <SetupProgressBar setup={dashboard.setup} />
@@ -87,16 +91,29 @@ function Figures({ dashboard }: { dashboard: DashboardResponse }): ReactNode {
     },
     { labelKey: 'unread', count: dashboard.unreadConversationCount, href: '/inbox?filter=unread' },
   ] as const;
+  const valueLength = Math.max(...figures.map(({ count }) => formatCount(count).length));
   return (
     <View className="flex-row gap-2">
       {figures.map(({ labelKey, count, href }) => (
         <StatTile
           key={labelKey}
           value={formatCount(count)}
+          valueLength={valueLength}
           label={isNarrow ? t(`shortLabels.${labelKey}`) : t(labelKey, { count })}
           onPress={() => router.navigate(href)}
         />
       ))}
+    </View>
+  );
+}
+
+function FiguresSkeleton(): ReactNode {
+  const className = `flex-1 ${useIsNarrowScreen() ? 'h-[68px]' : 'h-[84px]'}`;
+  return (
+    <View className="flex-row gap-2">
+      <SkeletonBlock className={className} />
+      <SkeletonBlock className={className} />
+      <SkeletonBlock className={className} />
     </View>
   );
 }

@@ -7,10 +7,12 @@ import { AppointmentStatusBadge } from '@/components/appointments/AppointmentSta
 import { Avatar } from '@/components/common/Avatar';
 import { Button } from '@/components/common/Button';
 import { RowGroup } from '@/components/common/Card';
+import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useNow } from '@/hooks/useNow';
 import type { AppointmentSummary } from '@/services/api/generated';
 import { formatTime } from '@/utils/dates';
@@ -54,7 +56,6 @@ function TodayRow({
   appointment: AppointmentSummary;
   isNext: boolean;
 }): ReactNode {
-  const { t } = useTranslation('dashboard');
   const { timeZone } = useWorkspace();
   const { id, contact, name, startAt, status, videoUrl } = appointment;
   return (
@@ -67,17 +68,18 @@ function TodayRow({
           <AppointmentStatusBadge status={status} />
         )
       }
-      action={
-        isNext && videoUrl ? (
-          <Button
-            label={t('today.join')}
-            icon="videocam"
-            size="small"
-            onPress={() => void openURL(videoUrl)}
-          />
-        ) : null
-      }
+      action={isNext && videoUrl ? <JoinButton url={videoUrl} /> : null}
       onPress={() => router.push(`/appointment/${id}`)}
     />
+  );
+}
+
+function JoinButton({ url }: { url: string }): ReactNode {
+  const { t } = useTranslation('dashboard');
+  const props = { label: t('today.join'), onPress: () => void openURL(url) };
+  return useIsNarrowScreen() ? (
+    <IconButton {...props} icon="videocam" variant="primary" />
+  ) : (
+    <Button {...props} icon="videocam" size="small" />
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import type { FieldBinding } from '@/hooks/useForm';
+import { hideToast } from '@/services/toast';
 
 import { FormLayoutContext } from './FormLayoutContext';
 
@@ -28,7 +29,10 @@ export function Field({
   const layout = use(FormLayoutContext);
 
   useEffect(() => {
-    if (scrollRequest && container.current) layout?.scrollToField(container.current);
+    if (!scrollRequest || !container.current) return;
+    // The toast of a refused request would repeat this field's error, or cover it.
+    hideToast();
+    layout?.scrollToField(container.current);
   }, [layout, scrollRequest]);
 
   return (

@@ -12,9 +12,9 @@ import { Section } from '@/components/common/Section';
 import { Touchable } from '@/components/common/Touchable';
 
 const TOPICS = [
-  { name: 'contacts', href: '/import', icon: 'people', tone: 'sky' },
+  { name: 'contacts', href: '/import', icon: 'people', tone: 'blue' },
   { name: 'bookings', href: '/booking-type/new', icon: 'calendar', tone: 'violet' },
-  { name: 'payments', href: '/settings/payments', icon: 'card', tone: 'pink' },
+  { name: 'payments', href: '/settings/payments', icon: 'card', tone: 'green' },
   { name: 'inbox', href: '/settings/channels', icon: 'chatbox-ellipses', tone: 'amber' },
   { name: 'funnels', href: '/funnels', icon: 'funnel', tone: 'blue' },
   { name: 'courses', href: '/courses', icon: 'school', tone: 'green' },

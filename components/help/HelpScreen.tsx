@@ -7,7 +7,7 @@ import { Card } from '@/components/common/Card';
 import { StackHeader } from '@/components/common/Header';
 import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
-import { Notice } from '@/components/common/Notice';
+import { RetryNotice } from '@/components/common/RetryNotice';
 import { Row } from '@/components/common/Row';
 import { Screen, ScreenScroll } from '@/components/common/Screen';
 import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
@@ -21,7 +21,7 @@ const LINKS = [
 ] as const;
 
 export function HelpScreen(): ReactNode {
-  const { t } = useTranslation(['help', 'common']);
+  const { t } = useTranslation('help');
   const query = useQuery(getHelpLinksOptions());
   return (
     <Screen>
@@ -32,14 +32,7 @@ export function HelpScreen(): ReactNode {
             <SkeletonRows rowCount={LINKS.length} />
           </Skeleton>
         )}
-        {query.isLoadingError && (
-          <Notice
-            tone="amber"
-            icon="cloud-offline-outline"
-            message={t('linksFailed')}
-            action={{ label: t('common:actions.retry'), onPress: query.refetch }}
-          />
-        )}
+        {query.isLoadingError && <RetryNotice message={t('linksFailed')} onRetry={query.refetch} />}
         {LINKS.map(({ name, icon, tone }) => {
           const url = query.data?.[name];
           return url ? (

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { UpNextSection } from '@/components/campaigns/UpNextSection';
 import { ActionSheet } from '@/components/common/ActionSheet';
 import { CalloutCard } from '@/components/common/CalloutCard';
-import { ErrorState } from '@/components/common/ErrorState';
 import { TabHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
+import { RetryNotice } from '@/components/common/RetryNotice';
 import { Screen, ScreenScroll } from '@/components/common/Screen';
 import { Skeleton, SkeletonRows } from '@/components/common/Skeleton';
 import { TopFunnelCard } from '@/components/funnels/TopFunnelCard';
@@ -42,9 +42,7 @@ export function MarketingScreen(): ReactNode {
             <SkeletonRows rowCount={2} />
           </Skeleton>
         )}
-        {!summary && error && (
-          <ErrorState error={error} subject={t('marketing.subject')} onRetry={refetch} />
-        )}
+        {!summary && error && <RetryNotice message={t('marketing.loadFailed')} onRetry={refetch} />}
         {summary?.liveFunnelCount === 0 && (
           <CalloutCard
             icon="magnet"

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
 import { RowGroup } from '@/components/common/Card';
-import { NoSearchResults } from '@/components/common/EmptyState';
+import { EmptyState, NoSearchResults } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { Notice } from '@/components/common/Notice';
 import { Row } from '@/components/common/Row';
@@ -48,6 +48,20 @@ export function SearchResults({
         </Skeleton>
       );
     if (error) return <ErrorState error={error} subject={t('subject')} onRetry={refetch} />;
+    if (SEARCH_KINDS.some((kind) => rowsByKind[kind].length > 0))
+      return (
+        <EmptyState
+          icon="search-outline"
+          tone="slate"
+          title={t('otherScopes.title', { scope: t(`scopes.${scope}`) })}
+          message={t('otherScopes.message', { search })}
+          action={{
+            label: t('otherScopes.action'),
+            variant: 'tinted',
+            onPress: () => onScopeChange('all'),
+          }}
+        />
+      );
     return <NoSearchResults search={search} onClear={onClear} />;
   }
   return (

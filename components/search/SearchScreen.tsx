@@ -40,12 +40,9 @@ export function SearchScreen(): ReactNode {
         onChange={setScope}
         getLabel={(name) => t(`scopes.${name}`)}
       />
-      <ScrollView
-        contentContainerClassName="grow"
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-      >
-        <View className="grow gap-2 px-4 pt-1" style={{ paddingBottom: useContentBottomPadding() }}>
+      {/* The content does not fill the screen: the keyboard would cover a centered message. */}
+      <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
+        <View className="gap-2 px-4 pt-1" style={{ paddingBottom: useContentBottomPadding() }}>
           {search === '' ? (
             <RecentSearchList {...recent} onSelect={setText} />
           ) : (

@@ -8,7 +8,7 @@ import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { TAB_BAR_HEIGHT, useBottomInset } from '@/components/common/tabBarLayout';
 import { ColorScope } from '@/context/ThemeContext';
-import type { ToastContent } from '@/services/toast';
+import { hideToast, type ToastContent } from '@/services/toast';
 import { HEADER_COLORS } from '@/utils/theme';
 
 const CONFIG: ToastConfig = {
@@ -52,7 +52,7 @@ function ToastCard({ message, isError = false, action }: ToastContent): ReactNod
             label={action.label}
             variant="link"
             onPress={() => {
-              Toast.hide();
+              hideToast();
               action.onPress();
             }}
           />

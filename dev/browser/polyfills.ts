@@ -37,6 +37,16 @@ export function installBrowserPolyfills(): void {
     focus.call(this, { preventScroll: true, ...options });
   };
 
+  // So would scrolling an element into view. On a phone, a clipped view never scrolls.
+  document.addEventListener(
+    'scroll',
+    ({ target }) => {
+      if (target instanceof Element && target.querySelector('[role="dialog"]'))
+        target.scrollTop = 0;
+    },
+    { capture: true },
+  );
+
   new MutationObserver(labelLibraryElements).observe(document.body, {
     subtree: true,
     childList: true,

@@ -38,7 +38,7 @@ test('error', async ({ page, account }) => {
   await getButton(page, 'Try again').waitFor();
   await captureScreen(page, 'dashboard/home-error');
   await page.getByRole('tab', { name: 'Grow' }).click();
-  await getVisibleText(page, 'We couldn’t load your figures').waitFor();
+  await getVisibleText(page, 'We couldn’t load your figures.').waitFor();
   await captureScreen(page, 'dashboard/grow-error');
 });
 

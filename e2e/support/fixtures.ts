@@ -1,6 +1,7 @@
 import { test as base, type ConsoleMessage, expect } from '@playwright/test';
 
 import { type Account, createAccount, getDemoAccount, publicApi } from './api';
+import { emulatePhoneInsets } from './screenshots';
 
 interface Fixtures {
   /** A new user with an empty workspace. */
@@ -19,7 +20,8 @@ function isScriptWarning(message: ConsoleMessage) {
 }
 
 export const test = base.extend<Fixtures>({
-  page: async ({ page }, provide) => {
+  page: async ({ page }, provide, { project }) => {
+    if (project.name === 'screenshots') await emulatePhoneInsets(page);
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(String(error.stack)));
     page.on('console', (message) => {

@@ -15,13 +15,17 @@ const ANIMATION_DURATION_MS = 500;
 // The browser preview has no system text size. On a phone, that setting does not scale icons.
 const LARGE_TEXT_CSS = '[dir="auto"]:not(input, textarea, [style*="ionicons"]) { zoom: 1.3 }';
 
+/** Call it before the app loads: an open sheet does not follow a change of the insets. */
+export async function emulatePhoneInsets(page: Page) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
+}
+
 /**
  * Saves the app's current screen as `<name>.<width>.<colorScheme>.png`, and at 130% text size as
  * `<name>.large-text.png`. A serious axe violation fails the test.
  */
 export async function captureScreen(page: Page, name: string, { isLoading = false } = {}) {
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
   await expect(page.getByRole('progressbar', { name: 'Loading', exact: true }).first()).toBeVisible(
     { visible: isLoading },
   );

@@ -1,19 +1,21 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { useMutation } from '@tanstack/react-query';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { object, string } from 'yup';
 
 import { useForm } from '@/hooks/useForm';
 import { renderScreen } from '@/jest/renderScreen';
-import { updateCurrentUser } from '@/services/api/generated';
+import { updateCurrentUserMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 
 import { FormScreen } from '../FormScreen';
 import { PhoneField } from '../PhoneField';
 import { TextField } from '../TextField';
 
 function ProfileForm({ displayName = '' }) {
+  const update = useMutation(updateCurrentUserMutation());
   const form = useForm({
     initialValues: { displayName, phone: '' },
     validationSchema: object({ displayName: string().required('Enter a name.') }),
-    onSubmit: (body) => updateCurrentUser({ body }),
+    onSubmit: (body) => update.mutateAsync({ body }),
   });
   return (
     <FormScreen form={form} title="Profile" submitLabel="Save">
@@ -40,6 +42,17 @@ it('shows a field error from the server', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   expect(await screen.findByText('This is too long.')).toBeOnTheScreen();
+});
+
+it('does not repeat a field error in a toast', async () => {
+  const refusal = { code: 'string_too_long', fields: { displayName: 'string_too_long' } };
+  await renderScreen(<ProfileForm displayName="Maya" />, {
+    mockApi: (server) => server.onPatch('/me').reply(422, refusal),
+  });
+
+  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  await waitFor(() => expect(screen.getAllByText('This is too long.')).toHaveLength(1));
 });
 
 it.each([

@@ -44,3 +44,12 @@ it('shows a failed search as an error', async () => {
 
   expect(await screen.findByText('We couldn’t load all the results')).toBeOnTheScreen();
 });
+
+it('offers the other matches when the chosen group has none', async () => {
+  await searchForGuide();
+  await userEvent.press(screen.getByRole('radio', { name: 'Courses' }));
+
+  await userEvent.press(await screen.findByText('Show all matches'));
+
+  expect(screen.getByText('Guide 1')).toBeOnTheScreen();
+});
