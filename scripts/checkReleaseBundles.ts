@@ -1,4 +1,4 @@
-// Fails if an exported release contains a module from dev/, and reports its sizes against their targets.
+// Fails if an exported release contains a module from dev/ or exceeds a size limit.
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
@@ -22,13 +22,12 @@ function reportCheck(description: string, hasPassed: boolean): void {
   if (!hasPassed) process.exitCode = 1;
 }
 
-function reportSize(label: string, relativePaths: string[], maxMegabytes: number): void {
+function checkSize(label: string, relativePaths: string[], maxMegabytes: number): void {
   const sizes = [...new Set(relativePaths)].map(
     (file) => statSync(path.join(exportDirectory, file)).size,
   );
   const megabytes = sizes.reduce((sum, size) => sum + size, 0) / 1024 ** 2;
-  const verdict = megabytes <= maxMegabytes ? 'met' : 'MISSED';
-  console.log(`${label}: ${megabytes.toFixed(2)} MB, target <= ${maxMegabytes}: ${verdict}`);
+  reportCheck(`${label}: ${megabytes.toFixed(2)} MB <= ${maxMegabytes}`, megabytes <= maxMegabytes);
 }
 
 const { fileMetadata } = readJson<{ fileMetadata: Record<'ios' | 'android', PlatformFiles> }>(
@@ -41,10 +40,10 @@ for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
   const devModules = modulePaths.filter((modulePath) => DEV_MODULE_PATTERN.test(modulePath));
   reportCheck(`${platform} source map lists /App.tsx`, modulePaths.includes('/App.tsx'));
   reportCheck(`${platform} modules from dev/: [${devModules.join(', ')}]`, devModules.length === 0);
-  reportSize(
+  checkSize(
     `${platform} assets`,
     assets.map((asset) => asset.path),
     MAX_ASSET_MEGABYTES,
   );
 }
-reportSize('android bundle', [fileMetadata.android.bundle], MAX_ANDROID_BUNDLE_MEGABYTES);
+checkSize('android bundle', [fileMetadata.android.bundle], MAX_ANDROID_BUNDLE_MEGABYTES);
