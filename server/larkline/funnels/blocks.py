@@ -35,7 +35,9 @@ class BlockStyle(ContentModel):
 
 class BaseBlock(ContentModel):
     id: BlockId = Field(default_factory=lambda: str(uuid4()))
-    order: int = Field(default=0, description="The index in its list. Ignored in a request.")
+    order: int = Field(
+        default=0, ge=0, lt=2**31, description="The index in its list. Ignored in a request."
+    )
     style: BlockStyle = Field(default_factory=BlockStyle)
 
 
