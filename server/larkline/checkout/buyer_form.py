@@ -47,7 +47,9 @@ def submit_buyer_form(
     enforce_rate_limit(runtime, "20 per hour", "order", str(workspace.id), client_address)
     try:
         buyer = Buyer.model_validate(form)
-        url = place_order(session, runtime.providers.payment_gateway, workspace, offer, buyer, now)
+        url = place_order(
+            session, runtime.providers.payment_gateway, workspace, offer, buyer, client_address, now
+        )
     except ValidationError as error:
         field_names = [str(detail["loc"][0]) for detail in error.errors()]
         return BuyerFormResult(errors={name: FIELD_ERROR_TEXTS[name] for name in field_names})

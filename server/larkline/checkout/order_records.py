@@ -14,18 +14,23 @@ from larkline.tags.names import get_or_create_tags
 
 
 def find_open_order(
-    session: Session, workspace_id: UUID, name: str, email: str, coupon_code: str, now: datetime
+    session: Session,
+    workspace_id: UUID,
+    name: str,
+    visitor_hash: str,
+    coupon_code: str,
+    now: datetime,
 ) -> Order | None:
-    """Return an order for name that email placed with coupon_code and can still pay."""
+    """Return an order for name that the visitor placed with coupon_code and can still pay."""
     return session.scalar(
         select(Order)
         .join(Payment, Payment.id == Order.payment_id)
         .join(Contact, Contact.id == Order.contact_id)
         .where(
             Contact.workspace_id == workspace_id,
-            Contact.email == email,
             Contact.deleted_at.is_(None),
             Order.name == name,
+            Order.visitor_hash == visitor_hash,
             Payment.coupon_code == coupon_code.upper(),
             Payment.succeeded_at.is_(None),
             Payment.expires_at > now,
@@ -35,6 +40,7 @@ def find_open_order(
 
 def fulfill_order(session: Session, order: Order, now: datetime) -> None:
     """Give the buyer the order's tags, course and package. The purchase takes the order's id."""
+    order.visitor_hash = None
     tags = get_or_create_tags(session, order.workspace_id, order.tag_names)
     add_tags(session, [order.contact_id], tags, now)
     if order.course_id is not None:

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 from larkline.checkout.order_records import find_open_order, fulfill_order
 from larkline.contacts.matching import match_or_create_contact
 from larkline.core.addresses import EmailAddress
+from larkline.core.cryptography import hash_secret
 from larkline.core.errors import ConflictError
 from larkline.core.schemas import ApiModel, Name, ShortText
 from larkline.core.settings import Settings
@@ -70,6 +71,7 @@ def place_order(
     workspace: Workspace,
     offer: Offer,
     buyer: Buyer,
+    client_address: str,
     now: datetime,
 ) -> str:
     """Return the URL to send buyer to: the checkout, or the status page if nothing is owed.
@@ -80,12 +82,13 @@ def place_order(
         raise ConflictError("package_not_on_sale", f"package_id={offer.package.id} is archived")
     if offer.course is not None and not offer.course.is_on_sale:
         raise ConflictError("course_not_on_sale", f"course_id={offer.course.id} is not on sale")
+    visitor_hash = hash_secret(get_settings(session), f"{buyer.email} {client_address}")
     try:
         quote = quote_price(session, workspace, offer.price_minor, buyer.coupon_code, now)
     except ConflictError:
         # The last use of the coupon may be held by a checkout that this buyer left.
         if open_order := find_open_order(
-            session, workspace.id, offer.name, buyer.email, buyer.coupon_code, now
+            session, workspace.id, offer.name, visitor_hash, buyer.coupon_code, now
         ):
             return build_order_url(get_settings(session), open_order.id)
         raise
@@ -105,6 +108,7 @@ def place_order(
     with session.begin_nested():
         order.contact_id = _match_buyer(session, workspace, offer, buyer, now)
         if checkout is not None:
+            order.visitor_hash = visitor_hash if buyer.coupon_code else None
             order.payment = record_pending_payment(
                 session,
                 workspace,

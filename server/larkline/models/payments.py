@@ -155,6 +155,8 @@ class Order(WorkspaceRecord):
     tag_names: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     offer_url: Mapped[str]
     next_url: Mapped[str | None]
+    # The keyed hash of the buyer's email and network address, while an unpaid order has a coupon.
+    visitor_hash: Mapped[str | None]
     created_at: Mapped[datetime]
 
     payment: Mapped[Payment | None] = relationship()

@@ -30,6 +30,7 @@ def submit_checkout_block(
     visit: Visit,
     block: CheckoutBlock,
     form_data: Mapping[str, object],
+    client_address: str,
 ) -> str:
     """Return the URL at which the visitor pays."""
     workspace, gateway = visit.funnel.workspace, runtime.providers.payment_gateway
@@ -44,7 +45,7 @@ def submit_checkout_block(
         errors = {name: ERROR_TEXT_BY_INPUT_NAME[name] for name in input_names}
         raise SubmissionRefusedError(Submission(block.id, values, errors)) from error
     try:
-        url = place_order(session, gateway, workspace, offer, buyer, visit.now)
+        url = place_order(session, gateway, workspace, offer, buyer, client_address, visit.now)
     except AppError as error:
         errors = dict.fromkeys(error.fields or [""], ORDER_ERROR_TEXTS[error.code])
         raise SubmissionRefusedError(Submission(block.id, values, errors)) from error

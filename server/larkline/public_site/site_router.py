@@ -81,7 +81,7 @@ def submit_published_block(
         elif isinstance(block, FormBlock):
             url = submit_form_block(session, visit, block, form_data)
         else:
-            url = submit_checkout_block(session, runtime, visit, block, form_data)
+            url = submit_checkout_block(session, runtime, visit, block, form_data, client_address)
     except SubmissionRefusedError as error:
         view = build_step_view(session, visit, error.submission)
         html = render_page_html(view)

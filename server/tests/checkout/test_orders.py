@@ -2,6 +2,7 @@ from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+from fastapi.testclient import TestClient
 from sqlalchemy import select
 
 from larkline.checkout.orders import Buyer, Offer, place_order
@@ -130,7 +131,9 @@ def test_buyer_is_tagged_only_after_payment(
 ):
     offer = Offer(name="Workshop", price_minor=4900, offer_url="/offer", tag_names=["buyer"])
     buyer = Buyer(name="Ann", email="ann@example.com")
-    url = place_order(session, runtime.providers.payment_gateway, workspace, offer, buyer, NOW)
+    url = place_order(
+        session, runtime.providers.payment_gateway, workspace, offer, buyer, "192.0.2.1", NOW
+    )
     session.commit()
 
     anonymous_client.post(url, data={"status": status})
@@ -164,3 +167,14 @@ def test_buyer_who_holds_last_coupon_use_returns_to_own_order(
     response = post_package_order(anonymous_client, package, coupon_code="save")
 
     assert response.headers["Location"] == session.scalars(select(Payment.return_url)).one()
+
+
+def test_open_order_is_not_shown_to_another_network_address(
+    app, anonymous_client, session, workspace, package
+):
+    create_coupon(session, workspace, use_limit=1)
+    post_package_order(anonymous_client, package, coupon_code="save")
+
+    other_client = TestClient(app, client=("192.0.2.1", 1))
+
+    assert post_package_order(other_client, package, coupon_code="save").status_code == 422
