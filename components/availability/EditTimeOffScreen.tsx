@@ -46,7 +46,7 @@ export function EditTimeOffScreen(): ReactNode {
           <TimeOffForm
             title={t('timeOff.edit')}
             initialValues={{ ...buildTimeOffValues(timeOff, timeZone), label: timeOff.label }}
-            isDeleting={deleteSheet.isOpen}
+            isDeleting={deleteTimeOff.isPending || deleteTimeOff.isSuccess}
             headerActions={
               <IconButton
                 icon="trash-outline"

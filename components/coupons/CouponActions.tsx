@@ -1,32 +1,22 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { IconButton } from '@/components/common/IconButton';
-import type { Disclosure } from '@/hooks/useDisclosure';
+import { useDisclosure } from '@/hooks/useDisclosure';
 import type { CouponResponse } from '@/services/api/generated';
-import { deleteCouponMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { copyText } from '@/services/clipboard';
-import { closeScreen } from '@/services/navigation';
-import { showToast } from '@/services/toast';
 
 interface CouponActionsProps {
   coupon: CouponResponse;
-  deleteSheet: Disclosure;
+  isDeleting: boolean;
+  onDelete: () => void;
 }
 
 /** The header buttons of a saved coupon. */
-export function CouponActions({ coupon, deleteSheet }: CouponActionsProps): ReactNode {
+export function CouponActions({ coupon, isDeleting, onDelete }: CouponActionsProps): ReactNode {
   const { t } = useTranslation('payments', { keyPrefix: 'couponForm' });
-  const deleteCoupon = useMutation({
-    ...deleteCouponMutation(),
-    onSuccess: () => {
-      deleteSheet.onClose();
-      showToast({ message: t('deleted') });
-      closeScreen();
-    },
-  });
+  const deleteSheet = useDisclosure();
   return (
     <>
       <IconButton
@@ -47,8 +37,8 @@ export function CouponActions({ coupon, deleteSheet }: CouponActionsProps): Reac
         title={t('deleteTitle', { code: coupon.code })}
         message={t('deleteMessage')}
         confirmLabel={t('confirmDelete')}
-        isLoading={deleteCoupon.isPending}
-        onConfirm={() => deleteCoupon.mutate({ path: { coupon_id: coupon.id } })}
+        isLoading={isDeleting}
+        onConfirm={onDelete}
       />
     </>
   );

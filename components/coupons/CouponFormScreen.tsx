@@ -11,13 +11,13 @@ import { FormSection } from '@/components/form/FormSection';
 import { MoneyField } from '@/components/form/MoneyField';
 import { TextField } from '@/components/form/TextField';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useDisclosure } from '@/hooks/useDisclosure';
 import { useForm } from '@/hooks/useForm';
 import type { CouponResponse } from '@/services/api/generated';
 import {
   createCouponMutation,
   getCouponOptions,
   updateCouponMutation,
+  deleteCouponMutation,
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
@@ -47,9 +47,16 @@ function CouponForm({ coupon }: { coupon?: CouponResponse }): ReactNode {
   const { t } = useTranslation('payments', { keyPrefix: 'couponForm' });
   const workspace = useWorkspace();
   const [id] = useState(createId);
-  const deleteSheet = useDisclosure();
   const createCoupon = useMutation(createCouponMutation());
   const updateCoupon = useMutation(updateCouponMutation());
+  const deleteCoupon = useMutation({
+    ...deleteCouponMutation(),
+    onSuccess: () => {
+      showToast({ message: t('deleted') });
+      closeScreen();
+    },
+  });
+  const isDeleting = deleteCoupon.isPending || deleteCoupon.isSuccess;
   const form = useForm({
     initialValues: buildCouponValues(coupon, workspace),
     validate: (values) => validateCouponValues(values, workspace),
@@ -66,8 +73,16 @@ function CouponForm({ coupon }: { coupon?: CouponResponse }): ReactNode {
     <FormScreen
       form={form}
       title={t(coupon ? 'editTitle' : 'newTitle')}
-      headerActions={coupon && <CouponActions coupon={coupon} deleteSheet={deleteSheet} />}
-      isDeleting={deleteSheet.isOpen}
+      headerActions={
+        coupon && (
+          <CouponActions
+            coupon={coupon}
+            isDeleting={isDeleting}
+            onDelete={() => deleteCoupon.mutate({ path: { coupon_id: coupon.id } })}
+          />
+        )
+      }
+      isDeleting={isDeleting}
       submitLabel={t('save')}
     >
       <FormSection title={t('discount')}>

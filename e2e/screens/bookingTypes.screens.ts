@@ -73,6 +73,8 @@ test('time off', async ({ page, account }) => {
   await getButton(page, /^Dentist/).waitFor();
   await captureScreen(page, 'bookingTypes/time-off');
   await getButton(page, /^Dentist/).click();
+  await getTextbox(page, 'Label').fill('Dentist and errands');
+  await captureScreen(page, 'bookingTypes/time-off-hours');
   await getButton(page, 'Remove time off').click();
   await captureScreen(page, 'bookingTypes/time-off-remove');
   await getButton(page, 'Remove').click();

@@ -1,5 +1,6 @@
 import { getButton, getTextbox, getVisibleText, openApp } from '../support/app';
-import { test } from '../support/fixtures';
+import { holdAndMove } from '../support/dragging';
+import { test, expect } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
 test('forms with entries', async ({ page, demoAccount }) => {
@@ -55,4 +56,15 @@ test('form picker', async ({ page, demoAccount }) => {
   await captureScreen(page, 'forms/picker');
   await getButton(page, 'New form').click();
   await captureScreen(page, 'forms/picker-new');
+  for (let index = 0; index < 7; index++) {
+    await getButton(page, 'Add a question').click();
+    await getButton(page, 'Short answer').click();
+    await getButton(page, 'Done').click();
+    await getButton(page, 'Done').waitFor({ state: 'hidden' });
+  }
+  const handle = page.getByRole('img', { name: /^Drag to reorder What/ });
+  await holdAndMove(page, handle, (await getButton(page, 'Save form').boundingBox())!.y + 10);
+  await expect(getButton(page, 'Add a question')).toBeInViewport();
+  await page.mouse.up();
+  await captureScreen(page, 'forms/picker-reordered');
 });

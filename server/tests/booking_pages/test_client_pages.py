@@ -32,7 +32,7 @@ def test_time_is_shown_in_the_zone_of_the_client(anonymous_client, session):
 
     page = anonymous_client.get(booking.json()["manageUrl"]).text
 
-    assert "Tuesday, February 16<br>2:00 PM Los Angeles time" in page
+    assert "Tuesday, February 16<br><span>2:00 PM Los Angeles time" in page
 
 
 def test_altered_link_is_not_found(anonymous_client, create_link):

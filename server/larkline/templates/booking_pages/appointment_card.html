@@ -3,7 +3,7 @@
 {% set payment = appointment.payment %}
 <section class="card appointment">
   <h2>{{ appointment.name }}</h2>
-  <p{% if appointment.status == "cancelled" %} class="cancelled"{% endif %}>{{ render_icon("calendar") }}<span>{{ date_text }}<br>{{ time_text }}</span></p>
+  <p{% if appointment.status == "cancelled" %} class="cancelled"{% endif %}>{{ render_icon("calendar") }}<span>{{ date_text }}<br><span>{{ time_text }}</span></span></p>
   <p>{{ render_icon("clock") }}{{ appointment.duration_min | format_duration }}</p>
   <p>{{ render_icon(LOCATION_ICONS[appointment.booking_type.location_type]) }}{{ location_text }}</p>
   {% if payment and payment.succeeded_at %}
