@@ -15,7 +15,7 @@ from larkline.core.schemas import ApiModel, BoundedInstant
 Line = Annotated[str, StringConstraints(max_length=200)]
 Paragraphs = Annotated[str, StringConstraints(max_length=5000)]
 UrlText = Annotated[str, StringConstraints(max_length=2000)]
-TagNames = Annotated[list[Annotated[str, StringConstraints(max_length=100)]], Field(max_length=50)]
+TagNames = Annotated[list[Line], Field(max_length=200)]
 TextColor = Literal["text", "accent", "muted"]
 
 MAX_ITEM_COUNT = 30

@@ -36,12 +36,15 @@ def submit_member_email(
     client_address: ClientAddress,
     now: Now,
     email: FormText = "",
+    is_resend: Annotated[bool, Form()] = False,
 ) -> HTMLResponse:
     recipient = normalize_email(email)
     if recipient is None:
         return portal.render_page("sign_in", 422, email=email, error_code="invalid_email")
     send_member_code(session, runtime, recipient, client_address, now, portal.brand)
-    return portal.render_page("code", email=recipient, error_code=None)
+    return portal.render_page(
+        "code", email=recipient, code="", is_resend=is_resend, error_code=None
+    )
 
 
 @router.post("/sign-in/code")
@@ -54,7 +57,9 @@ def submit_member_code(
 ) -> Response:
     refusal = consume_member_code(session, email, code.strip(), now)
     if refusal is not None:
-        return portal.render_page("code", 422, email=email, error_code=refusal.code)
+        return portal.render_page(
+            "code", 422, email=email, code=code, is_resend=False, error_code=refusal.code
+        )
     for contact in list_member_contacts(session, email):
         if contact.workspace_id == portal.workspace.id:
             session_token = issue_member_session(session, contact, email, now).token

@@ -80,6 +80,22 @@ def test_web_code_email_has_the_brand_color(anonymous_client, session, outbox):
     assert "#9A3F1E" in outbox.list_items(EMAIL)[0].html_body
 
 
+def test_wrong_web_code_stays_in_its_input(anonymous_client, workspace):
+    data = {"email": EMAIL, "code": "12345"}
+
+    response = anonymous_client.post(f"/learn/{workspace.id}/sign-in/code", data=data)
+
+    assert 'value="12345"' in response.text
+
+
+def test_web_resend_asks_for_the_new_code(anonymous_client, workspace):
+    data = {"email": EMAIL, "is_resend": "true"}
+
+    response = anonymous_client.post(f"/learn/{workspace.id}/sign-in", data=data)
+
+    assert "Enter the new code" in response.text
+
+
 def test_web_code_does_not_open_another_workspace(anonymous_client, session, outbox, enrollment):
     assert sign_in_on_web(anonymous_client, outbox, create_workspace(session)).status_code == 403
 

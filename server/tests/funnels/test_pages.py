@@ -72,6 +72,12 @@ def test_draft_with_an_invalid_slug_is_saved(client, funnel):
     assert list_slugs(client, funnel) == ["Sale Page!", "b"]
 
 
+def test_draft_accepts_the_longest_tag_name(client, funnel):
+    content = build_content(build_block("form", tags=["a" * 200]))
+
+    assert save_draft(client, funnel.pages[0], content).status_code == 200
+
+
 def test_block_order_is_the_list_index(client, funnel):
     blocks = [build_block("text") | {"order": 7}, build_block("heading")]
 

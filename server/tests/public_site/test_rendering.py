@@ -49,6 +49,13 @@ def test_script_urls_are_dropped(fetch_page):
     assert "javascript:" not in fetch_page(content).text
 
 
+@pytest.mark.parametrize(("text", "expected_length"), [("A *calmer* day-by-day", 6), ("", 1)])
+def test_heading_gives_css_its_longest_word_length(fetch_page, text, expected_length):
+    html = fetch_page(build_content(build_block("heading", text=text))).text
+
+    assert f'style="--max-word-length: {expected_length}"' in html
+
+
 def test_page_has_a_content_security_policy(fetch_page):
     assert "default-src 'self'" in fetch_page().headers["Content-Security-Policy"]
 

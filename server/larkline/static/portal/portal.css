@@ -78,6 +78,15 @@ progress::-moz-progress-bar {
 .text-button {
   padding: 0 8px;
 }
+.account {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  column-gap: 12px;
+}
+.account .text-button {
+  padding: 0;
+}
 .form-links {
   display: flex;
   flex-wrap: wrap;

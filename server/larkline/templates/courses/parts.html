@@ -10,7 +10,7 @@
 <svg class="cover" viewBox="0 0 320 140" preserveAspectRatio="xMidYMid slice" aria-hidden="true">
   <circle cx="238" cy="44" r="26" fill="#fff" opacity=".8"/>
   <path d="M0 92Q60 38 130 86T320 74V140H0z" opacity=".35"/>
-  <path d="M0 130Q110 84 200 116T320 118V140H0z"/>
+  <path d="M0 130Q110 84 200 114Q266 136 320 116V140H0z"/>
 </svg>
 {% endif %}
 {% endmacro %}

@@ -22,8 +22,8 @@
     {% endfor %}
   </div>
   {% if next_cursor %}<a class="button secondary" href="?cursor={{ next_cursor | urlencode }}">Earlier courses</a>{% endif %}
-  <form class="muted small" method="post" action="{{ portal_path }}/sign-out">
-    Signed in as {{ email }} <button class="text-button">Sign out</button>
+  <form class="account muted small" method="post" action="{{ portal_path }}/sign-out">
+    <span>Signed in as {{ email }}</span><button class="text-button">Sign out</button>
   </form>
 </div>
 {% endblock %}

@@ -11,6 +11,6 @@
   <p class="muted">Choose where to start. Your progress follows you wherever you sign in.</p>
   <button class="button">Start in the browser</button>
   <a class="button secondary" href="{{ app_url }}">Open in the app</a>
-  <p class="muted small">Opening in the app needs Larkline on this phone.</p>
+  <p class="muted small">To use the app, open this page on a phone that has Larkline.</p>
 </form>
 {% endblock %}

@@ -7,7 +7,7 @@
 {% block content %}
 <form class="card stack" method="post" action="{{ portal_path }}/sign-in">
   <h1>Sign in to your courses</h1>
-  <p class="muted">We’ll email you a six-digit code. There’s no password to remember.</p>
+  <p class="muted">We’ll email you a six-digit code. No password needed.</p>
   <div class="field">
     <label class="field-label" for="email">Email</label>
     <input class="input" id="email" name="email" type="email" autocomplete="email" maxlength="200" value="{{ email }}" required aria-describedby="email-error" aria-invalid="{{ (error_text != '') | lower }}">

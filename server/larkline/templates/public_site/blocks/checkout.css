@@ -6,7 +6,7 @@
 }
 .price {
   color: var(--accent);
-  font-size: 40px;
+  font-size: min(40px, 10.3vw);
   line-height: 1.15;
 }
 .coupon summary {

@@ -14,6 +14,7 @@
 .features div {
   flex: 1;
   min-width: 0;
+  text-wrap: pretty;
 }
 .features b:not(.display) {
   font-weight: 600;

@@ -11,6 +11,14 @@
   height: 24px;
   accent-color: var(--accent);
 }
+.option [type='radio'] {
+  border: 1.5px solid var(--muted);
+  border-radius: 50%;
+  appearance: none;
+}
+.option [type='radio']:checked {
+  border: 7px solid var(--accent);
+}
 .confirmation {
   display: grid;
   justify-items: center;

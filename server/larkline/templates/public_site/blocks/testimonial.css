@@ -14,9 +14,10 @@
 .testimonial-quote blockquote {
   font-size: clamp(23px, 2.6vw, 32px);
   line-height: 1.3;
+  text-wrap: balance;
 }
 .testimonial-bar {
-  padding-left: 20px;
+  padding-inline: 20px;
   border-left: 3px solid var(--accent);
 }
 .testimonial figcaption {

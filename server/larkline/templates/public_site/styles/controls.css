@@ -21,6 +21,7 @@ summary::-webkit-details-marker {
   line-height: 1.35;
   text-align: center;
   text-decoration: none;
+  text-wrap: balance;
   cursor: pointer;
   transition:
     translate 0.15s,
@@ -46,6 +47,7 @@ summary::-webkit-details-marker {
 .panel-title {
   font-size: 1.35em;
   line-height: 1.25;
+  text-wrap: balance;
 }
 .panel .note {
   text-align: center;
