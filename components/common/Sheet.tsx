@@ -172,7 +172,7 @@ function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps): ReactNode
   );
 }
 
-function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   return (
     <View
       style={[
@@ -187,7 +187,7 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   );
 }
 
-function SheetHandle(): ReactNode {
+export function SheetHandle(): ReactNode {
   return (
     <View className="items-center py-2">
       <View className="h-1 w-10 rounded-full bg-border" />

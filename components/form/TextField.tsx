@@ -37,6 +37,7 @@ export function TextField({
   suffix,
   onFocus,
   onBlur,
+  style,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const input = useRef<TextInput>(null);
@@ -91,6 +92,7 @@ export function TextField({
               paddingBottom: 12,
               textAlignVertical: 'top',
             },
+            style,
           ]}
           {...returnKeyProps}
           {...inputProps}

@@ -16,7 +16,7 @@ export function DraftNotice({ pageId }: { pageId: string }): ReactNode {
 
   if (draft?.status === 'failed' && isOnline)
     return (
-      <View className="bg-card p-2">
+      <View className="bg-card px-4 py-2">
         <Notice
           tone="red"
           icon="alert-circle-outline"
@@ -27,7 +27,7 @@ export function DraftNotice({ pageId }: { pageId: string }): ReactNode {
     );
   if (draft?.status !== 'conflict') return null;
   return (
-    <View className="gap-2 border-b border-border bg-card p-3">
+    <View className="gap-2 border-b border-border bg-card px-4 py-3">
       <Notice
         tone="amber"
         icon="git-compare-outline"

@@ -7,6 +7,7 @@ import { StackHeader } from '@/components/common/Header';
 import { IconButton } from '@/components/common/IconButton';
 import { usePublishing } from '@/components/funnels/usePublishing';
 import { useDraftFlush } from '@/hooks/useDraftFlush';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePageDraft } from '@/hooks/usePageDrafts';
 import type { FunnelPageResponse } from '@/services/api/generated';
@@ -22,6 +23,8 @@ export function EditorHeader({ editor, page }: EditorHeaderProps): ReactNode {
   const { t } = useTranslation('funnels');
   const draft = usePageDraft(page.id);
   const isOnline = useIsOnline();
+  // A state that wrapped would change the header's height with every autosave.
+  const stateLabels = useIsNarrowScreen() ? 'shortSaveState' : 'saveState';
   const flushDrafts = useDraftFlush([page.id]);
   const publishing = usePublishing(page.funnelId, [page], ({ code, block }) =>
     editor.showProblem({ code, blockId: block?.id }),
@@ -41,7 +44,7 @@ export function EditorHeader({ editor, page }: EditorHeaderProps): ReactNode {
   return (
     <StackHeader
       title={t('editor.title')}
-      subtitle={t(`saveState.${getSaveState()}`)}
+      subtitle={t(`${stateLabels}.${getSaveState()}`)}
       actions={
         <>
           <IconButton

@@ -3,16 +3,16 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import { type PropsWithChildren, type ReactNode, useMemo, useRef } from 'react';
+import { type PropsWithChildren, type ReactNode, useLayoutEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { SheetBackground, SheetHandle } from '@/components/common/Sheet';
 import { useBottomInset } from '@/components/common/tabBarLayout';
 import { useColors } from '@/context/ThemeContext';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
-import { RADII } from '@/utils/theme';
 
 import type { EditorStore } from './editorStore';
 import { HistoryButtons } from './HistoryButtons';
@@ -64,17 +64,11 @@ export function EditorPanel({ editor, title, contentKey, children }: EditorPanel
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      backgroundStyle={{
-        backgroundColor: colors.card,
-        borderRadius: 0,
-        borderTopLeftRadius: RADII.sheet,
-        borderTopRightRadius: RADII.sheet,
-        boxShadow: `0 -4px 24px ${colors.scrim}33`,
-      }}
-      handleStyle={{ paddingBottom: 2 }}
-      handleIndicatorStyle={{ width: 40, backgroundColor: colors.border }}
+      backgroundComponent={SheetBackground}
+      backgroundStyle={{ boxShadow: `0 -4px 24px ${colors.scrim}33` }}
+      handleComponent={SheetHandle}
     >
-      <View className="flex-row items-center pl-4">
+      <View className="-mt-2 flex-row items-center border-b border-border pl-4">
         <AppText variant="heading" role="heading" numberOfLines={1} className="flex-1">
           {title}
         </AppText>
@@ -84,13 +78,15 @@ export function EditorPanel({ editor, title, contentKey, children }: EditorPanel
       <BottomSheetScrollView
         key={contentKey}
         ref={scrollView}
+        // The default, useEffect, unregisters the scroll view after its node is already detached.
+        focusHook={useLayoutEffect}
         keyboardShouldPersistTaps="handled"
         onLayout={scrollToFocusedInput}
       >
         <View
           ref={content}
           collapsable={false}
-          className="gap-3 px-4"
+          className="gap-3 px-4 pt-3"
           style={{ paddingBottom: bottomInset }}
         >
           {children}

@@ -1,13 +1,17 @@
+import { t } from 'i18next';
 import { useSyncExternalStore } from 'react';
 
 import type { PageContentOutput, PublishProblem } from '@/services/api/generated';
 import type { PageDraftStore } from '@/services/offline/pageDraftStore';
+import { showToast } from '@/services/toast';
 import { createId } from '@/utils/ids';
 import { moveItem } from '@/utils/moveItem';
 import { ObservableValue } from '@/utils/ObservableValue';
 
 import { type Block, type BlockType, createBlock } from './blocks';
 
+// The server refuses a draft with more blocks.
+const MAX_BLOCK_COUNT = 200;
 const MAX_UNDO_COUNT = 100;
 // Edits to one property within this time, such as typing, are undone together.
 const EDIT_GROUP_TIMEOUT_MS = 1500;
@@ -106,6 +110,13 @@ export class EditorStore {
 
   private insertBlock(block: Block, previousBlock: Block | undefined): void {
     const blocks = [...this.getBlocks()];
+    if (blocks.length >= MAX_BLOCK_COUNT) {
+      showToast({
+        message: t('funnels:editor.pageFull', { maxCount: MAX_BLOCK_COUNT }),
+        isError: true,
+      });
+      return;
+    }
     blocks.splice(blocks.findIndex(({ id }) => id === previousBlock?.id) + 1, 0, block);
     this.applyEdit({ blocks });
     this.selectBlock(block.id);

@@ -1,8 +1,13 @@
-import { getButton, getTextbox, getVisibleText } from '../support/app';
+import { getButton, getTextbox, getVisibleText, openApp } from '../support/app';
 import { test } from '../support/fixtures';
 import { createFunnel, openEditor, saveBlocks } from '../support/funnels';
 import { connectPayments } from '../support/payments';
-import { capturePublicPage, captureScreen } from '../support/screenshots';
+import {
+  capturePublicPage,
+  captureScreen,
+  failRequests,
+  stallRequests,
+} from '../support/screenshots';
 
 const BLOCK_NAMES = [
   'Text',
@@ -29,6 +34,7 @@ test('editor', async ({ page, account, context }) => {
   await captureScreen(page, 'editor/fonts');
   await getButton(page, 'Done').click();
   await getButton(page, 'Page settings').click();
+  await captureScreen(page, 'editor/settings');
   await getTextbox(page, 'Slug').fill('Sale Page!');
   await captureScreen(page, 'editor/settings-invalid');
   await getTextbox(page, 'Slug').fill('guide');
@@ -52,6 +58,20 @@ test('editor', async ({ page, account, context }) => {
   await context.setOffline(false);
   await getButton(page, 'Use mine').waitFor();
   await captureScreen(page, 'editor/conflict');
+});
+
+test('loading and a failed save', async ({ page, account }) => {
+  const { pageId } = await createFunnel(account, 'power-hour');
+  await stallRequests(page, `/pages/${pageId}`);
+  await openApp(page, account, `/page/${pageId}`);
+  await captureScreen(page, 'editor/loading', { isLoading: true });
+  await page.unrouteAll();
+  await page.reload();
+  await getButton(page, /^Heading block One hour/).click();
+  await failRequests(page, `/pages/${pageId}`);
+  await page.getByRole('radio', { name: 'Medium' }).click();
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'editor/save-failed');
 });
 
 test('blocks', async ({ page, account }) => {

@@ -34,3 +34,11 @@ it('stops marking a testimonial as a sample once its quote is edited', async () 
 
   expect(hint).not.toBeOnTheScreen();
 });
+
+it('edits a heading in an input that keeps line breaks', async () => {
+  await renderEditor([createBlock('heading')]);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Heading block' }));
+
+  expect(await screen.findByLabelText('Your heading')).toHaveProp('multiline', true);
+});

@@ -70,3 +70,11 @@ it('redoes an undone move', async () => {
 
   expect(listTypes()).toEqual(['text', 'heading']);
 });
+
+it('stops adding blocks at 200', async () => {
+  const { editor, getContent } = await createEditor();
+
+  for (let count = 0; count < 200; count++) editor.addBlock('divider');
+
+  expect(getContent().blocks).toHaveLength(200);
+});

@@ -5,10 +5,11 @@ import Sortable from 'react-native-sortables';
 
 import { Touchable } from '@/components/common/Touchable';
 import type { Block } from '@/components/pageEditor/blocks';
+import { HEADER_COLORS } from '@/utils/theme';
 
 import { BlockToolbar } from './BlockToolbar';
 import { BlockView } from './BlockView';
-import { BlockAppearanceContext, FLEX_ALIGNMENTS, useCanvas } from './canvasContexts';
+import { BlockAppearanceContext, FLEX_ALIGNMENTS, PAGE_GUTTER, useCanvas } from './canvasContexts';
 
 const SPACE_ABOVE = { compact: 10, normal: 20, roomy: 44 };
 const SECTION_PADDING = 44;
@@ -17,6 +18,8 @@ const PAGE_TOP_PADDING = 24;
 const SELECTED_PAGE_TOP_PADDING = 60;
 // The distance from a block's content to its selection outline.
 const OUTLINE_GAP = 6;
+// Keeps the outline visible on a dark or blue background.
+const OUTLINE_SHADOW = `0 0 0 1.5px ${HEADER_COLORS['on-accent']}`;
 
 export interface CanvasItem {
   block: Block;
@@ -53,8 +56,13 @@ export function CanvasBlock({ block, isFirst, startsSection, endsSection }: Canv
     >
       <View
         aria-hidden
-        className="overflow-hidden px-5"
-        style={{ paddingTop, paddingBottom, alignItems: FLEX_ALIGNMENTS[alignment] }}
+        className="overflow-hidden"
+        style={{
+          paddingTop,
+          paddingBottom,
+          paddingHorizontal: PAGE_GUTTER,
+          alignItems: FLEX_ALIGNMENTS[alignment],
+        }}
       >
         <BlockAppearanceContext value={{ ...theme, fontPair, colors, alignment }}>
           <BlockView type={block.type} props={block.props} />
@@ -63,7 +71,11 @@ export function CanvasBlock({ block, isFirst, startsSection, endsSection }: Canv
       {isSelected && (
         <View
           className="absolute inset-x-2.5 rounded-input border-2 border-accent"
-          style={{ top: paddingTop - OUTLINE_GAP, bottom: paddingBottom - OUTLINE_GAP }}
+          style={{
+            top: paddingTop - OUTLINE_GAP,
+            bottom: paddingBottom - OUTLINE_GAP,
+            boxShadow: OUTLINE_SHADOW,
+          }}
         />
       )}
       {selectedBlockId ? (

@@ -32,7 +32,14 @@ export function CheckoutView({
         <CanvasText font="heading" size={22} align="left">
           {product.name || t('prompts.product')}
         </CanvasText>
-        <CanvasText font="heading" size={40} color="accent" align="left">
+        <CanvasText
+          font="heading"
+          size={40}
+          color="accent"
+          align="left"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {formatMinorAmount(product.priceMinor, workspace)}
         </CanvasText>
         <DetailText text={description} />

@@ -6,13 +6,12 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useAssetUrl } from '@/hooks/useAssetUrl';
 import type { ImagePropsOutput, VideoPropsOutput } from '@/services/api/generated';
 
-import { useBlockAppearance } from './canvasContexts';
+import { PAGE_GUTTER, useBlockAppearance } from './canvasContexts';
 import { CanvasMarker, CanvasPrompt } from './CanvasShapes';
 import { CanvasNote } from './CanvasText';
 
 const ASPECT_RATIOS = { panorama: 8 / 3, wide: 2, landscape: 3 / 2, square: 1, portrait: 4 / 5 };
 const IMAGE_WIDTHS = { small: 112, medium: '62%', large: '100%' } as const;
-const PAGE_GUTTER = 20;
 
 export function ImageView({ url, shape, ratio, size }: ImagePropsOutput): ReactNode {
   const { t } = useTranslation('funnels');
@@ -40,8 +39,11 @@ export function ImageView({ url, shape, ratio, size }: ImagePropsOutput): ReactN
   );
 }
 
-export function VideoView({ posterUrl, caption }: VideoPropsOutput): ReactNode {
+export function VideoView({ url, posterUrl, caption }: VideoPropsOutput): ReactNode {
+  const { t } = useTranslation('funnels');
   const { colors, cardRadius } = useBlockAppearance();
+  if (!url && !posterUrl)
+    return <CanvasPrompt icon="play-circle-outline" text={t('prompts.video')} />;
   return (
     <>
       <View

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
@@ -83,24 +84,27 @@ export function PageCanvas({
           marginBottom: coveredHeight,
         }}
       >
-        <Sortable.Grid
-          data={items}
-          keyExtractor={getItemKey}
-          renderItem={renderCanvasItem}
-          customHandle
-          // With a selection, only its handle drags. Without one, holding any block does.
-          dragActivationDelay={selectedBlockId ? 0 : 250}
-          scrollableRef={scrollView}
-          reorderTriggerOrigin="touch"
-          overDrag="vertical"
-          enableActiveItemSnap={false}
-          activeItemScale={0.96}
-          inactiveItemOpacity={1}
-          itemsLayoutTransitionMode="reorder"
-          onDragStart={playImpactHaptic}
-          onOrderChange={playSelectionHaptic}
-          onDragEnd={({ fromIndex, toIndex }) => editor.moveBlock(fromIndex, toIndex)}
-        />
+        {/* This background shows between blocks, and where a dragged one was. */}
+        <View style={{ backgroundColor: theme.surfaces.page.background }}>
+          <Sortable.Grid
+            data={items}
+            keyExtractor={getItemKey}
+            renderItem={renderCanvasItem}
+            customHandle
+            // With a selection, only its handle drags. Without one, holding any block does.
+            dragActivationDelay={selectedBlockId ? 0 : 250}
+            scrollableRef={scrollView}
+            reorderTriggerOrigin="touch"
+            overDrag="vertical"
+            enableActiveItemSnap={false}
+            activeItemScale={0.96}
+            inactiveItemOpacity={1}
+            itemsLayoutTransitionMode="reorder"
+            onDragStart={playImpactHaptic}
+            onOrderChange={playSelectionHaptic}
+            onDragEnd={({ fromIndex, toIndex }) => editor.moveBlock(fromIndex, toIndex)}
+          />
+        </View>
       </Animated.ScrollView>
     </CanvasContext>
   );

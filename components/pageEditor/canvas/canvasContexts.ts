@@ -21,6 +21,7 @@ interface BlockAppearance extends Pick<PageTheme, 'cardRadius' | 'buttonRadius' 
   alignment: BlockStyleOutput['alignment'];
 }
 
+export const PAGE_GUTTER = 20;
 export const FLEX_ALIGNMENTS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
 
 export const [CanvasContext, useCanvas] = createRequiredContext<CanvasSettings>('CanvasContext');

@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { ToggleChip } from '@/components/common/Chip';
+import { ChipBar, ToggleChip } from '@/components/common/Chip';
 import { Touchable } from '@/components/common/Touchable';
+import { Field } from '@/components/form/Field';
 import type { FieldBinding } from '@/hooks/useForm';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { ENGLISH } from '@/locales/en';
 
 type OptionName = keyof (typeof ENGLISH)['funnels']['options'];
+type SwatchName = keyof (typeof ENGLISH)['funnels']['swatches'];
 
 interface OptionRowProps<Value> extends FieldBinding<Value> {
   label: string;
@@ -22,21 +25,26 @@ export function OptionRow<Value extends OptionName>({
   onChange,
 }: OptionRowProps<Value>): ReactNode {
   const { t } = useTranslation('funnels');
+  const maxInlineCount = useIsNarrowScreen() ? 3 : 4;
+  const chips = options.map((option) => (
+    <ToggleChip
+      key={option}
+      label={t(`options.${option as OptionName}`)}
+      isSelected={option === value}
+      onPress={() => onChange(option)}
+    />
+  ));
+  if (options.length <= maxInlineCount) return <RadioGroupRow label={label}>{chips}</RadioGroupRow>;
   return (
-    <RadioGroupRow label={label}>
-      {options.map((option) => (
-        <ToggleChip
-          key={option}
-          label={t(`options.${option as OptionName}`)}
-          isSelected={option === value}
-          onPress={() => onChange(option)}
-        />
-      ))}
-    </RadioGroupRow>
+    <Field label={label}>
+      <View role="radiogroup" aria-label={label} className="-mx-4 -mb-1 -mt-3">
+        <ChipBar>{chips}</ChipBar>
+      </View>
+    </Field>
   );
 }
 
-export function SwatchRow<Value extends OptionName>({
+export function SwatchRow<Value extends SwatchName>({
   label,
   options,
   value,
@@ -50,7 +58,7 @@ export function SwatchRow<Value extends OptionName>({
         <Touchable
           key={option}
           role="radio"
-          aria-label={t(`options.${option as OptionName}`)}
+          aria-label={t(`swatches.${option as SwatchName}`)}
           aria-checked={option === value}
           onPress={() => onChange(option)}
           className={`-ml-1.5 h-11 w-11 rounded-full border-2 p-[3px] ${option === value ? 'border-accent' : 'border-transparent'}`}
@@ -71,7 +79,7 @@ function RadioGroupRow({ label, children }: PropsWithChildren<{ label: string }>
     <View
       role="radiogroup"
       aria-label={label}
-      className="-my-0.5 flex-row flex-wrap items-center justify-between gap-x-4"
+      className="-my-0.5 flex-row flex-wrap items-center justify-between gap-x-2"
     >
       <AppText variant="label" color="secondary" className="py-1">
         {label}

@@ -22,6 +22,8 @@ export function HeadingFields(props: BlockFieldsProps<'heading'>): ReactNode {
         isLabelHidden
         placeholder={t('headingText')}
         hint={t('headingHint')}
+        multiline
+        style={{ minHeight: 0 }}
       />
       <OptionRow
         {...bindField('size')}
