@@ -21,6 +21,7 @@ interface PagedListProps<Item> {
   empty: ReactNode;
   /** Scrolls with the items, and is also shown above `empty`. */
   header?: ReactElement;
+  skeleton?: ReactNode;
   itemGap?: number;
 }
 
@@ -31,6 +32,7 @@ export function PagedList<Item extends { id: string | number }>({
   renderItem,
   empty,
   header,
+  skeleton,
   itemGap = 8,
 }: PagedListProps<Item>): ReactNode {
   const items = useMemo(() => flattenPages(query.data), [query.data]);
@@ -39,7 +41,7 @@ export function PagedList<Item extends { id: string | number }>({
   const canLoadMore = query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError;
 
   return (
-    <QueryContent query={query} subject={subject}>
+    <QueryContent query={query} subject={subject} skeleton={skeleton}>
       {() =>
         items.length === 0 ? (
           <ScreenScroll>

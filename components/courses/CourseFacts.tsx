@@ -17,13 +17,15 @@ export function CourseFacts({ course }: { course: CourseResponse }): ReactNode {
         {t('lessonCount', { count: course.lessonCount })} ·{' '}
         {t('memberCount', { count: course.memberCount })}
       </AppText>
-      <View className="flex-row flex-wrap gap-1.5">
+      <View className="flex-row gap-1.5">
         {course.isPublished ? (
           <Badge label={t('published')} tone="green" />
         ) : (
           <Badge label={t('draft')} tone="slate" />
         )}
-        <AccessBadge course={course} />
+        <View className="shrink">
+          <AccessBadge course={course} />
+        </View>
       </View>
     </View>
   );

@@ -37,7 +37,7 @@ export function CourseFooter({ course }: { course: CourseResponse }): ReactNode 
         message={t(`access.${course.access}.shareMessage`)}
         url={course.url}
       />
-      <PublicationSheet {...publicationSheet} course={course} />
+      <PublicationSheet {...publicationSheet} course={course} action="publish" />
     </ScreenFooter>
   );
 }

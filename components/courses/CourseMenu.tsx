@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { SheetAction } from '@/components/common/ActionSheet';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { MoreMenu } from '@/components/common/MoreMenu';
 import { ShareLinkSheet } from '@/components/common/ShareLinkSheet';
@@ -26,9 +27,12 @@ export function CourseMenu({ course }: { course: CourseResponse }): ReactNode {
       showToast({ message: t('detail.deleted') });
     },
   });
-  const publicationAction = course.isPublished
-    ? ({ label: t('unpublish.confirm'), icon: 'eye-off', tone: 'amber' } as const)
-    : ({ label: t('publish.action'), icon: 'rocket', tone: 'green' } as const);
+  const unpublishAction: SheetAction = {
+    label: t('unpublish.confirm'),
+    icon: 'eye-off-outline',
+    tone: 'amber',
+    onPress: publicationSheet.onOpen,
+  };
 
   return (
     <>
@@ -37,20 +41,20 @@ export function CourseMenu({ course }: { course: CourseResponse }): ReactNode {
         actions={[
           {
             label: t('detail.edit'),
-            icon: 'create',
+            icon: 'create-outline',
             tone: 'blue',
             onPress: () => router.push(`/courses/${course.id}/edit`),
           },
           {
             label: t('detail.portalLink'),
-            icon: 'link',
+            icon: 'link-outline',
             tone: 'violet',
             onPress: portalSheet.onOpen,
           },
-          { ...publicationAction, onPress: publicationSheet.onOpen },
+          ...(course.isPublished ? [unpublishAction] : []),
           {
             label: t('common:actions.delete'),
-            icon: 'trash',
+            icon: 'trash-outline',
             tone: 'red',
             onPress: deletionSheet.onOpen,
           },
@@ -62,7 +66,7 @@ export function CourseMenu({ course }: { course: CourseResponse }): ReactNode {
         message={t('detail.portalMessage')}
         url={course.portalUrl}
       />
-      <PublicationSheet {...publicationSheet} course={course} />
+      <PublicationSheet {...publicationSheet} course={course} action="unpublish" />
       <ConfirmSheet
         {...deletionSheet}
         icon="trash-outline"

@@ -11,6 +11,7 @@ import { CourseProgress } from '@/components/portal/CourseProgress';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { EnrollmentResponse, EnrollmentSource } from '@/services/api/generated';
 import { formatDate } from '@/utils/dates';
+import { getLineLimit } from '@/utils/lineBreaks';
 import type { Tone } from '@/utils/theme';
 
 const SOURCE_TONES: Record<EnrollmentSource, Tone> = {
@@ -36,7 +37,7 @@ export function EnrollmentCard({ enrollment, onPress }: EnrollmentCardProps): Re
         <View className="flex-row items-center gap-3">
           <Avatar name={contact.displayName} />
           <View className="flex-1 gap-0.5">
-            <AppText variant="row" numberOfLines={1}>
+            <AppText variant="row" numberOfLines={getLineLimit(contact.displayName, 2)}>
               {contact.displayName}
             </AppText>
             <AppText variant="secondary" color="muted">

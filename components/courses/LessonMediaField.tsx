@@ -16,7 +16,7 @@ import type { LessonMedia } from '@/services/api/generated';
 
 const TILES = {
   video: { icon: 'videocam', tone: 'violet' },
-  file: { icon: 'document-attach', tone: 'amber' },
+  file: { icon: 'document-text', tone: 'amber' },
 } as const;
 
 interface LessonMediaFieldProps extends FieldBinding<LessonMedia | null> {
@@ -44,7 +44,7 @@ export function LessonMediaField({
       <View className="flex-row items-center gap-3">
         <IconTile {...TILES[kind]} />
         <View className="flex-1">
-          <AppText variant="row" numberOfLines={1} ellipsizeMode="middle">
+          <AppText variant="row" numberOfLines={2}>
             {media.fileName}
           </AppText>
           <AppText variant="secondary">{formatFileSize(media.byteCount)}</AppText>

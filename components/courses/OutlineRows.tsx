@@ -17,9 +17,9 @@ import type { Tone } from '@/utils/theme';
 
 const FORMAT_STYLES: Record<LessonFormat, { icon: IconName; tone: Tone }> = {
   video: { icon: 'play', tone: 'violet' },
-  reading: { icon: 'reader', tone: 'sky' },
-  pdf: { icon: 'document-attach', tone: 'amber' },
-  file: { icon: 'document-attach', tone: 'amber' },
+  reading: { icon: 'book', tone: 'sky' },
+  pdf: { icon: 'document-text', tone: 'amber' },
+  file: { icon: 'document-text', tone: 'amber' },
 };
 
 interface ModuleHeadingProps {

@@ -8,6 +8,7 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { QueryContent } from '@/components/common/QueryContent';
 import { ScreenFooter, ScreenScroll } from '@/components/common/Screen';
+import { Footnote } from '@/components/common/Section';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { CourseResponse, ModuleOutline } from '@/services/api/generated';
 
@@ -36,7 +37,12 @@ export function OutlineTab({ course }: { course: CourseResponse }): ReactNode {
         />
       );
     if (isSortingModules)
-      return <ModuleList modules={modules} scrollView={scrollView} onReorder={saveOrder} />;
+      return (
+        <>
+          <ModuleList modules={modules} scrollView={scrollView} onReorder={saveOrder} />
+          <Footnote>{t('outline.reorderHint')}</Footnote>
+        </>
+      );
     return (
       <>
         <LessonList

@@ -9,25 +9,29 @@ import type { CourseResponse } from '@/services/api/generated';
 import { setCoursePublishedMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { showToast } from '@/services/toast';
 
-/** Confirms publishing a draft, or unpublishing a published course. */
-export function PublicationSheet({
-  course,
-  ...sheet
-}: SheetControl & { course: CourseResponse }): ReactNode {
+const ACTION_STYLES = {
+  publish: { icon: 'rocket-outline', tone: 'blue' },
+  unpublish: { icon: 'eye-off-outline', tone: 'amber' },
+} as const;
+
+interface PublicationSheetProps extends SheetControl {
+  course: CourseResponse;
+  action: keyof typeof ACTION_STYLES;
+}
+
+export function PublicationSheet({ course, action, ...sheet }: PublicationSheetProps): ReactNode {
   const { t } = useTranslation('courses');
-  const action = course.isPublished ? 'unpublish' : 'publish';
   const update = useMutation({
     ...setCoursePublishedMutation(),
-    onSuccess: ({ isPublished }) => {
+    onSuccess: () => {
       sheet.onClose();
-      showToast({ message: t(isPublished ? 'publish.done' : 'unpublish.done') });
+      showToast({ message: t(`${action}.done`) });
     },
   });
   return (
     <ConfirmSheet
       {...sheet}
-      icon={course.isPublished ? 'eye-off-outline' : 'rocket-outline'}
-      tone={course.isPublished ? 'red' : 'blue'}
+      {...ACTION_STYLES[action]}
       title={t(`${action}.title`)}
       message={t(`${action}.message`, { count: course.memberCount })}
       confirmLabel={t(`${action}.confirm`)}
@@ -35,7 +39,7 @@ export function PublicationSheet({
       onConfirm={() =>
         update.mutate({
           path: { course_id: course.id },
-          body: { isPublished: !course.isPublished },
+          body: { isPublished: action === 'publish' },
         })
       }
     >

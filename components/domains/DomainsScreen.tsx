@@ -13,6 +13,7 @@ import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { DomainResponse } from '@/services/api/generated';
 import { listDomainsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -24,6 +25,7 @@ import { DOMAIN_TONES, DomainSheet } from './DomainSheet';
 export function DomainsScreen(): ReactNode {
   const { t } = useTranslation('funnels', { keyPrefix: 'domains' });
   const isOwner = useWorkspace().role === 'owner';
+  const isNarrow = useIsNarrowScreen();
   const query = usePagedQuery(listDomainsOptions());
   const addSheet = useDisclosure();
   const detailSheet = useDisclosure();
@@ -61,7 +63,9 @@ export function DomainsScreen(): ReactNode {
             <Row
               title={domain.hostname}
               subtitle={t(`summary.${domain.status}`)}
-              leading={<IconTile icon="globe-outline" tone={DOMAIN_TONES[domain.status]} />}
+              leading={
+                !isNarrow && <IconTile icon="globe-outline" tone={DOMAIN_TONES[domain.status]} />
+              }
               badge={
                 <Badge label={t(`status.${domain.status}`)} tone={DOMAIN_TONES[domain.status]} />
               }

@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
-import { Button } from '@/components/common/Button';
-import { RowGroup } from '@/components/common/Card';
+import { Card, RowGroup } from '@/components/common/Card';
 import { ChoiceRow } from '@/components/common/ChoiceRow';
 import { Notice } from '@/components/common/Notice';
 import { QueryScreen } from '@/components/common/QueryContent';
@@ -80,8 +79,14 @@ function FunnelSettingsForm({ funnel }: { funnel: FunnelResponse }): ReactNode {
           maxLength={MAX_SHORT_TEXT_LENGTH}
         />
       </FormSection>
-      <FormSection title={t('settings.address')}>
-        <Field {...domainField} label={t('settings.domain')}>
+      <Section
+        title={t('settings.address')}
+        action={{
+          label: t('settings.manageDomains'),
+          onPress: () => router.push('/settings/domains'),
+        }}
+      >
+        <Field {...domainField} label={t('settings.domain')} isLabelHidden>
           <RowGroup>
             <ChoiceRow
               title={t('settings.sharedDomain')}
@@ -98,24 +103,21 @@ function FunnelSettingsForm({ funnel }: { funnel: FunnelResponse }): ReactNode {
                 onPress={() => domainField.onChange(domain.id)}
               />
             ))}
-            <Button
-              label={t('settings.manageDomains')}
-              variant="link"
-              onPress={() => router.push('/settings/domains')}
-            />
           </RowGroup>
         </Field>
-        <TextField
-          {...form.bindField('pathPrefix')}
-          {...URL_INPUT}
-          label={t('settings.path')}
-          hint={t(domainField.value ? 'settings.domainPathHint' : 'settings.pathHint')}
-          maxLength={MAX_SLUG_LENGTH}
-        />
+        <Card className="p-3.5">
+          <TextField
+            {...form.bindField('pathPrefix')}
+            {...URL_INPUT}
+            label={t('settings.path')}
+            hint={t(domainField.value ? 'settings.domainPathHint' : 'settings.pathHint')}
+            maxLength={MAX_SLUG_LENGTH}
+          />
+        </Card>
         {funnel.status === 'published' && isAddressChanged && (
           <Notice tone="amber" icon="warning-outline" message={t('settings.moveWarning')} />
         )}
-      </FormSection>
+      </Section>
       <Section title={t('settings.website')}>
         <RowGroup>
           <SwitchRow

@@ -25,13 +25,20 @@ export function FunnelTotals({ query }: { query: QueryState<FunnelStatistics> })
         <SkeletonRows rowCount={2} />
       </Skeleton>
     );
+  const visits = formatCount(total.visitCount);
+  const revenue = formatMinorAmount(total.revenueMinor, workspace);
   return (
     <>
       <View className="flex-row gap-2">
-        <StatTile value={formatCount(total.visitCount)} label={t('figures.visits')} />
-        <StatTile value={formatCount(total.leadCount)} label={t('figures.leads')} />
+        <StatTile value={visits} label={t('figures.visits')} />
+        <StatTile
+          value={formatCount(total.leadCount)}
+          valueLength={visits.length}
+          label={t('figures.leads')}
+        />
         <StatTile
           value={formatConversionRate(total)}
+          valueLength={visits.length}
           label={t('figures.conversion')}
           color="blue"
         />
@@ -39,14 +46,11 @@ export function FunnelTotals({ query }: { query: QueryState<FunnelStatistics> })
       <View className="flex-row gap-2">
         <StatTile
           value={formatCount(total.bookingCount)}
+          valueLength={revenue.length}
           label={t('figures.bookings')}
           color="violet"
         />
-        <StatTile
-          value={formatMinorAmount(total.revenueMinor, workspace)}
-          label={t('figures.revenue')}
-          color="green"
-        />
+        <StatTile value={revenue} label={t('figures.revenue')} color="green" />
       </View>
     </>
   );

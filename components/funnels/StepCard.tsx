@@ -48,7 +48,7 @@ export function StepCard({
           {stepCount > 1 && <DragHandle label={t('steps.drag', { title })} />}
         </View>
       </View>
-      {figures && step.publishedAt ? <StepFigures figures={figures} /> : null}
+      {figures && step.publishedAt && stepCount > 1 ? <StepFigures figures={figures} /> : null}
     </Card>
   );
 }
@@ -82,9 +82,9 @@ function StepFigures({ figures }: { figures: FunnelFigures }): ReactNode {
     [t('earned'), formatMinorAmount(figures.revenueMinor, workspace)],
   ];
   return (
-    <View className="mx-3.5 flex-row flex-wrap justify-between gap-x-3 border-t border-border py-2.5">
+    <View className="mx-3.5 flex-row flex-wrap justify-between gap-x-2 gap-y-2 border-t border-border py-2.5">
       {columns.map(([label, value]) => (
-        <View key={label} accessible>
+        <View key={label} accessible className="min-w-9">
           <AppText variant="row">{value}</AppText>
           <AppText variant="caption">{label}</AppText>
         </View>

@@ -40,7 +40,7 @@ export function LessonFileRow({ file, refetchLesson }: LessonFileRowProps): Reac
       <Row
         title={file.fileName}
         subtitle={t('download', { size: formatFileSize(file.byteCount) })}
-        leading={<IconTile icon="document-attach" tone="amber" />}
+        leading={<IconTile icon="document-text" tone="amber" />}
         trailing={
           download.isPending ? (
             <ActivityIndicator aria-hidden color={colors.blue} />

@@ -19,6 +19,7 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { PortalSession } from '@/services/api/generated';
 import { listPortalCoursesOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 
+import { CourseListSkeleton } from './CourseCard';
 import { MemberCourseCard } from './MemberCourseCard';
 
 export function MyCoursesScreen(): ReactNode {
@@ -44,6 +45,7 @@ export function MyCoursesScreen(): ReactNode {
       <PagedList
         query={query}
         subject={t('subject')}
+        skeleton={<CourseListSkeleton />}
         renderItem={(course) => (
           <MemberCourseCard
             course={course}

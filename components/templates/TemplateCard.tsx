@@ -49,15 +49,13 @@ export function TemplateCard({
           )}
         </Card>
       </Touchable>
-      <View className="-mr-2 flex-row items-center pt-1">
-        <View className="flex-1">
-          <AppText variant="row" numberOfLines={1}>
-            {name}
-          </AppText>
-          <AppText variant="caption" numberOfLines={1}>
-            {caption}
-          </AppText>
-        </View>
+      <AppText variant="row" className="pt-1.5">
+        {name}
+      </AppText>
+      <View className="-my-2.5 -mr-2 flex-row items-center">
+        <AppText variant="caption" className="flex-1 py-2.5">
+          {caption}
+        </AppText>
         <IconButton
           icon="eye-outline"
           label={t('previewNamed', { name })}

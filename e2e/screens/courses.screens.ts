@@ -68,8 +68,8 @@ test('first course', async ({ page, account }) => {
   await getButton(page, 'Add a module').waitFor();
   await captureScreen(page, 'courses/outline-empty');
   await getButton(page, 'Add a module').click();
-  await getTextbox(page, 'Module title').fill('Plan');
   await captureScreen(page, 'courses/module-form');
+  await getTextbox(page, 'Module title').fill('Plan');
   await getButton(page, 'Save module').click();
   await getButton(page, 'Publish').click();
   await captureScreen(page, 'courses/publish');

@@ -110,6 +110,7 @@ test('first domain', async ({ page, account }) => {
   await getButton(page, 'Connect a domain').waitFor();
   await captureScreen(page, 'domains/empty');
   await getButton(page, 'Connect a domain').click();
+  await captureScreen(page, 'domains/add');
   await getButton(page, 'Continue').click();
   await captureScreen(page, 'domains/add-invalid');
 });

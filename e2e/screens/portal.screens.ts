@@ -78,7 +78,7 @@ test('member sign-in outcomes', async ({ page, account }) => {
   await captureScreen(page, 'portal/no-courses');
   await getButton(page, 'Use another email').click();
   await signInWithCode(page, email);
-  await getVisibleText(page, /^Whose courses/).waitFor();
+  await getVisibleText(page, 'Choose your coach').waitFor();
   await captureScreen(page, 'portal/workspace-choice');
 });
 
