@@ -108,7 +108,7 @@ test('a draft edited offline is saved after reconnecting', async ({ page, contex
   await getTextbox(page, 'Message').waitFor();
   await context.setOffline(true);
   await getTextbox(page, 'Message').fill('Written offline');
-  await getVisibleText(page, /Saved on phone/).waitFor();
+  await getVisibleText(page, /Saved\son\sphone/).waitFor();
 
   await context.setOffline(false);
 

@@ -76,7 +76,7 @@ test('text editor', async ({ page, account }) => {
     'Hi {first_name|there}, doors to the spring group open Friday at 9. There are 12 seats, and past clients pick first. Reply with any questions. Text STOP to unsubscribe at any time.',
   );
   await page.getByRole('radio', { name: 'Schedule' }).click();
-  await getVisibleText(page, /Draft saved/).waitFor();
+  await getVisibleText(page, /Draft\ssaved/).waitFor();
   await captureScreen(page, 'campaigns/editor-text');
   await getButton(page, 'Personalize').click();
   await captureScreen(page, 'campaigns/editor-personalize');
