@@ -99,6 +99,18 @@ def test_each_recipient_gets_one_email(runs, activity, recipient_count):
     assert tenant.list_recipients() == tenant.build_emails(recipient_count)
 
 
+def test_email_is_retried_only_if_its_content_was_not_sent(runs, inject_fault):
+    tenant = runs[activities.pause_refund_submission].tenant
+
+    outcome = tenant.fetch_column(Message.attempt_count) + tenant.fetch_column(Message.error_code)
+
+    outcome_by_fault = {
+        Deployment.stall_smtp_before_content: [2, None],
+        Deployment.stall_smtp_after_content: [1, "delivery_unknown"],
+    }
+    assert outcome == outcome_by_fault.get(inject_fault, [1, None])
+
+
 def test_automation_logs_its_first_step_once(runs):
     tenant = runs[activities.pause_automation_step].tenant
 
