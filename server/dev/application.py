@@ -33,9 +33,9 @@ DEV_HELP_SETTINGS = HelpSettings(
 def create_dev_app(runtime: Runtime) -> FastAPI:
     app = create_app(runtime, DEV_ROUTERS)
     app.dependency_overrides[get_help_settings] = lambda: DEV_HELP_SETTINGS
+    app.dependency_overrides[get_relying_party] = get_preview_relying_party
     # The browser preview runs on Expo's origin.
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
     )
-    app.dependency_overrides[get_relying_party] = get_preview_relying_party
     return app

@@ -5,7 +5,12 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Form
 from fastapi.responses import HTMLResponse, RedirectResponse
 
-from dev.fake_payments import FakeCheckout, FakePaymentGateway, build_payment_webhook, sign_webhook
+from dev.fake_payments import (
+    FakeCheckout,
+    FakePaymentGateway,
+    build_payment_webhook,
+    sign_payment_webhook,
+)
 from dev.store import DevStore
 from dev.templating import render_dev_page
 from larkline.checkout.gateway_router import receive_payment_webhook
@@ -53,7 +58,7 @@ def finish_fake_checkout(
 ) -> RedirectResponse:
     payment_ref = checkout.request.payment_ref
     body = build_payment_webhook(payment_ref, gateway.finish_checkout(payment_ref, status))
-    receive_payment_webhook(body, gateway, session, now, sign_webhook(body))
+    receive_payment_webhook(body, gateway, session, now, sign_payment_webhook(body))
     return RedirectResponse(checkout.request.return_url, status_code=303)
 
 

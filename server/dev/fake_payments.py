@@ -25,7 +25,7 @@ class FakeCheckout(BaseModel):
     status: GatewayStatus = GatewayStatus.PENDING
 
 
-def sign_webhook(body: bytes) -> str:
+def sign_payment_webhook(body: bytes) -> str:
     return hmac.digest(WEBHOOK_SECRET, body, "sha512").hex()
 
 
@@ -65,7 +65,7 @@ class FakePaymentGateway:
         )
 
     def parse_webhook(self, body: bytes, signature: str) -> GatewayEvent | None:
-        if signature != sign_webhook(body):
+        if signature != sign_payment_webhook(body):
             raise InvalidWebhookError("signature does not match the body")
         try:
             return event_adapter.validate_json(body)

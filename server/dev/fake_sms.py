@@ -5,7 +5,9 @@ from larkline.providers.sms import OutgoingText
 
 INBOUND_TOKEN = "development-inbound-token"
 REFUSED_RECIPIENT = "+19075550199"
-AREA_CODES = [202, 207, 617]
+AVAILABLE_NUMBERS = [
+    f"+1{area_code}55501{index:02d}" for index in range(40) for area_code in (202, 207, 617)
+]
 
 
 class FakeSmsGateway:
@@ -13,7 +15,7 @@ class FakeSmsGateway:
         self._outbox = outbox
 
     def list_numbers(self) -> list[str]:
-        return [f"+1{area_code}55501{index:02d}" for index in range(40) for area_code in AREA_CODES]
+        return AVAILABLE_NUMBERS
 
     def send_text(self, text: OutgoingText) -> Receipt:
         if text.recipient == REFUSED_RECIPIENT:

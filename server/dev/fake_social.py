@@ -51,10 +51,10 @@ class FakeSocialGateway:
         return token == VERIFY_TOKEN
 
     def is_signature_valid(self, body: bytes, signature: str) -> bool:
-        return signature == sign_webhook_body(body)
+        return signature == sign_social_webhook(body)
 
 
-def sign_webhook_body(body: bytes) -> str:
+def sign_social_webhook(body: bytes) -> str:
     return f"sha256={hmac.digest(APP_SECRET, body, 'sha256').hex()}"
 
 

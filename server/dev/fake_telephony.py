@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from dev.fake_sms import AREA_CODES
+from dev.fake_sms import AVAILABLE_NUMBERS
 from larkline.providers.telephony import SipCredentials
 
 WEBHOOK_SIGNATURE = "development-signature"
@@ -8,7 +8,7 @@ WEBHOOK_SIGNATURE = "development-signature"
 
 class FakeTelephonyGateway:
     def list_numbers(self) -> list[str]:
-        return [f"+1{area_code}55501{index:02d}" for index in range(40) for area_code in AREA_CODES]
+        return AVAILABLE_NUMBERS
 
     def create_credentials(self, number: str, now: datetime) -> SipCredentials:
         return SipCredentials(

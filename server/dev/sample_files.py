@@ -3,6 +3,7 @@
 import io
 import math
 import wave
+from functools import cache
 
 from PIL import Image, ImageDraw
 
@@ -10,6 +11,7 @@ SAMPLE_RATE = 8000
 NOTE_FREQUENCIES = [262, 330, 392, 330]
 
 
+@cache
 def draw_sample_image() -> bytes:
     """Return a PNG of hills at sunrise."""
     image = Image.new("RGB", (960, 720), "#F3D3B5")
@@ -35,6 +37,7 @@ def synthesize_voicemail(duration_sec: int) -> bytes:
     return output.getvalue()
 
 
+@cache
 def _synthesize_note(frequency: int) -> bytes:
     times = (index / SAMPLE_RATE for index in range(SAMPLE_RATE))
     return bytes(

@@ -6,7 +6,13 @@ from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
 
 from dev.application import create_dev_app
-from dev.databases import add_database_suffix, drop_database, get_database_name, recreate_database
+from dev.databases import (
+    add_database_suffix,
+    create_database_if_missing,
+    drop_database,
+    get_database_name,
+    recreate_database,
+)
 from dev.outbox import DevOutbox
 from dev.providers import create_fake_providers
 from dev.settings import DevSettings
@@ -15,6 +21,10 @@ from larkline.models.base import Base
 from larkline.runtime.context import create_runtime
 from tests.clock import FixedClock
 from tests.factories.workspaces import build_auth_headers, create_workspace, get_owner
+
+DELETE_ALL_ROWS = ";".join(
+    f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables)
+)
 
 hypothesis_settings.register_profile(
     "seeded", derandomize=True, deadline=None, max_examples=60, database=None
@@ -60,6 +70,15 @@ def app(shared_runtime):
 
 
 @pytest.fixture
+def empty_database_url(settings):
+    database_url = add_database_suffix(settings.database_url, "empty")
+    drop_database(database_url)
+    create_database_if_missing(database_url)
+    yield database_url
+    drop_database(database_url)
+
+
+@pytest.fixture
 def clock():
     return FixedClock()
 
@@ -72,8 +91,7 @@ def runtime(shared_runtime, app, clock, dev_store):
     yield app.state.runtime
     dev_store.delete_all_keys()
     with shared_runtime.engine.begin() as connection:
-        tables = reversed(Base.metadata.sorted_tables)
-        connection.exec_driver_sql(";".join(f"DELETE FROM {table.name}" for table in tables))
+        connection.exec_driver_sql(DELETE_ALL_ROWS)
 
 
 @pytest.fixture

@@ -10,12 +10,16 @@ import tempfile
 from contextlib import contextmanager
 from pathlib import Path
 
-from aiosmtpd.controller import Controller
-
 from larkline.integrations.address_guard import AddressGuard, AddressGuardSettings
 from larkline.providers.email import MailServer
-from tests.loopback_programs import find_free_port, is_port_open, run_program, wait_until
-from tests.smtp_server import RecordingHandler
+from tests.loopback_programs import (
+    TIMEOUT_SECONDS,
+    find_free_port,
+    is_port_open,
+    run_program,
+    wait_until,
+)
+from tests.smtp_server import run_smtp_server
 
 MAIL_HOST = "mail.example.com"
 PASSWORD = "app-password"
@@ -94,27 +98,17 @@ def run_dovecot(certificate_path):
 
 
 def append_email(server, content):
-    with imaplib.IMAP4("127.0.0.1", server.port, timeout=30) as client:
+    with imaplib.IMAP4("127.0.0.1", server.port, timeout=TIMEOUT_SECONDS) as client:
         client.login(server.username, server.password)
         client.append("INBOX", None, None, content)
 
 
-@contextmanager
 def run_submission_server(certificate_path):
     tls_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
     tls_context.load_cert_chain(certificate_path)
-    controller = Controller(
-        RecordingHandler(),
-        hostname="127.0.0.1",
-        port=find_free_port(),
-        ready_timeout=30,
+    return run_smtp_server(
         tls_context=tls_context,
         require_starttls=True,
         auth_required=True,
         auth_callback=lambda mechanism, username, password: password == PASSWORD.encode(),
     )
-    controller.start()
-    try:
-        yield controller
-    finally:
-        controller.stop()

@@ -2,7 +2,7 @@ from contextlib import contextmanager
 
 from aiosmtpd.controller import Controller
 
-from tests.loopback_programs import find_free_port
+from tests.loopback_programs import TIMEOUT_SECONDS, find_free_port
 
 REPLY_BY_RECIPIENT = {
     "unknown@example.com": "550 5.1.1 No such user",
@@ -24,9 +24,13 @@ class RecordingHandler:
 
 
 @contextmanager
-def run_smtp_server(handler=None):
+def run_smtp_server(handler=None, **options):
     controller = Controller(
-        handler or RecordingHandler(), hostname="127.0.0.1", port=find_free_port(), ready_timeout=30
+        handler or RecordingHandler(),
+        hostname="127.0.0.1",
+        port=find_free_port(),
+        ready_timeout=TIMEOUT_SECONDS,
+        **options,
     )
     controller.start()
     try:

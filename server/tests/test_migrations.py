@@ -4,9 +4,6 @@ from alembic.migration import MigrationContext
 from sqlalchemy import select
 
 from dev.databases import (
-    add_database_suffix,
-    create_database_if_missing,
-    drop_database,
     migrate_database,
 )
 from larkline.core.database import create_database_engine
@@ -36,20 +33,16 @@ INSERT INTO contact_tags (contact_id, tag_id) SELECT contacts.id, tags.id FROM c
 
 
 @pytest.fixture
-def upgraded_connection(settings):
+def upgraded_connection(empty_database_url):
     """A connection to a database that held REVISION_0002_ROWS before its later migrations."""
-    database_url = add_database_suffix(settings.database_url, "upgrade")
-    drop_database(database_url)
-    create_database_if_missing(database_url)
-    migrate_database(database_url, "0002")
-    engine = create_database_engine(database_url)
+    migrate_database(empty_database_url, "0002")
+    engine = create_database_engine(empty_database_url)
     with engine.connect() as connection:
         connection.exec_driver_sql(REVISION_0002_ROWS)
         connection.commit()
-        migrate_database(database_url)
+        migrate_database(empty_database_url)
         yield connection
     engine.dispose()
-    drop_database(database_url)
 
 
 def test_migrated_schema_matches_the_models(session):

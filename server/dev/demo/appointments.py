@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from dev.demo.appointment_records import insert_booked_appointment, insert_unconfirmed_appointment
 from dev.demo.availability import get_demo_booking_type
-from dev.demo.people import FIRST_NAMES, get_demo_contact
+from dev.demo.contacts import FIRST_NAMES, get_demo_contact
 from dev.fake_payments import FakePaymentGateway
 from dev.store import DevStore
 from larkline.bookings.attendance import mark_no_show
@@ -82,7 +82,7 @@ def _seed_generated_appointments(session: Session, workspace: Workspace, now: da
             .order_by(Contact.email)
         ).all()
         for day_offset in GENERATED_DAY_OFFSETS:
-            start_at = _get_start(workspace, now, day_offset, start_time)
+            start_at = _build_start_at(workspace, now, day_offset, start_time)
             # The calendar fills up over the two months, and thins out again in the future.
             occupancy = 0.62 + day_offset / 130 if day_offset < 0 else 0.6 - day_offset / 25
             if start_at.isoweekday() > 5 or generator.random() > occupancy:
@@ -112,7 +112,7 @@ def _seed_package_appointments(session: Session, workspace: Workspace, now: date
                 session,
                 session.get_one(BookingType, purchase.booking_type_id),
                 purchase.contact,
-                _get_start(workspace, now, day_offset, "15:15"),
+                _build_start_at(workspace, now, day_offset, "15:15"),
                 now,
                 booked_at=booked_at,
                 purchase=purchase,
@@ -122,7 +122,7 @@ def _seed_package_appointments(session: Session, workspace: Workspace, now: date
 def _seed_featured_appointments(session: Session, workspace: Workspace, now: datetime) -> None:
     appointments = {}
     for first_name, type_name, day_offset, start_time in FEATURED_APPOINTMENTS:
-        start_at = _get_start(workspace, now, day_offset, start_time)
+        start_at = _build_start_at(workspace, now, day_offset, start_time)
         appointments[first_name] = insert_booked_appointment(
             session,
             get_demo_booking_type(session, workspace, type_name),
@@ -146,7 +146,7 @@ def _seed_hold(session: Session, workspace: Workspace, now: datetime) -> None:
         session,
         get_demo_booking_type(session, workspace, STRATEGY),
         get_demo_contact(session, workspace, "Sofia"),
-        _get_start(workspace, now, 2, "15:15"),
+        _build_start_at(workspace, now, 2, "15:15"),
         now,
     )
     checkout = create_checkout(
@@ -167,7 +167,7 @@ def _seed_past_reminders(session: Session, workspace: Workspace, now: datetime) 
         select(Appointment).where(
             Appointment.workspace_id == workspace.id,
             Appointment.status.in_([AppointmentStatus.BOOKED, AppointmentStatus.COMPLETED]),
-            Appointment.start_at >= _get_start(workspace, now, 0, "00:00"),
+            Appointment.start_at >= _build_start_at(workspace, now, 0, "00:00"),
         )
     ).all()
     for appointment in appointments:
@@ -177,6 +177,8 @@ def _seed_past_reminders(session: Session, workspace: Workspace, now: datetime) 
                 queue_reminder(session, appointment, offset_min, due_at)
 
 
-def _get_start(workspace: Workspace, now: datetime, day_offset: int, start_time: str) -> datetime:
+def _build_start_at(
+    workspace: Workspace, now: datetime, day_offset: int, start_time: str
+) -> datetime:
     day = get_local_date(now, workspace.time_zone) + timedelta(days=day_offset)
     return datetime.combine(day, time.fromisoformat(start_time), ZoneInfo(workspace.time_zone))

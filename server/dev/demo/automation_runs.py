@@ -58,11 +58,9 @@ def seed_failed_run(
     definition = load_definition(session, automation)
     entry = simulate_run(session, workspace, definition, contact.id, started_at)[0]
     run = _insert_run(session, automation, contact, started_at)
-    run.status, run.step_id, run.attempt_count = (
-        RunStatus.FAILED,
-        entry.step.id,
-        len(ATTEMPT_OFFSETS_MIN),
-    )
+    run.status = RunStatus.FAILED
+    run.step_id = entry.step.id
+    run.attempt_count = len(ATTEMPT_OFFSETS_MIN)
     entry.outcome, entry.reason = RunOutcome.FAILED, "provider_unreachable"
     for attempt_number, offset_min in enumerate(ATTEMPT_OFFSETS_MIN, start=1):
         entry.attempt_number = attempt_number

@@ -5,8 +5,8 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.demo.automation_runs import seed_failed_run, seed_run
+from dev.demo.contacts import FIRST_NAMES, get_demo_contact
 from dev.demo.forms import get_demo_form
-from dev.demo.people import FIRST_NAMES, get_demo_contact
 from larkline.automations.editing import insert_automation
 from larkline.automations.schemas import AutomationCreate
 from larkline.automations.stopping import CancellationReason, cancel_runs

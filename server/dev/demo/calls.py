@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 
 from sqlalchemy.orm import Session
 
-from dev.demo.people import get_demo_contact
+from dev.demo.contacts import get_demo_contact
 from larkline.calls.records import record_call
 from larkline.calls.schemas import CallReport
 from larkline.channels.accounts import save_phone_number

@@ -1,16 +1,14 @@
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from dev.demo.people import get_demo_contact
-from dev.demo.workspace import DEMO_OWNER_EMAIL
+from dev.demo.contacts import get_demo_contact
+from dev.demo.workspace import get_demo_owner
 from larkline.contacts.notes import insert_note
 from larkline.contacts.opt_outs import add_opt_out
 from larkline.contacts.records import insert_contact
 from larkline.core.time_zones import get_local_date
 from larkline.events.recording import record_events
-from larkline.models.auth import User
 from larkline.models.contacts import Contact, OptOutCause
 from larkline.models.custom_fields import CustomField, CustomFieldType
 from larkline.models.events import EventType
@@ -80,7 +78,7 @@ def _seed_custom_fields(session: Session, workspace: Workspace, now: datetime) -
 
 
 def _seed_notes(session: Session, workspace: Workspace, now: datetime) -> None:
-    author = session.scalars(select(User).where(User.email == DEMO_OWNER_EMAIL)).one()
+    author = get_demo_owner(session)
     for first_name, age_days, body in NOTES:
         contact = get_demo_contact(session, workspace, first_name)
         note = Note(workspace_id=workspace.id, contact_id=contact.id, author=author, body=body)

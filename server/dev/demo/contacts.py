@@ -62,7 +62,7 @@ TAGS_BY_SOURCE = {
 STAGE_WEIGHTS = [8, 5, 3, 4, 1]
 
 
-def seed_people(session: Session, workspace: Workspace, now: datetime) -> None:
+def seed_contacts(session: Session, workspace: Workspace, now: datetime) -> None:
     _seed_generated_contacts(session, workspace, now)
     for index, (first_name, last_name, stage, source, age_days, tags) in enumerate(
         FEATURED_CONTACTS

@@ -3,6 +3,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import update
 from sqlalchemy.orm import Session
 
+from dev.demo.contacts import get_demo_contact
 from dev.demo.course_covers import draw_cover, draw_workbook
 from dev.demo.course_outlines import (
     CONFIDENT_PRICING,
@@ -11,7 +12,6 @@ from dev.demo.course_outlines import (
     DemoLesson,
     DemoOutline,
 )
-from dev.demo.people import get_demo_contact
 from larkline.courses.lesson_schemas import LessonFormat
 from larkline.enrollments.access import enroll_contact
 from larkline.enrollments.progress import set_lesson_completed

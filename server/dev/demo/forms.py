@@ -4,7 +4,7 @@ from typing import Any
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from dev.demo.people import get_demo_contact
+from dev.demo.contacts import get_demo_contact
 from larkline.forms.answers import Answers
 from larkline.forms.submissions import submit_form
 from larkline.models.forms import Form

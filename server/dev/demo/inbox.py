@@ -1,17 +1,15 @@
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from dev.demo.contacts import get_demo_contact
 from dev.demo.inbox_threads import SAVED_REPLIES, THREADS, DemoMessage
-from dev.demo.people import get_demo_contact
-from dev.demo.workspace import DEMO_OWNER_EMAIL
+from dev.demo.workspace import get_demo_owner
 from dev.fake_mail import build_fake_mail_account
 from dev.sample_files import draw_sample_image, synthesize_voicemail
 from larkline.channels.accounts import save_mail_account, save_phone_number, save_social_account
 from larkline.inbox.restrictions import get_contact_address
 from larkline.messaging.recording import ReceivedFile, record_message, store_attachments
-from larkline.models.auth import User
 from larkline.models.contacts import Contact
 from larkline.models.messaging import Channel, Message, MessageDirection, MessageStatus, SavedReply
 from larkline.models.workspaces import Workspace
@@ -23,7 +21,7 @@ def seed_inbox(session: Session, workspace: Workspace, now: datetime) -> None:
     _connect_channels(session, workspace, now - timedelta(days=1))
     get_demo_contact(session, workspace, "Priya").ig_id = "priya.raman"
     get_demo_contact(session, workspace, "Grace").fb_id = "grace.adeyemi"
-    owner = session.scalars(select(User).filter_by(email=DEMO_OWNER_EMAIL)).one()
+    owner = get_demo_owner(session)
     for (first_name, channel), entries in THREADS.items():
         contact = get_demo_contact(session, workspace, first_name)
         for entry in entries:

@@ -3,7 +3,7 @@ from datetime import datetime, timedelta
 from sqlalchemy.orm import Session
 
 from dev.demo.availability import get_demo_booking_type
-from dev.demo.people import get_demo_contact
+from dev.demo.contacts import get_demo_contact
 from larkline.coupons.quotes import quote_price
 from larkline.coupons.redemptions import redeem_coupon
 from larkline.models.coupons import Coupon

@@ -6,12 +6,12 @@ from dev.demo.availability import seed_availability
 from dev.demo.calls import seed_calls
 from dev.demo.campaigns import seed_campaigns
 from dev.demo.contact_details import seed_contact_details
+from dev.demo.contacts import seed_contacts
 from dev.demo.courses import seed_courses
 from dev.demo.forms import seed_forms
 from dev.demo.funnels import seed_funnels
 from dev.demo.inbox import seed_inbox
 from dev.demo.payments import seed_payments
-from dev.demo.people import seed_people
 from dev.demo.segments import seed_segments
 from dev.demo.team import seed_team
 from dev.demo.workspace import DEMO_OWNER_EMAIL, seed_workspace
@@ -20,7 +20,7 @@ from larkline.models.events import Event
 from larkline.runtime.context import Runtime
 
 SEED_FUNCTIONS = [
-    seed_people,
+    seed_contacts,
     seed_contact_details,
     seed_segments,
     seed_forms,

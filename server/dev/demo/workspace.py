@@ -1,5 +1,6 @@
 from datetime import datetime, timedelta
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from larkline.models.auth import User
@@ -34,3 +35,7 @@ def seed_workspace(session: Session, now: datetime) -> Workspace:
     )
     session.flush()
     return workspace
+
+
+def get_demo_owner(session: Session) -> User:
+    return session.scalars(select(User).filter_by(email=DEMO_OWNER_EMAIL)).one()

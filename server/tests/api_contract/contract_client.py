@@ -5,8 +5,8 @@ from urllib.parse import quote, urlencode
 from sqlalchemy import event
 from sqlalchemy.orm import Session
 
-from dev.fake_payments import sign_webhook
-from dev.fake_social import sign_webhook_body
+from dev.fake_payments import sign_payment_webhook
+from dev.fake_social import sign_social_webhook
 from dev.fake_telephony import WEBHOOK_SIGNATURE
 from larkline.media.storage import get_workspace_directory
 from tests.api_contract.record_ids import RecordId, SeededValue
@@ -113,7 +113,7 @@ def _encode_body(operation, body):
 def _sign_body(content):
     """Return the signature header of every webhook. Other routes ignore them."""
     return {
-        "X-Hub-Signature-256": sign_webhook_body(content),
+        "X-Hub-Signature-256": sign_social_webhook(content),
         "X-Larkline-Signature": WEBHOOK_SIGNATURE,
-        "X-Webhook-Signature-512": sign_webhook(content),
+        "X-Webhook-Signature-512": sign_payment_webhook(content),
     }

@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from dev.fake_payments import build_payment_webhook, sign_webhook
+from dev.fake_payments import build_payment_webhook, sign_payment_webhook
 from larkline.models.coupons import Coupon
 from larkline.models.packages import Package
 from larkline.models.payments import Payment, PaymentPurpose, PaymentStatus
@@ -84,7 +84,9 @@ def create_purchase(session, package, contact, *, used_count=0, payment_id=None)
 
 def post_webhook(client, body):
     return client.post(
-        "/webhooks/payments", content=body, headers={"X-Webhook-Signature-512": sign_webhook(body)}
+        "/webhooks/payments",
+        content=body,
+        headers={"X-Webhook-Signature-512": sign_payment_webhook(body)},
     )
 
 

@@ -3,7 +3,7 @@ import json
 import pytest
 from sqlalchemy import select
 
-from dev.fake_social import VERIFY_TOKEN, sign_webhook_body
+from dev.fake_social import VERIFY_TOKEN, sign_social_webhook
 from larkline.inbox.pending_social import import_social_messages
 from larkline.messaging.outbox import queue_message
 from larkline.models.messaging import Channel, Message, MessagePriority
@@ -32,7 +32,7 @@ def receive_events(runtime, anonymous_client, session, workspace):
         body = json.dumps({"object": "instagram", "entry": entries}).encode()
         headers = {
             "Content-Type": "application/json",
-            "X-Hub-Signature-256": sign_webhook_body(body),
+            "X-Hub-Signature-256": sign_social_webhook(body),
         }
         anonymous_client.post("/webhooks/social", content=body, headers=headers).raise_for_status()
         import_social_messages(runtime)

@@ -8,22 +8,12 @@ from pathlib import Path
 import psycopg
 import pytest
 
-from dev.databases import add_database_suffix, create_database_if_missing, drop_database
 from dev.demo.seed import seed_demo_workspace
 from larkline.models.base import Base
 
 pytestmark = pytest.mark.integration
 
 DEPLOYMENT_PAGE = Path(__file__).parents[3] / "docs" / "deployment.md"
-
-
-@pytest.fixture
-def empty_database_url(settings):
-    database_url = add_database_suffix(settings.database_url, "restored")
-    drop_database(database_url)
-    create_database_if_missing(database_url)
-    yield database_url
-    drop_database(database_url)
 
 
 def run_documented_commands(heading, working_directory, database_url, media_directory):
