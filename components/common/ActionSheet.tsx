@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Tone } from '@/utils/theme';
 
-import { AppText } from './AppText';
+import { AppText, MAX_TILE_FONT_SCALE } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Sheet, type SheetControl } from './Sheet';
@@ -35,12 +35,13 @@ export function ActionSheet({ isOpen, onClose, title, actions }: ActionSheetProp
                 onClose();
                 onPress();
               }}
-              className="grow items-center gap-2 rounded-card border border-border px-1.5 py-3"
+              className="grow items-center gap-2 rounded-card border border-border px-0.5 py-3"
             >
               <IconTile icon={icon} tone={tone} />
               <AppText
                 variant="label"
                 color={tone === 'red' ? 'red' : 'primary'}
+                maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
                 className="text-center"
               >
                 {label}

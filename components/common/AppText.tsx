@@ -5,6 +5,8 @@ import { useColors } from '@/context/ThemeContext';
 import { type ColorName, TEXT_STYLES, type TextVariant } from '@/utils/theme';
 
 export const MAX_FONT_SCALE = 1.5;
+/** For a label in a third of the screen, where a larger word would break in the middle. */
+export const MAX_TILE_FONT_SCALE = 1.15;
 
 const DEFAULT_COLOR_BY_VARIANT: Partial<Record<TextVariant, ColorName>> = {
   secondary: 'secondary',

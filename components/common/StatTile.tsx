@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { ColorName } from '@/utils/theme';
 
-import { AppText } from './AppText';
+import { AppText, MAX_TILE_FONT_SCALE } from './AppText';
 import { Touchable } from './Touchable';
 
 const TILE_CLASS_NAME =
@@ -12,8 +12,6 @@ const TILE_CLASS_NAME =
 const MAX_LARGE_VALUE_LENGTH = 5;
 const VALUE_VARIANTS = ['title', 'heading'] as const;
 const NARROW_VALUE_VARIANTS = ['compactTitle', 'section'] as const;
-// A third of the screen cannot hold a longer word, which would then break in the middle.
-const MAX_LABEL_FONT_SCALE = 1.15;
 
 interface StatTileProps {
   value: string;
@@ -44,7 +42,7 @@ export function StatTile({
       >
         {value}
       </AppText>
-      <AppText variant="caption" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+      <AppText variant="caption" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
         {label}
       </AppText>
     </>

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { object, string } from 'yup';
 
 import { useForm } from '@/hooks/useForm';
@@ -45,14 +45,15 @@ it('shows a field error from the server', async () => {
 });
 
 it('does not repeat a field error in a toast', async () => {
-  const refusal = { code: 'string_too_long', fields: { displayName: 'string_too_long' } };
+  const refusal = { code: 'validation_failed', fields: { displayName: 'string_too_long' } };
   await renderScreen(<ProfileForm displayName="Maya" />, {
     mockApi: (server) => server.onPatch('/me').reply(422, refusal),
   });
 
   await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findByText('This is too long.');
 
-  await waitFor(() => expect(screen.getAllByText('This is too long.')).toHaveLength(1));
+  expect(screen.queryByText('Some details need another look.')).not.toBeOnTheScreen();
 });
 
 it.each([
