@@ -59,7 +59,7 @@ function AccountDetail({ account }: { account: PaymentAccountResponse }): ReactN
           message={t('noGatewayMessage')}
         />
       )}
-      {!isOwner && <Notice tone="blue" icon="people-outline" message={t('teamLimits')} />}
+      {!isOwner && <Notice tone="amber" icon="lock-closed-outline" message={t('teamLimits')} />}
       <PaymentFeatures />
       {isOwner && accountId ? <DisconnectButton /> : null}
     </ScreenScroll>

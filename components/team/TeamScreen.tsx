@@ -34,7 +34,7 @@ export function TeamScreen(): ReactNode {
         empty={null}
         header={
           <Notice
-            tone="blue"
+            tone={isOwner ? 'blue' : 'amber'}
             icon={isOwner ? 'people-outline' : 'lock-closed-outline'}
             message={t(isOwner ? 'ownerNotice' : 'teamNotice')}
           />

@@ -9,7 +9,7 @@ import {
   submitPasskey,
 } from '../support/device';
 import { test } from '../support/fixtures';
-import { captureScreen, failRequests } from '../support/screenshots';
+import { captureScreen, emulatePhoneInsets, failRequests } from '../support/screenshots';
 
 test('passkeys', async ({ page, account }) => {
   await openApp(page, account, '/settings/security');
@@ -32,6 +32,8 @@ test('passkeys', async ({ page, account }) => {
   await signOutFromSettings(page);
   await getButton(page, 'Sign in with a passkey').click();
   await getVisibleText(page, /doesn’t work any more/).waitFor();
+  // With the authenticator's DevTools session attached, a page load resets the insets.
+  await emulatePhoneInsets(page);
   await captureScreen(page, 'device/passkey-refused');
 });
 
