@@ -4,25 +4,21 @@ import { View } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
+import { RetryNotice } from '@/components/common/RetryNotice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePageDraft, usePageDraftStore } from '@/hooks/usePageDrafts';
 
 /** Shown while the page's draft has lost a conflict or cannot be sent. */
 export function DraftNotice({ pageId }: { pageId: string }): ReactNode {
-  const { t } = useTranslation(['funnels', 'common']);
+  const { t } = useTranslation('funnels');
   const store = usePageDraftStore();
   const draft = usePageDraft(pageId);
   const isOnline = useIsOnline();
 
   if (draft?.status === 'failed' && isOnline)
     return (
-      <View className="bg-card px-4 py-2">
-        <Notice
-          tone="red"
-          icon="alert-circle-outline"
-          message={t('drafts.failed')}
-          action={{ label: t('common:actions.retry'), onPress: () => void store.syncDrafts() }}
-        />
+      <View className="border-b border-border bg-card px-4 py-2">
+        <RetryNotice message={t('drafts.failed')} onRetry={() => void store.syncDrafts()} />
       </View>
     );
   if (draft?.status !== 'conflict') return null;

@@ -10,6 +10,9 @@ function labelLibraryElements(): void {
     const group = element.closest('[role="group"]') ?? element.querySelector('[role="group"]');
     if (group) element.ariaLabel = group.ariaLabel;
   }
+  // That input also loses its role when it renders again.
+  for (const input of document.querySelectorAll('[contenteditable]:not([role])'))
+    input.role = 'textbox';
 }
 
 export function installBrowserPolyfills(): void {

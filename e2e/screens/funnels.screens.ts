@@ -38,6 +38,7 @@ test('large figures and a deleted funnel', async ({ page, account }) => {
   const { funnel, pageId } = await createFunnel(account);
   await account.api.post(`/funnels/${funnel.id}/publish`);
   await saveBlocks(account, pageId, []);
+  await account.api.post(`/funnels/${funnel.id}/pages`, {});
   const total = {
     visitCount: 1_234_567,
     leadCount: 345_678,
