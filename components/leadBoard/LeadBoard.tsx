@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -45,6 +45,12 @@ function LeadColumns({ search }: { search: string }): ReactNode {
     setStage(contact, stage);
     scrollToStage(stage);
   });
+
+  const firstMatchIndex = search && counts ? STAGES.findIndex((stage) => counts[stage] > 0) : -1;
+  useEffect(() => {
+    if (firstMatchIndex >= 0)
+      board.current?.scrollTo({ x: firstMatchIndex * getColumnStride(width) });
+  }, [board, firstMatchIndex, width]);
 
   function scrollToStage(stage: Stage): void {
     board.current?.scrollTo({ x: STAGES.indexOf(stage) * getColumnStride(width) });

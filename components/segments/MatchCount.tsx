@@ -20,15 +20,10 @@ export function MatchCount({ countQuery, contactsQuery }: RuleMatches): ReactNod
   const { t } = useTranslation('segments');
   const totalCount = useContactCount();
 
+  if (isNetworkError(countQuery.error))
+    return <AppText variant="secondary">{t('segment.countOffline')}</AppText>;
   if (countQuery.isError)
-    return (
-      <RetryNotice
-        message={t(
-          isNetworkError(countQuery.error) ? 'segment.countOffline' : 'segment.countFailed',
-        )}
-        onRetry={countQuery.refetch}
-      />
-    );
+    return <RetryNotice message={t('segment.countFailed')} onRetry={countQuery.refetch} />;
   if (!countQuery.data)
     return (
       <Skeleton>

@@ -17,7 +17,7 @@ import { formatOperator } from './ruleSummary';
 import { RuleValueInput, type RuleValueInputProps } from './RuleValueInput';
 
 // The operator takes the spare width, so that the fields of all cards align. Alone, each fills its line.
-const FIELD_CLASS_NAME = 'min-w-[52%] max-w-full grow';
+const FIELD_CLASS_NAME = 'min-w-[48%] max-w-full grow';
 const OPERATOR_CLASS_NAME = 'max-w-full grow-[100]';
 
 interface RuleCardProps extends RuleValueInputProps {

@@ -79,7 +79,7 @@ function Banner({ tone, icon, message, hasLink = false }: BannerProps): ReactNod
       style={{ backgroundColor: useColors()[`${tone}-tint`] }}
     >
       <Icon name={icon} size={18} color={tone} />
-      <AppText variant="label" color={tone} className="flex-1">
+      <AppText variant="label" color={tone} className="flex-1 py-1.5">
         {message}
       </AppText>
       {hasLink && !isOnSyncScreen && (

@@ -152,7 +152,6 @@ test('tag, custom field and deleted lists', async ({ page, demoAccount }) => {
   await captureScreen(page, 'contact/list-fields-edit');
   await page.goto('/contacts');
   await page.getByRole('tab', { name: 'Tags' }).click();
-  await captureScreen(page, 'contact/list-tags');
   await getButton(page, 'Actions for mastermind').click();
   await getButton(page, 'Rename').click();
   await captureScreen(page, 'contact/list-tags-rename');
@@ -188,6 +187,10 @@ test('contact with only a long email and a large total', async ({ page, account 
 
 test('note, new tag and automations', async ({ page, demoAccount }) => {
   await openContact(page, demoAccount, 'amara');
+  await page.getByRole('tab', { name: 'Details' }).click();
+  await getVisibleText(page, 'Total paid').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'contact/automations');
+  await page.getByRole('tab', { name: 'Timeline' }).click();
   await getButton(page, 'Add a tag').click();
   await page.getByRole('searchbox').fill('web');
   await captureScreen(page, 'contact/sheet-tags-create');
@@ -196,20 +199,19 @@ test('note, new tag and automations', async ({ page, demoAccount }) => {
   await getButton(page, 'Notes').click();
   await getButton(page, 'Edit note').first().click();
   await captureScreen(page, 'contact/sheet-note-edit');
-  await getButton(page, 'Close').click();
-  await page.getByRole('tab', { name: 'Details' }).click();
-  await getVisibleText(page, 'Total paid').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'contact/automations');
 });
 
 test('tag and custom field sheets', async ({ page, demoAccount }) => {
   await openApp(page, demoAccount, '/contacts?view=tags');
+  await getButton(page, 'New tag').waitFor();
+  await captureScreen(page, 'contact/list-tags');
   await getButton(page, 'Actions for mastermind').click();
   await getButton(page, 'Delete').click();
   await captureScreen(page, 'contact/list-tags-delete');
   await page.goto('/settings/custom-fields');
   await getButton(page, 'New field').click();
   await page.getByRole('radio', { name: 'Choice' }).click();
+  await captureScreen(page, 'contact/list-fields-new');
   await getButton(page, 'Save').click();
   await captureScreen(page, 'contact/list-fields-invalid');
 });

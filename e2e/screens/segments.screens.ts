@@ -127,7 +127,7 @@ test('long rules, online and offline', async ({ page, account, context }) => {
   await captureScreen(page, 'segments/long-builder');
   await context.setOffline(true);
   await getButton(page, 'Remove rule 1').click();
-  await getButton(page, 'Try again').waitFor();
+  await getVisibleText(page, 'The count needs a connection.').waitFor();
   await captureScreen(page, 'segments/offline-builder');
 });
 
