@@ -31,7 +31,7 @@ export function AppointmentRow({ appointment }: { appointment: AppointmentSummar
       title={name}
       subtitle={details.filter(Boolean).join(' · ')}
       leading={<DateTile day={day} tone={tone} />}
-      badge={<AppointmentStatusBadge status={status} />}
+      badge={status !== 'completed' && <AppointmentStatusBadge status={status} />}
       onPress={() => router.push(`/appointment/${id}`)}
     />
   );

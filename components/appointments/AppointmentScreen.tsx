@@ -8,6 +8,7 @@ import { Card, RowGroup } from '@/components/common/Card';
 import { Screen, ScreenScroll } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { LabeledValue } from '@/components/detail/LabeledValue';
+import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 
 import { AppointmentFooter } from './AppointmentFooter';
 import { AppointmentHeader } from './AppointmentHeader';
@@ -35,7 +36,12 @@ export function AppointmentView({ appointment }: AppointmentProps): ReactNode {
         <AnswersSection appointment={appointment} />
         <RemindersSection appointment={appointment} />
         <NoteSection appointment={appointment} />
-        {appointment.status === 'booked' && <ClientLinkCard appointment={appointment} />}
+        {appointment.status === 'booked' && (
+          <>
+            <ClientLinkCard appointment={appointment} />
+            <NotificationPrompt kind="appointments" />
+          </>
+        )}
       </ScreenScroll>
       <AppointmentFooter appointment={appointment} />
     </Screen>

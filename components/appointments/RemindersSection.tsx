@@ -6,7 +6,6 @@ import { AppText } from '@/components/common/AppText';
 import { RowGroup } from '@/components/common/Card';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Section } from '@/components/common/Section';
-import { NotificationPrompt } from '@/components/notifications/NotificationPrompt';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useNow } from '@/hooks/useNow';
 import type { AppointmentReminder, ReminderStatus } from '@/services/api/generated';
@@ -40,7 +39,6 @@ export function RemindersSection({
           </AppText>
         )}
       </RowGroup>
-      {status === 'booked' && <NotificationPrompt kind="appointments" />}
     </Section>
   );
 }

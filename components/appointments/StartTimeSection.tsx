@@ -74,7 +74,7 @@ export function StartTimeSection({
 
   return (
     <Section title={title}>
-      <View className={`gap-1 overflow-hidden border-border bg-card p-1.5 ${panelShape}`}>
+      <View className={`gap-2 overflow-hidden border-border bg-card px-1.5 pt-2 ${panelShape}`}>
         <WeekSwitcher
           day={day}
           onChange={changeDay}
@@ -88,7 +88,7 @@ export function StartTimeSection({
             day: formatDay(day, 'EEEE, MMM d'),
           })}
           hint={slots && isOtherTime ? t('outsideHours') : undefined}
-          className="p-2.5"
+          className="px-2.5 pb-3 pt-1"
         >
           {!slots && <SlotPlaceholder query={slotQuery} />}
           {startTimes.length > 0 && (

@@ -38,7 +38,7 @@ export function DayChips({ agenda, day, now }: DayChipsProps): ReactNode {
             <Chip
               key={entry.id}
               icon="ban-outline"
-              label={t('allDay', { label: entry.label || title })}
+              label={`${entry.label || title} · ${t('allDay')}`}
               onPress={() => router.push(href)}
             />
           );

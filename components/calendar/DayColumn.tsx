@@ -52,7 +52,7 @@ export function DayColumn({ day, entries, scale, now, onOpenDay }: DayColumnProp
               key={block.entry.id}
               entry={block.entry}
               now={now}
-              hasSubtitle={canFitTwoLines(block)}
+              secondLine={canFitTwoLines(block) ? 'subtitle' : null}
               sharesWidth={block.laneCount > 1}
               style={getBlockStyle(block)}
             />

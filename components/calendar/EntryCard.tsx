@@ -15,7 +15,8 @@ import { describeEntry, getEntryAppearance } from './entryAppearance';
 interface EntryCardProps {
   entry: AgendaEntry;
   now: Date;
-  hasSubtitle: boolean;
+  /** The field of EntryAppearance below the title, or null for a card of one line. */
+  secondLine: 'subtitle' | 'schedule' | null;
   /** Another entry is beside this one, which leaves no room for text after the title. */
   sharesWidth?: boolean;
   style?: ViewStyle;
@@ -24,16 +25,16 @@ interface EntryCardProps {
 export function EntryCard({
   entry,
   now,
-  hasSubtitle,
+  secondLine,
   sharesWidth = false,
   style,
 }: EntryCardProps): ReactNode {
   const colors = useColors();
   const isNarrow = useIsNarrowScreen();
   const appearance = getEntryAppearance(entry, now, useWorkspace().timeZone);
-  const { tone, title, subtitle, tag, category, href } = appearance;
+  const { tone, title, tag, category, href } = appearance;
   const tagLabel = (isNarrow && tag?.shortLabel) || tag?.label;
-  const trailingText = tagLabel ?? (hasSubtitle ? undefined : category);
+  const trailingText = tagLabel ?? (secondLine ? undefined : category);
   return (
     <Touchable
       aria-label={describeEntry(appearance)}
@@ -41,7 +42,7 @@ export function EntryCard({
       style={style}
     >
       <View
-        className={`shrink grow overflow-hidden rounded-input px-3 ${hasSubtitle ? 'py-2.5' : 'justify-center'}`}
+        className={`shrink grow overflow-hidden rounded-input px-3 ${secondLine ? 'py-2.5' : 'justify-center'}`}
         style={{ backgroundColor: colors[`${tone}-tint`] }}
       >
         <View className="flex-row items-center gap-1">
@@ -55,9 +56,9 @@ export function EntryCard({
             </AppText>
           )}
         </View>
-        {hasSubtitle && (
+        {secondLine && (
           <AppText variant="secondary" color={tone} numberOfLines={1}>
-            {subtitle}
+            {appearance[secondLine]}
           </AppText>
         )}
       </View>

@@ -7,11 +7,15 @@ import { Touchable } from '@/components/common/Touchable';
 import { useColors } from '@/context/ThemeContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { getInitials } from '@/utils/avatars';
-import type { GridBlock } from '@/utils/timeGrid';
+import type { Tone } from '@/utils/theme';
+import type { GridBlock, GridPosition } from '@/utils/timeGrid';
 
 import type { AgendaEntry } from './agendaEntries';
 import { describeEntry, getEntryAppearance } from './entryAppearance';
 import { getBlockStyle, getGridOffset } from './gridScale';
+
+// A long block repeats its label, so that one is in view at any scroll position.
+const LABEL_INTERVAL_MINUTES = 240;
 
 interface WeekBlockGroupProps {
   /** One block, or several that overlap. */
@@ -41,21 +45,35 @@ export function WeekBlockGroup({ blocks, now, onOpenDay }: WeekBlockGroupProps):
       {items.map(({ block, tone, shortTitle }) => (
         <View key={block.entry.id} style={getBlockStyle(block, startMinute)}>
           <View
-            className="flex-1 overflow-hidden rounded-badge pt-3"
+            className="flex-1 overflow-hidden rounded-badge"
             style={{ backgroundColor: colors[`${tone}-tint`] }}
           >
-            <AppText
-              variant="badge"
-              color={tone}
-              numberOfLines={1}
-              allowFontScaling={false}
-              className="text-center"
-            >
-              {block.laneCount > 1 ? getInitials(shortTitle) : shortTitle}
-            </AppText>
+            <BlockLabels block={block} tone={tone} title={shortTitle} />
           </View>
         </View>
       ))}
     </Touchable>
   );
+}
+
+interface BlockLabelsProps {
+  block: GridPosition;
+  tone: Tone;
+  title: string;
+}
+
+function BlockLabels({ block, tone, title }: BlockLabelsProps): ReactNode {
+  const labelCount = Math.ceil((block.endMinute - block.startMinute) / LABEL_INTERVAL_MINUTES);
+  return Array.from({ length: labelCount }, (_, index) => (
+    <AppText
+      key={index}
+      variant="badge"
+      color={tone}
+      numberOfLines={1}
+      allowFontScaling={false}
+      className="flex-1 pt-3 text-center"
+    >
+      {block.laneCount > 1 ? getInitials(title) : title}
+    </AppText>
+  ));
 }

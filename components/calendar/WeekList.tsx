@@ -73,7 +73,7 @@ function DayEntries({
   return (
     <View className="flex-1 gap-1 self-center">
       {blocks.map(({ entry }) => (
-        <EntryCard key={entry.id} entry={entry} now={now} hasSubtitle />
+        <EntryCard key={entry.id} entry={entry} now={now} secondLine="schedule" />
       ))}
       {blocks.length === 0 && (
         <AppText variant="secondary" color="muted" className="px-3">

@@ -5,10 +5,10 @@ import {
   formatTimeRange,
   getClientName,
 } from '@/components/appointments/appointmentLabels';
+import { buildTimeOffValues, formatTimeOffRange } from '@/components/availability/timeOffValues';
 import type { IconName } from '@/components/common/Icon';
 import type { AppointmentSummary, BusyTime } from '@/services/api/generated';
 import type { RoutePath } from '@/services/navigation';
-import { formatDateTime, getLocalDay } from '@/utils/dates';
 import type { Tone } from '@/utils/theme';
 
 import { type AgendaEntry, isAppointment } from './agendaEntries';
@@ -22,6 +22,8 @@ interface EntryAppearance {
   shortTitle: string;
   /** The second line, where the block is tall enough. */
   subtitle: string;
+  /** Replaces `subtitle` where the entry's position does not show its time. */
+  schedule: string;
   tag?: { label: string; shortLabel?: string; icon?: IconName };
   /** Replaces a missing tag where there is no second line. */
   category?: string;
@@ -33,10 +35,9 @@ export function getEntryAppearance(
   now: Date,
   timeZone: string,
 ): EntryAppearance {
-  const timeRange = formatTimeRange(entry, timeZone);
   return isAppointment(entry)
-    ? getAppointmentAppearance(entry, timeRange, now)
-    : getBusyAppearance(entry, timeRange, timeZone);
+    ? getAppointmentAppearance(entry, formatTimeRange(entry, timeZone), now)
+    : getBusyAppearance(entry, timeZone);
 }
 
 /** Returns the accessible name of an entry. */
@@ -55,6 +56,7 @@ function getAppointmentAppearance(
     title: contact.displayName,
     shortTitle: getClientName(appointment),
     subtitle: `${name} · ${timeRange}`,
+    schedule: `${timeRange} · ${name}`,
     category: name,
     href: `/appointment/${id}`,
   };
@@ -83,22 +85,26 @@ function getAppointmentAppearance(
   return appearance;
 }
 
-function getBusyAppearance(
-  { id, source, label, startAt, endAt }: BusyTime,
-  timeRange: string,
-  timeZone: string,
-): EntryAppearance {
-  const isWithinDay = getLocalDay(startAt, timeZone) === getLocalDay(endAt, timeZone);
+function getBusyAppearance(busyTime: BusyTime, timeZone: string): EntryAppearance {
+  const { id, source, label } = busyTime;
+  const schedule = formatBusySchedule(busyTime, timeZone);
   const isTimeOff = source === 'time_off';
   const title = t(isTimeOff ? 'calendar.timeOff' : 'calendar.busy');
   return {
     tone: 'slate',
     title,
     shortTitle: isTimeOff ? t('calendar.timeOffShort') : title,
-    subtitle: isWithinDay
-      ? timeRange
-      : t('calendar.until', { time: formatDateTime(endAt, timeZone) }),
+    subtitle: schedule,
+    schedule,
     tag: label ? { label } : undefined,
     href: isTimeOff ? `/time-off/${id}` : '/settings/calendars',
   };
+}
+
+function formatBusySchedule(busyTime: BusyTime, timeZone: string): string {
+  const { isAllDay, startDay, endDay } = buildTimeOffValues(busyTime, timeZone);
+  if (isAllDay) return t('calendar.allDay');
+  return startDay === endDay
+    ? formatTimeRange(busyTime, timeZone)
+    : formatTimeOffRange(busyTime, timeZone);
 }

@@ -103,6 +103,8 @@ function SheetModal({
         // The default, useEffect, unregisters the scroll view after its node is already detached.
         focusHook={useLayoutEffect}
         keyboardShouldPersistTaps="handled"
+        // A dynamic height is measured from the content, so there a spacer makes room for the footer.
+        style={{ marginBottom: footer && isTall ? footerHeight : 0 }}
         contentContainerStyle={{
           gap: 12,
           paddingHorizontal: 16,
@@ -111,7 +113,7 @@ function SheetModal({
       >
         {!isTitleHidden && <SheetTitle title={title} onClose={onClose} />}
         {children}
-        {footer ? <View style={{ height: footerHeight }} /> : null}
+        {footer ? <View style={{ height: isTall ? 0 : footerHeight }} /> : null}
       </BottomSheetScrollView>
       {footer ? (
         <View

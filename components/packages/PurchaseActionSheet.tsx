@@ -44,7 +44,7 @@ export function PurchaseActionSheet({
   const actions: SheetAction[] = [
     { label: t('purchase.share'), icon: 'link-outline', tone: 'blue', onPress: shareSheet.onOpen },
   ];
-  if (purchase.remainingCount > 0)
+  if (!showsContact && purchase.remainingCount > 0)
     actions.push({
       label: t('purchase.book'),
       icon: 'calendar-outline',

@@ -146,7 +146,7 @@ test('crowded agenda', async ({ page, account }) => {
   await getButton(page, /Amara/).waitFor();
   await captureScreen(page, 'appointments/week-overlap');
   await getButton(page, /Amara/).click();
-  await getButton(page, /All day/).waitFor();
+  await getButton(page, 'Writing retreat · All day').waitFor();
   await captureScreen(page, 'appointments/day-overlap');
   await getButton(page, /^Amara/).click();
   await getButton(page, /^Add a video link/).waitFor();

@@ -15,7 +15,7 @@ async function captureSection(page: Page, heading: string, name: string) {
 
 test('booking types', async ({ page, demoAccount }) => {
   await openApp(page, demoAccount, '/calendar?view=hours');
-  await getVisibleText(page, /^Writing retreat/).waitFor();
+  await getVisibleText(page, /Writing retreat$/).waitFor();
   await captureScreen(page, 'bookingTypes/hours');
   await page.getByRole('tab', { name: 'Booking types' }).click();
   await captureScreen(page, 'bookingTypes/list');

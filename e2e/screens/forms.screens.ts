@@ -63,7 +63,8 @@ test('form picker', async ({ page, demoAccount }) => {
     await getButton(page, 'Done').waitFor({ state: 'hidden' });
   }
   const handle = page.getByRole('img', { name: /^Drag to reorder What/ });
-  await holdAndMove(page, handle, (await getButton(page, 'Save form').boundingBox())!.y + 10);
+  await handle.hover();
+  await holdAndMove(page, handle, (await getButton(page, 'Save form').boundingBox())!.y - 20);
   await expect(getButton(page, 'Add a question')).toBeInViewport();
   await page.mouse.up();
   await captureScreen(page, 'forms/picker-reordered');
