@@ -10,7 +10,7 @@ def match_live_contact_id(
 ) -> ColumnElement[bool]:
     """Match the rows whose contact_id is that of a live contact in workspace_id.
 
-    For a count this reads only the index of deleted contacts, whereas a join reads all contacts.
+    For many rows this reads only the index of deleted contacts, whereas a join reads all contacts.
     """
     return ~exists().where(
         Contact.id == contact_id,

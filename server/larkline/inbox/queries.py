@@ -5,7 +5,6 @@ from sqlalchemy import ColumnElement, Select, and_, or_, select, union_all
 from sqlalchemy.orm import (
     InstrumentedAttribute,
     Session,
-    contains_eager,
     defer,
     joinedload,
     selectinload,
@@ -47,7 +46,7 @@ def select_inbox(
         InboxFilter.DONE: Conversation.is_done.is_(True),
     }
     statement = select_listed_conversations(viewer.workspace_id).options(
-        contains_eager(Conversation.contact),
+        selectinload(Conversation.contact),
         joinedload(Conversation.assignee).joinedload(Membership.user),
     )
     # A search of the default view also finds conversations that are done.

@@ -11,26 +11,16 @@ from larkline.models.messaging import Channel, Conversation, Message
 
 def select_listed_conversations(workspace_id: UUID) -> Select[Conversation]:
     """Select the conversations that have a message and a live contact."""
-    return (
-        select(Conversation)
-        .join(Conversation.contact)
-        .where(
-            Conversation.workspace_id == workspace_id,
-            Conversation.last_at.is_not(None),
-            Contact.deleted_at.is_(None),
-        )
+    return select(Conversation).where(
+        Conversation.workspace_id == workspace_id,
+        Conversation.last_at.is_not(None),
+        match_live_contact_id(Conversation.contact_id, workspace_id),
     )
 
 
 def count_unread_conversations(session: Session, workspace_id: UUID) -> int:
-    return session.scalars(
-        select(func.count()).where(
-            Conversation.workspace_id == workspace_id,
-            Conversation.unread_count > 0,
-            Conversation.last_at.is_not(None),
-            match_live_contact_id(Conversation.contact_id, workspace_id),
-        )
-    ).one()
+    unread = select_listed_conversations(workspace_id).where(Conversation.unread_count > 0)
+    return session.scalars(select(func.count()).select_from(unread.subquery())).one()
 
 
 def get_or_create_conversation(
