@@ -67,7 +67,8 @@ def _get_record(session, workspace, model, **filters):
 
 
 def _get_token(url):
-    return max(urlsplit(url).path.split("/"), key=len)
+    """Return the last long path segment. An earlier one can be a workspace id."""
+    return [segment for segment in urlsplit(url).path.split("/") if len(segment) >= 32][-1]
 
 
 def _get_expires(url):
