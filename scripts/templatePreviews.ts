@@ -3,7 +3,7 @@ import path from 'node:path';
 
 const LIBRARY_DIRECTORY = 'server/larkline/funnels/template_library';
 // The default is the server that `npm run dev` starts.
-const API_URL = process.env.API_URL ?? 'http://127.0.0.1:8000';
+export const API_URL = process.env.API_URL ?? 'http://127.0.0.1:8000';
 
 export function listCategories(): string[] {
   return readdirSync(LIBRARY_DIRECTORY).sort();
