@@ -16,9 +16,7 @@ const ANIMATION_DURATION_MS = 500;
 const LARGE_TEXT_CSS = '[dir="auto"]:not(input, textarea, [style*="ionicons"]) { zoom: 1.3 }';
 
 /** Call it before the app loads: an open sheet does not follow a change of the insets. */
-export async function emulatePhoneInsets(page: Page) {}
-
-export async function emulateSafeArea(page: Page) {
+export async function emulatePhoneInsets(page: Page) {
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
 }
