@@ -6,13 +6,16 @@ import { createFunnel, saveBlocks } from '../support/funnels';
 import { connectPayments } from '../support/payments';
 import { capturePublicPage } from '../support/screenshots';
 
-test('the first template of each category', async ({ page }) => {
-  const capturedCategories = new Set<string>();
-  for (const { id, category } of (await publicApi.get('/templates')).data.items) {
-    if (capturedCategories.has(category)) continue;
-    capturedCategories.add(category);
+async function listTemplates(cursor?: string): Promise<{ id: string }[]> {
+  const { items, nextCursor } = (await publicApi.get('/templates', { params: { cursor } })).data;
+  return nextCursor ? [...items, ...(await listTemplates(nextCursor))] : items;
+}
+
+test('every template', async ({ page }) => {
+  test.slow();
+  for (const { id } of await listTemplates()) {
     await page.goto(`${API_URL}/templates/${id}/preview`);
-    await capturePublicPage(page, `pages/${category}`);
+    await capturePublicPage(page, `templates/${id}`);
   }
 });
 
