@@ -16,6 +16,7 @@ import { getBlockStyle, getGridOffset } from './gridScale';
 
 // A long block repeats its label, so that one is in view at any scroll position.
 const LABEL_INTERVAL_MINUTES = 240;
+const MAX_LANE_LABEL_LENGTH = 3;
 
 interface WeekBlockGroupProps {
   /** One block, or several that overlap. */
@@ -73,7 +74,7 @@ function BlockLabels({ block, tone, title }: BlockLabelsProps): ReactNode {
       allowFontScaling={false}
       className="flex-1 pt-3 text-center"
     >
-      {block.laneCount > 1 ? getInitials(title) : title}
+      {block.laneCount > 1 && title.length > MAX_LANE_LABEL_LENGTH ? getInitials(title) : title}
     </AppText>
   ));
 }
