@@ -22,7 +22,7 @@ export function AutomationCard({ automation }: AutomationProps): ReactNode {
       <Touchable onPress={() => router.push(`/automations/${id}`)}>
         <Row
           title={name}
-          subtitle={`${t(`triggers.${trigger.type}.label`)} · ${summarizeFilter(automation)}`}
+          subtitle={`${t(`triggers.${trigger.type}.label`)}\n${summarizeFilter(automation)}`}
           leading={<IconTile {...TRIGGER_STYLES[trigger.type]} />}
           trailing={<Badge label={t(enabled ? 'on' : 'off')} tone={enabled ? 'green' : 'slate'} />}
         />

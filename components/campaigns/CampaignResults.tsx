@@ -63,10 +63,10 @@ export function CampaignResults({ campaign }: CampaignProps): ReactNode {
               className="gap-2 p-3.5"
             >
               <View className="flex-row items-center gap-2">
-                <AppText variant="row" className="flex-1">
-                  {t(`outcomes.${outcome}`)}
-                </AppText>
-                <AppText variant="secondary">{t('people', { count })}</AppText>
+                <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+                  <AppText variant="row">{t(`outcomes.${outcome}`)}</AppText>
+                  <AppText variant="secondary">{t('people', { count })}</AppText>
+                </View>
                 <AppText variant="section">{PERCENT_FORMAT.format(fraction)}</AppText>
                 <Icon name="chevron-forward" size={18} color="muted" />
               </View>

@@ -24,6 +24,7 @@ export function MessageList({
 }: MessageListProps): ReactNode {
   const { t } = useTranslation('inbox', { keyPrefix: 'thread' });
   const list = useRef<FlashListRef<MessageResponse>>(null);
+  const isNearEnd = useRef(true);
   const messages = useMemo(() => flattenPages(query.data).reverse(), [query.data]);
   const canLoadMore = query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError;
 
@@ -39,7 +40,10 @@ export function MessageList({
     );
   return (
     // The keyboard and a growing composer shrink the list, which would hide the newest message.
-    <View className="flex-1" onLayout={() => list.current?.scrollToEnd({ animated: false })}>
+    <View
+      className="flex-1"
+      onLayout={() => isNearEnd.current && list.current?.scrollToEnd({ animated: false })}
+    >
       <FlashList
         ref={list}
         data={messages}
@@ -52,6 +56,10 @@ export function MessageList({
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: 0.3,
+        }}
+        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+          const hiddenHeight = contentSize.height - contentOffset.y - layoutMeasurement.height;
+          isNearEnd.current = hiddenHeight < layoutMeasurement.height;
         }}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"

@@ -10,8 +10,8 @@ export function OptOutHint({ value, onChange }: FieldBinding<string>): ReactNode
   if (!value.trim() || value.includes('STOP')) return null;
   return (
     <Notice
-      tone="blue"
-      icon="information-circle-outline"
+      tone="amber"
+      icon="hand-left-outline"
       message={t('hint')}
       action={{ label: t('add'), onPress: () => onChange(`${value.trimEnd()} ${t('wording')}`) }}
     />

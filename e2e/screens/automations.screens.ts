@@ -80,7 +80,7 @@ test('empty and incomplete states', async ({ page, account }) => {
   await captureScreen(page, 'automations/run-log-empty');
   await page.getByRole('tab', { name: 'Steps' }).click();
   await getButton(page, /^When a form/).click();
-  await pressAndCapture(page, /Tap to choose/, 'trigger-types');
+  await pressAndCapture(page, /Tap to change/, 'trigger-types');
 });
 
 test('long content', async ({ page, account }) => {

@@ -123,6 +123,8 @@ test('long content', async ({ page, account }) => {
     await expect(getVisibleText(page, /Message 1\./)).toBeVisible({ timeout: 500 });
   }).toPass();
   await captureScreen(page, 'inbox/state-older-messages');
+  // A resize must not move a reader of older messages to the newest one.
+  await expect(getVisibleText(page, /Message 55/)).not.toBeInViewport();
 });
 
 test('saved replies', async ({ page, demoAccount }) => {
