@@ -26,6 +26,7 @@ from tests.smtp_server import RecordingHandler, run_smtp_server
 
 BATCH_SIZE = BATCH_SIZES[MessagePriority.MARKETING]
 RECIPIENT_COUNT = 3 * BATCH_SIZE
+CONNECTION_COUNT = 16
 
 
 class BlockingHandler(RecordingHandler):
@@ -54,7 +55,7 @@ def insert_contacts(session, workspace):
 def run_worker(settings, smtp_server):
     command = [sys.executable, "-m", "celery", "--app=larkline.worker", "worker", "--pool=solo"]
     variables = build_worker_variables(settings, smtp_server.port) | {
-        "SMTP_MAX_CONNECTION_COUNT": "1"
+        "SMTP_MAX_CONNECTION_COUNT": str(CONNECTION_COUNT)
     }
     return run_program(command, signal.SIGKILL, env=variables, cwd=SERVER_DIRECTORY)
 
@@ -75,8 +76,8 @@ def test_killed_worker_causes_no_duplicate_or_missing_recipient(
         wait_until(lambda: session.scalar(select(Message.id).limit(1)))
         for _ in range(2):
             celery_app.send_task("send_due_messages")
-        # Each worker has one connection, so both are now inside a batch.
-        wait_until(lambda: len(handler.contents) == 2)
+        # Both workers are now inside the first group of a batch.
+        wait_until(lambda: len(handler.contents) == 2 * CONNECTION_COUNT)
 
         killed_worker.kill()
         handler.is_released.set()
@@ -88,4 +89,7 @@ def test_killed_worker_causes_no_duplicate_or_missing_recipient(
     addresses = [message_from_bytes(content)["To"] for content in handler.contents]
     addresses += [item.to for item in outbox.list_items()]
     assert len(addresses) == len(set(addresses)) == RECIPIENT_COUNT
-    assert fetch_outcome_counts(client, campaign) == {"sent": RECIPIENT_COUNT - 1, "failed": 1}
+    assert fetch_outcome_counts(client, campaign) == {
+        "sent": RECIPIENT_COUNT - CONNECTION_COUNT,
+        "failed": CONNECTION_COUNT,
+    }
