@@ -9,12 +9,12 @@ from larkline.campaigns import tasks as campaigns_tasks
 from larkline.checkout import tasks as checkout_tasks
 from larkline.contact_imports import tasks as contact_imports_tasks
 from larkline.contact_lifecycle import tasks as contact_lifecycle_tasks
-from larkline.contacts import tasks as contacts_tasks
 from larkline.courses import tasks as courses_tasks
 from larkline.domains import tasks as domains_tasks
 from larkline.inbox import tasks as inbox_tasks
 from larkline.messaging import tasks as messaging_tasks
 from larkline.payments import tasks as payments_tasks
+from larkline.row_counts import tasks as row_counts_tasks
 from larkline.runtime.context import Runtime
 from larkline.runtime.jobs import PeriodicJob
 
@@ -25,7 +25,7 @@ PERIODIC_JOBS = [
     *courses_tasks.PERIODIC_JOBS,
     *campaigns_tasks.PERIODIC_JOBS,
     *messaging_tasks.PERIODIC_JOBS,
-    *contacts_tasks.PERIODIC_JOBS,
+    *row_counts_tasks.PERIODIC_JOBS,
     *contact_lifecycle_tasks.PERIODIC_JOBS,
     *contact_imports_tasks.PERIODIC_JOBS,
     *availability_tasks.PERIODIC_JOBS,

@@ -18,13 +18,14 @@ from dev.providers import create_fake_providers
 from dev.settings import DevSettings
 from dev.store import DevStore
 from larkline.models.base import Base
+from larkline.models.row_counts import RowCountDelta
 from larkline.runtime.context import create_runtime
 from tests.clock import FixedClock
 from tests.factories.workspaces import build_auth_headers, create_workspace, get_owner
 
-DELETE_ALL_ROWS = ";".join(
-    f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables)
-)
+# A deletion from another table appends to row_count_deltas, so that table is emptied again last.
+DELETION_ORDER = [*reversed(Base.metadata.sorted_tables), RowCountDelta.__table__]
+DELETE_ALL_ROWS = ";".join(f"DELETE FROM {table.name}" for table in DELETION_ORDER)
 
 hypothesis_settings.register_profile(
     "seeded", derandomize=True, deadline=None, max_examples=60, database=None

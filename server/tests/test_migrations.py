@@ -8,7 +8,7 @@ from dev.databases import (
 )
 from larkline.core.database import create_database_engine
 from larkline.models.base import Base
-from larkline.models.counts import ContactCountDelta, TagCountDelta
+from larkline.models.row_counts import RowCountDelta
 
 # Three tagged contacts, of which one is deleted.
 REVISION_0002_ROWS = """
@@ -49,6 +49,7 @@ def test_migrated_schema_matches_the_models(session):
     assert compare_metadata(MigrationContext.configure(session.connection()), Base.metadata) == []
 
 
-@pytest.mark.parametrize("model", [ContactCountDelta, TagCountDelta])
-def test_upgrade_counts_the_live_contacts(upgraded_connection, model):
-    assert upgraded_connection.scalars(select(model.delta)).all() == [2]
+def test_upgrade_counts_the_live_contacts(upgraded_connection):
+    rows = upgraded_connection.execute(select(RowCountDelta.table_name, RowCountDelta.delta))
+
+    assert sorted(rows) == [("contact_tags", 2), ("contacts", 2)]

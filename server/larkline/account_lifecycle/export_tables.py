@@ -11,13 +11,14 @@ from larkline.models.workspaces import Membership, Workspace
 
 SECRET_COLUMN_NAME = re.compile(r"hash|encrypted|credential|password|secret|token")
 # A checkout URL can hold the gateway's client secret, and a return URL holds a signed token.
-OMITTED_COLUMN_NAMES = {"workspace_id", "search_text", "checkout_url", "return_url"}
-OMITTED_TABLE_NAMES = {
-    "workspace_exports",
-    "pending_social_messages",
-    "contact_count_deltas",
-    "tag_count_deltas",
+OMITTED_COLUMN_NAMES = {
+    "workspace_id",
+    "search_text",
+    "is_contact_live",
+    "checkout_url",
+    "return_url",
 }
+OMITTED_TABLE_NAMES = {"workspace_exports", "pending_social_messages"}
 
 
 def build_export_queries(workspace_id: UUID) -> dict[str, Executable]:

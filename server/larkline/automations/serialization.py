@@ -3,7 +3,6 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from larkline.automations.problems import list_problems
@@ -15,9 +14,9 @@ from larkline.models.automations import (
     Automation,
     AutomationRun,
     RunLogEntry,
-    RunOutcome,
     RunStatus,
 )
+from larkline.row_counts.queries import select_row_counts
 
 
 @dataclass
@@ -63,25 +62,15 @@ def serialize_automations(
 
 def _load_statistics(session: Session, automation_ids: list[UUID]) -> dict[UUID, RunStatistics]:
     statistics_by_id: dict[UUID, RunStatistics] = defaultdict(RunStatistics)
-    run_keys = (AutomationRun.automation_id, AutomationRun.status, AutomationRun.step_id)
-    for row in session.execute(
-        select(*run_keys, func.count().label("run_count"))
-        .where(AutomationRun.automation_id.in_(automation_ids))
-        .group_by(*run_keys)
-    ):
-        statistics = statistics_by_id[row.automation_id]
-        statistics.count_by_status[row.status] += row.run_count
-        if row.status in ACTIVE_RUN_STATUSES:
-            statistics.active_count_by_step_id[row.step_id] += row.run_count
-    entry_keys = (RunLogEntry.automation_id, RunLogEntry.step_id)
-    for entry in session.execute(
-        select(*entry_keys, func.count().label("sent_count"))
-        .where(
-            RunLogEntry.automation_id.in_(automation_ids), RunLogEntry.outcome == RunOutcome.SENT
-        )
-        .group_by(*entry_keys)
-    ):
-        statistics_by_id[entry.automation_id].sent_count_by_step_id[entry.step_id] = (
-            entry.sent_count
-        )
+    run_counts = select_row_counts(
+        AutomationRun, automation_ids, AutomationRun.status, AutomationRun.step_id
+    )
+    for automation_id, status, step_id, run_count in session.execute(run_counts):
+        statistics = statistics_by_id[automation_id]
+        statistics.count_by_status[status] += run_count
+        if status in ACTIVE_RUN_STATUSES:
+            statistics.active_count_by_step_id[step_id] += run_count
+    sent_counts = select_row_counts(RunLogEntry, automation_ids, RunLogEntry.step_id)
+    for automation_id, step_id, sent_count in session.execute(sent_counts):
+        statistics_by_id[automation_id].sent_count_by_step_id[step_id] = sent_count
     return statistics_by_id

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, literal, select, true, union_all
+from sqlalchemy import ColumnElement, and_, func, literal, select, union_all
 from sqlalchemy.orm import Session
 
 from larkline.campaigns.queueing import IS_UNPROCESSED
@@ -13,6 +13,7 @@ from larkline.messaging.leases import requeue_failed_messages
 from larkline.models.campaigns import Campaign, CampaignRecipient, CampaignStatus
 from larkline.models.messaging import Message, MessageStatus
 from larkline.providers.errors import DELIVERY_UNKNOWN_CODE, INVALID_ADDRESS_CODE
+from larkline.row_counts.queries import load_row_counts
 
 IS_FAILED = Message.status == MessageStatus.FAILED
 IS_UNCONFIRMED = and_(IS_FAILED, Message.error_code == DELIVERY_UNKNOWN_CODE)
@@ -36,7 +37,6 @@ CONDITIONS_BY_COUNT_NAME: dict[str, list[ColumnElement[bool]]] = {
     **{f"{outcome}_count": conditions for outcome, conditions in CONDITIONS_BY_OUTCOME.items()},
     "retryable_count": [IS_RETRYABLE],
     "unconfirmed_count": [IS_UNCONFIRMED],
-    "recipient_count": [true()],
 }
 
 
@@ -70,7 +70,10 @@ def count_outcomes(session: Session, campaign_ids: Collection[UUID]) -> dict[UUI
     counts_by_id = {key: dict.fromkeys(CONDITIONS_BY_COUNT_NAME, 0) for key in campaign_ids}
     for campaign_id, count_name, count in session.execute(statement):
         counts_by_id[campaign_id][count_name] += count
-    return {key: _build_counts(**counts) for key, counts in counts_by_id.items()}
+    recipient_counts = load_row_counts(session, CampaignRecipient, campaign_ids)
+    return {
+        key: _build_counts(recipient_counts[key], **counts) for key, counts in counts_by_id.items()
+    }
 
 
 def _build_counts(recipient_count: int, **counts: int) -> CampaignCounts:

@@ -9,12 +9,12 @@ from larkline.automations.stopping import cancel_contact_runs, count_contact_run
 from larkline.bookings.cancellation import cancel_appointment
 from larkline.bookings.locking import lock_calendar
 from larkline.bookings.queries import select_upcoming_appointments
+from larkline.contact_lifecycle.counted_rows import mark_counted_rows
 from larkline.contact_lifecycle.schemas import ContactDeletionPreview
 from larkline.core.id_arrays import match_ids
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.models.bookings import Appointment
 from larkline.models.contacts import Contact
-from larkline.tags.assignments import set_tags_counted
 
 
 def build_deletion_preview(
@@ -46,7 +46,7 @@ def soft_delete_contacts(
         )
         .values(deleted_at=now)
     )
-    set_tags_counted(session, contact_ids, is_counted=False)
+    mark_counted_rows(session, contact_ids, is_contact_live=False)
     invalidate_topics(session, workspace_id, *Topic)
 
 

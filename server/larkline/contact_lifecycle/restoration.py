@@ -4,12 +4,12 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.orm import Session, aliased
 
+from larkline.contact_lifecycle.counted_rows import mark_counted_rows
 from larkline.contact_lifecycle.merging import merge_into_contact
 from larkline.contacts.matching import find_matching_contact, lock_contact_address
 from larkline.core.errors import NotFoundError
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.models.contacts import Contact
-from larkline.tags.assignments import set_tags_counted
 
 RETENTION_PERIOD = timedelta(days=30)
 
@@ -25,13 +25,13 @@ def restore_deleted_contact(session: Session, contact: Contact, now: datetime) -
     if contact.deleted_at <= now - RETENTION_PERIOD:
         raise NotFoundError(f"Contact id={contact.id} is past its retention period")
     lock_contact_address(session, contact.workspace_id, contact.email)
+    mark_counted_rows(session, [contact.id], is_contact_live=True)
     email_owner = find_matching_contact(session, contact.workspace_id, contact.email, phone=None)
     if email_owner is not None:
         session.refresh(email_owner, with_for_update=True)
         merge_into_contact(session, contact, email_owner, now)
         return email_owner
     contact.deleted_at = None
-    set_tags_counted(session, [contact.id], is_counted=True)
     invalidate_topics(session, contact.workspace_id, *Topic)
     return contact
 
@@ -50,7 +50,7 @@ def restore_deleted_contacts(
         .values(deleted_at=None)
         .returning(Contact.id)
     ).all()
-    set_tags_counted(session, restored_ids, is_counted=True)
+    mark_counted_rows(session, restored_ids, is_contact_live=True)
     remaining_contacts = session.scalars(
         select(Contact).where(condition).order_by(Contact.deleted_at.desc()).with_for_update()
     ).all()

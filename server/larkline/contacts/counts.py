@@ -1,17 +1,16 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, func, insert, select, tuple_
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from larkline.contacts.filters import ContactFilterQuery, compile_filter
 from larkline.models.contacts import Contact, Stage
-from larkline.models.counts import ContactCountDelta, CountDelta
 from larkline.models.workspaces import Workspace
+from larkline.row_counts.queries import ROW_COUNT, select_row_counts
 from larkline.segments.counts import count_matching_contacts
 
 MAX_SOURCE_COUNT = 100
-STORED_COUNT = func.sum(ContactCountDelta.delta)
 
 
 def count_filtered_contacts(
@@ -24,36 +23,24 @@ def count_filtered_contacts(
 
 def load_stage_counts(
     session: Session, workspace: Workspace, query: ContactFilterQuery, now: datetime
-) -> dict[Stage, int]:
+) -> dict[str, int]:
     if query.is_empty:
-        statement = select(ContactCountDelta.stage, STORED_COUNT).where(
-            ContactCountDelta.workspace_id == workspace.id
-        )
+        statement = select_row_counts(Contact, [workspace.id], Contact.stage)
     else:
-        condition = compile_filter(session, workspace, query, now)
-        statement = select(Contact.stage, func.count()).where(condition)
-    return dict.fromkeys(Stage, 0) | dict(session.execute(statement.group_by("stage")).all())
+        statement = (
+            select(Contact.stage, func.count().label("row_count"))
+            .where(compile_filter(session, workspace, query, now))
+            .group_by(Contact.stage)
+        )
+    return dict.fromkeys(Stage, 0) | {
+        row.stage: row.row_count for row in session.execute(statement)
+    }
 
 
 def list_common_sources(session: Session, workspace_id: UUID) -> list[str]:
-    return list(
-        session.scalars(
-            select(ContactCountDelta.source)
-            .where(ContactCountDelta.workspace_id == workspace_id, ContactCountDelta.source != "")
-            .group_by(ContactCountDelta.source)
-            .having(STORED_COUNT > 0)
-            .order_by(STORED_COUNT.desc(), ContactCountDelta.source)
-            .limit(MAX_SOURCE_COUNT)
-        )
+    counts = select_row_counts(Contact, [workspace_id], Contact.source)
+    source = counts.selected_columns.source
+    rows = session.execute(
+        counts.where(source != "").order_by(ROW_COUNT.desc(), source).limit(MAX_SOURCE_COUNT)
     )
-
-
-def merge_count_deltas(session: Session, model: type[CountDelta]) -> None:
-    """Replace the deltas of each count that has several with their sum."""
-    keys = [column for column in model.__table__.columns if column.name not in ("id", "delta")]
-    repeated_keys = select(*keys).group_by(*keys).having(func.count() > 1)
-    deleted = delete(model).where(tuple_(*keys).in_(repeated_keys)).returning(*keys, model.delta)
-    *deleted_keys, deleted_delta = deleted.cte().columns
-    total = func.sum(deleted_delta)
-    totals = select(*deleted_keys, total).group_by(*deleted_keys).having(total != 0)
-    session.execute(insert(model).from_select([*keys, model.delta], totals))
+    return [row.source for row in rows]

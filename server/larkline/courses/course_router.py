@@ -38,7 +38,7 @@ def list_courses(
     courses, next_cursor = fetch_page(
         session, statement, [Course.created_at, Course.id], cursor, descending=True
     )
-    return Page(items=serialize_courses(session, workspace.id, courses), next_cursor=next_cursor)
+    return Page(items=serialize_courses(session, courses), next_cursor=next_cursor)
 
 
 @router.post("", status_code=201)
@@ -50,7 +50,7 @@ def create_course(
     if course is None:
         course = Course(id=body.id, workspace_id=workspace.id, created_at=now)
         _save_fields(session, course, body, now)
-    return serialize_courses(session, workspace.id, [course])[0]
+    return serialize_courses(session, [course])[0]
 
 
 @router.get("/{course_id}")
@@ -58,7 +58,7 @@ def get_course(
     course_id: UUID, workspace: CurrentWorkspace, session: DatabaseSession
 ) -> CourseResponse:
     course = get_workspace_record(session, Course, workspace.id, course_id)
-    return serialize_courses(session, workspace.id, [course])[0]
+    return serialize_courses(session, [course])[0]
 
 
 @router.put("/{course_id}")
@@ -71,7 +71,7 @@ def update_course(
 ) -> CourseResponse:
     course = get_workspace_record(session, Course, workspace.id, course_id)
     _save_fields(session, course, body, now)
-    return serialize_courses(session, workspace.id, [course])[0]
+    return serialize_courses(session, [course])[0]
 
 
 @router.put("/{course_id}/published")
@@ -83,7 +83,7 @@ def set_course_published(
 ) -> CourseResponse:
     course = get_workspace_record(session, Course, workspace.id, course_id)
     course.is_published = body.is_published
-    return serialize_courses(session, workspace.id, [course])[0]
+    return serialize_courses(session, [course])[0]
 
 
 @router.delete("/{course_id}", status_code=204)

@@ -1,11 +1,8 @@
 from collections.abc import Sequence
 from datetime import datetime
-from uuid import UUID
 
-from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from larkline.contacts.live_references import match_live_contact_id
 from larkline.courses.lesson_schemas import LessonRecord, LessonResponse
 from larkline.courses.links import build_course_url, build_cover_url, build_portal_url
 from larkline.courses.schemas import CourseResponse, EnrollmentFields, EnrollmentResponse
@@ -16,16 +13,15 @@ from larkline.enrollments.progress import (
 )
 from larkline.media.storage import build_signed_media_url
 from larkline.models.courses import Course, Enrollment, Lesson
+from larkline.row_counts.queries import load_row_counts
 from larkline.runtime.context import get_settings
 
 
-def serialize_courses(
-    session: Session, workspace_id: UUID, courses: Sequence[Course]
-) -> list[CourseResponse]:
+def serialize_courses(session: Session, courses: Sequence[Course]) -> list[CourseResponse]:
     settings = get_settings(session)
     course_ids = [course.id for course in courses]
     lesson_counts = count_published_lessons(session, course_ids)
-    member_counts = _count_members(session, workspace_id, course_ids)
+    member_counts = load_row_counts(session, Enrollment, course_ids)
     return [
         CourseResponse(
             id=course.id,
@@ -39,7 +35,7 @@ def serialize_courses(
             access_tag=course.access_tag.name if course.access_tag else None,
             is_published=course.is_published,
             lesson_count=lesson_counts[course.id],
-            member_count=member_counts.get(course.id, 0),
+            member_count=member_counts[course.id],
             url=build_course_url(settings, course.id),
             portal_url=build_portal_url(settings, course.workspace_id),
             created_at=course.created_at,
@@ -74,16 +70,3 @@ def serialize_enrollments(
         )
         for item in enrollments
     ]
-
-
-def _count_members(session: Session, workspace_id: UUID, course_ids: list[UUID]) -> dict[UUID, int]:
-    rows = session.execute(
-        select(Enrollment.course_id, func.count())
-        .where(
-            Enrollment.course_id.in_(course_ids),
-            Enrollment.revoked_at.is_(None),
-            match_live_contact_id(Enrollment.contact_id, workspace_id),
-        )
-        .group_by(Enrollment.course_id)
-    )
-    return dict(rows.all())

@@ -4,13 +4,14 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Text, any_, func, literal, select, update
+from sqlalchemy import Text, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from larkline.core.id_arrays import build_id_array, match_ids
+from larkline.core.id_arrays import match_ids
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.events.recording import record_events
+from larkline.models.contacts import Contact
 from larkline.models.courses import Course, Enrollment, EnrollmentSource
 from larkline.models.events import EventType
 
@@ -30,7 +31,6 @@ def grant_course(
     Only a contact that had no access gets an event and an invitation.
     """
     session.flush()
-    id_array = build_id_array(contact_ids)
     values = {
         "workspace_id": course.workspace_id,
         "course_id": course.id,
@@ -41,12 +41,13 @@ def grant_course(
     }
     rows = select(
         func.gen_random_uuid(),
-        func.unnest(id_array),
+        Contact.id,
+        Contact.deleted_at.is_(None),
         *(literal(value, Enrollment.__table__.c[name].type) for name, value in values.items()),
-    )
+    ).where(match_ids(Contact.id, contact_ids))
     enrolled_ids = session.scalars(
         insert(Enrollment)
-        .from_select(["id", "contact_id", *values], rows)
+        .from_select(["id", "contact_id", "is_contact_live", *values], rows)
         .on_conflict_do_update(
             index_elements=[Enrollment.contact_id, Enrollment.course_id],
             set_=values,
@@ -58,7 +59,7 @@ def grant_course(
         update(Enrollment)
         .where(
             Enrollment.course_id == course.id,
-            Enrollment.contact_id == any_(id_array),
+            match_ids(Enrollment.contact_id, contact_ids),
             ~Enrollment.sources.contains([source.value]),
         )
         .values(sources=func.array_append(Enrollment.sources, literal(source.value, Text)))

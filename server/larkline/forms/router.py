@@ -31,7 +31,7 @@ def list_forms(
     forms, next_cursor = fetch_page(
         session, statement, [Form.created_at, Form.id], cursor, descending=True
     )
-    return Page(items=serialize_forms(session, workspace.id, forms), next_cursor=next_cursor)
+    return Page(items=serialize_forms(session, forms), next_cursor=next_cursor)
 
 
 @router.post("/forms", status_code=201)
@@ -43,14 +43,12 @@ def create_form(
         form = Form(id=body.id, workspace_id=workspace.id, fields=[], created_at=now)
         _apply_update(session, form, body)
         session.add(form)
-    return serialize_forms(session, workspace.id, [form])[0]
+    return serialize_forms(session, [form])[0]
 
 
 @router.get("/forms/{form_id}")
 def get_form(form_id: UUID, workspace: CurrentWorkspace, session: DatabaseSession) -> FormResponse:
-    return serialize_forms(session, workspace.id, [get_live_form(session, workspace.id, form_id)])[
-        0
-    ]
+    return serialize_forms(session, [get_live_form(session, workspace.id, form_id)])[0]
 
 
 @router.put("/forms/{form_id}")
@@ -59,7 +57,7 @@ def update_form(
 ) -> FormResponse:
     form = get_live_form(session, workspace.id, form_id)
     _apply_update(session, form, body)
-    return serialize_forms(session, workspace.id, [form])[0]
+    return serialize_forms(session, [form])[0]
 
 
 @router.delete("/forms/{form_id}", status_code=204)

@@ -1,32 +1,28 @@
 from collections.abc import Sequence
-from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from larkline.contacts.live_references import match_live_contact_id
 from larkline.contacts.summary import ContactSummary
 from larkline.forms.answers import list_labeled_answers
 from larkline.forms.fields import parse_fields
 from larkline.forms.schemas import FormEntryResponse, FormResponse
 from larkline.models.availability import BookingType
 from larkline.models.forms import Form, FormEntry
+from larkline.row_counts.queries import load_row_counts
 
 
-def serialize_forms(
-    session: Session, workspace_id: UUID, forms: Sequence[Form]
-) -> list[FormResponse]:
+def serialize_forms(session: Session, forms: Sequence[Form]) -> list[FormResponse]:
     form_ids = [form.id for form in forms]
-    entry_totals = session.execute(
-        select(FormEntry.form_id, func.count(), func.max(FormEntry.created_at))
-        .where(
-            FormEntry.form_id.in_(form_ids),
-            match_live_contact_id(FormEntry.contact_id, workspace_id),
-        )
-        .group_by(FormEntry.form_id)
-    ).all()
-    entry_counts = {form_id: count for form_id, count, _ in entry_totals}
-    last_entry_times = {form_id: created_at for form_id, _, created_at in entry_totals}
+    entry_counts = load_row_counts(session, FormEntry, form_ids)
+    last_entry_at = (
+        select(func.max(FormEntry.created_at))
+        .where(FormEntry.form_id == Form.id, FormEntry.is_contact_live)
+        .scalar_subquery()
+    )
+    last_entry_times = dict(
+        session.execute(select(Form.id, last_entry_at).where(Form.id.in_(form_ids))).all()
+    )
     booking_types = session.execute(
         select(BookingType.form_id, BookingType.name)
         .where(BookingType.form_id.in_(form_ids), BookingType.archived_at.is_(None))
@@ -38,8 +34,8 @@ def serialize_forms(
             workspace_id=form.workspace_id,
             name=form.name,
             fields=parse_fields(form),
-            entry_count=entry_counts.get(form.id, 0),
-            last_entry_at=last_entry_times.get(form.id),
+            entry_count=entry_counts[form.id],
+            last_entry_at=last_entry_times[form.id],
             booking_type_names=[name for form_id, name in booking_types if form_id == form.id],
             created_at=form.created_at,
         )

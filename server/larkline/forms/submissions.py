@@ -30,6 +30,7 @@ def submit_form(
         workspace_id=form.workspace_id,
         form_id=form.id,
         contact_id=contact.id,
+        is_contact_live=contact.deleted_at is None,
         fields=form.fields,
         answers=answers,
         source=source,

@@ -68,9 +68,6 @@ class AutomationVersion(Base):
 
 class RunLogEntry(Base):
     __tablename__ = "run_log_entries"
-    __table_args__ = (
-        Index(None, "automation_id", "step_id", postgresql_where=text("outcome = 'sent'")),
-    )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     run_id: Mapped[UUID] = mapped_column(
@@ -98,7 +95,7 @@ class AutomationRun(WorkspaceRecord):
         ),
         Index(None, "workspace_id", "started_at", "id"),
         Index(None, "automation_id", "started_at", "id"),
-        Index(None, "automation_id", "status", "step_id"),
+        Index(None, "automation_id", "status"),
         Index(None, "resume_at", postgresql_where=text("resume_at IS NOT NULL")),
         Index(None, "message_id", postgresql_where=text("message_id IS NOT NULL")),
     )

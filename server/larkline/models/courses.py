@@ -10,6 +10,7 @@ from larkline.core.invalidation import Topic
 from larkline.models.base import Base, WorkspaceRecord
 from larkline.models.contacts import Contact
 from larkline.models.media import Media
+from larkline.models.row_counts import CountedContactRow
 from larkline.models.tags import Tag
 
 
@@ -95,7 +96,7 @@ class Lesson(WorkspaceRecord):
     file: Mapped[Media | None] = relationship(foreign_keys=file_media_id)
 
 
-class Enrollment(WorkspaceRecord):
+class Enrollment(CountedContactRow, WorkspaceRecord):
     """A contact's access to a course. The row outlives a revocation, so that progress is kept."""
 
     __tablename__ = "enrollments"

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from larkline.core.invalidation import Topic
 from larkline.models.base import WorkspaceRecord
 from larkline.models.contacts import Contact
+from larkline.models.row_counts import CountedContactRow
 
 
 class Form(WorkspaceRecord):
@@ -21,7 +22,7 @@ class Form(WorkspaceRecord):
     deleted_at: Mapped[datetime | None]
 
 
-class FormEntry(WorkspaceRecord):
+class FormEntry(CountedContactRow, WorkspaceRecord):
     __tablename__ = "form_entries"
     __table_args__ = (Index(None, "form_id", "created_at", "id", "contact_id"),)
     invalidation_topic = Topic.FORMS

@@ -1,10 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, true
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from larkline.core.invalidation import Topic
 from larkline.models.base import Base, WorkspaceRecord
+from larkline.models.row_counts import CountedContactRow
 
 
 class Tag(WorkspaceRecord):
@@ -17,7 +18,7 @@ class Tag(WorkspaceRecord):
     normalized_name: Mapped[str]
 
 
-class ContactTag(Base):
+class ContactTag(CountedContactRow, Base):
     __tablename__ = "contact_tags"
     __table_args__ = (Index(None, "tag_id", "contact_id"),)
 
@@ -29,5 +30,3 @@ class ContactTag(Base):
     )
     # The import that added the tag, so that its undo can remove it.
     import_id: Mapped[UUID | None]
-    # False while the contact is deleted, which takes it out of the tag's count in models.counts.
-    is_counted: Mapped[bool] = mapped_column(server_default=true())

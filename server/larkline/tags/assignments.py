@@ -4,11 +4,11 @@ from collections.abc import Collection, Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, any_, delete, func, literal, select, update
+from sqlalchemy import ARRAY, Text, any_, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from larkline.core.id_arrays import build_id_array, match_ids
+from larkline.core.id_arrays import build_id_array
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.enrollments.tag_access import grant_tag_courses, revoke_tag_courses
 from larkline.events.recording import record_events
@@ -38,7 +38,7 @@ def add_tags(
         )
         tagged_ids = session.scalars(
             insert(ContactTag)
-            .from_select(["contact_id", "tag_id", "is_counted"], rows)
+            .from_select(["contact_id", "tag_id", "is_contact_live"], rows)
             .on_conflict_do_nothing()
             .returning(ContactTag.contact_id)
         ).all()
@@ -68,16 +68,6 @@ def transfer_tags(session: Session, source_contact_id: UUID, target_contact_id: 
         insert(ContactTag).from_select(["contact_id", "tag_id"], rows).on_conflict_do_nothing()
     )
     session.execute(delete(ContactTag).where(is_source_row))
-
-
-def set_tags_counted(session: Session, contact_ids: Collection[UUID], *, is_counted: bool) -> None:
-    """Take deleted contacts out of the counts of their tags, or put restored ones back."""
-    session.execute(
-        update(ContactTag)
-        .where(match_ids(ContactTag.contact_id, contact_ids))
-        .values(is_counted=is_counted)
-        .execution_options(synchronize_session=False)
-    )
 
 
 def _record_change(

@@ -11,9 +11,10 @@ def upgrade() -> None:
     op.drop_index(op.f("ix_conversations_unread"))
     op.drop_index(op.f("ix_form_entries_form_id_created_at_id"))
     op.drop_index(op.f("ix_funnel_conversions_page_id"))
+    op.drop_index(op.f("ix_run_log_entries_automation_id_step_id"))
 
     op.create_index(None, "automation_runs", ["workspace_id", "started_at", "id"])
-    op.create_index(None, "automation_runs", ["automation_id", "status", "step_id"])
+    op.create_index(None, "automation_runs", ["automation_id", "status"])
     op.create_index(None, "conversations", ["workspace_id", "channel", "last_at", "id"])
     op.create_index(None, "enrollments", ["workspace_id", "granted_at", "id"])
     op.create_index(None, "form_entries", ["form_id", "created_at", "id", "contact_id"])

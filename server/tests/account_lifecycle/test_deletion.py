@@ -7,6 +7,7 @@ from larkline.media.storage import get_workspace_directory
 from larkline.models.base import Base
 from larkline.models.payments import Refund, RefundStatus
 from larkline.models.workspaces import Role, Workspace
+from larkline.row_counts.tasks import compact_row_counts
 from tests.clock import NOW
 from tests.factories.payments import create_payment
 from tests.factories.team import create_membership, create_user_client
@@ -70,6 +71,7 @@ def test_purging_the_demo_workspace_empties_every_tenant_table(runtime, session)
 
     purge_workspace(session, *list_workspace_ids(session))
     session.commit()
+    compact_row_counts(runtime)
 
     nonempty_table_names = {
         table.name

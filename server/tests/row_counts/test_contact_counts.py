@@ -1,9 +1,9 @@
 import pytest
 from sqlalchemy import delete, select, update
 
-from larkline.contacts.tasks import compact_counts
 from larkline.models.contacts import Contact, Stage
-from larkline.models.counts import ContactCountDelta, TagCountDelta
+from larkline.models.row_counts import RowCountDelta
+from larkline.row_counts.tasks import compact_row_counts
 from larkline.tags.assignments import add_tags
 from larkline.tags.names import get_or_create_tags
 from tests.clock import NOW
@@ -42,6 +42,15 @@ def test_counts_include_contacts_restored_together(client, contacts):
     client.post("/contact-deletions", json={"selection": {"filter": {}}})
 
     client.post("/contact-restorations", json={"deletedAt": None})
+
+    assert get_counts(client) == {"total": 3, "vip": 3}
+
+
+def test_a_contact_restored_into_its_successor_counts_once(client, session, workspace, contacts):
+    client.delete(f"/contacts/{contacts[0].id}")
+    create_contact(session, workspace, email=contacts[0].email)
+
+    client.post(f"/contacts/{contacts[0].id}/restore")
 
     assert get_counts(client) == {"total": 3, "vip": 3}
 
@@ -94,18 +103,17 @@ def test_a_source_that_no_contact_has_is_not_listed(client, session, contacts):
     assert client.get("/contacts/sources").json()["items"] == ["Webinar"]
 
 
-@pytest.mark.parametrize("model", [ContactCountDelta, TagCountDelta])
-def test_compaction_leaves_one_row_per_count(runtime, session, contacts, model):
-    compact_counts(runtime)
+def test_compaction_leaves_one_row_per_count(runtime, session, contacts):
+    compact_row_counts(runtime)
 
-    assert session.scalars(select(model.delta)).all() == [3]
+    rows = session.execute(select(RowCountDelta.table_name, RowCountDelta.delta))
+    assert sorted(rows) == [("contact_tags", 3), ("contacts", 3)]
 
 
-@pytest.mark.parametrize("model", [ContactCountDelta, TagCountDelta])
-def test_compaction_deletes_a_count_of_zero(runtime, session, contacts, model):
+def test_compaction_deletes_a_count_of_zero(runtime, session, contacts):
     session.execute(delete(Contact))
     session.commit()
 
-    compact_counts(runtime)
+    compact_row_counts(runtime)
 
-    assert session.scalars(select(model.delta)).all() == []
+    assert session.scalars(select(RowCountDelta)).all() == []
