@@ -42,6 +42,8 @@ timeoutManager.setTimeoutProvider({
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(async () => {
+  jest.spyOn(console, 'error').mockClear();
+  jest.spyOn(console, 'warn').mockClear();
   // The test renderer has no native views, and a bottom sheet needs its scroll view's handle.
   jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
   onlineManager.setOnline(true);
@@ -51,4 +53,6 @@ beforeEach(async () => {
 afterEach(async () => {
   // The automatic cleanup first yields to the event loop, where pending updates run outside act().
   await cleanupAsync();
+  expect(console.error).not.toHaveBeenCalled();
+  expect(console.warn).not.toHaveBeenCalled();
 });
