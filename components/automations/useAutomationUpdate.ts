@@ -1,16 +1,10 @@
-import {
-  type MutationMeta,
-  type UseMutationResult,
-  useMutation,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { type MutationMeta, type UseMutationResult, useMutation } from '@tanstack/react-query';
 
 import {
   type AutomationResponse,
   type AutomationUpdate,
   updateAutomation,
 } from '@/services/api/generated';
-import { getAutomationQueryKey } from '@/services/api/generated/@tanstack/react-query.gen';
 
 type AutomationChanges = Omit<AutomationUpdate, 'steps'> & { steps?: AutomationResponse['steps'] };
 
@@ -19,12 +13,9 @@ export function useAutomationUpdate(
   automationId: string,
   meta?: MutationMeta,
 ): UseMutationResult<AutomationResponse, Error, AutomationChanges> {
-  const queryClient = useQueryClient();
   const path = { automation_id: automationId };
   return useMutation({
     meta,
     mutationFn: async (body: AutomationChanges) => (await updateAutomation({ path, body })).data,
-    onSuccess: (automation) =>
-      queryClient.setQueryData(getAutomationQueryKey({ path }), automation),
   });
 }

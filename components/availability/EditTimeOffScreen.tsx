@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,6 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import {
   deleteTimeOffMutation,
   getTimeOffOptions,
-  getTimeOffQueryKey,
   updateTimeOffMutation,
 } from '@/services/api/generated/@tanstack/react-query.gen';
 import { closeScreen } from '@/services/navigation';
@@ -26,11 +25,7 @@ export function EditTimeOffScreen(): ReactNode {
   const path = { time_off_id: useLocalSearchParams<{ id: string }>().id };
   const query = useQuery(getTimeOffOptions({ path }));
   const deleteSheet = useDisclosure();
-  const queryClient = useQueryClient();
-  const updateTimeOff = useMutation({
-    ...updateTimeOffMutation(),
-    onSuccess: (saved) => queryClient.setQueryData(getTimeOffQueryKey({ path }), saved),
-  });
+  const updateTimeOff = useMutation(updateTimeOffMutation());
   const deleteTimeOff = useMutation({
     ...deleteTimeOffMutation(),
     onSuccess: () => {

@@ -1,13 +1,10 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '@/components/form/FormScreen';
 import type { BookingTypeResponse } from '@/services/api/generated';
-import {
-  getBookingTypeQueryKey,
-  updateBookingTypeMutation,
-} from '@/services/api/generated/@tanstack/react-query.gen';
+import { updateBookingTypeMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 
@@ -39,12 +36,7 @@ interface EditFormProps {
 function EditForm({ bookingType, isScheduleOnly = false }: EditFormProps): ReactNode {
   const { t } = useTranslation(['availability', 'common']);
   const path = { booking_type_id: bookingType.id };
-  const queryClient = useQueryClient();
-  const updateBookingType = useMutation({
-    ...updateBookingTypeMutation(),
-    // The form reads the cache once, so reopening it must not find the earlier values.
-    onSuccess: (saved) => queryClient.setQueryData(getBookingTypeQueryKey({ path }), saved),
-  });
+  const updateBookingType = useMutation(updateBookingTypeMutation());
   const form = useBookingTypeForm(bookingType, async (body) => {
     await updateBookingType.mutateAsync({ path, body });
     showToast({ message: t('form.saved') });

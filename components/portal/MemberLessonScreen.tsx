@@ -42,7 +42,6 @@ function CompletionButtons({ lesson }: { lesson: PortalLesson }): ReactNode {
   const completion = useMutation({
     ...updateLessonCompletionMutation({ client }),
     onSuccess: (updatedLesson) => {
-      queryClient.setQueryData(getPortalLessonOptions({ client, path }).queryKey, updatedLesson);
       if (updatedLesson.course.progressPercent === 100)
         router.replace(`/portal/course/${lesson.course.id}/completed`);
     },

@@ -2,6 +2,7 @@ import { MutationCache, type Query, QueryClient, type QueryPersister } from '@ta
 
 import { showToast } from '@/services/toast';
 
+import { invalidateNewestFirst, storeSavedRecord, trackMountOrder } from './cacheUpdates';
 import { getErrorMessage } from './errors';
 
 declare module '@tanstack/react-query' {
@@ -32,8 +33,10 @@ export function createQueryClient(persister?: QueryPersister): QueryClient {
       mutations: { networkMode: 'always' },
     },
     mutationCache: new MutationCache({
-      onSuccess: (_data, _variables, _result, mutation) => {
-        if (!mutation.meta?.skipsRefetch) void queryClient.invalidateQueries();
+      onSuccess: (response, _variables, _result, mutation) => {
+        if (mutation.meta?.skipsRefetch) return;
+        storeSavedRecord(queryClient, response);
+        void invalidateNewestFirst(queryClient);
       },
       onError: (error, _variables, _result, mutation) => {
         if (!mutation.meta?.showsErrorInline)
@@ -41,6 +44,7 @@ export function createQueryClient(persister?: QueryPersister): QueryClient {
       },
     }),
   });
+  trackMountOrder(queryClient);
   return queryClient;
 }
 
@@ -57,7 +61,7 @@ export function getQueryParameters(query: Pick<Query, 'queryKey'>): QueryParamet
 
 /** Refetches the queries whose route lists one of `topics` among its OpenAPI tags. */
 export function invalidateTopics(queryClient: QueryClient, topics: string[]): Promise<void> {
-  return queryClient.invalidateQueries({
+  return invalidateNewestFirst(queryClient, {
     predicate: (query) =>
       getQueryParameters(query).tags?.some((tag) => topics.includes(tag)) ?? false,
   });
