@@ -13,7 +13,7 @@ const MAX_FILE_BYTE_COUNT = 100 * 1024 ** 2;
 // Mail and storage apps label CSV files with many types, so the server judges the content.
 const PICKER_MIME_TYPES = ['*/*'];
 
-export interface ImportUpload {
+interface ImportUpload {
   chooseFile: () => Promise<void>;
   fileName: string;
   isUploading: boolean;

@@ -10,7 +10,6 @@ import { Row } from '@/components/common/Row';
 import { Screen } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { useImportUpload } from '@/hooks/useImportUpload';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { ContactImportSummary, ImportStatus } from '@/services/api/generated';
 import { listContactImportsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -38,14 +37,13 @@ const RULE_ROWS = [
 export function ImportStartScreen(): ReactNode {
   const { t } = useTranslation('imports');
   const query = usePagedQuery(listContactImportsOptions());
-  const upload = useImportUpload((draft) => router.push(`/import/${draft.id}`));
   return (
     <Screen>
       <ImportHeader title={t('choose.title')} stepNumber={1} detail={t('choose.step')} />
       <PagedList
         query={query}
         subject={t('history.subject')}
-        header={<FileChooserCard upload={upload} />}
+        header={<FileChooserCard title={t('choose.heading')} message={t('choose.message')} />}
         empty={<ImportRules />}
         renderItem={(contactImport, index) => {
           const card = <PastImportCard contactImport={contactImport} />;

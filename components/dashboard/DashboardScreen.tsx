@@ -14,6 +14,7 @@ import { DashboardHeader } from './DashboardHeader';
 import { RevenueCard } from './RevenueCard';
 import { RemainingSetup, SetupCards } from './SetupCards';
 import { TodaySection } from './TodaySection';
+import { UpcomingSection } from './UpcomingSection';
 
 export function DashboardScreen(): ReactNode {
   const { t } = useTranslation('dashboard');
@@ -28,6 +29,7 @@ export function DashboardScreen(): ReactNode {
               <RevenueCard revenue={dashboard.revenue} />
               <TodaySection appointments={dashboard.todayAppointments} />
               <AttentionSection dashboard={dashboard} />
+              <UpcomingSection appointments={dashboard.upcomingAppointments} />
               <RemainingSetup setup={dashboard.setup} />
             </ScreenScroll>
           ) : (

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { LineChart } from 'react-native-gifted-charts';
+import { CurveType, LineChart } from 'react-native-gifted-charts';
 
 import { useColors } from '@/context/ThemeContext';
 import type { DailyRevenue } from '@/services/api/generated';
@@ -9,8 +9,8 @@ const PLOT_HEIGHT = 64;
 // LineChart draws 10 points above its plot, and reserves space for axis labels below it.
 const VISIBLE_HEIGHT = PLOT_HEIGHT + 14;
 const EDGE_SPACING = 5;
-// Keeps the last point's dot inside the plot.
-const HEADROOM_FACTOR = 1.1;
+// Keeps the line and the last point's dot inside the plot.
+const MARGIN_FRACTION = 0.1;
 
 /** Draws the running total of `days`. */
 export function RevenueChart({ days }: { days: DailyRevenue[] }): ReactNode {
@@ -21,8 +21,10 @@ export function RevenueChart({ days }: { days: DailyRevenue[] }): ReactNode {
   );
   // Refunds can make a running total negative, so the lowest one is the baseline.
   const baseline = Math.min(0, ...totals);
+  const range = Math.max(...totals, 1) - baseline;
+  const margin = range * MARGIN_FRACTION;
   const points = totals.map((total, index) => ({
-    value: total - baseline,
+    value: total - baseline + margin,
     hideDataPoint: index < totals.length - 1,
   }));
 
@@ -38,7 +40,7 @@ export function RevenueChart({ days }: { days: DailyRevenue[] }): ReactNode {
           data={points}
           width={width}
           height={PLOT_HEIGHT}
-          maxValue={(Math.max(...totals, 1) - baseline) * HEADROOM_FACTOR}
+          maxValue={range + 2 * margin}
           initialSpacing={0}
           endSpacing={EDGE_SPACING}
           spacing={(width - EDGE_SPACING) / (points.length - 1)}
@@ -50,6 +52,8 @@ export function RevenueChart({ days }: { days: DailyRevenue[] }): ReactNode {
           disableScroll
           areaChart
           curved
+          // The default cubic curve dips below the baseline before a steep rise.
+          curveType={CurveType.QUADRATIC}
           thickness={2.5}
           color={colors.accent}
           dataPointsColor={colors.accent}

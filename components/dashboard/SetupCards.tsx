@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Button, ButtonRow } from '@/components/common/Button';
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
+import { FileChooserCard } from '@/components/contactImport/FileChooserCard';
+import { useWorkspace } from '@/context/WorkspaceContext';
 import type { SetupProgress } from '@/services/api/generated';
 
 const STEPS = [
@@ -31,23 +33,17 @@ export function SetupCards({ setup }: SetupProps): ReactNode {
   ];
   return (
     <>
-      <Card className="gap-2 p-5">
-        <IconTile icon="people" tone="blue" size={54} />
-        <AppText variant="heading" role="heading" className="mt-1">
-          {t('import.title')}
-        </AppText>
-        <AppText color="secondary" className="mb-1">
-          {t('import.message')}
-        </AppText>
-        <ButtonRow>
-          <Button label={t('import.chooseFile')} onPress={() => router.push('/import')} />
+      <FileChooserCard
+        title={t('import.title')}
+        message={t('import.message')}
+        secondaryButton={
           <Button
             label={t('import.addByHand')}
             variant="secondary"
             onPress={() => router.push('/contact/new')}
           />
-        </ButtonRow>
-      </Card>
+        }
+      />
       <OpenSteps setup={setup} />
       {doneLabels.map((label) => (
         <View key={label} className="flex-row items-center gap-2 px-3.5 pt-1.5">
@@ -61,7 +57,7 @@ export function SetupCards({ setup }: SetupProps): ReactNode {
 
 export function RemainingSetup({ setup }: SetupProps): ReactNode {
   const { t } = useTranslation('dashboard');
-  if (STEPS.every(({ name }) => setup[name])) return null;
+  if (useOpenSteps(setup).length === 0) return null;
   return (
     <Section title={t('setup.remaining')}>
       <OpenSteps setup={setup} />
@@ -69,9 +65,15 @@ export function RemainingSetup({ setup }: SetupProps): ReactNode {
   );
 }
 
+/** Returns the unfinished steps that the user's role can complete. */
+function useOpenSteps(setup: SetupProgress): (typeof STEPS)[number][] {
+  const isOwner = useWorkspace().role === 'owner';
+  return STEPS.filter(({ name }) => !setup[name] && (isOwner || name !== 'hasPaymentAccount'));
+}
+
 function OpenSteps({ setup }: SetupProps): ReactNode {
   const { t } = useTranslation('dashboard', { keyPrefix: 'setup' });
-  return STEPS.filter(({ name }) => !setup[name]).map(({ name, icon, tone, href }) => (
+  return useOpenSteps(setup).map(({ name, icon, tone, href }) => (
     <Card key={name}>
       <Row
         title={t(`${name}.title`)}

@@ -16,6 +16,7 @@ const DASHBOARD: DashboardResponse = {
   unreadConversationCount: 0,
   failedRefundCount: 0,
   todayAppointments: [],
+  upcomingAppointments: [],
   revenue: { totalMinor: 125_000, previousTotalMinor: 0, days: [] },
   followUps: { count: 0, oldestNames: [] },
 };

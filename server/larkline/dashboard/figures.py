@@ -8,7 +8,7 @@ from larkline.core.time_zones import get_day_start
 from larkline.dashboard.schemas import DailyRevenue, DueFollowUps, RecentRevenue, SetupProgress
 from larkline.models.availability import BookingType
 from larkline.models.base import WorkspaceRecord
-from larkline.models.bookings import Appointment
+from larkline.models.bookings import Appointment, AppointmentStatus
 from larkline.models.contacts import Contact
 from larkline.models.funnels import Funnel
 from larkline.models.workspaces import Workspace
@@ -16,6 +16,7 @@ from larkline.payments.revenue import compute_daily_revenue
 
 REVENUE_DAY_COUNT = 30
 FOLLOW_UP_NAME_COUNT = 2
+UPCOMING_APPOINTMENT_COUNT = 3
 IS_LIVE_CONTACT = Contact.deleted_at.is_(None)
 
 
@@ -73,6 +74,25 @@ def list_day_appointments(
                 Appointment.start_at < get_day_start(day + timedelta(days=1), workspace.time_zone),
             )
             .order_by(Appointment.start_at)
+        )
+    )
+
+
+def list_upcoming_appointments(
+    session: Session, workspace: Workspace, today: date
+) -> list[Appointment]:
+    """Return the first UPCOMING_APPOINTMENT_COUNT booked appointments after `today`."""
+    tomorrow_start = get_day_start(today + timedelta(days=1), workspace.time_zone)
+    return list(
+        session.scalars(
+            select(Appointment)
+            .where(
+                Appointment.workspace_id == workspace.id,
+                Appointment.status == AppointmentStatus.BOOKED,
+                Appointment.start_at >= tomorrow_start,
+            )
+            .order_by(Appointment.start_at)
+            .limit(UPCOMING_APPOINTMENT_COUNT)
         )
     )
 

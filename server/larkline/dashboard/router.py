@@ -10,6 +10,7 @@ from larkline.dashboard.figures import (
     get_due_follow_ups,
     get_setup_progress,
     list_day_appointments,
+    list_upcoming_appointments,
 )
 from larkline.dashboard.marketing import MarketingSummary, build_marketing_summary
 from larkline.dashboard.schemas import DashboardResponse
@@ -27,13 +28,16 @@ def get_dashboard(
     workspace: CurrentWorkspace, session: DatabaseSession, now: Now
 ) -> DashboardResponse:
     today = get_local_date(now, workspace.time_zone)
-    appointments = list_day_appointments(session, workspace, today, now)
+    today_appointments = list_day_appointments(session, workspace, today, now)
+    upcoming_appointments = list_upcoming_appointments(session, workspace, today)
+    summaries = serialize_summaries(session, today_appointments + upcoming_appointments)
     return DashboardResponse(
         setup=get_setup_progress(session, workspace),
         new_lead_count=count_new_leads(session, workspace, today),
         unread_conversation_count=count_unread_conversations(session, workspace.id),
         failed_refund_count=count_records(session, workspace, Payment, HAS_RETRYABLE_REFUND),
-        today_appointments=serialize_summaries(session, appointments),
+        today_appointments=summaries[: len(today_appointments)],
+        upcoming_appointments=summaries[len(today_appointments) :],
         revenue=compute_recent_revenue(session, workspace, today),
         follow_ups=get_due_follow_ups(session, workspace, today),
     )

@@ -33,5 +33,6 @@ class DashboardResponse(ApiModel):
     unread_conversation_count: int
     failed_refund_count: int
     today_appointments: list[AppointmentSummary]
+    upcoming_appointments: list[AppointmentSummary]
     revenue: RecentRevenue
     follow_ups: DueFollowUps

@@ -1,6 +1,7 @@
 from datetime import UTC, date, datetime, timedelta
 from uuid import uuid4
 
+from larkline.models.bookings import AppointmentStatus
 from tests.clock import NOW
 from tests.factories.appointments import create_appointment
 from tests.factories.booking_types import create_booking_type
@@ -43,6 +44,31 @@ def test_today_ends_at_midnight_in_the_workspace_zone(client, session, workspace
     create_appointment(session, booking_type, contact, start_at=WEEK_START + timedelta(hours=24))
 
     assert [item["id"] for item in get_dashboard(client)["todayAppointments"]] == [str(tonight.id)]
+
+
+def test_upcoming_appointments_are_the_first_three_after_today(client, session, workspace):
+    booking_type = create_booking_type(session, workspace)
+    contact = create_contact(session, workspace)
+    appointments = [
+        create_appointment(session, booking_type, contact, start_at=WEEK_START + timedelta(days))
+        for days in range(5)
+    ]
+
+    upcoming_ids = [item["id"] for item in get_dashboard(client)["upcomingAppointments"]]
+
+    assert upcoming_ids == [str(appointment.id) for appointment in appointments[1:4]]
+
+
+def test_cancelled_appointment_is_not_upcoming(client, session, workspace):
+    create_appointment(
+        session,
+        create_booking_type(session, workspace),
+        create_contact(session, workspace),
+        start_at=NOW + timedelta(days=2),
+        status=AppointmentStatus.CANCELLED,
+    )
+
+    assert get_dashboard(client)["upcomingAppointments"] == []
 
 
 def test_revenue_is_split_after_30_days(client, session, workspace):
