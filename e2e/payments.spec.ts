@@ -9,13 +9,17 @@ import {
   fillPackageOrder,
 } from './support/payments';
 
-test('the owner connects a payment account', async ({ page, account }) => {
-  await openApp(page, account, '/settings/payments');
+test('the owner connects a payment account and returns to where she was', async ({
+  page,
+  account,
+}) => {
+  await openApp(page, account);
+  await getButton(page, /^Get paid/).click();
 
   await getTextbox(page, 'Profile ID').fill('pro_northlight');
   await getButton(page, 'Connect').click();
 
-  await expect(getVisibleText(page, 'Connected')).toBeVisible();
+  await expect(getVisibleText(page, 'Payments connected')).toBeVisible();
 });
 
 test('a client buys a package with a coupon after a declined card', async ({ page, account }) => {

@@ -37,7 +37,12 @@ export function CourseFooter({ course }: { course: CourseResponse }): ReactNode 
         message={t(`access.${course.access}.shareMessage`)}
         url={course.url}
       />
-      <PublicationSheet {...publicationSheet} course={course} action="publish" />
+      <PublicationSheet
+        {...publicationSheet}
+        course={course}
+        action="publish"
+        onDone={shareSheet.onOpen}
+      />
     </ScreenFooter>
   );
 }

@@ -17,15 +17,22 @@ const ACTION_STYLES = {
 interface PublicationSheetProps extends SheetControl {
   course: CourseResponse;
   action: keyof typeof ACTION_STYLES;
+  onDone?: () => void;
 }
 
-export function PublicationSheet({ course, action, ...sheet }: PublicationSheetProps): ReactNode {
+export function PublicationSheet({
+  course,
+  action,
+  onDone,
+  ...sheet
+}: PublicationSheetProps): ReactNode {
   const { t } = useTranslation('courses');
   const update = useMutation({
     ...setCoursePublishedMutation(),
     onSuccess: () => {
       sheet.onClose();
       showToast({ message: t(`${action}.done`) });
+      onDone?.();
     },
   });
   return (

@@ -6,8 +6,11 @@ import type Animated from 'react-native-reanimated';
 import { useAnimatedRef } from 'react-native-reanimated';
 
 import { AddButton } from '@/components/common/AddButton';
+import { Card } from '@/components/common/Card';
 import { StackHeader } from '@/components/common/Header';
+import { IconTile } from '@/components/common/IconTile';
 import { QueryScreen } from '@/components/common/QueryContent';
+import { Row } from '@/components/common/Row';
 import { Screen, ScreenScroll } from '@/components/common/Screen';
 import { Section } from '@/components/common/Section';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
@@ -80,6 +83,16 @@ function FunnelDetails({ funnel }: { funnel: FunnelResponse }): ReactNode {
             label={t('detail.addStep')}
             onPress={() => router.push(`/funnels/new?funnelId=${funnel.id}`)}
           />
+        </Section>
+        <Section title={t('detail.followUp.title')}>
+          <Card>
+            <Row
+              title={t('detail.followUp.action')}
+              subtitle={t('detail.followUp.hint')}
+              leading={<IconTile icon="flash" tone="violet" />}
+              onPress={() => router.push('/automations/new')}
+            />
+          </Card>
         </Section>
       </ScreenScroll>
       <FunnelFooter funnel={funnel} />

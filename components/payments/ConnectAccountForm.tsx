@@ -9,6 +9,7 @@ import { FormScroll } from '@/components/form/FormScroll';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/hooks/useForm';
 import { connectPaymentAccountMutation } from '@/services/api/generated/@tanstack/react-query.gen';
+import { closeScreen } from '@/services/navigation';
 import { showToast } from '@/services/toast';
 
 import { AccountCard } from './AccountCard';
@@ -23,6 +24,7 @@ export function ConnectAccountForm(): ReactNode {
     onSubmit: async (body) => {
       await connect.mutateAsync({ body });
       showToast({ message: t('connectedToast') });
+      closeScreen();
     },
   });
   return (

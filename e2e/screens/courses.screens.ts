@@ -74,6 +74,8 @@ test('first course', async ({ page, account }) => {
   await getButton(page, 'Publish').click();
   await captureScreen(page, 'courses/publish');
   await getButton(page, 'Publish now').click();
+  await getButton(page, 'Copy link').waitFor();
+  await getButton(page, 'Close').click();
   await page.getByRole('tab', { name: 'Members' }).click();
   await captureScreen(page, 'courses/members-empty');
 });

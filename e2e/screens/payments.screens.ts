@@ -69,6 +69,7 @@ test('payment account', async ({ page, account }) => {
   await captureScreen(page, 'payments/account-invalid');
   await getTextbox(page, 'Profile ID').fill('pro_northlight');
   await getButton(page, 'Connect').click();
+  await getButton(page, 'Payment account').click();
   await getButton(page, 'Disconnect account').waitFor();
   await captureScreen(page, 'payments/account-connected');
   await getButton(page, 'Disconnect account').click();
