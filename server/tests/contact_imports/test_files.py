@@ -99,6 +99,14 @@ def test_workbook_that_exhausts_memory_is_refused(client):
     assert response.json()["code"] == "import_workbook_unreadable"
 
 
+def test_workbook_that_exceeds_the_timeout_is_refused(client, monkeypatch):
+    monkeypatch.setattr("larkline.contact_imports.files.CONVERSION_TIMEOUT_SECONDS", 0)
+
+    response = upload_file(client, build_workbook())
+
+    assert response.json()["code"] == "import_workbook_unreadable"
+
+
 def test_oversized_file_is_refused(client):
     response = upload_file(client, bytes(MAX_FILE_BYTE_COUNT + 1))
 

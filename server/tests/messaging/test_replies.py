@@ -48,6 +48,13 @@ def instagram_url(session, workspace, contact):
 
 
 @pytest.fixture
+def messenger_url(session, workspace, contact):
+    contact.fb_id = "42"
+    connect_social_account(session, workspace, "fb")
+    return create_thread(session, contact, Channel.FACEBOOK)
+
+
+@pytest.fixture
 def failed_text(runtime, client, session, contact, sms_url):
     contact.phone = REFUSED_RECIPIENT
     session.commit()
@@ -141,6 +148,16 @@ def test_reply_window_closes_after_24_hours(client, instagram_url, clock):
     clock.advance_time(hours=23)
 
     assert client.post(instagram_url, json={"body": "Hi"}).json()["code"] == "reply_window_closed"
+
+
+@pytest.mark.parametrize(("length", "expected_status"), [(1600, 201), (1601, 422)])
+def test_text_limit_is_1600_characters(client, sms_url, length, expected_status):
+    assert client.post(sms_url, json={"body": "é" * length}).status_code == expected_status
+
+
+@pytest.mark.parametrize(("length", "expected_status"), [(2000, 201), (2001, 422)])
+def test_messenger_limit_is_2000_characters(client, messenger_url, length, expected_status):
+    assert client.post(messenger_url, json={"body": "é" * length}).status_code == expected_status
 
 
 def test_instagram_limit_counts_bytes(client, instagram_url):
