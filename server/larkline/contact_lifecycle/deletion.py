@@ -15,6 +15,7 @@ from larkline.core.id_arrays import match_ids
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.models.bookings import Appointment
 from larkline.models.contacts import Contact
+from larkline.row_counts.contact_locks import match_locked_contacts
 
 
 def build_deletion_preview(
@@ -38,14 +39,10 @@ def soft_delete_contacts(
     for appointment in _list_future_appointments(session, workspace_id, contact_ids, now):
         refund_minor = _get_refundable_minor(appointment) if refund else 0
         cancel_appointment(session, appointment, now, refund_minor=refund_minor)
-    session.execute(
-        update(Contact)
-        .where(
-            Contact.workspace_id == workspace_id,
-            match_ids(Contact.id, contact_ids),
-        )
-        .values(deleted_at=now)
+    is_selected = match_locked_contacts(
+        Contact.workspace_id == workspace_id, match_ids(Contact.id, contact_ids)
     )
+    session.execute(update(Contact).where(is_selected).values(deleted_at=now))
     mark_counted_rows(session, contact_ids, is_contact_live=False)
     invalidate_topics(session, workspace_id, *Topic)
 

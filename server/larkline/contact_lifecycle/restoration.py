@@ -10,6 +10,7 @@ from larkline.contacts.matching import find_matching_contact, lock_contact_addre
 from larkline.core.errors import NotFoundError
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.models.contacts import Contact
+from larkline.row_counts.contact_locks import match_locked_contacts
 
 RETENTION_PERIOD = timedelta(days=30)
 
@@ -46,7 +47,7 @@ def restore_deleted_contacts(
     # One statement restores the contacts that cannot collide. The few others go one at a time.
     restored_ids = session.scalars(
         update(Contact)
-        .where(condition, _match_unshared_email(workspace_id))
+        .where(match_locked_contacts(condition, _match_unshared_email(workspace_id)))
         .values(deleted_at=None)
         .returning(Contact.id)
     ).all()

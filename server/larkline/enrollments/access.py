@@ -11,9 +11,9 @@ from sqlalchemy.orm import Session
 from larkline.core.id_arrays import match_ids
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.events.recording import record_events
-from larkline.models.contacts import Contact
 from larkline.models.courses import Course, Enrollment, EnrollmentSource
 from larkline.models.events import EventType
+from larkline.row_counts.contact_locks import select_contact_liveness
 
 
 def grant_course(
@@ -39,15 +39,13 @@ def grant_course(
         "revoked_at": None,
         "invitation_due_at": now if sends_invitation else None,
     }
-    rows = select(
+    rows = select_contact_liveness(contact_ids).add_columns(
         func.gen_random_uuid(),
-        Contact.id,
-        Contact.deleted_at.is_(None),
         *(literal(value, Enrollment.__table__.c[name].type) for name, value in values.items()),
-    ).where(match_ids(Contact.id, contact_ids))
+    )
     enrolled_ids = session.scalars(
         insert(Enrollment)
-        .from_select(["id", "contact_id", "is_contact_live", *values], rows)
+        .from_select(["contact_id", "is_contact_live", "id", *values], rows)
         .on_conflict_do_update(
             index_elements=[Enrollment.contact_id, Enrollment.course_id],
             set_=values,

@@ -13,6 +13,7 @@ from larkline.models.contacts import Contact
 from larkline.models.custom_fields import CustomField
 from larkline.models.events import EventType
 from larkline.models.forms import Form, FormEntry
+from larkline.row_counts.contact_locks import select_contact_liveness
 
 
 def submit_form(
@@ -26,11 +27,12 @@ def submit_form(
     utm: Mapping[str, str] | None = None,
 ) -> FormEntry:
     """Store answers, which validate_answers returned, and fill the blank fields of contact."""
+    liveness = session.execute(select_contact_liveness([contact.id])).one()
     entry = FormEntry(
         workspace_id=form.workspace_id,
         form_id=form.id,
         contact_id=contact.id,
-        is_contact_live=contact.deleted_at is None,
+        is_contact_live=liveness.is_contact_live,
         fields=form.fields,
         answers=answers,
         source=source,

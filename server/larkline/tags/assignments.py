@@ -15,6 +15,7 @@ from larkline.events.recording import record_events
 from larkline.models.contacts import Contact
 from larkline.models.events import EventType
 from larkline.models.tags import ContactTag, Tag
+from larkline.row_counts.contact_locks import select_contact_liveness
 
 # A column for a query on Contact: the sorted names of each contact's tags.
 TAG_NAMES = func.array(
@@ -31,14 +32,11 @@ def add_tags(
     session: Session, contact_ids: Collection[UUID], tags: Iterable[Tag], now: datetime
 ) -> None:
     """Add tags to contact_ids. A contact that already has a tag gets no event for it."""
-    id_array = build_id_array(contact_ids)
     for tag in tags:
-        rows = select(Contact.id, literal(tag.id), Contact.deleted_at.is_(None)).where(
-            Contact.id == any_(id_array)
-        )
+        rows = select_contact_liveness(contact_ids).add_columns(literal(tag.id))
         tagged_ids = session.scalars(
             insert(ContactTag)
-            .from_select(["contact_id", "tag_id", "is_contact_live"], rows)
+            .from_select(["contact_id", "is_contact_live", "tag_id"], rows)
             .on_conflict_do_nothing()
             .returning(ContactTag.contact_id)
         ).all()
