@@ -104,7 +104,7 @@ ROUTERS = [
 def create_app(runtime: Runtime, extra_routers: Sequence[APIRouter] = ()) -> FastAPI:
     app = FastAPI(
         title="Larkline",
-        version="1.0.0",
+        version="1.1.0",
         # Both documentation pages load their scripts from a CDN.
         docs_url=None,
         redoc_url=None,
