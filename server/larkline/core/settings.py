@@ -1,11 +1,13 @@
 from pathlib import Path
 
 from pydantic import Field, SecretStr, field_validator
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
 class Settings(BaseSettings):
     """Server configuration. Each field is read from the environment variable of the same name."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     database_url: str
     database_pool_size: int = 10

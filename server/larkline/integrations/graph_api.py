@@ -22,7 +22,7 @@ WEBHOOK_FIELDS = {"fb": "messages,message_echoes", "ig": "messages"}
 
 
 class GraphApiSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="GRAPH_")
+    model_config = SettingsConfigDict(env_prefix="GRAPH_", hide_input_in_errors=True)
 
     facebook_url: str
     instagram_url: str

@@ -38,7 +38,7 @@ FINAL_STATUSES = {
 
 
 class HyperswitchAddress(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="HYPERSWITCH_")
+    model_config = SettingsConfigDict(env_prefix="HYPERSWITCH_", hide_input_in_errors=True)
 
     url: str = ""
 

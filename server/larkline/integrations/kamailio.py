@@ -16,7 +16,7 @@ TURN_CREDENTIAL_LIFETIME = timedelta(hours=6)
 
 
 class SipSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="SIP_")
+    model_config = SettingsConfigDict(env_prefix="SIP_", hide_input_in_errors=True)
 
     websocket_url: str = Field(pattern=r"^wss?://")
     domain: str

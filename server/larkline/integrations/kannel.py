@@ -22,7 +22,7 @@ ALL_REPORTS_MASK = "31"
 
 
 class KannelSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="KANNEL_")
+    model_config = SettingsConfigDict(env_prefix="KANNEL_", hide_input_in_errors=True)
 
     url: str
     username: str

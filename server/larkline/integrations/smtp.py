@@ -21,7 +21,7 @@ MAX_WORKSPACE_CONNECTION_COUNT = 3
 
 
 class SmtpSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="SMTP_")
+    model_config = SettingsConfigDict(env_prefix="SMTP_", hide_input_in_errors=True)
 
     host: str
     port: int = 587
