@@ -9,7 +9,8 @@ import { expect, test } from './support/fixtures';
 async function createTapCounter(page: Page) {
   const counter = { tapCount: 0 };
   await page.exposeFunction('countTap', () => (counter.tapCount += 1));
-  await page.addInitScript('addEventListener("pointerdown", () => countTap(), true)');
+  // Playwright stops a tap that misses a moving target at `window`, and then repeats it.
+  await page.addInitScript('document.addEventListener("pointerdown", () => countTap(), true)');
   return counter;
 }
 
