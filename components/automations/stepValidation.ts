@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { findWordingError } from '@/components/messageEditor/mergeFields';
+import { validateWording } from '@/components/messageEditor/mergeFields';
 import type { RuleFieldDefinition } from '@/components/segments/ruleFields';
 import { findRuleError } from '@/components/segments/rules';
 import type { RuleSet, SegmentRule } from '@/services/api/generated';
@@ -46,9 +46,4 @@ export function validateCondition(
   if (rules.length === 0) return { condition: t('automations:problems.condition_missing') };
   const hasError = rules.some((rule) => findRuleError(rule, getDefinition(rule)));
   return hasError ? { condition: t('segments:errors.invalid_rule') } : {};
-}
-
-function validateWording(part: 'subject' | 'body', text: string): Record<string, string> {
-  const error = findWordingError(part, text);
-  return error ? { [part]: error } : {};
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { MERGE_FIELDS } from '@/components/messageEditor/mergeFields';
+import { MARKETING_MERGE_FIELDS } from '@/components/messageEditor/mergeFields';
 import { summarizeRuleSet } from '@/components/segments/ruleSummary';
 import { useRuleFields } from '@/components/segments/useRuleFields';
 import { useAllPages } from '@/hooks/useAllPages';
@@ -22,7 +22,10 @@ export function useStepSummary(): (step: Step) => StepSummary {
   const { getDefinition } = useRuleFields();
   const courses = useAllPages(listCoursesOptions()).data;
   const fieldLabels = Object.fromEntries(
-    MERGE_FIELDS.map((name) => [name, `[${t(`campaigns:messageEditor.fields.${name}`)}]`]),
+    MARKETING_MERGE_FIELDS.map((name) => [
+      name,
+      `[${t(`campaigns:messageEditor.fields.${name}`)}]`,
+    ]),
   );
 
   function getWording(step: Step): Partial<StepSummary> {

@@ -11,15 +11,20 @@ import { TextField } from '@/components/form/TextField';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { formatMergeField } from '@/utils/mergeFields';
 
-import { MERGE_FIELDS, type MergeField } from './mergeFields';
+import {
+  CONTACT_MERGE_FIELDS,
+  findMergeField,
+  type MergeField,
+  type MergeFieldProps,
+} from './mergeFields';
 
 const MAX_FALLBACK_LENGTH = 40;
 
-interface PersonalizeProps {
+interface PersonalizeProps extends MergeFieldProps {
   onInsert: (mergeField: string) => void;
 }
 
-export function PersonalizeButton({ onInsert }: PersonalizeProps): ReactNode {
+export function PersonalizeButton({ mergeFields, onInsert }: PersonalizeProps): ReactNode {
   const { t } = useTranslation('campaigns', { keyPrefix: 'messageEditor' });
   const sheet = useDisclosure();
   return (
@@ -36,6 +41,7 @@ export function PersonalizeButton({ onInsert }: PersonalizeProps): ReactNode {
       </Touchable>
       <Sheet {...sheet} title={t('personalize')}>
         <MergeFieldForm
+          mergeFields={mergeFields}
           onInsert={(mergeField) => {
             sheet.onClose();
             onInsert(mergeField);
@@ -46,7 +52,7 @@ export function PersonalizeButton({ onInsert }: PersonalizeProps): ReactNode {
   );
 }
 
-function MergeFieldForm({ onInsert }: PersonalizeProps): ReactNode {
+function MergeFieldForm({ mergeFields, onInsert }: PersonalizeProps): ReactNode {
   const { t } = useTranslation('campaigns', { keyPrefix: 'messageEditor' });
   const [selectedField, setSelectedField] = useState<MergeField>('first_name');
   const [fallbacks, setFallbacks] = useState<Partial<Record<MergeField, string>>>({
@@ -57,7 +63,7 @@ function MergeFieldForm({ onInsert }: PersonalizeProps): ReactNode {
     <>
       <AppText color="secondary">{t('personalizeHint')}</AppText>
       <ChipGroup>
-        {MERGE_FIELDS.map((field) => (
+        {mergeFields.map((field) => (
           <ToggleChip
             key={field}
             label={t(`fields.${field}`)}
@@ -66,7 +72,7 @@ function MergeFieldForm({ onInsert }: PersonalizeProps): ReactNode {
           />
         ))}
       </ChipGroup>
-      {selectedField !== 'business' && (
+      {findMergeField(selectedField, CONTACT_MERGE_FIELDS) && (
         <TextField
           label={t('fallback')}
           hint={t('fallbackHint')}

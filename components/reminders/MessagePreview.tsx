@@ -10,16 +10,10 @@ import { Row } from '@/components/common/Row';
 import { Section } from '@/components/common/Section';
 import { LabeledValue } from '@/components/detail/LabeledValue';
 import { TextPreview } from '@/components/messageEditor/TextPreview';
+import { useExampleValues } from '@/components/messageEditor/useExampleValues';
 import { ColorScope } from '@/context/ThemeContext';
-import { useWorkspace } from '@/context/WorkspaceContext';
-import { useNow } from '@/hooks/useNow';
-import type {
-  BookingMergeField,
-  BookingMessageKind,
-  BookingMessageText,
-} from '@/services/api/generated';
+import type { BookingMessageKind, BookingMessageText } from '@/services/api/generated';
 import { getBrandOptions } from '@/services/api/generated/@tanstack/react-query.gen';
-import { formatDay, formatTimeZone, formatWallTime, getLocalDay, shiftDay } from '@/utils/dates';
 import { substituteMergeFields } from '@/utils/mergeFields';
 import { type Colors, COLORS_BY_SCHEME } from '@/utils/theme';
 
@@ -31,23 +25,13 @@ interface MessagePreviewProps {
 /** Shows the wording as an example client would receive it. */
 export function MessagePreview({ kind, text }: MessagePreviewProps): ReactNode {
   const { t } = useTranslation('appointments', { keyPrefix: 'messages.preview' });
-  const { name, timeZone } = useWorkspace();
-  const tomorrow = shiftDay(getLocalDay(useNow(), timeZone), 1);
-  const values: Record<BookingMergeField, string> = {
-    first_name: t('firstName'),
-    session: t('session'),
-    date: formatDay(tomorrow, 'EEEE, MMMM d'),
-    time: `${formatWallTime('10:00')} ${formatTimeZone(timeZone)}`,
-    location: t('location'),
-    business: name,
-    link: t('link'),
-  };
+  const values = useExampleValues();
   const body = substituteMergeFields(text.body, values);
 
   if (kind === 'reminder_text')
     return (
       <Section title={t('title')}>
-        <TextPreview text={body} />
+        <TextPreview text={body} isCounterHidden />
       </Section>
     );
   return (
@@ -55,8 +39,8 @@ export function MessagePreview({ kind, text }: MessagePreviewProps): ReactNode {
       <Card>
         <Row
           title={substituteMergeFields(text.subject, values)}
-          subtitle={name}
-          leading={<Avatar name={name} />}
+          subtitle={values.business}
+          leading={<Avatar name={values.business} />}
         />
         <BrandColors>
           <View className="gap-3 rounded-card border border-t-4 border-border border-t-accent bg-card p-4">

@@ -127,12 +127,14 @@ test('booking messages', async ({ page, demoAccount }) => {
   await getButton(page, /^Email reminder/).waitFor();
   await captureScreen(page, 'appointments/messages');
   await getButton(page, /^Email reminder/).click();
-  await getVisibleText(page, 'Reschedule or cancel').scrollIntoViewIfNeeded();
+  await getTextbox(page, 'Subject').waitFor();
   await captureScreen(page, 'appointments/message-email');
   await getButton(page, 'Back').click();
   await getButton(page, /^Text reminder/).click();
   await getTextbox(page, 'Message').waitFor();
   await captureScreen(page, 'appointments/message-text');
+  await getButton(page, 'Personalize').click();
+  await captureScreen(page, 'appointments/message-personalize');
 });
 
 test('crowded agenda', async ({ page, account }) => {
