@@ -9,7 +9,7 @@ from larkline.automations.editing import (
     require_complete_definition,
     set_enabled,
 )
-from larkline.automations.retrying import retry_failed_runs
+from larkline.automations.retrying import count_retryable_runs, retry_failed_runs
 from larkline.automations.run_schemas import SimulationCreate, SimulationResponse
 from larkline.automations.schemas import AutomationCreate, AutomationResponse, AutomationUpdate
 from larkline.automations.serialization import serialize_automations
@@ -95,6 +95,15 @@ def delete_automation(
     )
     cancel_automation_runs(session, automation, now)
     session.delete(automation)
+
+
+@router.get("/{automation_id}/retryable-count")
+def count_retryable_automation_runs(
+    automation_id: UUID, workspace: CurrentWorkspace, session: DatabaseSession
+) -> CountResponse:
+    """Return how many runs a retry of the automation would restart."""
+    automation = get_workspace_record(session, Automation, workspace.id, automation_id)
+    return CountResponse(count=count_retryable_runs(session, automation))
 
 
 @router.post("/{automation_id}/retry")

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select, tuple_, update
+from sqlalchemy import Select, exists, func, or_, select, tuple_, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session, aliased
 
@@ -32,10 +32,20 @@ def retry_run(session: Session, run: AutomationRun, now: datetime) -> None:
 
 
 def retry_failed_runs(session: Session, automation: Automation, now: datetime) -> int:
-    """Retry the failed runs of the locked automation, and return their number.
+    """Retry the retryable runs of the locked automation, and return their number."""
+    statement = _select_retryable_run_ids(automation).with_for_update(of=AutomationRun)
+    run_ids = session.scalars(statement).all()
+    _restart_failed_steps(session, automation.workspace_id, run_ids, now)
+    return len(run_ids)
 
-    A run is left out if its contact is deleted, or has an active or a later run.
-    """
+
+def count_retryable_runs(session: Session, automation: Automation) -> int:
+    run_ids = _select_retryable_run_ids(automation).subquery()
+    return session.scalars(select(func.count()).select_from(run_ids)).one()
+
+
+def _select_retryable_run_ids(automation: Automation) -> Select[UUID]:
+    """Select each failed run, unless its contact is deleted or has an active or a later run."""
     other_run = aliased(AutomationRun)
     is_superseded = exists().where(
         other_run.automation_id == automation.id,
@@ -46,15 +56,12 @@ def retry_failed_runs(session: Session, automation: Automation, now: datetime) -
             > tuple_(AutomationRun.started_at, AutomationRun.id),
         ),
     )
-    run_ids = session.scalars(
+    return (
         select(AutomationRun.id)
         .filter_by(automation_id=automation.id, status=RunStatus.FAILED)
         .join(AutomationRun.contact)
         .where(Contact.deleted_at.is_(None), ~is_superseded)
-        .with_for_update(of=AutomationRun)
-    ).all()
-    _restart_failed_steps(session, automation.workspace_id, run_ids, now)
-    return len(run_ids)
+    )
 
 
 def _restart_failed_steps(

@@ -202,3 +202,18 @@ def test_bulk_retry_skips_a_deleted_contact(client, contact, failed_run):
     client.delete(f"/contacts/{contact.id}").raise_for_status()
 
     assert retry_all_runs(client, failed_run) == 0
+
+
+def get_retryable_count(client, failed_run):
+    response = client.get(f"/automations/{failed_run['automationId']}/retryable-count")
+    return response.raise_for_status().json()["count"]
+
+
+def test_retryable_count_includes_a_failed_run(client, failed_run):
+    assert get_retryable_count(client, failed_run) == 1
+
+
+def test_retryable_count_excludes_a_superseded_run(client, contact, failed_run):
+    post_runs(client, {"id": failed_run["automationId"]}, contact)
+
+    assert get_retryable_count(client, failed_run) == 0
