@@ -7,7 +7,7 @@ import { OfflineBanner } from '@/components/sync/OfflineBanner';
 import { ColorScope } from '@/context/ThemeContext';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { closeScreen } from '@/services/navigation';
-import { preventBreaksInParts } from '@/utils/lineBreaks';
+import { getLineLimit, preventBreaksInParts } from '@/utils/lineBreaks';
 import { HEADER_COLORS, type TextVariant } from '@/utils/theme';
 
 import { AppText } from './AppText';
@@ -18,6 +18,7 @@ const MAX_TITLE_FONT_SCALE = 1.2;
 
 interface HeaderProps extends PropsWithChildren {
   title?: string;
+  maxTitleLineCount?: number;
   subtitle?: string;
   /** Usually IconButtons with the `outlined` or `primary` variant. */
   actions?: ReactNode;
@@ -85,7 +86,14 @@ interface TitleRowProps extends Omit<HeaderProps, 'children'> {
   leading?: ReactNode;
 }
 
-function TitleRow({ title, titleVariant, subtitle, leading, actions }: TitleRowProps): ReactNode {
+function TitleRow({
+  title,
+  titleVariant,
+  maxTitleLineCount = 2,
+  subtitle,
+  leading,
+  actions,
+}: TitleRowProps): ReactNode {
   return (
     <View className="min-h-12 flex-row items-center gap-3">
       {leading}
@@ -94,7 +102,7 @@ function TitleRow({ title, titleVariant, subtitle, leading, actions }: TitleRowP
           <AppText
             variant={titleVariant}
             role="heading"
-            numberOfLines={2}
+            numberOfLines={getLineLimit(title, maxTitleLineCount)}
             maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           >
             {title}

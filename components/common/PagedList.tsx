@@ -8,6 +8,7 @@ import { flattenPages } from '@/services/api/paging';
 import type { PagedQuery } from '@/services/api/queryState';
 
 import { Button } from './Button';
+import { useHeaderCollapse } from './headerCollapse';
 import { QueryContent } from './QueryContent';
 import { ScreenScroll } from './Screen';
 import { Skeleton, SkeletonRows } from './Skeleton';
@@ -37,6 +38,7 @@ export function PagedList<Item extends { id: string | number }>({
 }: PagedListProps<Item>): ReactNode {
   const items = useMemo(() => flattenPages(query.data), [query.data]);
   const pullToRefresh = usePullToRefresh();
+  const headerCollapse = useHeaderCollapse();
   const paddingBottom = useContentBottomPadding();
   const canLoadMore = query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError;
 
@@ -51,6 +53,7 @@ export function PagedList<Item extends { id: string | number }>({
         ) : (
           <FlashList
             {...pullToRefresh}
+            {...headerCollapse}
             data={items}
             keyExtractor={(item) => String(item.id)}
             renderItem={({ item, index }) => (

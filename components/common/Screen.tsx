@@ -5,6 +5,7 @@ import Animated, { type AnimatedRef } from 'react-native-reanimated';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { ButtonRow } from './Button';
+import { useHeaderCollapse } from './headerCollapse';
 import { useBottomInset, useContentBottomPadding } from './tabBarLayout';
 
 export type ScrollViewRef = AnimatedRef<Animated.ScrollView>;
@@ -22,9 +23,11 @@ export function Screen({ children }: PropsWithChildren): ReactNode {
 /** Scrolling content with the gutter, 8 points between children, and pull to refresh. */
 export function ScreenScroll({ ref, children }: ScreenScrollProps): ReactNode {
   const pullToRefresh = usePullToRefresh();
+  const headerCollapse = useHeaderCollapse();
   const paddingBottom = useContentBottomPadding();
   return (
     <Animated.ScrollView
+      {...headerCollapse}
       ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"

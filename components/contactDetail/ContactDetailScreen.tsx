@@ -60,29 +60,34 @@ function ContactDetail({ contact }: { contact: LocalContact }): ReactNode {
             onEditFollowUp={followUpSheet.onOpen}
           />
         }
-      />
-      <UnderlineTabs
-        tabs={TABS.map((value) => ({ value, label: t(`detail.tabs.${value}`) }))}
-        value={tab}
-        onChange={setTab}
-      />
-      {tab === 'timeline' && (
-        <ContactTimeline contactId={contact.id} onAddNote={() => actions.writeNote(contact)}>
-          <FollowUpNotice contact={contact} />
-          <TagChips names={contact.tags} onEdit={tagPicker.onOpen} />
-        </ContactTimeline>
-      )}
-      {tab === 'details' && (
-        <ScreenScroll>
-          <DetailsTab contact={contact} overview={overview} onEditFollowUp={followUpSheet.onOpen} />
-        </ScreenScroll>
-      )}
-      {tab === 'bookings' && (
-        <ScreenScroll>
-          <ContactAppointments contactId={contact.id} />
-        </ScreenScroll>
-      )}
-      {tab === 'payments' && <ContactPayments contactId={contact.id} />}
+      >
+        <UnderlineTabs
+          tabs={TABS.map((value) => ({ value, label: t(`detail.tabs.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+        {tab === 'timeline' && (
+          <ContactTimeline contactId={contact.id} onAddNote={() => actions.writeNote(contact)}>
+            <FollowUpNotice contact={contact} />
+            <TagChips names={contact.tags} onEdit={tagPicker.onOpen} />
+          </ContactTimeline>
+        )}
+        {tab === 'details' && (
+          <ScreenScroll>
+            <DetailsTab
+              contact={contact}
+              overview={overview}
+              onEditFollowUp={followUpSheet.onOpen}
+            />
+          </ScreenScroll>
+        )}
+        {tab === 'bookings' && (
+          <ScreenScroll>
+            <ContactAppointments contactId={contact.id} />
+          </ScreenScroll>
+        )}
+        {tab === 'payments' && <ContactPayments contactId={contact.id} />}
+      </ContactHeader>
       <TagPickerSheet
         {...tagPicker}
         title={t('fields.tags')}

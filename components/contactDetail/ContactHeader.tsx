@@ -1,20 +1,21 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
-import { StackHeader } from '@/components/common/Header';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
+import { CollapsingHeader } from '@/components/detail/CollapsingHeader';
 import { ColorScope } from '@/context/ThemeContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useQuickEdits } from '@/hooks/useQuickEdits';
 import type { ContactOverview, ContactResponse } from '@/services/api/generated';
 import type { LocalContact } from '@/services/offline/localContacts';
 import { formatDate } from '@/utils/dates';
-import { preventBreaksInParts } from '@/utils/lineBreaks';
+import { joinDetails } from '@/utils/details';
+import { allowBreaksInEmail, preventBreaksInParts } from '@/utils/lineBreaks';
 import { formatMinorAmount } from '@/utils/money';
 import { COLORS_BY_SCHEME } from '@/utils/theme';
 
@@ -25,57 +26,71 @@ import type { ContactActions } from './useContactActions';
 // A longer name or email address is set smaller, so that it fits beside the avatar.
 const MAX_TITLE_LENGTH = 16;
 
-interface ContactHeaderProps {
+interface ContactProfileProps {
   contact: LocalContact;
   overview: ContactOverview | undefined;
   actions: ContactActions;
-  menu: ReactNode;
 }
 
-export function ContactHeader({ contact, overview, actions, menu }: ContactHeaderProps): ReactNode {
+/** Scrolling the content in `children` collapses the header to the contact's name. */
+export function ContactHeader({
+  menu,
+  children,
+  ...profileProps
+}: PropsWithChildren<ContactProfileProps & { menu: ReactNode }>): ReactNode {
   const { t } = useTranslation('contacts');
-  const { setStage } = useQuickEdits();
-  const summary = useSummaryText(contact, overview);
+  const { id, displayName } = profileProps.contact;
   return (
-    <StackHeader
+    <CollapsingHeader
+      collapsedTitle={displayName}
+      details={<ContactProfile {...profileProps} />}
       actions={
         <>
           <IconButton
             icon="create-outline"
             label={t('detail.edit')}
             variant="outlined"
-            onPress={() => router.push(`/contact/${contact.id}/edit`)}
+            onPress={() => router.push(`/contact/${id}/edit`)}
           />
           {menu}
         </>
       }
     >
-      <View className="-mb-2 -mt-1 gap-1">
-        <View className="mb-1 flex-row items-center gap-3">
-          {/* The dark tints do not stand out on navy. */}
-          <ColorScope colors={COLORS_BY_SCHEME.light} className="shrink-0">
-            <Avatar name={contact.displayName} size={56} />
-          </ColorScope>
-          <View className="flex-1">
-            <AppText
-              variant={contact.displayName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
-              role="heading"
-              numberOfLines={2}
-            >
-              {contact.displayName}
+      {children}
+    </CollapsingHeader>
+  );
+}
+
+function ContactProfile({ contact, overview, actions }: ContactProfileProps): ReactNode {
+  const { t } = useTranslation('contacts');
+  const { setStage } = useQuickEdits();
+  const summary = useSummaryText(contact, overview);
+  return (
+    <View className="gap-1">
+      <View className="mb-1 flex-row items-center gap-3">
+        {/* The dark tints do not stand out on navy. */}
+        <ColorScope colors={COLORS_BY_SCHEME.light} className="shrink-0">
+          <Avatar name={contact.displayName} size={56} />
+        </ColorScope>
+        <View className="flex-1">
+          <AppText
+            variant={contact.displayName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+            role="heading"
+            numberOfLines={2}
+          >
+            {allowBreaksInEmail(contact.displayName)}
+          </AppText>
+          <View className="flex-row items-center gap-1">
+            {contact.isPending && <Icon name="time-outline" size={14} />}
+            <AppText variant="secondary" className="shrink">
+              {contact.isPending ? t('detail.pending') : preventBreaksInParts(summary)}
             </AppText>
-            <View className="flex-row items-center gap-1">
-              {contact.isPending && <Icon name="time-outline" size={14} />}
-              <AppText variant="secondary" className="shrink">
-                {contact.isPending ? t('detail.pending') : preventBreaksInParts(summary)}
-              </AppText>
-            </View>
           </View>
         </View>
-        <StageStrip value={contact.stage} onChange={(stage) => setStage(contact, stage)} />
-        <QuickActions contact={contact} actions={actions} />
       </View>
-    </StackHeader>
+      <StageStrip value={contact.stage} onChange={(stage) => setStage(contact, stage)} />
+      <QuickActions contact={contact} actions={actions} />
+    </View>
   );
 }
 
@@ -91,7 +106,7 @@ function useSummaryText(contact: ContactResponse, overview: ContactOverview | un
     parts.push(t('detail.sessionsLeft', { remaining: remainingCount, count: sessionCount }));
   }
   return (
-    parts.join(' · ') ||
+    joinDetails(parts) ||
     t('detail.addedOn', { date: formatDate(contact.createdAt, workspace.timeZone) })
   );
 }

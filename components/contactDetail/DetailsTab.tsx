@@ -15,6 +15,7 @@ import type { ContactOverview, ContactResponse } from '@/services/api/generated'
 import { copyText } from '@/services/clipboard';
 import { listContactAddresses } from '@/utils/contactAddresses';
 import { formatDate, formatDay } from '@/utils/dates';
+import { allowBreaksInEmail } from '@/utils/lineBreaks';
 import { formatMinorAmount } from '@/utils/money';
 
 import { OptOutRow } from './OptOutRow';
@@ -55,7 +56,8 @@ export function DetailsTab({ contact, overview, onEditFollowUp }: DetailsTabProp
             <LabeledValue
               key={field}
               label={t(`fields.${field}`)}
-              value={text}
+              value={allowBreaksInEmail(text)}
+              isSelectable={false}
               action={
                 <IconButton
                   icon="copy-outline"

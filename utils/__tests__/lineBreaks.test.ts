@@ -1,4 +1,4 @@
-import { getLineLimit, preventBreaksInParts } from '../lineBreaks';
+import { allowBreaksInEmail, getLineLimit, preventBreaksInParts } from '../lineBreaks';
 
 it('leaves a break opportunity only after the separator of two short parts', () => {
   expect(preventBreaksInParts('Fri, Jan 8 · 9:00 AM').split(' ')).toEqual([
@@ -18,4 +18,11 @@ it.each([
   ['Sent to maya@example.com', 2],
 ])('limits %s to %d lines', (text, expected) => {
   expect(getLineLimit(text, 2)).toBe(expected);
+});
+
+it.each([
+  ['maya.chen@mail.example.com', ['maya', '.chen', '@mail', '.example.com']],
+  ['Dr. Maya Chen', ['Dr. Maya Chen']],
+])('adds break opportunities to %s only if it is an email address', (text, expected) => {
+  expect(allowBreaksInEmail(text).split('\u200B')).toEqual(expected);
 });
