@@ -17,14 +17,17 @@ import type { EditorStore } from './editorStore';
 interface EditorHeaderProps {
   editor: EditorStore;
   page: FunnelPageResponse;
+  /** The draft's title, which can be newer than `page.title`. */
+  title: string;
 }
 
-export function EditorHeader({ editor, page }: EditorHeaderProps): ReactNode {
+export function EditorHeader({ editor, page, title }: EditorHeaderProps): ReactNode {
   const { t } = useTranslation('funnels');
   const draft = usePageDraft(page.id);
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrowScreen();
   // A state that wrapped would change the header's height with every autosave.
-  const stateLabels = useIsNarrowScreen() ? 'shortSaveState' : 'saveState';
+  const stateLabels = isNarrow ? 'shortSaveState' : 'saveState';
   const flushDrafts = useDraftFlush([page.id]);
   const publishing = usePublishing(page.funnelId, [page], ({ code, block }) =>
     editor.showProblem({ code, blockId: block?.id }),
@@ -43,7 +46,9 @@ export function EditorHeader({ editor, page }: EditorHeaderProps): ReactNode {
 
   return (
     <StackHeader
-      title={t('editor.title')}
+      // Beside the buttons, a narrow screen has room for only a few letters of the title.
+      title={title && !isNarrow ? title : t('steps.position', { position: page.order + 1 })}
+      maxTitleLineCount={1}
       subtitle={t(`${stateLabels}.${getSaveState()}`)}
       actions={
         <>

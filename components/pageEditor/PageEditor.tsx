@@ -43,7 +43,7 @@ export function PageEditor({ page, themes, initialProblem }: PageEditorProps): R
 
   return (
     <Screen>
-      <EditorHeader editor={editor} page={page} />
+      <EditorHeader editor={editor} page={page} title={content.title} />
       <DraftNotice pageId={page.id} />
       <View className="flex-1 overflow-hidden">
         <PageCanvas
