@@ -1,3 +1,4 @@
+import { joinDetails } from './details';
 import { formatPhoneNumber, isSamePhoneNumber } from './phoneNumbers';
 
 interface ContactAddress {
@@ -20,9 +21,7 @@ export function listContactAddresses(
 }
 
 export function formatContactAddresses(contact: AddressValues, country: string): string {
-  return listContactAddresses(contact, country)
-    .map((address) => address.text)
-    .join(' · ');
+  return joinDetails(listContactAddresses(contact, country).map((address) => address.text));
 }
 
 /** Returns the first address that `displayName` does not already show, or else `source`. */

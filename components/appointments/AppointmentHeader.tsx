@@ -10,6 +10,7 @@ import { Button } from '@/components/common/Button';
 import { StackHeader } from '@/components/common/Header';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { formatDateTime, formatDuration, formatTimeZone } from '@/utils/dates';
+import { joinDetails } from '@/utils/details';
 import { formatPhoneNumber } from '@/utils/phoneNumbers';
 
 import { formatClientTime, formatOtherYear } from './appointmentLabels';
@@ -27,12 +28,12 @@ export function AppointmentHeader({ appointment }: AppointmentProps): ReactNode 
   return (
     <StackHeader
       title={name}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(facts)}
       actions={<AppointmentStatusBadge status={status} />}
     >
       <View className="gap-0.5">
         <AppText variant="title">{formatDateTime(startAt, timeZone)}</AppText>
-        <AppText variant="secondary">{zones.filter(Boolean).join(' · ')}</AppText>
+        <AppText variant="secondary">{joinDetails(zones)}</AppText>
       </View>
       {status === 'booked' && <JoinButton appointment={appointment} />}
     </StackHeader>

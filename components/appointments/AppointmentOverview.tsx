@@ -8,6 +8,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { copyText } from '@/services/clipboard';
+import { joinDetails } from '@/utils/details';
 
 import { formatSessionNumber } from './appointmentLabels';
 import type { AppointmentProps } from './AppointmentLoader';
@@ -24,7 +25,7 @@ export function AppointmentOverview({ appointment }: AppointmentProps): ReactNod
     <RowGroup>
       <Row
         title={contact.displayName}
-        subtitle={contactDetails.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(contactDetails)}
         leading={<Avatar name={contact.displayName} />}
         onPress={() => router.push(`/contact/${contact.id}`)}
       />

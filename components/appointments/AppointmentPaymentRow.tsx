@@ -11,6 +11,7 @@ import { useWorkspace } from '@/context/WorkspaceContext';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import type { PaymentResponse } from '@/services/api/generated';
 import { formatDate } from '@/utils/dates';
+import { joinDetails } from '@/utils/details';
 import { type CurrencySettings, formatMinorAmount } from '@/utils/money';
 
 import type { AppointmentProps } from './AppointmentLoader';
@@ -60,7 +61,7 @@ function CapturedPaymentRow({ payment, paidAt }: CapturedPaymentRowProps): React
         title={t(isRefunded ? 'refunded' : 'paid', {
           amount: formatMinorAmount(payment.amountMinor, workspace),
         })}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         leading={<IconTile icon="card-outline" tone={isRefunded ? 'slate' : 'green'} />}
         onPress={() => router.push(`/payment/${payment.id}`)}
         badge={hasFailedRefund && <Badge label={t('refundFailed')} tone="red" />}

@@ -9,6 +9,7 @@ import { useColors } from '@/context/ThemeContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { AppointmentSummary } from '@/services/api/generated';
 import { formatDay, formatTime, getLocalDay } from '@/utils/dates';
+import { joinDetails } from '@/utils/details';
 import type { Tone } from '@/utils/theme';
 
 import { formatOtherYear } from './appointmentLabels';
@@ -29,7 +30,7 @@ export function AppointmentRow({ appointment }: { appointment: AppointmentSummar
   return (
     <Row
       title={name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       leading={<DateTile day={day} tone={tone} />}
       badge={status !== 'completed' && <AppointmentStatusBadge status={status} />}
       onPress={() => router.push(`/appointment/${id}`)}

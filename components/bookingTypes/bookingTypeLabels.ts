@@ -2,6 +2,7 @@ import { getFixedT } from 'i18next';
 
 import type { BookingTypeResponse } from '@/services/api/generated';
 import { formatDuration } from '@/utils/dates';
+import { joinDetails } from '@/utils/details';
 import { type CurrencySettings, formatMinorAmount } from '@/utils/money';
 
 const t = getFixedT(null, 'availability');
@@ -12,7 +13,7 @@ export function formatBookingTypeSummary(
   currency: CurrencySettings,
 ): string {
   const price = priceMinor > 0 ? formatMinorAmount(priceMinor, currency) : t('values.free');
-  return [formatDuration(durationMin), t(`locations.${locationType}.name`), price].join(' · ');
+  return joinDetails([formatDuration(durationMin), t(`locations.${locationType}.name`), price]);
 }
 
 export function formatOptionalDuration(minutes: number): string {

@@ -16,6 +16,7 @@ import {
   type ImportIssueResponse,
 } from '@/services/api/generated';
 import { listContactImportIssuesOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { joinDetails } from '@/utils/details';
 
 interface IssueListProps {
   contactImport: ContactImportResponse;
@@ -61,7 +62,7 @@ function IssueCard({ issue }: { issue: ImportIssueResponse }): ReactNode {
     <Card>
       <Row
         title={reason}
-        subtitle={[t('row', { rowNumber }), value].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([t('row', { rowNumber }), value])}
         badge={
           <Badge
             label={t(isRejected ? 'rejected' : 'warning')}

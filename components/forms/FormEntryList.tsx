@@ -20,6 +20,7 @@ import {
 } from '@/services/api/generated';
 import { listFormEntriesOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { formatDate, formatTime } from '@/utils/dates';
+import { joinDetails } from '@/utils/details';
 
 export function FormEntryList({ form }: { form: FormResponse }): ReactNode {
   const { t } = useTranslation('forms', { keyPrefix: 'entries' });
@@ -72,7 +73,7 @@ function EntryCard({ entry }: { entry: FormEntryResponse }): ReactNode {
   const { timeZone } = useWorkspace();
   const { contact, createdAt, source, answers, utm } = entry;
   const submittedAt = `${formatDate(createdAt, timeZone)}, ${formatTime(createdAt, timeZone)}`;
-  const campaign = Object.values(utm).join(' · ');
+  const campaign = joinDetails(Object.values(utm));
   return (
     <RowGroup>
       <Row

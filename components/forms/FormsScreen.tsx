@@ -18,6 +18,7 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { FormResponse } from '@/services/api/generated';
 import { listFormsOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { formatDate } from '@/utils/dates';
+import { joinDetails } from '@/utils/details';
 
 const TEMPLATE_TILES = [
   { name: 'intake', icon: 'calendar-outline', tone: 'violet' },
@@ -81,7 +82,7 @@ function FormCard({ form }: { form: FormResponse }): ReactNode {
     <Card>
       <Row
         title={form.name}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         leading={<IconTile icon="document-text-outline" tone="sky" />}
         badge={
           <Badge

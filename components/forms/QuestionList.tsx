@@ -8,6 +8,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { DragHandle, SortableList } from '@/components/common/SortableList';
 import type { FormField } from '@/services/api/generated';
+import { joinDetails } from '@/utils/details';
 
 import { FIELD_TYPES, findFieldError, getFieldTitle } from './formFields';
 
@@ -65,7 +66,7 @@ function QuestionCard({ field, error, onPress }: QuestionCardProps): ReactNode {
     <Card>
       <Row
         title={title}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         leading={<IconTile icon={icon} tone={tone} />}
         onPress={onPress}
         action={<DragHandle label={t('question.dragHandle', { title })} />}

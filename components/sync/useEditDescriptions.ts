@@ -6,6 +6,7 @@ import type { ContactChanges } from '@/hooks/useContactEdits';
 import { useCustomFields } from '@/hooks/useCustomFields';
 import type { ContactEdit } from '@/services/offline/contactEdits';
 import { formatDay } from '@/utils/dates';
+import { joinDetails } from '@/utils/details';
 import { formatPhoneNumber } from '@/utils/phoneNumbers';
 
 const FIELD_NAMES = [
@@ -63,27 +64,23 @@ export function useEditDescriptions(): EditDescriptions {
   function describeEdit(edit: ContactEdit): string {
     switch (edit.type) {
       case 'create':
-        return [
+        return joinDetails([
           t('edits.create'),
           ...describeFields(edit.body)
             .filter(({ key }) => !['firstName', 'lastName', 'stage'].includes(key))
             .map(({ text }) => text),
           ...(edit.body.tags ?? []),
-        ]
-          .filter(Boolean)
-          .join(' · ');
+        ]);
       case 'update':
-        return describeFields(edit.body)
-          .map(({ label, text }) => `${label}: ${text || t('blank')}`)
-          .join(' · ');
+        return joinDetails(
+          describeFields(edit.body).map(({ label, text }) => `${label}: ${text || t('blank')}`),
+        );
       case 'tags': {
         const { add = [], remove = [] } = edit.body;
-        return [
+        return joinDetails([
           add.length > 0 && t('edits.addedTags', { names: add.join(', ') }),
           remove.length > 0 && t('edits.removedTags', { names: remove.join(', ') }),
-        ]
-          .filter(Boolean)
-          .join(' · ');
+        ]);
       }
       case 'note':
         return t('edits.note', { text: edit.body.body });
