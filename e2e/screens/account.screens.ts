@@ -1,5 +1,5 @@
 import { createUniqueEmail, waitForOutboxItem } from '../support/api';
-import { getButton, getTextbox, openApp } from '../support/app';
+import { getButton, getTextbox, getVisibleText, openApp } from '../support/app';
 import { test } from '../support/fixtures';
 import { capturePublicPage, captureScreen } from '../support/screenshots';
 import { requestCode, signInWithCode } from '../support/signIn';
@@ -14,6 +14,13 @@ test('sign in', async ({ page }) => {
   await captureScreen(page, 'account/wrong-code');
   await page.setContent((await waitForOutboxItem(email, /sign-in code/)).htmlBody!);
   await capturePublicPage(page, 'account/code-email');
+});
+
+test('expired session', async ({ page, account }) => {
+  const tokens = { ...account.tokens, sessionToken: 'expired', refreshToken: 'expired' };
+  await openApp(page, { ...account, tokens });
+  await getVisibleText(page, /^Please sign in again\. Your drafts/).waitFor();
+  await captureScreen(page, 'account/session-expired');
 });
 
 test('create workspace', async ({ page }) => {

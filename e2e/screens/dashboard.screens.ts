@@ -71,3 +71,14 @@ test('long names and large figures', async ({ page, demoAccount }) => {
   await page.context().setOffline(true);
   await captureScreen(page, 'dashboard/home-extreme-offline');
 });
+
+test('crash', async ({ page, account }) => {
+  // React logs the error that this test causes, which would fail the test.
+  await page.addInitScript(() => {
+    console.error = () => {};
+  });
+  await page.route(`${API_URL}/dashboard`, (route) => route.fulfill({ json: {} }));
+  await openApp(page, account);
+  await getButton(page, 'Try again').waitFor();
+  await captureScreen(page, 'dashboard/crash');
+});

@@ -14,6 +14,9 @@ test('search', async ({ page, demoAccount }) => {
     await page.getByRole('searchbox').fill(search);
     await captureScreen(page, `search/${name}`);
   }
+  await page.getByRole('radio', { name: 'Courses' }).click();
+  await captureScreen(page, 'search/other-scopes');
+  await page.getByRole('radio', { name: 'All' }).click();
   await getButton(page, /Amara Lindqvist/)
     .first()
     .click();
