@@ -43,7 +43,8 @@ export function FlowCard({
       >
         <IconTile icon={icon} tone={tone} />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <View className="shrink grow basis-32 gap-0.5">
+          {/* Yoga ignores the basis of a row's only flexible child if it can also shrink. */}
+          <View className="max-w-full grow basis-32 gap-0.5">
             <AppText variant="row" numberOfLines={5}>
               {title}
             </AppText>
