@@ -24,10 +24,15 @@ export function AccountMenuButton(): ReactNode {
         {...menu}
         title={t('sections.account')}
         actions={[
-          { label: t('auth:signOut'), icon: 'log-out', tone: 'slate', onPress: requestSignOut },
+          {
+            label: t('auth:signOut'),
+            icon: 'log-out-outline',
+            tone: 'slate',
+            onPress: requestSignOut,
+          },
           {
             label: t('account:deleteAccount.title'),
-            icon: 'person-remove',
+            icon: 'person-remove-outline',
             tone: 'red',
             onPress: () => router.push('/workspaces/delete-account'),
           },

@@ -14,9 +14,7 @@ import { useWorkspace } from '@/context/WorkspaceContext';
 import type { WorkspaceExportResponse } from '@/services/api/generated';
 import { createExportLinkMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 import { formatDateTime } from '@/utils/dates';
-
-const BYTES_PER_MEGABYTE = 1_000_000;
-const MIN_SHOWN_MEGABYTES = 0.1;
+import { formatFileSize } from '@/utils/fileSize';
 
 export function ExportStatusCard({
   workspaceExport,
@@ -54,7 +52,6 @@ export function ExportStatusCard({
         </View>
       </Card>
     );
-  const megabytes = Math.max(byteCount / BYTES_PER_MEGABYTE, MIN_SHOWN_MEGABYTES).toFixed(1);
   return (
     <Card>
       <Row
@@ -63,7 +60,7 @@ export function ExportStatusCard({
         leading={<IconTile icon="checkmark-circle" tone="green" />}
       />
       <Button
-        label={t('download', { megabytes })}
+        label={t('download', { size: formatFileSize(byteCount) })}
         icon="download-outline"
         isLoading={download.isPending}
         onPress={() => download.mutate({ path: { export_id: id } })}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, type SheetAction } from '@/components/common/ActionSheet';
+import type { SheetAction } from '@/components/common/ActionSheet';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
-import { IconButton } from '@/components/common/IconButton';
+import { MoreMenu } from '@/components/common/MoreMenu';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { showToast } from '@/services/toast';
 
@@ -19,7 +19,6 @@ interface StepMenuProps extends AutomationProps {
 export function StepMenu({ automation, location, onDelete }: StepMenuProps): ReactNode {
   const { t } = useTranslation(['automations', 'common']);
   const { step, index, listLength } = location;
-  const menu = useDisclosure();
   const confirmation = useDisclosure();
   const reordering = useAutomationUpdate(automation.id);
 
@@ -36,14 +35,14 @@ export function StepMenu({ automation, location, onDelete }: StepMenuProps): Rea
     actions.push({
       label: t('step.moveUp'),
       icon: 'arrow-up',
-      tone: 'blue',
+      tone: 'slate',
       onPress: () => moveToIndex(index - 1),
     });
   if (index < listLength - 1)
     actions.push({
       label: t('step.moveDown'),
       icon: 'arrow-down',
-      tone: 'blue',
+      tone: 'slate',
       onPress: () => moveToIndex(index + 1),
     });
   actions.push({
@@ -55,13 +54,7 @@ export function StepMenu({ automation, location, onDelete }: StepMenuProps): Rea
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('step.menu')}
-        variant="outlined"
-        onPress={menu.onOpen}
-      />
-      <ActionSheet {...menu} title={t('step.menu')} actions={actions} />
+      <MoreMenu title={t('step.menu')} actions={actions} />
       <ConfirmSheet
         {...confirmation}
         icon="trash-outline"

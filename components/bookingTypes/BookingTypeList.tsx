@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ArchiveFilter } from '@/components/common/ArchiveFilter';
 import { EmptyState } from '@/components/common/EmptyState';
-import { FilterChips } from '@/components/common/FilterChips';
 import { PagedList } from '@/components/common/PagedList';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { listBookingTypesOptions } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -12,22 +12,14 @@ import { BookingTypeCard } from './BookingTypeCard';
 import { NoBookingTypes } from './NoBookingTypes';
 import { PaymentAccountNotice } from './PaymentAccountNotice';
 
-const FILTERS = ['active', 'archived'] as const;
-
 export function BookingTypeList(): ReactNode {
   const { t } = useTranslation('availability', { keyPrefix: 'list' });
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('active');
-  const isArchived = filter === 'archived';
+  const [isArchived, setIsArchived] = useState(false);
   const query = usePagedQuery(listBookingTypesOptions({ query: { archived: isArchived } }));
   const hasPricedType = flattenPages(query.data).some(({ priceMinor }) => priceMinor > 0);
   return (
     <>
-      <FilterChips
-        values={FILTERS}
-        value={filter}
-        onChange={setFilter}
-        getLabel={(name) => t(name)}
-      />
+      <ArchiveFilter isArchived={isArchived} onChange={setIsArchived} />
       <PagedList
         query={query}
         subject={t('subject')}

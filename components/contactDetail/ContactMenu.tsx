@@ -28,29 +28,39 @@ export function ContactMenu({ contact, onEditTags, onEditFollowUp }: ContactMenu
       <MoreMenu
         title={contact.displayName}
         actions={[
-          { label: t('followUp.action'), icon: 'alarm', tone: 'amber', onPress: onEditFollowUp },
-          { label: t('detail.editTags'), icon: 'pricetags', tone: 'blue', onPress: onEditTags },
+          {
+            label: t('followUp.action'),
+            icon: 'alarm-outline',
+            tone: 'amber',
+            onPress: onEditFollowUp,
+          },
+          {
+            label: t('detail.editTags'),
+            icon: 'pricetags-outline',
+            tone: 'blue',
+            onPress: onEditTags,
+          },
           {
             label: t('automations:add.title'),
-            icon: 'flash',
+            icon: 'flash-outline',
             tone: 'violet',
             onPress: automationSheet.onOpen,
           },
           {
             label: t('detail.merge'),
-            icon: 'git-merge',
+            icon: 'git-merge-outline',
             tone: 'sky',
             onPress: () => router.push(`/contact/${contact.id}/merge`),
           },
           {
             label: t('detail.export'),
-            icon: 'share',
+            icon: 'share-outline',
             tone: 'green',
             onPress: () => exportContacts(selection),
           },
           {
             label: t('common:actions.delete'),
-            icon: 'trash',
+            icon: 'trash-outline',
             tone: 'red',
             onPress: deleteSheet.onOpen,
           },

@@ -11,11 +11,11 @@ import type { ContactResponse } from '@/services/api/generated';
 import { getLocalDay, shiftDay } from '@/utils/dates';
 
 const PRESETS = [
-  { name: 'tomorrow', dayCount: 1, icon: 'sunny', tone: 'amber' },
-  { name: 'threeDays', dayCount: 3, icon: 'alarm', tone: 'pink' },
-  { name: 'nextWeek', dayCount: 7, icon: 'today', tone: 'green' },
-  { name: 'twoWeeks', dayCount: 14, icon: 'time', tone: 'sky' },
-  { name: 'nextMonth', dayCount: 30, icon: 'moon', tone: 'violet' },
+  { name: 'tomorrow', dayCount: 1, icon: 'sunny-outline', tone: 'amber' },
+  { name: 'threeDays', dayCount: 3, icon: 'alarm-outline', tone: 'pink' },
+  { name: 'nextWeek', dayCount: 7, icon: 'today-outline', tone: 'green' },
+  { name: 'twoWeeks', dayCount: 14, icon: 'time-outline', tone: 'sky' },
+  { name: 'nextMonth', dayCount: 30, icon: 'moon-outline', tone: 'violet' },
 ] as const;
 
 export function FollowUpSheet({
@@ -39,7 +39,12 @@ export function FollowUpSheet({
         title={t('followUp.title')}
         actions={[
           ...presetActions,
-          { label: t('followUp.pick'), icon: 'calendar', tone: 'blue', onPress: datePrompt.onOpen },
+          {
+            label: t('followUp.pick'),
+            icon: 'calendar-outline',
+            tone: 'blue',
+            onPress: datePrompt.onOpen,
+          },
         ]}
       />
       <DateTimePrompt

@@ -41,13 +41,13 @@ export function ContactsHeader({
   const actions: SheetAction[] = [
     {
       label: t('header.exportAll'),
-      icon: 'share',
+      icon: 'share-outline',
       tone: 'green',
       onPress: () => exportContacts({ filter: {} }),
     },
     {
       label: t('header.deleted'),
-      icon: 'trash-bin',
+      icon: 'trash-bin-outline',
       tone: 'slate',
       onPress: () => router.push('/contact/deleted'),
     },
@@ -55,7 +55,7 @@ export function ContactsHeader({
   if (isListShown)
     actions.unshift({
       label: t('header.select'),
-      icon: 'checkmark-circle',
+      icon: 'checkmark-circle-outline',
       tone: 'blue',
       onPress: onStartSelecting,
     });

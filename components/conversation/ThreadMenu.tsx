@@ -30,13 +30,13 @@ export function ThreadMenu({ conversation }: { conversation: ConversationDetail 
           ...stateActions,
           {
             label: t('assign.action'),
-            icon: 'person-add',
+            icon: 'person-add-outline',
             tone: 'violet',
             onPress: assignSheet.onOpen,
           },
           {
             label: t('actions.viewContact'),
-            icon: 'person-circle',
+            icon: 'person-circle-outline',
             tone: 'sky',
             onPress: () => router.push(`/contact/${contact.id}`),
           },

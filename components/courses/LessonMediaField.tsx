@@ -8,11 +8,11 @@ import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { Field } from '@/components/form/Field';
 import { UploadStatus } from '@/components/form/UploadStatus';
-import { formatFileSize } from '@/components/portal/lessonText';
 import { useAdapters } from '@/context/AdaptersContext';
 import type { FieldBinding } from '@/hooks/useForm';
 import type { MediaUpload } from '@/hooks/useMediaUpload';
 import type { LessonMedia } from '@/services/api/generated';
+import { formatFileSize } from '@/utils/fileSize';
 
 const TILES = {
   video: { icon: 'videocam', tone: 'violet' },

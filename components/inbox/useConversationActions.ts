@@ -29,13 +29,13 @@ export function useConversationActions({ id, unread, isDone }: ConversationState
   return [
     {
       label: t(unread > 0 ? 'actions.markRead' : 'actions.markUnread'),
-      icon: unread > 0 ? 'mail-open' : 'mail-unread',
+      icon: unread > 0 ? 'mail-open-outline' : 'mail-unread-outline',
       tone: 'blue',
       onPress: () => update.mutate({ path, body: { isUnread: unread === 0 } }),
     },
     {
       label: t(isDone ? 'actions.reopen' : 'actions.markDone'),
-      icon: isDone ? 'arrow-undo' : 'checkmark-circle',
+      icon: isDone ? 'arrow-undo-outline' : 'checkmark-circle-outline',
       tone: 'green',
       onPress: () => (isDone ? update : markDone).mutate({ path, body: { isDone: !isDone } }),
     },

@@ -3,10 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/common/AppText';
+import { ArchiveFilter } from '@/components/common/ArchiveFilter';
 import { Card } from '@/components/common/Card';
 import { CardFooter } from '@/components/common/CardFooter';
 import { EmptyState } from '@/components/common/EmptyState';
-import { FilterChips } from '@/components/common/FilterChips';
 import { IconTile } from '@/components/common/IconTile';
 import { PagedList } from '@/components/common/PagedList';
 import { Row } from '@/components/common/Row';
@@ -18,12 +18,9 @@ import { formatMinorAmount } from '@/utils/money';
 
 import { NoPackages } from './NoPackages';
 
-const FILTERS = ['active', 'archived'] as const;
-
 export function PackageList(): ReactNode {
   const { t } = useTranslation('payments', { keyPrefix: 'packages' });
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('active');
-  const isArchived = filter === 'archived';
+  const [isArchived, setIsArchived] = useState(false);
   const query = usePagedQuery(listPackagesOptions({ query: { archived: isArchived } }));
   const empty = isArchived ? (
     <EmptyState
@@ -37,12 +34,7 @@ export function PackageList(): ReactNode {
   );
   return (
     <>
-      <FilterChips
-        values={FILTERS}
-        value={filter}
-        onChange={setFilter}
-        getLabel={(name) => t(name)}
-      />
+      <ArchiveFilter isArchived={isArchived} onChange={setIsArchived} />
       <PagedList
         query={query}
         subject={t('subject')}

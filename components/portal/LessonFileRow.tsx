@@ -9,8 +9,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { Row } from '@/components/common/Row';
 import { useColors } from '@/context/ThemeContext';
 import type { LessonMedia, PortalLesson } from '@/services/api/generated';
-
-import { formatFileSize } from './lessonText';
+import { formatFileSize } from '@/utils/fileSize';
 
 export type RefetchLesson = UseQueryResult<PortalLesson, unknown>['refetch'];
 

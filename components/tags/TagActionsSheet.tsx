@@ -43,14 +43,19 @@ export function TagActionsSheet({
         actions={[
           {
             label: t('tags.viewContacts'),
-            icon: 'people',
+            icon: 'people-outline',
             tone: 'blue',
             onPress: () => onOpenTag(tag),
           },
-          { label: t('tags.rename'), icon: 'create', tone: 'violet', onPress: renameSheet.onOpen },
+          {
+            label: t('tags.rename'),
+            icon: 'create-outline',
+            tone: 'violet',
+            onPress: renameSheet.onOpen,
+          },
           {
             label: t('common:actions.delete'),
-            icon: 'trash',
+            icon: 'trash-outline',
             tone: 'red',
             onPress: deleteSheet.onOpen,
           },

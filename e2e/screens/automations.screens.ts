@@ -73,7 +73,7 @@ test('empty and incomplete states', async ({ page, account }) => {
   await pressAndCapture(page, 'Create an automation', 'presets');
   await pressAndCapture(page, /^Onboard a buyer/, 'builder-incomplete');
   await pressAndCapture(page, /^Grant course/, 'step-course-empty');
-  await pressAndCapture(page, 'Move or delete', 'step-menu');
+  await pressAndCapture(page, 'More actions', 'step-menu');
   await page.goto('/automations/new');
   await pressAndCapture(page, 'Blank', 'builder-blank');
   await page.getByRole('tab', { name: 'Run log' }).click();
