@@ -5,15 +5,14 @@ import path from 'node:path';
 import subsetFont from 'subset-font';
 
 const OUTPUT_DIRECTORY = 'assets/fonts';
+// Lora and Playfair Display ship whole: their licenses reserve their names for unmodified copies.
 const FONT_PATHS = [
   '@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf',
   '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
   '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf',
   '@expo-google-fonts/inter/800ExtraBold/Inter_800ExtraBold.ttf',
   '@expo-google-fonts/fraunces/600SemiBold/Fraunces_600SemiBold.ttf',
-  '@expo-google-fonts/lora/500Medium/Lora_500Medium.ttf',
   '@expo-google-fonts/nunito/800ExtraBold/Nunito_800ExtraBold.ttf',
-  '@expo-google-fonts/playfair-display/600SemiBold/PlayfairDisplay_600SemiBold.ttf',
   '@expo-google-fonts/space-grotesk/700Bold/SpaceGrotesk_700Bold.ttf',
 ];
 // Inclusive. A phone draws any other character in its system font.

@@ -3,9 +3,9 @@ import { FONTS } from '@/utils/theme';
 
 export const PAGE_FONT_ASSETS = {
   Fraunces_600SemiBold: require('@/assets/fonts/Fraunces_600SemiBold.ttf'),
-  Lora_500Medium: require('@/assets/fonts/Lora_500Medium.ttf'),
+  Lora_500Medium: require('@expo-google-fonts/lora/500Medium/Lora_500Medium.ttf'),
   Nunito_800ExtraBold: require('@/assets/fonts/Nunito_800ExtraBold.ttf'),
-  PlayfairDisplay_600SemiBold: require('@/assets/fonts/PlayfairDisplay_600SemiBold.ttf'),
+  PlayfairDisplay_600SemiBold: require('@expo-google-fonts/playfair-display/600SemiBold/PlayfairDisplay_600SemiBold.ttf'),
   SpaceGrotesk_700Bold: require('@/assets/fonts/SpaceGrotesk_700Bold.ttf'),
 };
 

@@ -62,15 +62,13 @@ def serialize_automations(
 
 def _load_statistics(session: Session, automation_ids: list[UUID]) -> dict[UUID, RunStatistics]:
     statistics_by_id: dict[UUID, RunStatistics] = defaultdict(RunStatistics)
-    run_counts = select_row_counts(
-        AutomationRun, automation_ids, AutomationRun.status, AutomationRun.step_id
-    )
+    run_counts = select_row_counts(AutomationRun, automation_ids, "status", "step_id")
     for automation_id, status, step_id, run_count in session.execute(run_counts):
         statistics = statistics_by_id[automation_id]
         statistics.count_by_status[status] += run_count
         if status in ACTIVE_RUN_STATUSES:
             statistics.active_count_by_step_id[step_id] += run_count
-    sent_counts = select_row_counts(RunLogEntry, automation_ids, RunLogEntry.step_id)
+    sent_counts = select_row_counts(RunLogEntry, automation_ids, "step_id")
     for automation_id, step_id, sent_count in session.execute(sent_counts):
         statistics_by_id[automation_id].sent_count_by_step_id[step_id] = sent_count
     return statistics_by_id

@@ -32,6 +32,7 @@ def queue_marketing_messages(
     contacts: Sequence[Contact],
     shared_parts: MessageParts,
     now: datetime,
+    campaign_id: UUID | None = None,
 ) -> dict[UUID, UUID | SkipReason]:
     """Return, by contact id, the id of its message or the reason why it gets none."""
     results: dict[UUID, UUID | SkipReason] = {}
@@ -43,7 +44,7 @@ def queue_marketing_messages(
             results[contact.id] = message_id = uuid4()
             rows.append(_build_message_row(workspace, contact, message_id, shared_parts, now))
     if rows:
-        session.execute(insert(Message), rows)
+        session.execute(insert(Message).values(campaign_id=campaign_id), rows)
         _insert_timeline_events(session, workspace.id, rows, now)
     return results
 

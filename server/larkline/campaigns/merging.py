@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, tuple_
+from sqlalchemy import delete, func, select, tuple_, update
 from sqlalchemy.orm import Session
 
 from larkline.models.campaigns import CampaignRecipient
+from larkline.models.messaging import Message
 
 
 def delete_duplicate_recipients(session: Session, source_id: UUID, target_id: UUID) -> None:
@@ -19,4 +20,7 @@ def delete_duplicate_recipients(session: Session, source_id: UUID, target_id: UU
     )
     ranked = select(*key, rank.label("rank")).where(belongs_to_either).subquery()
     duplicates = select(ranked.c.campaign_id, ranked.c.contact_id).where(ranked.c.rank > 1)
-    session.execute(delete(CampaignRecipient).where(tuple_(*key).in_(duplicates)))
+    is_duplicate = tuple_(*key).in_(duplicates)
+    message_ids = select(CampaignRecipient.message_id).where(is_duplicate)
+    session.execute(update(Message).where(Message.id.in_(message_ids)).values(campaign_id=None))
+    session.execute(delete(CampaignRecipient).where(is_duplicate))

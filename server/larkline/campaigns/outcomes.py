@@ -1,10 +1,11 @@
 """Outcomes are read from the messages, because a bounce can change one days after the send."""
 
+from collections import Counter
 from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, literal, select, union_all
+from sqlalchemy import ColumnElement, and_, select, union_all
 from sqlalchemy.orm import Session
 
 from larkline.campaigns.queueing import IS_UNPROCESSED
@@ -13,13 +14,12 @@ from larkline.messaging.leases import requeue_failed_messages
 from larkline.models.campaigns import Campaign, CampaignRecipient, CampaignStatus
 from larkline.models.messaging import Message, MessageStatus
 from larkline.providers.errors import DELIVERY_UNKNOWN_CODE, INVALID_ADDRESS_CODE
-from larkline.row_counts.queries import load_row_counts
+from larkline.row_counts.queries import select_row_counts
 
 IS_FAILED = Message.status == MessageStatus.FAILED
 IS_UNCONFIRMED = and_(IS_FAILED, Message.error_code == DELIVERY_UNKNOWN_CODE)
-IS_RETRYABLE = and_(
-    IS_FAILED, Message.error_code.not_in([DELIVERY_UNKNOWN_CODE, INVALID_ADDRESS_CODE])
-)
+UNRETRYABLE_CODES = [DELIVERY_UNKNOWN_CODE, INVALID_ADDRESS_CODE]
+IS_RETRYABLE = and_(IS_FAILED, Message.error_code.not_in(UNRETRYABLE_CODES))
 IS_SENT = Message.status.in_([MessageStatus.SENT, MessageStatus.DELIVERED])
 # The conditions of one outcome exclude one another, and each has a partial index. Together they
 # avoid a read of the sent messages, which are nearly all.
@@ -33,10 +33,12 @@ CONDITIONS_BY_OUTCOME: dict[str, list[ColumnElement[bool]]] = {
     RecipientOutcome.CLICKED: [CampaignRecipient.clicked_at.is_not(None)],
     RecipientOutcome.UNSUBSCRIBED: [CampaignRecipient.unsubscribed_at.is_not(None)],
 }
-CONDITIONS_BY_COUNT_NAME: dict[str, list[ColumnElement[bool]]] = {
-    **{f"{outcome}_count": conditions for outcome, conditions in CONDITIONS_BY_OUTCOME.items()},
-    "retryable_count": [IS_RETRYABLE],
-    "unconfirmed_count": [IS_UNCONFIRMED],
+COUNT_NAME_BY_STATUS = {
+    MessageStatus.QUEUED: "pending_count",
+    MessageStatus.SENT: "sent_count",
+    MessageStatus.DELIVERED: "sent_count",
+    MessageStatus.FAILED: "failed_count",
+    MessageStatus.SKIPPED: "skipped_count",
 }
 
 
@@ -57,28 +59,26 @@ def match_outcome(campaign_id: UUID, outcome: RecipientOutcome) -> ColumnElement
 
 
 def count_outcomes(session: Session, campaign_ids: Collection[UUID]) -> dict[UUID, CampaignCounts]:
-    statement = union_all(
-        *(
-            select(CampaignRecipient.campaign_id, literal(count_name), func.count())
-            .outerjoin(CampaignRecipient.message)
-            .where(CampaignRecipient.campaign_id.in_(campaign_ids), condition)
-            .group_by(CampaignRecipient.campaign_id)
-            for count_name, conditions in CONDITIONS_BY_COUNT_NAME.items()
-            for condition in conditions
+    counts_by_id = {campaign_id: Counter[str]() for campaign_id in campaign_ids}
+    label_names = ["is_unprocessed", "is_skipped", "has_clicked", "has_unsubscribed"]
+    for row in session.execute(select_row_counts(CampaignRecipient, campaign_ids, *label_names)):
+        counts_by_id[row.owner_id].update(
+            pending_count=row.row_count if row.is_unprocessed else 0,
+            skipped_count=row.row_count if row.is_skipped else 0,
+            clicked_count=row.row_count if row.has_clicked else 0,
+            unsubscribed_count=row.row_count if row.has_unsubscribed else 0,
         )
-    )
-    counts_by_id = {key: dict.fromkeys(CONDITIONS_BY_COUNT_NAME, 0) for key in campaign_ids}
-    for campaign_id, count_name, count in session.execute(statement):
-        counts_by_id[campaign_id][count_name] += count
-    recipient_counts = load_row_counts(session, CampaignRecipient, campaign_ids)
+    for row in session.execute(select_row_counts(Message, campaign_ids, "status", "error_code")):
+        counts = counts_by_id[row.owner_id]
+        counts[COUNT_NAME_BY_STATUS[row.status]] += row.row_count
+        if row.status == MessageStatus.FAILED and row.error_code == DELIVERY_UNKNOWN_CODE:
+            counts["unconfirmed_count"] += row.row_count
+        if row.status == MessageStatus.FAILED and row.error_code not in UNRETRYABLE_CODES:
+            counts["retryable_count"] += row.row_count
     return {
-        key: _build_counts(recipient_counts[key], **counts) for key, counts in counts_by_id.items()
+        campaign_id: CampaignCounts(**{name: counts[name] for name in CampaignCounts.model_fields})
+        for campaign_id, counts in counts_by_id.items()
     }
-
-
-def _build_counts(recipient_count: int, **counts: int) -> CampaignCounts:
-    unsent_count = counts["pending_count"] + counts["failed_count"] + counts["skipped_count"]
-    return CampaignCounts(sent_count=recipient_count - unsent_count, **counts)
 
 
 def resend_messages(

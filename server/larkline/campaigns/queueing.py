@@ -55,7 +55,9 @@ def queue_next_batch(
     contacts = session.scalars(select(Contact).where(Contact.id.in_(contact_ids))).all()
     if contacts:
         parts = build_tracked_parts(get_settings(session), campaign)
-        results = queue_marketing_messages(session, campaign.workspace, contacts, parts, now)
+        results = queue_marketing_messages(
+            session, campaign.workspace, contacts, parts, now, campaign.id
+        )
         changes = [
             {
                 "campaign_id": campaign.id,
@@ -82,10 +84,4 @@ def skip_unsent_recipients(session: Session, campaign: Campaign) -> None:
 
 
 def _match_queued_messages(campaign: Campaign) -> ColumnElement[bool]:
-    # With a join, PostgreSQL may read every recipient instead of the short outbox.
-    campaign_id = select(CampaignRecipient.campaign_id).where(
-        CampaignRecipient.message_id == Message.id
-    )
-    return and_(
-        Message.status == MessageStatus.QUEUED, campaign_id.scalar_subquery() == campaign.id
-    )
+    return and_(Message.status == MessageStatus.QUEUED, Message.campaign_id == campaign.id)

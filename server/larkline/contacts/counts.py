@@ -1,7 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, literal, select
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Session
 
 from larkline.contacts.filters import ContactFilterQuery, compile_filter
@@ -25,7 +26,7 @@ def load_stage_counts(
     session: Session, workspace: Workspace, query: ContactFilterQuery, now: datetime
 ) -> dict[str, int]:
     if query.is_empty:
-        statement = select_row_counts(Contact, [workspace.id], Contact.stage)
+        statement = select_row_counts(Contact, [workspace.id], "stage")
     else:
         statement = (
             select(Contact.stage, func.count().label("row_count"))
@@ -38,9 +39,11 @@ def load_stage_counts(
 
 
 def list_common_sources(session: Session, workspace_id: UUID) -> list[str]:
-    counts = select_row_counts(Contact, [workspace_id], Contact.source)
+    counts = select_row_counts(Contact, [workspace_id], "source")
     source = counts.selected_columns.source
     rows = session.execute(
-        counts.where(source != "").order_by(ROW_COUNT.desc(), source).limit(MAX_SOURCE_COUNT)
+        counts.where(source != literal("", JSONB))
+        .order_by(ROW_COUNT.desc(), source)
+        .limit(MAX_SOURCE_COUNT)
     )
     return [row.source for row in rows]

@@ -6,6 +6,7 @@ from larkline.contacts.bulk_router import router as bulk_router
 from larkline.contacts.counts import count_filtered_contacts, list_common_sources, load_stage_counts
 from larkline.contacts.filters import ContactFilter, ContactFilterQuery, compile_filter
 from larkline.contacts.listing import ContactSort, fetch_contact_page
+from larkline.contacts.page_filters import compile_page_filter
 from larkline.contacts.schemas import ContactResponse
 from larkline.core.invalidation import Topic
 from larkline.core.pagination import Page
@@ -41,7 +42,7 @@ def list_contacts(
     session: DatabaseSession,
     now: Now,
 ) -> Page[ContactResponse]:
-    condition = compile_filter(session, workspace, query, now)
+    condition = compile_page_filter(session, workspace, query, now)
     return fetch_contact_page(session, condition, query.sort, query.cursor)
 
 

@@ -6,7 +6,7 @@ from pydantic_core import PydanticCustomError
 
 from larkline.contacts.summary import ContactSummary
 from larkline.core.schemas import ApiModel, Name
-from larkline.forms.answers import LabeledAnswer
+from larkline.forms.answers import Answers, LabeledAnswer
 from larkline.forms.fields import FormField
 
 MAX_FIELD_COUNT = 100
@@ -45,6 +45,7 @@ class FormEntryResponse(ApiModel):
     contact_id: UUID
     contact: ContactSummary
     answers: list[LabeledAnswer]
+    answers_by_key: Answers
     source: str
     utm: dict[str, str]
     created_at: datetime

@@ -50,6 +50,7 @@ def serialize_entry(entry: FormEntry) -> FormEntryResponse:
         contact_id=entry.contact_id,
         contact=ContactSummary.model_validate(entry.contact),
         answers=list_labeled_answers(entry),
+        answers_by_key=entry.answers,
         source=entry.source,
         utm=entry.utm,
         created_at=entry.created_at,

@@ -135,6 +135,8 @@ class Message(WorkspaceRecord):
         ForeignKey("conversations.id", ondelete="CASCADE")
     )
     author_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    # A copy of CampaignRecipient.campaign_id, by which RowCountDelta counts the outcomes.
+    campaign_id: Mapped[UUID | None]
     channel: Mapped[Channel]
     direction: Mapped[MessageDirection]
     status: Mapped[MessageStatus]

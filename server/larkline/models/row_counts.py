@@ -20,7 +20,7 @@ class RowCountDelta(Base):
     table_name: Mapped[str]
     # Not a foreign key: the deltas of a deleted owner sum to zero, and compaction deletes them.
     owner_id: Mapped[UUID] = mapped_column(index=True)
-    # The values of the columns by which the table is counted, by column name.
+    # The values by which the table is counted, such as {"stage": "new", "source": "Podcast"}.
     labels: Mapped[dict[str, Any]]
     delta: Mapped[int]
 

@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy.orm import Session
 
 from larkline.models.base import Base
 from larkline.models.row_counts import RowCountDelta
@@ -15,10 +15,10 @@ ROW_COUNT = func.sum(RowCountDelta.delta).label("row_count")
 
 
 def select_row_counts(
-    model: type[Base], owner_ids: Collection[UUID], *columns: InstrumentedAttribute[Any]
+    model: type[Base], owner_ids: Collection[UUID], *label_names: str
 ) -> Select[*tuple[Any, ...]]:
-    """Select owner_id, the text of each of columns, and row_count, for each count above zero."""
-    labels = [RowCountDelta.labels[column.key].as_string().label(column.key) for column in columns]
+    """Select owner_id, each of label_names, and row_count, for each count above zero."""
+    labels = [RowCountDelta.labels[name].label(name) for name in label_names]
     return (
         select(RowCountDelta.owner_id, *labels, ROW_COUNT)
         .where(

@@ -1,6 +1,6 @@
 """Keep the row counts that lists show"""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 import sqlalchemy as sa
 from alembic import op
@@ -14,18 +14,36 @@ down_revision = "0003"
 class CountedTable:
     name: str
     owner_column: str
-    label_columns: tuple[str, ...] = ()
+    # An SQL expression by label name.
+    labels: dict[str, str] = field(default_factory=dict)
     condition: str = "true"
 
 
 COUNTED_TABLES = [
-    CountedTable("contacts", "workspace_id", ("stage", "source"), "deleted_at IS NULL"),
+    CountedTable(
+        "contacts", "workspace_id", {"stage": "stage", "source": "source"}, "deleted_at IS NULL"
+    ),
     CountedTable("contact_tags", "tag_id", condition="is_contact_live"),
     CountedTable("form_entries", "form_id", condition="is_contact_live"),
     CountedTable("enrollments", "course_id", condition="is_contact_live AND revoked_at IS NULL"),
-    CountedTable("campaign_recipients", "campaign_id"),
-    CountedTable("automation_runs", "automation_id", ("status", "step_id")),
-    CountedTable("run_log_entries", "automation_id", ("step_id",), "outcome = 'sent'"),
+    CountedTable("automation_runs", "automation_id", {"status": "status", "step_id": "step_id"}),
+    CountedTable("run_log_entries", "automation_id", {"step_id": "step_id"}, "outcome = 'sent'"),
+    CountedTable(
+        "messages",
+        "campaign_id",
+        {"status": "status", "error_code": "error_code"},
+        "campaign_id IS NOT NULL",
+    ),
+    CountedTable(
+        "campaign_recipients",
+        "campaign_id",
+        {
+            "is_unprocessed": "message_id IS NULL AND skip_reason IS NULL",
+            "is_skipped": "skip_reason IS NOT NULL",
+            "has_clicked": "clicked_at IS NOT NULL",
+            "has_unsubscribed": "unsubscribed_at IS NOT NULL",
+        },
+    ),
 ]
 SIGN_BY_TRANSITION = {"old": -1, "new": 1}
 TRANSITIONS_BY_EVENT = {"insert": ["new"], "update": ["old", "new"], "delete": ["old"]}
@@ -49,6 +67,11 @@ def upgrade() -> None:
             UPDATE {table_name} SET is_contact_live = false
             WHERE contact_id IN (SELECT id FROM contacts WHERE deleted_at IS NOT NULL)
         """)
+    op.add_column("messages", sa.Column("campaign_id", sa.Uuid(), nullable=True))
+    op.execute("""
+        UPDATE messages SET campaign_id = campaign_recipients.campaign_id
+        FROM campaign_recipients WHERE message_id = messages.id
+    """)
     for table in COUNTED_TABLES:
         # Creating a trigger blocks writes until the commit, so no row is missed or counted twice.
         for event in TRANSITIONS_BY_EVENT:
@@ -76,10 +99,13 @@ def create_trigger(table: CountedTable, event: str) -> None:
 
 def build_delta_insert(table: CountedTable, sign_by_relation: dict[str, int]) -> str:
     """Return the SQL that adds or subtracts the counted rows of each relation."""
-    keys = ", ".join([table.owner_column, *table.label_columns])
-    labels = ", ".join(f"'{column}', {column}" for column in table.label_columns)
+    keys = ", ".join([table.owner_column, *table.labels])
+    labels = ", ".join(f"'{name}', {name}" for name in table.labels)
+    values = ", ".join(
+        [table.owner_column, *(f"{sql} AS {name}" for name, sql in table.labels.items())]
+    )
     signed_rows = " UNION ALL ".join(
-        f"SELECT {keys}, {sign} AS sign FROM {relation} WHERE {table.condition}"
+        f"SELECT {values}, {sign} AS sign FROM {relation} WHERE {table.condition}"
         for relation, sign in sign_by_relation.items()
     )
     return f"""

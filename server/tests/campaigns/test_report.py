@@ -157,3 +157,15 @@ def test_unconfirmed_message_is_resent_on_request(client, unconfirmed_campaign, 
     run_campaign_jobs(runtime)
 
     assert fetch_outcome_counts(client, unconfirmed_campaign) == {"sent": 1}
+
+
+def test_merged_recipients_are_counted_once(client, session, workspace, contact, runtime):
+    duplicate = create_contact(session, workspace)
+    campaign = create_started_campaign(session, workspace)
+    run_campaign_jobs(runtime)
+
+    client.post(
+        "/contact-merges", json={"sourceId": str(duplicate.id), "targetId": str(contact.id)}
+    )
+
+    assert client.get(f"/campaigns/{campaign.id}").json()["sentCount"] == 1

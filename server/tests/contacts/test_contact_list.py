@@ -57,6 +57,13 @@ def test_list_applies_parameters(client, parameters, expected):
 
 
 @pytest.mark.usefixtures("contacts")
+def test_list_applies_a_tag_that_is_too_large_to_hash(client, monkeypatch):
+    monkeypatch.setattr("larkline.contacts.page_filters.MAX_HASHED_ID_COUNT", 0)
+
+    assert list_first_names(client, tags=["vip"]) == ["Émile"]
+
+
+@pytest.mark.usefixtures("contacts")
 def test_count_applies_filter(client):
     assert client.get("/contacts/count?stages=new").json() == {"count": 2}
 

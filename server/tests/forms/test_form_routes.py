@@ -87,6 +87,12 @@ def test_editing_form_does_not_change_old_answers(client, answered_form):
     assert entry["answers"] == [{"label": "What is your goal?", "value": "=Launch"}]
 
 
+def test_entry_has_its_answers_by_field_key(client, answered_form):
+    (entry,) = client.get(f"/forms/{answered_form.id}/entries").json()["items"]
+
+    assert entry["answersByKey"] == {"goal": "=Launch"}
+
+
 def test_entry_count_ignores_deleted_contacts(client, session, workspace, answered_form):
     deleted_contact = create_contact(session, workspace, deleted_at=NOW)
     submit_form(session, answered_form, deleted_contact, {"goal": "Rest"}, NOW)
