@@ -102,7 +102,7 @@ test('a step moves by dragging', async ({ page, account }) => {
 async function openStepMenu(page: Page, account: Account) {
   const { id } = await createAutomation(account, [{ ...WAIT_ONE_DAY, id: 'wait' }, SEND_EMAIL]);
   await openApp(page, account, `/automations/${id}/step?stepId=wait`);
-  await getButton(page, 'Move or delete').click();
+  await getButton(page, 'More actions').click();
   return id;
 }
 
