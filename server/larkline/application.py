@@ -1,5 +1,7 @@
 import asyncio
-from collections.abc import Sequence
+import gc
+from collections.abc import AsyncIterator, Sequence
+from contextlib import asynccontextmanager
 
 from fastapi import Depends, FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
@@ -108,6 +110,7 @@ def create_app(runtime: Runtime, extra_routers: Sequence[APIRouter] = ()) -> Fas
         # Both documentation pages load their scripts from a CDN.
         docs_url=None,
         redoc_url=None,
+        lifespan=_tune_garbage_collection,
         generate_unique_id_function=_get_operation_id,
         max_body_size=MAX_BODY_BYTE_COUNT,
         dependencies=[Depends(check_json_body)],
@@ -121,6 +124,14 @@ def create_app(runtime: Runtime, extra_routers: Sequence[APIRouter] = ()) -> Fas
     for router in (*extra_routers, *ROUTERS):
         app.include_router(router)
     return app
+
+
+@asynccontextmanager
+async def _tune_garbage_collection(app: FastAPI) -> AsyncIterator[None]:
+    """By default one page of records starts a collection, and a full one reads every module."""
+    gc.freeze()
+    gc.set_threshold(50_000)
+    yield
 
 
 def _get_operation_id(route: APIRoute) -> str:

@@ -1,6 +1,6 @@
 """SQL over thousands of values, sent as one parameter.
 
-Rows are sent as JSON, which pydantic_core encodes without a Python call per value.
+Rows are sent as JSON, which Pydantic encodes without a Python call per value.
 """
 
 from collections.abc import Iterable, Sequence
@@ -8,7 +8,7 @@ from contextlib import AbstractContextManager
 from typing import Any
 
 import psycopg
-from pydantic_core import to_json
+from pydantic import TypeAdapter
 from sqlalchemy import (
     JSON,
     ColumnElement,
@@ -24,7 +24,11 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import Session
 
+from larkline.contact_imports.contact_values import ContactValues
 from larkline.models.base import Base
+
+BulkRow = ContactValues | dict[str, Any]
+ROWS_ADAPTER = TypeAdapter(list[BulkRow])
 
 
 def open_pipeline(session: Session) -> AbstractContextManager[psycopg.Pipeline]:
@@ -43,15 +47,15 @@ def match_any_text(column: ColumnElement[Any], values: Iterable[str]) -> ColumnE
 
 
 def build_row_source(
-    model: type[Base], column_names: Sequence[str], rows: Sequence[object]
+    model: type[Base], column_names: Sequence[str], rows: Sequence[BulkRow]
 ) -> TableValuedAlias:
-    """Return rows, which are dicts or dataclasses, as a table with the column types of model."""
+    """Return rows as a table with the column types of model."""
     row_type = literal_column(f"NULL::{model.__tablename__}", Text)
     return func.json_populate_recordset(row_type, _bind_json(rows)).table_valued(*column_names)
 
 
 def build_bulk_insert(
-    model: type[Base], column_names: Sequence[str], rows: Sequence[object], **shared_values: object
+    model: type[Base], column_names: Sequence[str], rows: Sequence[BulkRow], **shared_values: object
 ) -> Insert:
     """Return an INSERT of rows. Each of shared_values is a constant or a SQL expression."""
     source = build_row_source(model, column_names, rows)
@@ -64,5 +68,6 @@ def build_bulk_insert(
     )
 
 
-def _bind_json(value: object) -> ColumnElement[Any]:
-    return cast(literal(to_json(value).decode(), Text), JSON)
+def _bind_json(rows: Sequence[BulkRow]) -> ColumnElement[Any]:
+    encoded_rows = ROWS_ADAPTER.dump_json(list(rows), exclude_none=True)
+    return cast(literal(encoded_rows.decode(), Text), JSON)

@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from uuid import UUID
 
+from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from larkline.contact_imports.batch_writer import complete_batch, insert_contacts, match_batch
@@ -19,6 +20,14 @@ from larkline.models.contact_imports import ContactImport, ImportStatus
 from larkline.runtime.context import Runtime
 
 MAX_ATTEMPT_COUNT = 3
+# The trigram index merges the entries of several batches at little more than the cost of one.
+DEFER_SEARCH_INDEX_MERGE = text(
+    "SET LOCAL gin_pending_list_limit = '32MB'; SET LOCAL work_mem = '64MB'"
+)
+# With the statistics of an empty workspace, matching a batch reads all of the earlier batches.
+ANALYZE_MATCHED_COLUMNS = text(
+    "ANALYZE (SKIP_LOCKED) contacts (workspace_id, deleted_at, email, phone)"
+)
 
 
 class LeaseLostError(Exception):
@@ -28,18 +37,20 @@ class LeaseLostError(Exception):
 def run_import(runtime: Runtime, claimed: ContactImport) -> None:
     has_remaining_rows = claimed.processed_row_count < claimed.row_count
     if has_remaining_rows and claimed.attempt_count <= MAX_ATTEMPT_COUNT:
-        with _freeze_existing_objects():
+        with _suspend_automatic_collection():
             _write_remaining_rows(runtime, claimed)
     _finish_import(runtime, claimed.id)
 
 
 @contextmanager
-def _freeze_existing_objects() -> Iterator[None]:
-    """Each batch triggers a garbage collection, which would traverse every loaded module."""
+def _suspend_automatic_collection() -> Iterator[None]:
+    """Leave garbage collection to the caller, and keep the loaded modules out of it."""
     gc.freeze()
+    gc.disable()
     try:
         yield
     finally:
+        gc.enable()
         gc.unfreeze()
 
 
@@ -57,14 +68,21 @@ def _write_remaining_rows(runtime: Runtime, claimed: ContactImport) -> None:
         rows, address_by_hash = batch
         with runtime.session_factory.begin() as session:
             contact_import = _lock_running_import(session, claimed.id, start_index)
+            is_last_batch = start_index + len(rows) == claimed.row_count
+            if not is_last_batch:
+                session.execute(DEFER_SEARCH_INDEX_MERGE)
             matched_batch = match_batch(session, contact_import, rows, address_by_hash)
             # The next batch is parsed while PostgreSQL inserts this one.
             with open_pipeline(session):
                 insert_contacts(session, contact_import, matched_batch.new_contacts)
+                gc.collect()
                 batch = next(batches, None)
             complete_batch(session, contact_import, matched_batch)
             contact_import.attempt_count = 0
             contact_import.lease_expires_at = runtime.providers.clock.get_time() + LEASE_DURATION
+        if start_index == 0 and not is_last_batch:
+            with runtime.session_factory.begin() as session:
+                session.execute(ANALYZE_MATCHED_COLUMNS)
         start_index += len(rows)
 
 

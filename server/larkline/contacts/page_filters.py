@@ -9,7 +9,7 @@ from larkline.models.tags import ContactTag
 from larkline.models.workspaces import Workspace
 from larkline.row_counts.queries import load_row_counts
 from larkline.segments.comparisons import Condition
-from larkline.tags.names import find_tags
+from larkline.tags.names import find_tag_ids
 
 # Below this share, reading every tagged contact is faster than passing the others.
 MIN_HASHED_SHARE = 0.002
@@ -26,7 +26,7 @@ def compile_page_filter(
     """
     if not query.tags:
         return compile_filter(session, workspace, query, now)
-    tag_ids = [tag.id for tag in find_tags(session, workspace.id, query.tags)]
+    tag_ids = find_tag_ids(session, workspace.id, query.tags)
     tagged_count = load_row_counts(session, ContactTag, tag_ids).total()
     contact_count = load_row_counts(session, Contact, [workspace.id]).total()
     if not MIN_HASHED_SHARE * contact_count <= tagged_count <= MAX_HASHED_ID_COUNT:

@@ -15,7 +15,7 @@ from larkline.models.tags import ContactTag
 from larkline.segments.comparisons import Condition
 from larkline.segments.rules import RuleValue
 from larkline.segments.values import parse_texts
-from larkline.tags.names import find_tags
+from larkline.tags.names import find_tag_ids
 
 CONFIRMED_STATUSES = [
     AppointmentStatus.BOOKED,
@@ -26,7 +26,7 @@ CONFIRMED_STATUSES = [
 
 def match_any_tag(session: Session, workspace_id: UUID, names: Iterable[str]) -> Condition:
     # With literal ids the planner knows each tag's size. A join on the name hides it.
-    tag_ids = [tag.id for tag in find_tags(session, workspace_id, names)]
+    tag_ids = find_tag_ids(session, workspace_id, names)
     return (
         exists()
         .where(ContactTag.contact_id == Contact.id, ContactTag.tag_id.in_(tag_ids))

@@ -24,7 +24,7 @@ TAG_NAMES = func.array(
     .where(ContactTag.contact_id == Contact.id)
     .order_by(Tag.normalized_name)
     .scalar_subquery(),
-    type_=ARRAY(Text),
+    type_=ARRAY(Text, dimensions=1),
 ).label("tags")
 
 

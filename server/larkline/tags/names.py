@@ -1,7 +1,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
@@ -16,14 +16,12 @@ def normalize_tag_name(name: str) -> str:
 
 
 def find_tags(session: Session, workspace_id: UUID, names: Iterable[str]) -> list[Tag]:
-    normalized_names = [normalize_tag_name(name) for name in names]
-    return list(
-        session.scalars(
-            select(Tag)
-            .where(Tag.workspace_id == workspace_id, Tag.normalized_name.in_(normalized_names))
-            .order_by(Tag.normalized_name)
-        )
-    )
+    statement = select(Tag).where(_match_names(workspace_id, names))
+    return list(session.scalars(statement.order_by(Tag.normalized_name)))
+
+
+def find_tag_ids(session: Session, workspace_id: UUID, names: Iterable[str]) -> list[UUID]:
+    return list(session.scalars(select(Tag.id).where(_match_names(workspace_id, names))))
 
 
 def get_or_create_tags(session: Session, workspace_id: UUID, names: Iterable[str]) -> list[Tag]:
@@ -49,6 +47,11 @@ def set_tag_name(session: Session, tag: Tag, name: str) -> None:
         raise ConflictError(
             "tag_name_taken", "name is used by another tag", {"name": "tag_name_taken"}
         ) from error
+
+
+def _match_names(workspace_id: UUID, names: Iterable[str]) -> ColumnElement[bool]:
+    normalized_names = [normalize_tag_name(name) for name in names]
+    return (Tag.workspace_id == workspace_id) & Tag.normalized_name.in_(normalized_names)
 
 
 def _collapse_whitespace(name: str) -> str:
