@@ -9,6 +9,7 @@ from typing import Any
 
 import psycopg
 from pydantic import TypeAdapter
+from pydantic_core import to_json
 from sqlalchemy import (
     JSON,
     ColumnElement,
@@ -26,6 +27,7 @@ from sqlalchemy.orm import Session
 
 from larkline.contact_imports.contact_values import ContactValues
 from larkline.models.base import Base
+from larkline.models.contacts import Contact
 
 # With its schema, a dataclass is encoded three times as fast as by to_json.
 CONTACTS_ADAPTER = TypeAdapter(list[ContactValues])
