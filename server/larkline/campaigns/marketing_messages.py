@@ -5,6 +5,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
+from pydantic_core import to_json
 from sqlalchemy import func, insert, literal, select
 from sqlalchemy.orm import Session
 
@@ -12,6 +13,7 @@ from larkline.campaigns.click_tracking import MESSAGE_ID_FIELD
 from larkline.campaigns.content import MessageParts, get_merge_values, personalize_message
 from larkline.core.id_arrays import build_id_array
 from larkline.core.invalidation import Topic, invalidate_topics
+from larkline.core.json_rows import build_json_table
 from larkline.inbox.restrictions import get_contact_address
 from larkline.models.campaigns import SkipReason
 from larkline.models.contacts import Contact
@@ -44,7 +46,7 @@ def queue_marketing_messages(
             results[contact.id] = message_id = uuid4()
             rows.append(_build_message_row(workspace, contact, message_id, shared_parts, now))
     if rows:
-        session.execute(insert(Message).values(campaign_id=campaign_id), rows)
+        _insert_messages(session, [row | {"campaign_id": campaign_id} for row in rows])
         _insert_timeline_events(session, workspace.id, rows, now)
     return results
 
@@ -78,6 +80,13 @@ def _build_message_row(
         "next_attempt_at": now,
         **vars(personalize_message(shared_parts, values)),
     }
+
+
+def _insert_messages(session: Session, rows: list[dict[str, Any]]) -> None:
+    """One statement with one parameter, because executemany runs the count trigger per row."""
+    column_names = list(rows[0])
+    source = build_json_table(Message.__tablename__, column_names, to_json(rows))
+    session.execute(insert(Message).from_select(column_names, select(source)))
 
 
 def _insert_timeline_events(

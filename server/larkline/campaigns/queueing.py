@@ -3,11 +3,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select, update
+from sqlalchemy import ARRAY, ColumnElement, Text, Uuid, and_, func, literal, select, update
 from sqlalchemy.orm import Session
 
 from larkline.campaigns.click_tracking import build_tracked_parts
 from larkline.campaigns.marketing_messages import queue_marketing_messages
+from larkline.core.id_arrays import build_id_array
 from larkline.messaging.leases import skip_unsent_messages
 from larkline.models.campaigns import Campaign, CampaignRecipient, CampaignStatus, SkipReason
 from larkline.models.contacts import Contact
@@ -58,16 +59,7 @@ def queue_next_batch(
         results = queue_marketing_messages(
             session, campaign.workspace, contacts, parts, now, campaign.id
         )
-        changes = [
-            {
-                "campaign_id": campaign.id,
-                "contact_id": contact_id,
-                "message_id": result if isinstance(result, UUID) else None,
-                "skip_reason": result if isinstance(result, SkipReason) else None,
-            }
-            for contact_id, result in results.items()
-        ]
-        session.execute(update(CampaignRecipient), changes)
+        _record_queue_results(session, campaign, results)
     return len(contacts)
 
 
@@ -80,6 +72,35 @@ def skip_unsent_recipients(session: Session, campaign: Campaign) -> None:
     )
     skip_unsent_messages(
         session, _match_queued_messages(campaign), SkipReason.CAMPAIGN_CANCELLED.value
+    )
+
+
+def _record_queue_results(
+    session: Session, campaign: Campaign, results: dict[UUID, UUID | SkipReason]
+) -> None:
+    message_ids = [result if isinstance(result, UUID) else None for result in results.values()]
+    reasons = [
+        result.value if isinstance(result, SkipReason) else None for result in results.values()
+    ]
+    rows = (
+        func.unnest(
+            build_id_array(results),
+            literal(message_ids, ARRAY(Uuid)),
+            literal(reasons, ARRAY(Text)),
+        )
+        .table_valued("contact_id", "message_id", "skip_reason")
+        .render_derived()
+    )
+    session.execute(
+        update(CampaignRecipient)
+        .where(
+            CampaignRecipient.campaign_id == campaign.id,
+            CampaignRecipient.contact_id == rows.c.contact_id,
+            # A new campaign has no statistics, so the join alone may read all of its recipients.
+            CampaignRecipient.contact_id.between(min(results), max(results)),
+        )
+        .values(message_id=rows.c.message_id, skip_reason=rows.c.skip_reason)
+        .execution_options(synchronize_session=False)
     )
 
 

@@ -11,7 +11,6 @@ import psycopg
 from pydantic import TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import (
-    JSON,
     ColumnElement,
     TableValuedAlias,
     Text,
@@ -19,13 +18,13 @@ from sqlalchemy import (
     cast,
     func,
     literal,
-    literal_column,
     select,
 )
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import Session
 
 from larkline.contact_imports.contact_values import ContactValues
+from larkline.core.json_rows import build_json_table
 from larkline.models.base import Base
 from larkline.models.contacts import Contact
 
@@ -52,14 +51,12 @@ def build_row_source(
     model: type[Base], column_names: Sequence[str], rows: Sequence[Any]
 ) -> TableValuedAlias:
     """Return rows as a table with the column types of model."""
-    row_type = literal_column(f"NULL::{model.__tablename__}", Text)
     encoded_rows = (
         CONTACTS_ADAPTER.dump_json(list(rows), exclude_none=True)
         if model is Contact
         else to_json(rows)
     )
-    json_rows = cast(literal(encoded_rows.decode(), Text), JSON)
-    return func.json_populate_recordset(row_type, json_rows).table_valued(*column_names)
+    return build_json_table(model.__tablename__, column_names, encoded_rows)
 
 
 def build_bulk_insert(

@@ -4,14 +4,28 @@ A reserved message has not reached its provider, so it is due again when the res
 A leased message may have, so an expired lease fails it.
 """
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, select, tuple_, update
+from sqlalchemy import (
+    ARRAY,
+    Boolean,
+    ColumnElement,
+    Select,
+    Text,
+    and_,
+    case,
+    func,
+    literal,
+    or_,
+    select,
+    update,
+)
 from sqlalchemy.orm import Session
 
 from larkline.contacts.opt_outs import add_opt_out
+from larkline.core.id_arrays import build_id_array, match_ids
 from larkline.core.invalidation import Topic, invalidate_topics
 from larkline.messaging.consent import SkippedRecipientError
 from larkline.models.contacts import OptOutCause
@@ -48,9 +62,9 @@ def reserve_messages(session: Session, priority: MessagePriority, now: datetime)
 
 
 def match_reservations(reserved: Sequence[Message]) -> ColumnElement[bool]:
-    """next_attempt_at is the fencing token, which a later reservation or a retry changes."""
-    reservations = [(message.id, message.next_attempt_at) for message in reserved]
-    return tuple_(Message.id, Message.next_attempt_at).in_(reservations)
+    """next_attempt_at is a batch's fencing token, which a later reservation or retry changes."""
+    is_reserved = match_ids(Message.id, (message.id for message in reserved))
+    return and_(is_reserved, Message.next_attempt_at == reserved[0].next_attempt_at)
 
 
 def lease_messages(session: Session, reserved: Sequence[Message], now: datetime) -> list[Message]:
@@ -75,14 +89,43 @@ def skip_unsent_messages(session: Session, condition: ColumnElement[bool], error
     )
 
 
-def record_acceptance(message: Message, receipt: Receipt) -> None:
-    message.lease_expires_at = None
-    message.provider_id = receipt.provider_id
+def record_acceptances(
+    session: Session, leased: Sequence[Message], receipt_by_id: Mapping[UUID, Receipt]
+) -> None:
+    """Record the receipts of leased, which belong to one workspace, in one statement."""
+    receipts = receipt_by_id.values()
+    rows = (
+        func.unnest(
+            build_id_array(receipt_by_id),
+            literal([receipt.provider_id for receipt in receipts], ARRAY(Text)),
+            literal([receipt.is_delivered for receipt in receipts], ARRAY(Boolean)),
+        )
+        .table_valued("id", "provider_id", "is_delivered")
+        .render_derived()
+    )
     # A delivery report can arrive before the provider's response, and a slow call can outlast
     # its lease.
-    if message.status == MessageStatus.QUEUED or message.error_code == DELIVERY_UNKNOWN_CODE:
-        message.status = MessageStatus.DELIVERED if receipt.is_delivered else MessageStatus.SENT
-        message.error_code = None
+    is_undecided = or_(
+        Message.status == MessageStatus.QUEUED, Message.error_code == DELIVERY_UNKNOWN_CODE
+    )
+    status = case(
+        (rows.c.is_delivered, MessageStatus.DELIVERED.value), else_=MessageStatus.SENT.value
+    )
+    session.execute(
+        update(Message)
+        .where(
+            Message.id == rows.c.id,
+            match_reservations(leased),
+        )
+        .values(
+            lease_expires_at=None,
+            provider_id=rows.c.provider_id,
+            status=case((is_undecided, status), else_=Message.status),
+            error_code=case((is_undecided, None), else_=Message.error_code),
+        )
+        .execution_options(synchronize_session=False)
+    )
+    invalidate_topics(session, leased[0].workspace_id, Topic.INBOX)
 
 
 def record_refusal(session: Session, message: Message, error: DeliveryError, now: datetime) -> None:

@@ -6,13 +6,13 @@ from uuid import UUID
 
 import structlog
 from sqlalchemy import select
-from sqlalchemy.orm import Session, defer
+from sqlalchemy.orm import Session
 
 from larkline.messaging.consent import find_consent_errors
 from larkline.messaging.leases import (
     lease_messages,
     match_reservations,
-    record_acceptance,
+    record_acceptances,
     record_refusal,
 )
 from larkline.models.messaging import Message
@@ -30,14 +30,16 @@ def submit_in_groups(
 ) -> None:
     """Send the messages of one workspace. A killed worker loses the results of one group."""
     clock = runtime.providers.clock
-    for start_index in range(0, len(reserved), group_size):
+    group: list[Message] = []
+    for start_index in range(0, len(reserved) + group_size, group_size):
+        results = send_group(group) if group else []
+        result_by_id = dict(zip((message.id for message in group), results, strict=True))
         candidates = reserved[start_index : start_index + group_size]
+        # One commit records a group and leases the next.
         with runtime.session_factory.begin() as session:
-            group = _lease_allowed_messages(session, candidates, clock.get_time())
-        if group:
-            results = dict(zip((message.id for message in group), send_group(group), strict=True))
-            with runtime.session_factory.begin() as session:
-                _record_results(session, group, results, clock.get_time())
+            now = clock.get_time()
+            _record_results(session, group, result_by_id, now)
+            group = _lease_allowed_messages(session, candidates, now) if candidates else []
 
 
 def _lease_allowed_messages(
@@ -55,17 +57,19 @@ def _record_results(
     results: Mapping[UUID, DeliveryResult],
     now: datetime,
 ) -> None:
-    messages = session.scalars(
+    receipts = {key: result for key, result in results.items() if isinstance(result, Receipt)}
+    errors = {key: result for key, result in results.items() if not isinstance(result, Receipt)}
+    if receipts:
+        record_acceptances(session, leased, receipts)
+    if not errors:
+        return
+    refused_messages = session.scalars(
         select(Message)
-        .where(Message.id.in_(results), match_reservations(leased))
-        .options(defer(Message.body), defer(Message.html_body))
+        .where(Message.id.in_(errors), match_reservations(leased))
         .order_by(Message.id)
         .with_for_update()
     ).all()
-    for message in messages:
-        result = results[message.id]
-        if isinstance(result, Receipt):
-            record_acceptance(message, result)
-        else:
-            logger.warning("message_not_sent", message_id=str(message.id), error_code=result.code)
-            record_refusal(session, message, result, now)
+    for message in refused_messages:
+        error = errors[message.id]
+        logger.warning("message_not_sent", message_id=str(message.id), error_code=error.code)
+        record_refusal(session, message, error, now)
