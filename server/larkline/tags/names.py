@@ -1,13 +1,23 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from larkline.core.errors import ConflictError
 from larkline.models.tags import Tag
+
+# Built once, because each tag rule runs one, and building it costs more than running it.
+SELECT_TAGS = (
+    select(Tag)
+    .where(
+        Tag.workspace_id == bindparam("workspace_id"), Tag.normalized_name.in_(bindparam("names"))
+    )
+    .order_by(Tag.normalized_name)
+)
+SELECT_TAG_IDS = SELECT_TAGS.with_only_columns(Tag.id)
 
 
 def normalize_tag_name(name: str) -> str:
@@ -16,12 +26,11 @@ def normalize_tag_name(name: str) -> str:
 
 
 def find_tags(session: Session, workspace_id: UUID, names: Iterable[str]) -> list[Tag]:
-    statement = select(Tag).where(_match_names(workspace_id, names))
-    return list(session.scalars(statement.order_by(Tag.normalized_name)))
+    return list(session.scalars(SELECT_TAGS, _build_parameters(workspace_id, names)))
 
 
 def find_tag_ids(session: Session, workspace_id: UUID, names: Iterable[str]) -> list[UUID]:
-    return list(session.scalars(select(Tag.id).where(_match_names(workspace_id, names))))
+    return list(session.scalars(SELECT_TAG_IDS, _build_parameters(workspace_id, names)))
 
 
 def get_or_create_tags(session: Session, workspace_id: UUID, names: Iterable[str]) -> list[Tag]:
@@ -49,9 +58,8 @@ def set_tag_name(session: Session, tag: Tag, name: str) -> None:
         ) from error
 
 
-def _match_names(workspace_id: UUID, names: Iterable[str]) -> ColumnElement[bool]:
-    normalized_names = [normalize_tag_name(name) for name in names]
-    return (Tag.workspace_id == workspace_id) & Tag.normalized_name.in_(normalized_names)
+def _build_parameters(workspace_id: UUID, names: Iterable[str]) -> dict[str, object]:
+    return {"workspace_id": workspace_id, "names": [normalize_tag_name(name) for name in names]}
 
 
 def _collapse_whitespace(name: str) -> str:
