@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/common/Badge';
-import { Card, RowGroup } from '@/components/common/Card';
+import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { PagedList } from '@/components/common/PagedList';
 import { Row } from '@/components/common/Row';
@@ -16,6 +16,7 @@ import { listContactImportsOptions } from '@/services/api/generated/@tanstack/re
 import { formatDate } from '@/utils/dates';
 import type { Tone } from '@/utils/theme';
 
+import { ExplanationRows } from './ExplanationRows';
 import { FileChooserCard } from './FileChooserCard';
 import { ImportHeader } from './ImportHeader';
 
@@ -29,9 +30,9 @@ const STATUS_TONES: Record<ImportStatus, Tone> = {
 };
 
 const RULE_ROWS = [
-  { name: 'merging', icon: 'git-merge-outline', tone: 'violet' },
-  { name: 'consent', icon: 'shield-checkmark-outline', tone: 'green' },
-  { name: 'undo', icon: 'arrow-undo-outline', tone: 'amber' },
+  { textKey: 'rules.merging', icon: 'git-merge-outline', tone: 'violet' },
+  { textKey: 'rules.consent', icon: 'shield-checkmark-outline', tone: 'green' },
+  { textKey: 'rules.undo', icon: 'arrow-undo-outline', tone: 'amber' },
 ] as const;
 
 export function ImportStartScreen(): ReactNode {
@@ -58,16 +59,7 @@ function ImportRules(): ReactNode {
   const { t } = useTranslation('imports', { keyPrefix: 'rules' });
   return (
     <Section title={t('title')}>
-      <RowGroup>
-        {RULE_ROWS.map(({ name, ...tile }) => (
-          <Row
-            key={name}
-            title={t(`${name}.title`)}
-            subtitle={t(`${name}.message`)}
-            leading={<IconTile {...tile} />}
-          />
-        ))}
-      </RowGroup>
+      <ExplanationRows items={RULE_ROWS} />
     </Section>
   );
 }

@@ -3,19 +3,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { RowGroup } from '@/components/common/Card';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
-import { IconTile } from '@/components/common/IconTile';
-import { Row } from '@/components/common/Row';
 import { useImportCacheWriter } from '@/hooks/useContactImport';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { BULK_REQUEST_OPTIONS } from '@/services/api/createRetryingInstance';
 import { undoContactImportMutation } from '@/services/api/generated/@tanstack/react-query.gen';
 
+import { ExplanationRows } from './ExplanationRows';
+
 const EFFECTS = [
-  { name: 'contacts', icon: 'people', tone: 'red' },
-  { name: 'tags', icon: 'pricetag', tone: 'amber' },
-  { name: 'kept', icon: 'shield-checkmark', tone: 'green' },
+  { textKey: 'undo.contacts', icon: 'people', tone: 'red' },
+  { textKey: 'undo.tags', icon: 'pricetag', tone: 'amber' },
+  { textKey: 'undo.kept', icon: 'shield-checkmark', tone: 'green' },
 ] as const;
 
 export function UndoImportButton({ importId }: { importId: string }): ReactNode {
@@ -38,16 +37,7 @@ export function UndoImportButton({ importId }: { importId: string }): ReactNode 
         isLoading={undoImport.isPending}
         onConfirm={() => undoImport.mutate({ path: { import_id: importId } })}
       >
-        <RowGroup>
-          {EFFECTS.map(({ name, ...tile }) => (
-            <Row
-              key={name}
-              title={t(`${name}.title`)}
-              subtitle={t(`${name}.message`)}
-              leading={<IconTile {...tile} />}
-            />
-          ))}
-        </RowGroup>
+        <ExplanationRows items={EFFECTS} />
       </ConfirmSheet>
     </>
   );
